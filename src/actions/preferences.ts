@@ -1,0 +1,45 @@
+import type { Language } from '@/i18n/language';
+import { writePreference } from '@/storage/preferenceRows';
+import type { Entitlement } from '@/subscription/entitlement';
+import type { Firm } from '@/trench/schema';
+import type { Core, CoreState } from './Core';
+
+/**
+ * A value that belongs to this device and survives a restart: a setting, a draft, a last choice.
+ * It is in no backup and needs no subscription. A key that begins with a trench's id and a slash
+ * goes when that trench does.
+ */
+export interface Preference<Value> {
+  key: string;
+  fallback: Value;
+}
+
+export const languagePreference: Preference<Language | 'system'> = {
+  key: 'language',
+  fallback: 'system',
+};
+
+export const firmPreference: Preference<Firm> = { key: 'firm', fallback: {} };
+
+export const entitlementPreference: Preference<Entitlement | undefined> = {
+  key: 'entitlement',
+  fallback: undefined,
+};
+
+export function preferenceIn<Value>(state: CoreState, { key, fallback }: Preference<Value>): Value {
+  return (state.preferences[key] as Value | undefined) ?? fallback;
+}
+
+export function readPreference<Value>(core: Core, preference: Preference<Value>): Value {
+  return preferenceIn(core.state.getState(), preference);
+}
+
+/** Takes effect at once, so typing never waits for the disk. `undefined` forgets the value. */
+export function savePreference<Value>(
+  core: Core,
+  { key }: Pick<Preference<Value>, 'key'> & { fallback?: Value },
+  value: NoInfer<Value> | undefined,
+): Promise<void> {
+  core.state.setState(({ preferences }) => ({ preferences: { ...preferences, [key]: value } }));
+  return core.database((sql) => writePreference(sql, key, value));
+}

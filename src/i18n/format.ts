@@ -1,0 +1,30 @@
+import type { Language } from './language';
+
+const withDecimalSign = (digits: string, language: Language): string =>
+  language === 'nb' ? digits.replace('.', ',') : digits;
+
+/** Up to `maxDecimals` decimals, with no trailing zeros and no grouping, so it can be typed back. */
+export function formatNumber(value: number, language: Language, maxDecimals = 3): string {
+  return withDecimalSign(String(Number(value.toFixed(maxDecimals))), language);
+}
+
+export function formatFixed(value: number, language: Language, decimals: number): string {
+  return withDecimalSign(value.toFixed(decimals), language);
+}
+
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+const months = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+
+/** In the device's time zone: "6 Jan 2027" or "06.01.2027". */
+export function formatDate(isoTime: string, language: Language): string {
+  const date = new Date(isoTime);
+  return language === 'nb'
+    ? `${twoDigits(date.getDate())}.${twoDigits(date.getMonth() + 1)}.${date.getFullYear()}`
+    : `${date.getDate()} ${months[date.getMonth()]} ${date.getFullYear()}`;
+}
+
+export function formatDateTime(isoTime: string, language: Language): string {
+  const date = new Date(isoTime);
+  const time = `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
+  return `${formatDate(isoTime, language)} ${time}`;
+}

@@ -1,0 +1,45 @@
+import { defineTexts } from '../language';
+
+/** Why a write was refused. */
+export const refusalTexts = defineTexts(
+  {
+    needsSubscription: 'Recording and editing need a subscription.',
+    storageFull: 'Storage full. Nothing was saved. Free some space and try again.',
+    newerDatabase:
+      'Your trenches were saved by a newer version of the app. Update the app to open them. Nothing has been changed.',
+    trenchGone: 'This trench has been deleted.',
+    recordGone: 'This has been deleted or undone.',
+    tooManyPoints: (limit: number) =>
+      `A trench holds at most ${limit} points. Go on in a new trench.`,
+    tooManyPhotos: (limit: number) =>
+      `A trench holds at most ${limit} photos. Go on in a new trench.`,
+    ringNeedsThree: 'A ring needs at least three points.',
+    samePoint: 'Choose two different points.',
+    changeOffRoute: (point: string) => `The change at ${point} is not along this installation.`,
+    anchorsCoincide: 'The two places you measured from are on the same spot. Choose two others.',
+    tapeTooShort: (sum: string, apart: string) =>
+      `The distances do not meet. They add up to ${sum} m, and the two places are ${apart} m apart.`,
+    tapeTooLong: (difference: string, apart: string) =>
+      `The distances do not meet. They differ by ${difference} m, and the two places are only ${apart} m apart.`,
+    unexpected: (detail: string) => `That did not work. Try again. (${detail})`,
+  },
+  {
+    needsSubscription: 'Du trenger abonnement for å registrere og endre.',
+    storageFull: 'Lagringsplassen er full. Ingenting ble lagret. Frigjør plass og prøv igjen.',
+    newerDatabase:
+      'Grøftene dine er lagret med en nyere versjon av appen. Oppdater appen for å åpne dem. Ingenting er endret.',
+    trenchGone: 'Denne grøfta er slettet.',
+    recordGone: 'Dette er slettet eller angret.',
+    tooManyPoints: (limit) => `En grøft kan ha høyst ${limit} punkter. Fortsett i en ny grøft.`,
+    tooManyPhotos: (limit) => `En grøft kan ha høyst ${limit} bilder. Fortsett i en ny grøft.`,
+    ringNeedsThree: 'En ring må ha minst tre punkter.',
+    samePoint: 'Velg to ulike punkter.',
+    changeOffRoute: (point) => `Endringen i ${point} ligger ikke langs denne ledningen.`,
+    anchorsCoincide: 'De to stedene du målte fra, ligger på samme sted. Velg to andre.',
+    tapeTooShort: (sum, apart) =>
+      `Målene møtes ikke. De er til sammen ${sum} m, og det er ${apart} m mellom de to stedene.`,
+    tapeTooLong: (difference, apart) =>
+      `Målene møtes ikke. Forskjellen er ${difference} m, og det er bare ${apart} m mellom de to stedene.`,
+    unexpected: (detail) => `Det gikk ikke. Prøv igjen. (${detail})`,
+  },
+);

@@ -1,0 +1,38 @@
+/** Bytes that can be read by range, without holding them all. */
+export interface ByteSource {
+  size: number;
+  read(offset: number, length: number): Promise<Uint8Array>;
+  close(): Promise<void>;
+}
+
+export interface ByteSink {
+  write(bytes: Uint8Array): Promise<void>;
+  /** Returns once the bytes are on disk. */
+  close(): Promise<void>;
+}
+
+/** A file that the user chose, or the camera made. It lies outside the app's own folder. */
+export interface PickedFile {
+  name: string;
+  /** For the platform's own decoders. */
+  uri: string;
+  open(): Promise<ByteSource>;
+}
+
+/**
+ * The app's own folder. Paths are relative, because iOS moves it.
+ *
+ * `photos/` and `attachments/` hold the records' files. `cache/` holds what can be made again from
+ * them, and `outbox/` what is made to be shared, until the next start.
+ */
+export interface Files {
+  /** Makes the folders on the way, and replaces a file that is there. */
+  create(path: string): Promise<ByteSink>;
+  /** Nothing when the file is missing. */
+  open(path: string): Promise<ByteSource | undefined>;
+  /** The paths of the files in a folder. None when it is missing. */
+  list(folder: string): Promise<string[]>;
+  /** Removes a file, or a folder with all in it. A missing one is no error. */
+  remove(path: string): Promise<void>;
+  freeBytes(): Promise<number>;
+}

@@ -1,0 +1,9 @@
+export type SqlValue = string | number | null;
+
+/** One connection to SQLite. */
+export interface Sql {
+  /** Runs statements that take no parameters. */
+  exec(script: string): Promise<void>;
+  run(statement: string, parameters: SqlValue[]): Promise<void>;
+  all<Result>(query: string, parameters: SqlValue[]): Promise<Result[]>;
+}

@@ -1,0 +1,46 @@
+import { refusal } from '@/i18n/Refusal';
+import { refusalTexts } from '@/i18n/texts/refusals';
+import { layoutOf } from '../layout';
+import { tableSchemas, type Row, type Table, type TrenchRecords } from '../records';
+
+/** What an edit needs from outside: the time it is made, and new ids. */
+export interface Stamp {
+  now: string;
+  newId(): string;
+}
+
+/** A record as a form gives it: with an id to change that record, without one to add. */
+export type Input<T extends Table> = Omit<Row<T>, 'id' | 'trenchId'> & { id?: string };
+
+/** Refuses when the record has gone, as it can while its form is open. */
+export function existing<R>(row: R | undefined): R {
+  if (row === undefined) throw refusal(refusalTexts, (t) => t.recordGone);
+  return row;
+}
+
+export function rowById<T extends Table>(records: TrenchRecords, table: T, id: string): Row<T> {
+  return existing((records[table] as readonly Row<T>[]).find((row) => row.id === id));
+}
+
+/** Adds or replaces a record. Whatever passes here also passes the import, which has the same schema. */
+export function putRow<T extends Table>(
+  records: TrenchRecords,
+  table: T,
+  input: Input<T>,
+  stamp: Stamp,
+): TrenchRecords {
+  const fields = { ...input, id: input.id ?? stamp.newId(), trenchId: records.trench.id };
+  const row = tableSchemas[table].parse(fields);
+  if ('pointId' in row) existing(layoutOf(records).pointById.get(row.pointId));
+  const rows: readonly Row<Table>[] = records[table];
+  if (input.id === undefined) return { ...records, [table]: rows.concat(row) };
+  const old = rowById(records, table, row.id);
+  return { ...records, [table]: rows.map((other) => (other === old ? row : other)) };
+}
+
+/** Maps rows, dropping those mapped to nothing. Gives back the same array when nothing changed. */
+export function revise<R>(rows: readonly R[], change: (row: R) => R | undefined): readonly R[] {
+  const revised = rows.map(change);
+  if (revised.every((row, index) => row === rows[index])) return rows;
+  return revised.filter((row) => row !== undefined);
+}

@@ -1,0 +1,104 @@
+import { pathLengthM } from './geometry';
+import type { Tables } from './records';
+import type { Anchor, Line, LinearInstallation, Point, Position } from './schema';
+
+export interface LaidLine {
+  line: Line;
+  /** The line's own points, in order. */
+  points: Point[];
+  /** What is drawn: a branch begins at its parent point, and a ring ends where it began. */
+  path: Point[];
+}
+
+export interface Layout {
+  /** The main line first. */
+  lines: LaidLine[];
+  /** Every point, line by line. */
+  points: Point[];
+  pointById: ReadonlyMap<string, Point>;
+}
+
+const layouts = new WeakMap<Tables['points'], { lines: Tables['lines']; layout: Layout }>();
+
+/** How the points hang together. Computed once for each state of the points and lines. */
+export function layoutOf({ lines, points }: Pick<Tables, 'lines' | 'points'>): Layout {
+  const known = layouts.get(points);
+  if (known?.lines === lines) return known.layout;
+
+  const pointById = new Map<string, Point>();
+  const ownPoints = new Map(lines.map((line) => [line.id, [] as Point[]]));
+  for (const point of points) {
+    pointById.set(point.id, point);
+    ownPoints.get(point.lineId)?.push(point);
+  }
+  const laid = [...lines]
+    .sort((a, b) => Number(b.kind === 'main') - Number(a.kind === 'main'))
+    .map((line): LaidLine => {
+      const own = (ownPoints.get(line.id) ?? []).sort((a, b) => a.seq - b.seq);
+      const parent = pointById.get(line.parentPointId ?? '');
+      const open = parent ? [parent].concat(own) : own;
+      return { line, points: own, path: line.ring ? open.concat(open.slice(0, 1)) : open };
+    });
+  const ordered = ([] as Point[]).concat(...laid.map((line) => line.points));
+  const layout = { lines: laid, points: ordered, pointById };
+  layouts.set(points, { lines, layout });
+  return layout;
+}
+
+export function laidLine(records: Tables, lineId: string): LaidLine | undefined {
+  return layoutOf(records).lines.find(({ line }) => line.id === lineId);
+}
+
+/** The points from this one back to the start of the main line. */
+function wayToStart(records: Tables, pointId: string | undefined): Point[] {
+  const { pointById } = layoutOf(records);
+  let way: Point[] = [];
+  for (let point = pointById.get(pointId ?? ''); point;) {
+    const { line, points } = laidLine(records, point.lineId)!;
+    way = way.concat(points.slice(0, points.indexOf(point) + 1).reverse());
+    point = pointById.get(line.parentPointId ?? '');
+  }
+  return way;
+}
+
+export type Extent = Pick<LinearInstallation, 'wholeLineId' | 'fromPointId' | 'toPointId'>;
+
+/**
+ * The points that a linear installation passes, from end to end. Only a whole-line installation
+ * takes a ring's closing stretch, so closing a ring never sends a recorded pipe another way.
+ */
+export function routeOf(records: Tables, extent: Extent): Point[] {
+  if (extent.wholeLineId) return laidLine(records, extent.wholeLineId)?.path ?? [];
+  const from = wayToStart(records, extent.fromPointId);
+  const to = wayToStart(records, extent.toPointId);
+  let fork: Point | undefined;
+  while (from.length > 0 && from.at(-1) === to.at(-1)) {
+    fork = from.pop();
+    to.pop();
+  }
+  return fork ? from.concat(fork, to.reverse()) : [];
+}
+
+export function anchorPosition(records: Tables, anchor: Anchor): Position | undefined {
+  return 'pointId' in anchor
+    ? layoutOf(records).pointById.get(anchor.pointId)
+    : records.areas.find((area) => area.id === anchor.areaId)?.corners[anchor.corner];
+}
+
+/** Every position on the plan: points and area corners. */
+export function positionsOf({ points, areas }: Tables): Position[] {
+  return [...points, ...areas.flatMap((area) => area.corners)];
+}
+
+export function trenchLengthM(records: Tables): number {
+  return layoutOf(records).lines.reduce((sum, { path }) => sum + pathLengthM(path), 0);
+}
+
+/** Records that belong to points, in the order of their points along the trench. */
+export function inPointOrder<R extends { pointId: string }>(
+  records: Tables,
+  rows: readonly R[],
+): R[] {
+  const place = new Map(layoutOf(records).points.map((point, index) => [point.id, index]));
+  return [...rows].sort((a, b) => place.get(a.pointId)! - place.get(b.pointId)!);
+}
