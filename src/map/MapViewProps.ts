@@ -1,0 +1,86 @@
+import type { Ref } from 'react';
+import type { Language } from '@/i18n/language';
+import type { Position } from '@/trench/schema';
+
+/** The map is always north up and seen from straight above. */
+export interface Camera {
+  centre: Position;
+  metresPerDp: number;
+}
+
+export interface MapLine {
+  id: string;
+  path: readonly Position[];
+  colour: string;
+  widthDp: number;
+  /** Lengths of dash and gap in turn. Empty or absent is solid. */
+  dashDp?: readonly number[];
+  /** Drawn this far to the right of the path, at every scale. */
+  offsetDp?: number;
+}
+
+export interface MapArea {
+  id: string;
+  corners: readonly Position[];
+  colour: string;
+  /** `#RRGGBBAA`. Absent leaves the inside clear. */
+  fill?: string;
+}
+
+export interface MapPoint {
+  id: string;
+  position: Position;
+  name: string;
+  /** An SVG path that replaces the dot, within 10 units of 0,0. */
+  symbol?: string;
+  /** Highlighted, and never left out or unnamed in a crowd. */
+  selected?: boolean;
+  /** A phone drags after a long press, a browser at once. */
+  draggable?: boolean;
+}
+
+/**
+ * Pass the whole trench, in any arrays: only what can be seen reaches the platform's map, so the
+ * work of drawing does not grow with the trench. Later lines lie on top.
+ */
+export interface MapShapes {
+  areas: readonly MapArea[];
+  lines: readonly MapLine[];
+  points: readonly MapPoint[];
+}
+
+export interface PhonePosition extends Position {
+  accuracyM?: number;
+}
+
+/** `plain` is the grid and the bundled streets alone, and asks the network for nothing. */
+export type MapLayer = 'streets' | 'satellite' | 'topo' | 'plain';
+
+export interface MapHandle {
+  /** What is under the crosshair now, also in the middle of a glide. */
+  readCamera(): Promise<Camera>;
+  fit(positions: readonly Position[]): void;
+  /** Keeps the scale unless one is given. */
+  centreOn(centre: Position, metresPerDp?: number): void;
+  /** Moves only if the position is out of view or at the very edge. */
+  reveal(position: Position): void;
+  /** Each step doubles the scale; a negative one zooms out. */
+  zoomBy(steps: number): void;
+}
+
+export interface MapViewProps extends MapShapes {
+  ref?: Ref<MapHandle>;
+  /** Read once: a camera, or positions to fit. With no positions the map shows Norway. */
+  start: Camera | readonly Position[];
+  layer: MapLayer;
+  language: Language;
+  phone?: PhonePosition;
+  /** Drawn at the middle of the view, which is always the camera's centre. */
+  crosshair?: boolean;
+  /** `pointId` is the nearest point within a thumb's reach, if there is one. */
+  onTap?(position: Position, pointId: string | undefined): void;
+  /** The marker goes back to its point until the point itself is given a new position. */
+  onDrag?(pointId: string, to: Position): void;
+  /** Called when the map has come to rest, and once at the start. */
+  onCamera?(camera: Camera): void;
+}
