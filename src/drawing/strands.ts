@@ -1,0 +1,53 @@
+import { planeAt } from '@/trench/geometry';
+import { layoutOf, routeOf } from '@/trench/layout';
+import type { Tables } from '@/trench/records';
+import type { LinearInstallation, Point, Position } from '@/trench/schema';
+import { offsetLine } from './offsetLine';
+import type { Xy } from './shapes';
+
+/** A linear installation's way along the trench, beside the others that share it. */
+export interface Strand {
+  installation: LinearInstallation;
+  points: Point[];
+  /** For each stretch, how many lanes to the right of the trench's centre: -0.5 and 0.5 for two. */
+  lanes: number[];
+}
+
+export function strandsOf(records: Tables): Strand[] {
+  const before = new Map<Point, Point | undefined>();
+  for (const { line, path } of layoutOf(records).lines) {
+    const end = line.ring ? path.length - 1 : path.length;
+    for (let i = 1; i < end; i++) before.set(path[i]!, path[i - 1]);
+  }
+  const sharing = new Map<Point | string, number>();
+  const routes = records.linearInstallations.map((installation) => {
+    const points = routeOf(records, installation);
+    const stretches = points.slice(1).map((to, i) => {
+      const from = points[i]!;
+      const backwards = before.get(from) === to;
+      // A stretch goes by the point that it leads to, and a ring's closing one by its line.
+      const key = backwards ? from : before.get(to) === from ? to : from.lineId;
+      const place = sharing.get(key) ?? 0;
+      sharing.set(key, place + 1);
+      return { key, place, side: backwards ? -1 : 1 };
+    });
+    return { installation, points, stretches };
+  });
+  return routes.map(({ installation, points, stretches }) => ({
+    installation,
+    points,
+    lanes: stretches.map(({ key, place, side }) => side * (place - (sharing.get(key)! - 1) / 2)),
+  }));
+}
+
+/** The strand on the ground, with `spacingM` between lanes. */
+export function strandPositions({ points, lanes }: Strand, spacingM: number): Position[] {
+  if (!points[0]) return [];
+  const plane = planeAt(points[0]);
+  const centre = points.map((point): Xy => {
+    const { eastM, northM } = plane.toOffset(point);
+    return [eastM, -northM];
+  });
+  const offsets = lanes.map((lane) => lane * spacingM);
+  return offsetLine(centre, offsets).map(([x, y]) => plane.toPosition({ eastM: x, northM: -y }));
+}
