@@ -1,0 +1,158 @@
+const { builtinModules } = require('node:module');
+const expo = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+const typescript = require('typescript-eslint');
+
+/** A layer may import those after it, never those before. */
+const layers = [
+  'startup',
+  'screens',
+  'map',
+  'ui',
+  'device',
+  'actions',
+  'report',
+  'exchange',
+  'storage',
+  'basemap',
+  'drawing',
+  'subscription',
+  'trench',
+  'i18n',
+];
+const isCore = (layer) => layers.indexOf(layer) >= layers.indexOf('actions');
+const mayKnowPlatform = (layer) => ['map', 'ui', 'device'].includes(layer);
+
+const tests = ['**/*.test.{ts,tsx}'];
+
+function forbiddenImports(layer) {
+  return [
+    { regex: '^lodash$', message: 'Import the one function, as lodash/name.' },
+    { regex: '^lucide-react-native$', allowTypeImports: true, message: 'Import the one icon.' },
+    { regex: '^~testing/', message: 'Only tests may use testing/.' },
+    {
+      regex: `^(node:.*|${builtinModules.join('|')})$`,
+      message: 'A phone has no Node.',
+    },
+    layer !== 'actions' && {
+      regex: '^@/actions/writePath$',
+      message: 'Only actions/ may write. Call an action.',
+    },
+    !isCore(layer) && {
+      regex: '^@/storage/(trenchRows|preferenceRows)$',
+      message: 'Rows are read and written through actions/.',
+    },
+    isCore(layer) && {
+      regex: '^(react|@react|expo|@expo|zustand$)',
+      message: 'From actions/ down there is no React or Expo. Declare an interface in the core.',
+    },
+    !mayKnowPlatform(layer) && {
+      regex: '^react-native$',
+      importNames: ['Platform'],
+      message: 'Platform branches live in device/, map/ and ui/.',
+    },
+  ].filter(Boolean);
+}
+
+const browserGlobals = ['window', 'document', 'navigator', 'localStorage', 'location', 'self'];
+const nodeGlobals = ['Buffer', '__dirname', 'global'];
+const hermesLacksGlobals = ['crypto', 'WebAssembly', 'CompressionStream', 'DecompressionStream'];
+const hermesLacksSyntax = [
+  {
+    selector: 'MemberExpression[property.name="toSorted"]',
+    message: 'Hermes has no toSorted. Use lodash/sortBy, or sort a copy.',
+  },
+  {
+    selector:
+      'MemberExpression[object.name="Intl"][property.name!=/^(Collator|NumberFormat|DateTimeFormat)$/]',
+    message: 'Of Intl, Hermes has only Collator, NumberFormat and DateTimeFormat.',
+  },
+];
+
+const word = '/[A-Za-zÆØÅæøå]{3,}/';
+const shownProps =
+  '/^(label|title|placeholder|hint|message|alt|aria-label|accessibility(Label|Hint))$/';
+const untranslatedText = [
+  `JSXText[value=${word}]`,
+  `JSXElement > JSXExpressionContainer > Literal[value=${word}]`,
+  `JSXAttribute[name.name=${shownProps}] > Literal[value=${word}]`,
+].map((selector) => ({ selector, message: 'Put words in src/i18n/texts, in both languages.' }));
+
+module.exports = defineConfig(
+  globalIgnores(['dist', '.cache', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts']),
+  expo,
+  { files: ['**/*.{ts,tsx,mts}'], extends: [typescript.configs.recommended] },
+  {
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      // The type check and the bundler resolve every import, platform siblings included.
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/default': 'off',
+      'import/named': 'off',
+      'import/export': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    rules: {
+      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      // Metro finds assets by require, and Jest's mock factories cannot import.
+      '@typescript-eslint/no-require-imports': 'off',
+    },
+  },
+  { ignores: ['app/**', 'src/**'], languageOptions: { globals: globals.node } },
+  { files: ['e2e/**'], languageOptions: { globals: globals.jest } },
+  // Playwright's fixtures call a function named `use`, which is not React's.
+  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-console': 'error',
+      'no-restricted-syntax': ['error', ...untranslatedText, ...hermesLacksSyntax],
+    },
+  },
+  {
+    files: ['{app,src}/**/*.{ts,tsx}'],
+    ignores: [...tests, '**/*.web.{ts,tsx}'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...[...browserGlobals, ...nodeGlobals, ...hermesLacksGlobals].map((name) => ({
+          name,
+          message: 'A phone does not have this. Code for the browser goes in a .web file.',
+        })),
+      ],
+    },
+  },
+  layers.map((layer) => ({
+    files: [`src/${layer}/**/*.{ts,tsx}`],
+    ignores: tests,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': ['error', { patterns: forbiddenImports(layer) }],
+    },
+  })),
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: tests,
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: layers.slice(1).map((layer, index) => ({
+            target: `src/${layer}`,
+            from: layers.slice(0, index + 1).map((above) => `src/${above}`),
+            message: `Imports run down the layers: ${layers.join(' > ')}.`,
+          })),
+        },
+      ],
+    },
+  },
+);
