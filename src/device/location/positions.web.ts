@@ -1,0 +1,49 @@
+import type { Report } from './gpsStatus';
+import { readingOf, type Locator } from './Locator';
+
+/** A browser says "unavailable" for a lost signal and for location switched off. This parts them. */
+const OFF_AFTER_MS = 4000;
+
+/** Not expo-location: in a browser it returns the previous fix, and its watch drops errors. */
+function watch(report: (report: Report) => void): () => void {
+  const stopped = new AbortController();
+  let watchId = 0;
+  let offTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function tell(latest: Report): void {
+    clearTimeout(offTimer);
+    offTimer = undefined;
+    report(latest);
+  }
+
+  function onError({ code }: GeolocationPositionError): void {
+    if (code === GeolocationPositionError.PERMISSION_DENIED) tell('denied');
+    else if (offTimer === undefined) {
+      report('searching');
+      offTimer = setTimeout(() => report('off'), OFF_AFTER_MS);
+    }
+  }
+
+  function begin(): void {
+    navigator.geolocation.clearWatch(watchId);
+    tell('searching');
+    watchId = navigator.geolocation.watchPosition(
+      (position) => tell(readingOf(position)),
+      onError,
+      { enableHighAccuracy: true, maximumAge: 0 },
+    );
+  }
+
+  begin();
+  // A refused watch stays dead when permission is given, and a running one may not hear it go.
+  void navigator.permissions.query({ name: 'geolocation' }).then((permission) => {
+    permission.addEventListener('change', begin, { signal: stopped.signal });
+  });
+  return () => {
+    stopped.abort();
+    clearTimeout(offTimer);
+    navigator.geolocation.clearWatch(watchId);
+  };
+}
+
+export const positions: Locator = { quietWhenStill: true, watch };
