@@ -1,5 +1,7 @@
+import { createHash } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
+import { trackingNewFiles } from '@/storage/trackingNewFiles';
 
 export function openNodeFile(file) {
   const handle = fs.openSync(file, 'r');
@@ -19,10 +21,12 @@ export const pickedFile = (file) => ({
   open: async () => openNodeFile(file),
 });
 
+const block = new Uint8Array(1 << 18);
+
 /** Real files under `root`, behind the interface that the app uses. */
 export function nodeFiles(root) {
   const at = (relative) => path.join(root, relative);
-  return {
+  return trackingNewFiles({
     async create(file) {
       fs.mkdirSync(path.dirname(at(file)), { recursive: true });
       const handle = fs.openSync(at(file), 'w');
@@ -39,5 +43,11 @@ export function nodeFiles(root) {
       const { bavail, bsize } = fs.statfsSync(root);
       return bavail * bsize;
     },
-  };
+    async sha256(file) {
+      const [hash, handle] = [createHash('sha256'), fs.openSync(at(file), 'r')];
+      for (let count; (count = fs.readSync(handle, block));) hash.update(block.subarray(0, count));
+      fs.closeSync(handle);
+      return hash.digest('hex');
+    },
+  });
 }

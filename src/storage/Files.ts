@@ -7,7 +7,7 @@ export interface ByteSource {
 
 export interface ByteSink {
   write(bytes: Uint8Array): Promise<void>;
-  /** Returns once the bytes are on disk. */
+  /** Returns once the system has all the bytes. */
   close(): Promise<void>;
 }
 
@@ -17,6 +17,8 @@ export interface PickedFile {
   /** For the platform's own decoders. */
   uri: string;
   open(): Promise<ByteSource>;
+  /** Frees the copy that the platform made for the app, if it made one. */
+  release?(): void;
 }
 
 /**
@@ -35,4 +37,8 @@ export interface Files {
   /** Removes a file, or a folder with all in it. A missing one is no error. */
   remove(path: string): Promise<void>;
   freeBytes(): Promise<number>;
+  /** In lower-case hex, by the platform's own code. Nothing when it cannot do a file so large. */
+  sha256(path: string): Promise<string | undefined>;
+  /** Whether `create` has made this file, or one in this folder, since the app started. */
+  isNew(path: string): boolean;
 }

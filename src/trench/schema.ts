@@ -151,11 +151,12 @@ export const depthSchema = z.object({
   note: note.optional(),
 });
 
-/** Size and checksum are taken as the file is stored, so a backup need not compute them. */
+/** Size and checksums are taken as the file is stored, so a backup need not compute them. */
 export const storedFileSchema = z.object({
   filePath: z.string().min(1),
   sizeBytes: z.int().min(0),
   crc32: z.int().min(0),
+  sha256: z.string().length(64).optional(),
 });
 
 export const photoSchema = z.object({

@@ -1,0 +1,53 @@
+import type { Files } from '@/storage/Files';
+import { trackingNewFiles } from '@/storage/trackingNewFiles';
+import { blobAt, folderAndName, folderAt, handleAt, openBlob } from './browserFile';
+
+/** A browser can only digest bytes that it holds whole. */
+const MOST_DIGESTED_BYTES = 16_000_000;
+
+function unlessMissing(error: unknown): undefined {
+  if ((error as DOMException).name !== 'NotFoundError') throw error;
+  return undefined;
+}
+
+export const files: Files = trackingNewFiles({
+  async create(path) {
+    const stream = await (await handleAt(path, true)).createWritable();
+    return {
+      write: (bytes) => stream.write(bytes as Uint8Array<ArrayBuffer>),
+      close: () => stream.close(),
+    };
+  },
+  open: (path) => blobAt(path).then(openBlob, unlessMissing),
+  async list(path) {
+    const paths: string[] = [];
+    const folder = await folderAt(path).catch(unlessMissing);
+    for await (const name of folder?.keys() ?? []) paths.push(`${path}/${name}`);
+    return paths;
+  },
+  async remove(path) {
+    const [folder, name] = folderAndName(path);
+    await folderAt(folder)
+      .then((parent) => parent.removeEntry(name, { recursive: true }))
+      .catch(unlessMissing);
+  },
+  async freeBytes() {
+    const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
+    return quota - usage;
+  },
+  async sha256(path) {
+    const blob = await blobAt(path);
+    if (blob.size > MOST_DIGESTED_BYTES) return undefined;
+    const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', await blob.arrayBuffer()));
+    return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
+  },
+});
+
+/** Rejects when the file is missing. */
+export async function fileUri(path: string): Promise<string> {
+  return URL.createObjectURL(await blobAt(path));
+}
+
+export function releaseUri(uri: string): void {
+  URL.revokeObjectURL(uri);
+}

@@ -1,0 +1,24 @@
+import type { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { files } from './files';
+import { fileAt } from './nativeFile';
+
+export interface ShareAs {
+  fileName: string;
+  mimeType: string;
+}
+
+/** The other app sees the file's own name, so one with another name goes as a copy. */
+async function named(path: string, fileName: string): Promise<File> {
+  if (path.endsWith(`/${fileName}`)) return fileAt(path);
+  const copyPath = `outbox/copies/${fileName}`;
+  // Made through `files`, so that the sweep knows it to be new.
+  await (await files.create(copyPath)).close();
+  await fileAt(path).copy(fileAt(copyPath), { overwrite: true });
+  return fileAt(copyPath);
+}
+
+/** Returns when the share sheet closes. No platform says whether the file was sent. */
+export async function shareFile(path: string, { fileName, mimeType }: ShareAs): Promise<void> {
+  await shareAsync((await named(path, fileName)).uri, { mimeType, dialogTitle: fileName });
+}

@@ -1,0 +1,51 @@
+import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { refusal } from '@/i18n/Refusal';
+import { storageTexts } from '@/i18n/texts/storage';
+import type { Sql } from '@/storage/Sql';
+import { DATABASE_NAME, sqlOn } from './sqlOn';
+
+/** After a reload, the page before lets go of its lock and its files a moment late. */
+const HANDOVER_MS = 2000;
+const RETRY_MS = 100;
+
+let opened: Promise<Sql> | undefined;
+
+/** Holds a lock for as long as the page lives: only one tab can have the database open. */
+function becomeOnlyTab(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const hold = (): Promise<never> => new Promise(() => resolve());
+    navigator.locks
+      .request(DATABASE_NAME, { signal: AbortSignal.timeout(HANDOVER_MS) }, hold)
+      .catch(() => reject(refusal(storageTexts, (t) => t.otherTab)));
+  });
+}
+
+async function openWhenFree(untilMs: number): Promise<SQLiteDatabase> {
+  try {
+    return await openDatabaseAsync(DATABASE_NAME);
+  } catch (error) {
+    if (Date.now() > untilMs) throw error;
+    await new Promise((resolve) => setTimeout(resolve, RETRY_MS));
+    return openWhenFree(untilMs);
+  }
+}
+
+async function open(): Promise<Sql> {
+  try {
+    await navigator.storage.getDirectory();
+  } catch {
+    throw refusal(storageTexts, (t) => t.noStorage);
+  }
+  await becomeOnlyTab();
+  // Without this the browser may clear the trenches to make room. Firefox asks the user: don't wait.
+  void navigator.storage.persist();
+  return sqlOn(await openWhenFree(Date.now() + HANDOVER_MS));
+}
+
+export function openSql(): Promise<Sql> {
+  opened ??= open().catch((error: unknown) => {
+    opened = undefined;
+    throw error;
+  });
+  return opened;
+}
