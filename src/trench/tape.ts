@@ -25,13 +25,12 @@ export function tapeStart(
   const laid = laidLine(records, 'lineId' in slot ? slot.lineId : (pointOfSlot?.lineId ?? ''));
   if (!laid) return undefined;
   const path = laid.line.ring ? laid.path.slice(0, -1) : laid.path;
-  // Before a branch's first point comes its parent, so the tape starts there.
-  if (slot.at === 'start') {
-    return path[0] && { from: path[0], behind: laid.line.kind === 'main' ? path[1] : undefined };
-  }
   const index = pointOfSlot ? path.indexOf(pointOfSlot) : path.length - 1;
-  const from = path[index];
-  return from && { from, behind: path[index - 1] };
+  // Before a branch's first point comes its parent, so the tape starts there.
+  const atStart = laid.line.kind === 'main' ? path : path.slice(0, 1);
+  const [from, ...wayBack] = slot.at === 'start' ? atStart : path.slice(0, index + 1).reverse();
+  // Two points on one spot give no heading.
+  return from && { from, behind: wayBack.find((point) => distanceM(point, from) > SLACK_M) };
 }
 
 /** The turn is from the stretch that leads into the last point, or from north if there is none. */
