@@ -1,0 +1,111 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { expect, type Locator, type Page } from '@playwright/test';
+import type { Driver, Fix, Name, NamedFile, Role } from '../Driver';
+
+const mimeTypes = {
+  '.jpg': 'image/jpeg',
+  '.png': 'image/png',
+  '.pdf': 'application/pdf',
+  '.zip': 'application/zip',
+};
+
+export class ChromiumDriver implements Driver {
+  taps = 0;
+
+  constructor(readonly page: Page) {}
+
+  control(name: Name, role: Role = 'button'): Locator {
+    // A dialog's controls come last, and cover those of the same name beneath.
+    return this.page.getByRole(role, { name, exact: true }).last();
+  }
+
+  field(label: Name): Locator {
+    return this.page.getByLabel(label, { exact: true }).and(this.page.locator('input, textarea'));
+  }
+
+  text(text: Name): Locator {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  async launch(route = '/') {
+    await this.page.goto(route);
+  }
+
+  async wipe() {
+    const { origin } = new URL(this.page.url());
+    await this.page.goto('about:blank');
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
+  }
+
+  async back() {
+    await this.page.goBack();
+  }
+
+  async route(pattern: RegExp) {
+    await expect(this.page).toHaveURL(({ pathname }) => pattern.test(pathname));
+    return new URL(this.page.url()).pathname;
+  }
+
+  async tap(name: Name, role?: Role) {
+    this.taps++;
+    await this.control(name, role).click();
+  }
+
+  async doubleTap(name: Name) {
+    this.taps += 2;
+    await this.control(name).dblclick();
+  }
+
+  async type(label: Name, text: string) {
+    const field = this.field(label).filter({ visible: true });
+    if (!(await field.evaluate((input) => input === document.activeElement))) this.taps++;
+    await field.fill(text);
+  }
+
+  async sees(text: Name) {
+    await expect(this.text(text).first()).toBeVisible();
+  }
+
+  async seesNo(text: Name) {
+    await expect(this.text(text)).toHaveCount(0);
+  }
+
+  async seesControl(
+    name: Name,
+    { role, disabled = false }: { role?: Role; disabled?: boolean } = {},
+  ) {
+    await expect(this.control(name, role)).toBeEnabled({ enabled: !disabled });
+  }
+
+  async seesValue(label: Name, value: string) {
+    await expect(this.field(label).filter({ visible: true })).toHaveValue(value);
+  }
+
+  async moveTo({ lat, lon, accuracyM = 3 }: Fix) {
+    const context = this.page.context();
+    await context.setGeolocation({ latitude: lat, longitude: lon, accuracy: accuracyM });
+    await context.grantPermissions(['geolocation', 'camera']);
+  }
+
+  async denyLocation() {
+    await this.page.context().clearPermissions();
+    await this.page.context().grantPermissions(['camera']);
+  }
+
+  async airplaneMode() {
+    await this.page.context().setOffline(true);
+  }
+
+  async giving({ name, bytes }: NamedFile, action: () => Promise<void>) {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), action()]);
+    const mimeType = mimeTypes[path.extname(name)] ?? 'application/octet-stream';
+    await chooser.setFiles({ name, mimeType, buffer: Buffer.from(bytes) });
+  }
+
+  async shared(action: () => Promise<void>) {
+    const [download] = await Promise.all([this.page.waitForEvent('download'), action()]);
+    return { name: download.suggestedFilename(), bytes: fs.readFileSync(await download.path()) };
+  }
+}
