@@ -1,0 +1,113 @@
+import Check from 'lucide-react-native/icons/check';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, type ReactElement, type ReactNode } from 'react';
+import { controlTexts } from '@/i18n/texts/controls';
+import type { Table, TrenchRecords } from '@/trench/records';
+import { Button, IconButton, type ButtonProps } from '@/ui/Button';
+import { confirm } from '@/ui/messages';
+import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
+import { holdTaps } from '@/ui/Touch';
+import { useTexts } from '@/ui/useTexts';
+import { EntitlementNotice } from '../subscription/EntitlementNotice';
+import { goBack } from './routes';
+import { useDeletion } from './useDeletion';
+import type { DraftForm } from './useDraftForm';
+import { useRecording } from './useRecording';
+
+/** The record that a form edits. `name` completes "Delete …?". */
+interface Deletable {
+  table: Table;
+  id: string;
+  name: string;
+}
+
+interface Props<Input, Saved> {
+  title: string;
+  records?: TrenchRecords;
+  form: DraftForm<object, Input>;
+  save(input: Input): Promise<Saved>;
+  saveLabel?: string;
+  /** The words that confirm the save. */
+  saved?: string | ((result: Saved) => string);
+  /** A second way to save, that goes on to something else. */
+  saveAnd?: Pick<ButtonProps, 'label' | 'icon'> & { next(input: Input): void };
+  deletable?: Deletable;
+  /** Where Back leads when nothing is behind. */
+  parentPath: string;
+  /** Where to go after saving, if not back. */
+  onSaved?(result: Saved): void;
+  children: ReactNode;
+}
+
+function DeleteButton(props: Deletable & { records: TrenchRecords; onGone(): void }): ReactElement {
+  const remove = useDeletion(props.records);
+  const onPress = async (): Promise<void> => {
+    if (await remove(props.table, props.id, props.name)) props.onGone();
+  };
+  const label = useTexts(controlTexts).delete;
+  return <IconButton kind="quiet" icon={Trash} label={label} onPress={onPress} />;
+}
+
+/** Back keeps what was typed for next time. Only Cancel throws it away, and it asks first. */
+export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactElement {
+  const { records, form, saveAnd, deletable, parentPath } = props;
+  const t = useTexts(controlTexts);
+  const { entitled, record } = useRecording(records);
+  const finished = useRef(false);
+
+  function finish(leave = (): void => goBack(parentPath)): void {
+    finished.current = true;
+    holdTaps();
+    leave();
+    form.discard();
+  }
+
+  async function submit(next?: (input: Input) => void): Promise<void> {
+    const input = finished.current ? undefined : form.read();
+    if (input === undefined) return;
+    const result = await record(() => props.save(input), { saved: props.saved });
+    if (result === undefined) return;
+    finish(props.onSaved && (() => props.onSaved?.(result)));
+    next?.(input);
+  }
+
+  async function cancel(): Promise<void> {
+    const question = { title: t.discardQuestion, confirmLabel: t.discard, danger: true };
+    if (!form.changed || (await confirm({ ...question, cancelLabel: t.keepTyping }))) finish();
+  }
+
+  return (
+    <Screen
+      title={props.title}
+      subtitle={records?.trench.name}
+      onBack={() => goBack(parentPath)}
+      actions={
+        records && deletable && <DeleteButton {...deletable} records={records} onGone={finish} />
+      }
+      footer={
+        <>
+          {Object.keys(form.errors).length > 0 && (
+            <Text variant="label" tone="red">
+              {t.problem.seeAbove}
+            </Text>
+          )}
+          {saveAnd && (
+            <Button {...saveAnd} disabled={!entitled} onPress={() => submit(saveAnd.next)} />
+          )}
+          <Button
+            kind="main"
+            icon={Check}
+            label={props.saveLabel ?? t.save}
+            disabled={!entitled}
+            onPress={submit}
+          />
+        </>
+      }
+    >
+      <EntitlementNotice />
+      {props.children}
+      <Button kind="quiet" label={t.cancel} onPress={cancel} />
+    </Screen>
+  );
+}

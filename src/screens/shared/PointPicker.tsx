@@ -1,0 +1,85 @@
+import { FlashList } from '@shopify/flash-list';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState, type ReactElement } from 'react';
+import { controlTexts } from '@/i18n/texts/controls';
+import { laidLine, layoutOf } from '@/trench/layout';
+import { installationName, lineName } from '@/trench/names';
+import type { TrenchRecords } from '@/trench/records';
+import type { Point } from '@/trench/schema';
+import { Button, IconButton } from '@/ui/Button';
+import { Field, type FieldProps } from '@/ui/Field';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
+import { Across } from '@/ui/Stack';
+import { useLanguage, useTexts } from '@/ui/useTexts';
+
+interface Props extends FieldProps {
+  records: TrenchRecords;
+  /** The points to choose from, if not all. */
+  among?: readonly Point[];
+  value: string | undefined;
+  onChange(pointId: string): void;
+}
+
+/** Steps to the point before or after, or opens the whole list. */
+export function PointPicker(props: Props): ReactElement {
+  const { records, label, onChange, among = layoutOf(records).points } = props;
+  const t = useTexts(controlTexts);
+  const language = useLanguage();
+  const [listing, setListing] = useState(false);
+  const index = among.findIndex(({ id }) => id === props.value);
+  const [previous, name, next] = [among[index - 1], among[index]?.name, among[index + 1]];
+
+  const describe = (point: Point): string[] => [
+    lineName(laidLine(records, point.lineId)!.line, language),
+    ...records.pointInstallations
+      .filter(({ pointId }) => pointId === point.id)
+      .map((part) => installationName(part, language)),
+  ];
+
+  return (
+    <Field label={label} error={props.error}>
+      <Across role="group" aria-label={label}>
+        <IconButton
+          icon={ChevronLeft}
+          label={t.previousPoint}
+          disabled={!previous}
+          onPress={() => onChange(previous!.id)}
+        />
+        <Button
+          grow
+          label={name ?? t.choosePoint}
+          spokenLabel={`${label}: ${name ?? t.choosePoint}`}
+          onPress={() => setListing(true)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={t.nextPoint}
+          disabled={!next}
+          onPress={() => onChange(next!.id)}
+        />
+      </Across>
+      {listing && (
+        <Sheet list title={t.choosePoint} onClose={() => setListing(false)}>
+          <FlashList
+            data={among}
+            keyExtractor={(point) => point.id}
+            renderItem={({ item }) => (
+              <Row
+                inset
+                title={item.name}
+                details={[describe(item).join(' · ')]}
+                selected={item.id === props.value}
+                onPress={() => {
+                  setListing(false);
+                  onChange(item.id);
+                }}
+              />
+            )}
+          />
+        </Sheet>
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,49 @@
+import * as z from 'zod';
+import { formatNumber } from '@/i18n/format';
+import type { Language } from '@/i18n/language';
+import { parseDecimal } from '@/i18n/parseDecimal';
+import { controlTexts } from '@/i18n/texts/controls';
+
+type NumberRule = z.ZodNumber | z.ZodOptional<z.ZodNumber>;
+type Problems = (typeof controlTexts.en)['problem'];
+type Problem = (problems: Problems, language: Language) => string;
+
+/** Fails a field of a form's schema with words of the caller's choosing. */
+export function reject(context: z.RefinementCtx, problem: Problem, path?: string[]): never {
+  context.addIssue({ code: 'custom', params: { problem }, path });
+  return z.NEVER;
+}
+
+/** A record's rule for a number, applied to what was typed. Blank is no value, never 0. */
+export function typedNumber<Rule extends NumberRule>(
+  rule: Rule,
+): z.ZodType<z.output<Rule>, string> {
+  const { minValue, maxValue, format } = rule instanceof z.ZodOptional ? rule.unwrap() : rule;
+  return z.string().transform((text, context) => {
+    const value = parseDecimal(text);
+    if (value === undefined && text.trim()) return reject(context, (t) => t.notANumber);
+    // "1.000" could be one or a thousand.
+    const hasDecimals = (value ?? 0) % 1 !== 0 || /[.,]\d{3}/.test(text);
+    if (format === 'safeint' && hasDecimals) return reject(context, (t) => t.notWhole);
+    if (rule.safeParse(value).success) return value as z.output<Rule>;
+    if (value === undefined) return reject(context, (t) => t.required);
+    return reject(context, (t, language) =>
+      t.outOfRange(formatNumber(minValue!, language), formatNumber(maxValue!, language)),
+    );
+  });
+}
+
+/** A record's rule for a text or a choice, applied without stray spaces. Blank is no value. */
+export function typedText<Rule extends z.ZodType<string | undefined>>(
+  rule: Rule,
+): z.ZodType<z.output<Rule>, string> {
+  const tidied = z.string().transform((text) => text.normalize('NFC').trim() || undefined);
+  return tidied.pipe(rule as never);
+}
+
+export function describeIssue(issue: z.core.$ZodIssue, language: Language): string {
+  const problems = controlTexts[language].problem;
+  if (issue.code === 'custom') return (issue.params?.problem as Problem)(problems, language);
+  if (issue.code === 'too_big') return problems.tooLong(Number(issue.maximum));
+  return issue.code === 'invalid_value' ? problems.choose : problems.required;
+}

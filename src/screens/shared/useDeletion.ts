@@ -1,0 +1,40 @@
+import { deleteRecord } from '@/actions/records';
+import type { Language } from '@/i18n/language';
+import { controlTexts } from '@/i18n/texts/controls';
+import { terms } from '@/i18n/texts/terms';
+import { lossesBetween, without, type Loss } from '@/trench/edits/deletion';
+import type { Table, TrenchRecords } from '@/trench/records';
+import { confirm, toast } from '@/ui/messages';
+import { useLanguage } from '@/ui/useTexts';
+import { useAction } from './useAction';
+import { useCore } from './useCore';
+
+/** "This deletes 3 points, 1 branch, 2 photos." */
+export function describeLosses(losses: readonly Loss[], language: Language): string {
+  const counts = losses.map(({ what, count }) => terms[language].count[what](count));
+  return counts.length ? controlTexts[language].thisDeletes(counts.join(', ')) : '';
+}
+
+/** `name` completes "Delete …?". Gives true once the record is gone. */
+export type Deletion = (table: Table, id: string, name: string) => Promise<boolean>;
+
+/** Asks first, counting all that goes with the record. It needs no subscription. */
+export function useDeletion(records: TrenchRecords): Deletion {
+  const core = useCore();
+  const language = useLanguage();
+  const { run } = useAction();
+  const t = controlTexts[language];
+
+  return async (table, id, name) => {
+    const deleted = await run(async () => {
+      const losses = describeLosses(lossesBetween(records, without(records, table, id)), language);
+      const text = records.trench.status === 'closed' ? `${losses} ${t.reopensOnDelete}` : losses;
+      const title = t.deleteQuestion(name);
+      if (!(await confirm({ title, text, confirmLabel: t.delete, danger: true }))) return false;
+      await deleteRecord(core, records.trench.id, table, id);
+      toast(t.deleted);
+      return true;
+    });
+    return deleted === true;
+  };
+}

@@ -1,0 +1,100 @@
+import isEqual from 'lodash/isEqual';
+import { useState } from 'react';
+import type * as z from 'zod';
+import { readPreference, savePreference, type Preference } from '@/actions/preferences';
+import { useLanguage } from '@/ui/useTexts';
+import { describeIssue } from './typed';
+import { useCore, usePreference } from './useCore';
+
+/** Where an unfinished form is, so that the trench list can lead back to it. */
+export interface DraftPlace {
+  path: string;
+  title: string;
+}
+
+export interface Draft<Values> {
+  /** Only what differs from the start, so an old draft never overwrites a newer edit. */
+  typed: Partial<Values>;
+  place?: DraftPlace;
+}
+
+export const DRAFT_MARK = '/draft/';
+
+export interface DraftForm<Values, Result> {
+  values: Values;
+  /** By the path of the field, such as `depthCm` or `ties.0.from`. Shown after a first `read`. */
+  errors: Record<string, string>;
+  changed: boolean;
+  set(changes: Partial<Values>): void;
+  /** The props that tie a `TextField` or `Choices` to one value. */
+  field<Name extends keyof Values & string>(
+    name: Name,
+  ): { value: Values[Name]; error?: string; onChange(value: Values[Name]): void };
+  /** The checked result, or nothing when a field is wrong. */
+  read(): Result | undefined;
+  discard(): void;
+}
+
+interface Options<Values, Result> {
+  /** The trench's id, where there is one, so that the draft goes with the trench. */
+  owner?: string;
+  /** Tells this form from every other of the same owner. */
+  name: string;
+  place?: DraftPlace;
+  initial: Values;
+  schema: z.ZodType<Result, unknown>;
+}
+
+/** A form whose every keystroke is stored, so that Back, a kill or a dead battery loses nothing. */
+export function useDraftForm<Values extends object, Result>(
+  options: Options<Values, Result>,
+): DraftForm<Values, Result> {
+  const { owner = '', name, place, initial, schema } = options;
+  const core = useCore();
+  const language = useLanguage();
+  const preference: Preference<Draft<Values> | undefined> = {
+    key: `${owner}${DRAFT_MARK}${name}`,
+    fallback: undefined,
+  };
+  const draft = usePreference(preference);
+  const [tried, setTried] = useState(false);
+  const values = { ...initial, ...draft?.typed };
+  const latest = (): Values => ({ ...initial, ...readPreference(core, preference)?.typed });
+
+  // A draft that the disk refuses is still in memory, and Save will name the cause.
+  const store = (next?: Draft<Values>): void =>
+    void savePreference(core, preference, next).catch(() => undefined);
+
+  function set(changes: Partial<Values>): void {
+    const differing = Object.entries({ ...latest(), ...changes }).filter(
+      ([field, value]) => !isEqual(value, initial[field as keyof Values]),
+    );
+    const typed = Object.fromEntries(differing) as Partial<Values>;
+    store(differing.length ? { typed, place } : undefined);
+  }
+
+  const issues = (tried && schema.safeParse(values).error?.issues) || [];
+  const errors = Object.fromEntries(
+    issues.map((issue) => [issue.path.join('.'), describeIssue(issue, language)]),
+  );
+
+  return {
+    values,
+    errors,
+    changed: draft !== undefined,
+    set,
+    field: (field) => ({
+      value: values[field],
+      error: errors[field],
+      onChange: (value) => set({ [field]: value } as unknown as Partial<Values>),
+    }),
+    read() {
+      setTried(true);
+      return schema.safeParse(latest()).data;
+    },
+    discard() {
+      setTried(false);
+      store(undefined);
+    },
+  };
+}

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Field, type FieldProps } from './Field';
+import { Icon, type Glyph } from './Icon';
+import { Across } from './Stack';
+import { Text } from './Text';
+import { box, colour, space } from './tokens';
+import { Touch } from './Touch';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: Glyph;
+}
+
+/** From a table of words, such as `terms.depthReference`, in the table's order. */
+export function choicesOf<Value extends string>(labels: Record<Value, string>): Choice<Value>[] {
+  return (Object.keys(labels) as Value[]).map((value) => ({ value, label: labels[value] }));
+}
+
+interface Props<Value> extends FieldProps {
+  choices: readonly Choice<Value>[];
+  value: Value | undefined;
+  onChange(value: NoInfer<Value>): void;
+  /** One choice a line, for long labels. */
+  list?: boolean;
+}
+
+/** One of a few, all in sight and each one tap away. */
+export function Choices<Value extends string | number>(props: Props<Value>): ReactElement {
+  return (
+    <Field label={props.label} error={props.error}>
+      <Across role="radiogroup" aria-label={props.label}>
+        {props.choices.map(({ value, label, icon }) => {
+          const chosen = value === props.value;
+          return (
+            <Touch
+              key={value}
+              role="radio"
+              aria-label={label}
+              aria-checked={chosen}
+              onPress={() => props.onChange(value)}
+              pressedColour={chosen ? colour.ink : undefined}
+              style={[styles.choice, props.list && styles.listed, chosen && styles.chosen]}
+            >
+              {icon && <Icon glyph={icon} tone={chosen ? 'paper' : 'blue'} />}
+              <Text variant="strong" tone={chosen ? 'paper' : 'ink'}>
+                {label}
+              </Text>
+            </Touch>
+          );
+        })}
+      </Across>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  choice: {
+    ...box,
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.m,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+  },
+  listed: { width: '100%', justifyContent: 'flex-start' },
+  chosen: { backgroundColor: colour.blue, borderColor: colour.blue },
+});

@@ -1,0 +1,57 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { controlTexts } from '@/i18n/texts/controls';
+import { IconButton } from './Button';
+import { MessageHost } from './MessageHost';
+import { Overlay } from './Overlay';
+import { Panel } from './Panel';
+import { Heading } from './Text';
+import { colour, size, space } from './tokens';
+import { useTexts } from './useTexts';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+  /** Gives a list that scrolls by itself a height, instead of scrolling the children. */
+  list?: boolean;
+  children: ReactNode;
+}
+
+/** A modal sheet from the bottom, open while it is mounted. */
+export function Sheet({ title, onClose, footer, list, children }: Props): ReactElement {
+  const t = useTexts(controlTexts);
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <Panel>
+        <View style={styles.header}>
+          <Heading style={styles.title}>{title}</Heading>
+          <IconButton kind="quiet" icon={X} label={t.close} onPress={onClose} />
+        </View>
+        {list ? (
+          <View style={styles.list}>{children}</View>
+        ) : (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        )}
+        {!!footer && <View style={styles.content}>{footer}</View>}
+      </Panel>
+      <MessageHost />
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.l,
+    borderBottomWidth: size.heavyRule,
+    borderColor: colour.ink,
+  },
+  title: { flex: 1 },
+  list: { height: 8 * size.touch, flexShrink: 1 },
+  content: { padding: space.l, gap: space.m },
+});

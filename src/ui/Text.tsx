@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps } from 'react-native';
+import { colour, typeStyle } from './tokens';
+
+interface Props extends TextProps {
+  variant?: keyof typeof typeStyle;
+  tone?: keyof typeof colour;
+}
+
+export function Text({ variant = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      style={[typeStyle[variant], { color: colour[tone], flexShrink: 1 }, style]}
+      {...rest}
+    />
+  );
+}
+
+export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }): ReactElement {
+  return <Text role="heading" aria-level={level} variant="heading" {...rest} />;
+}

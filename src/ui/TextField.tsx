@@ -1,0 +1,105 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { controlTexts } from '@/i18n/texts/controls';
+import { Button } from './Button';
+import { Field, type FieldProps } from './Field';
+import { Across } from './Stack';
+import { Text } from './Text';
+import { box, colour, size, space, typeStyle } from './tokens';
+import { useTexts } from './useTexts';
+
+const keypads = {
+  text: {},
+  note: { multiline: true, textAlignVertical: 'top' },
+  search: { inputMode: 'search', autoCorrect: false },
+  phone: { inputMode: 'tel' },
+  whole: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+  // The number pads have no minus on iOS. Android has no such keyboard, and shows its usual one.
+  signed: { keyboardType: 'numbers-and-punctuation', autoCorrect: false },
+} as const;
+
+export interface TextFieldProps extends FieldProps {
+  value: string;
+  onChange(value: string): void;
+  keypad?: keyof typeof keypads;
+  unit?: string;
+  placeholder?: string;
+  /** One tap fills the field with one of these. */
+  suggestions?: readonly string[];
+  /** For the one figure that a form is about. */
+  large?: boolean;
+  autoFocus?: boolean;
+  onSubmit?(): void;
+}
+
+export function TextField(props: TextFieldProps): ReactElement {
+  const { label, error, value, onChange, keypad = 'text', unit, suggestions = [] } = props;
+  const t = useTexts(controlTexts);
+  const [focused, setFocused] = useState(false);
+  const figure = ['whole', 'decimal', 'signed'].includes(keypad);
+  const variant = props.large ? 'bigFigure' : figure ? 'figure' : 'body';
+  return (
+    <Field label={label} error={error}>
+      <View style={[styles.box, focused && styles.focused, !!error && styles.wrong]}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={!!error}
+          accessibilityHint={unit}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          onSubmitEditing={props.onSubmit}
+          autoFocus={props.autoFocus}
+          autoComplete="off"
+          placeholder={props.placeholder}
+          placeholderTextColor={colour.pencil}
+          // With a label, iOS gives its number pads a key that closes them.
+          inputAccessoryViewButtonLabel={t.done}
+          maxFontSizeMultiplier={2}
+          style={[styles.input, typeStyle[variant], keypad === 'note' && styles.note]}
+          {...keypads[keypad]}
+        />
+        {!!unit && (
+          <Text variant="figure" tone="pencil" style={styles.unit}>
+            {unit}
+          </Text>
+        )}
+      </View>
+      {suggestions.length > 0 && (
+        <Across style={styles.suggestions}>
+          {suggestions.map((suggestion) => (
+            <Button
+              key={suggestion}
+              label={suggestion}
+              selected={suggestion === value.trim()}
+              onPress={() => onChange(suggestion)}
+              style={styles.suggestion}
+            />
+          ))}
+        </Across>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { ...box, flexDirection: 'row', alignItems: 'center' },
+  focused: { borderColor: colour.blue, backgroundColor: colour.markerWash },
+  wrong: { borderColor: colour.red },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.touch,
+    paddingHorizontal: space.m,
+    paddingVertical: space.s,
+    color: colour.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  note: { minHeight: size.touch * 1.5 },
+  unit: { flexShrink: 0, paddingRight: space.m },
+  suggestions: { paddingTop: space.xs },
+  suggestion: { borderWidth: size.rule, borderColor: colour.pencil },
+});

@@ -1,0 +1,53 @@
+export const colour = {
+  paper: '#FFFFFF',
+  wash: '#EDF1F8',
+  ink: '#0B1633',
+  pencil: '#3E4862',
+  rule: '#B9C2D6',
+  blue: '#12379B',
+  marker: '#FFD84A',
+  markerWash: '#FFF4C7',
+  red: '#96130F',
+  shade: '#0B1633B3',
+} as const;
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
+
+export const size = {
+  touch: 56,
+  mainAction: 64,
+  icon: 24,
+  corner: 2,
+  rule: 1,
+  heavyRule: 2,
+  /** The widest that a form or a single column gets. */
+  column: 680,
+  /** From this width a screen has two columns: every tablet, either way up. */
+  wide: 720,
+  sidePane: 340,
+} as const;
+
+export const font = { regular: 'PlexSans', bold: 'PlexSansBold', mono: 'PlexMono' } as const;
+
+export const typeStyle = {
+  title: { fontFamily: font.bold, fontSize: 22, lineHeight: 28 },
+  heading: { fontFamily: font.bold, fontSize: 19, lineHeight: 25 },
+  strong: { fontFamily: font.bold, fontSize: 17, lineHeight: 23 },
+  body: { fontFamily: font.regular, fontSize: 17, lineHeight: 23 },
+  label: { fontFamily: font.bold, fontSize: 14, lineHeight: 19 },
+  small: { fontFamily: font.regular, fontSize: 14, lineHeight: 19 },
+  figure: { fontFamily: font.mono, fontSize: 17, lineHeight: 23 },
+  smallFigure: { fontFamily: font.mono, fontSize: 14, lineHeight: 19 },
+  bigFigure: { fontFamily: font.mono, fontSize: 32, lineHeight: 40 },
+} as const;
+
+/** The ruled box that controls and panels are drawn in. */
+export const box = {
+  borderWidth: size.heavyRule,
+  borderColor: colour.ink,
+  borderRadius: size.corner,
+  backgroundColor: colour.paper,
+} as const;
+
+/** Things side by side, that go onto the next line when the text is large. */
+export const wrappingRow = { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } as const;
