@@ -6,7 +6,9 @@ import { exports as exported } from 'resolve.exports';
 
 /** Files that stand in for the phone's devices, or drive it. Only these may use Node. */
 const isHost = (file) =>
-  /^(testing|bench|e2e|node_modules\/uuid)\//.test(path.relative('.', file).replaceAll('\\', '/'));
+  /^(testing|bench|e2e|node_modules\/(uuid|sharp|detect-libc))\//.test(
+    path.relative('.', file).replaceAll('\\', '/'),
+  );
 
 const nodeGlobals = Object.fromEntries(
   ['process', 'Buffer', 'crypto'].map((name) => [name, `nodeGlobals.${name}`]),
@@ -18,7 +20,7 @@ const nodeOnlyForHost = {
     bundler.onResolve({ filter: /^[a-z]/ }, ({ path: name, importer }) =>
       isBuiltin(name) && isHost(importer) ? { path: name, external: true } : undefined,
     );
-    bundler.onLoad({ filter: /\.[jt]s$/ }, async ({ path: file }) => {
+    bundler.onLoad({ filter: /\.[cm]?[jt]s$/ }, async ({ path: file }) => {
       if (!isHost(file)) return undefined;
       const define = {
         ...nodeGlobals,
@@ -62,7 +64,8 @@ export async function bundleForPhone(entry, outfile) {
     conditions: ['react-native'],
     mainFields: ['react-native', 'browser', 'main'],
     resolveExtensions: ['.android.ts', '.native.ts', '.ts', '.native.js', '.mjs', '.js', '.json'],
-    alias: { '~testing': './testing' },
+    external: ['@img/*'],
+    alias: { sharp: './node_modules/sharp/dist/index.cjs', '~testing': './testing' },
     define: { __DEV__: 'false', 'import.meta.url': 'null' },
     plugins: [nodeOnlyForHost, withoutBrowserCondition],
     logLevel: 'error',

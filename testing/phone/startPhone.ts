@@ -1,7 +1,6 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import fs from 'node:fs';
-import os from 'node:os';
 import path from 'node:path';
 import { buildSync } from 'esbuild';
 import { bundleForPhone } from './bundleForPhone';
@@ -19,7 +18,9 @@ export interface Phone {
  * `jobsFile` is relative to the project. It keeps its state from call to call.
  */
 export async function startPhone(jobsFile: string, nodeFlags = ['--jitless']): Promise<Phone> {
-  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'trench-phone-'));
+  // Inside the project, where the picture encoder finds its native part.
+  fs.mkdirSync('.cache', { recursive: true });
+  const folder = fs.mkdtempSync(path.resolve('.cache/phone-'));
   const [main, jobs] = [path.join(folder, 'main.cjs'), path.join(folder, 'jobs.cjs')];
   const entryPoints = ['testing/phone/phoneProcess.ts'];
   buildSync({ entryPoints, outfile: main, bundle: true, platform: 'node' });
