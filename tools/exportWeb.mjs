@@ -6,6 +6,7 @@ import { expo, inProject } from './project.mjs';
 /** Files that a library loads by address, so that Metro cannot bundle them. */
 const vendorFiles = {
   'maplibre-gl-worker.mjs': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
+  'pdf.mjs': 'pdfjs-dist/legacy/build/pdf.min.mjs',
   'pdf.worker.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
   'pdfjs/wasm': 'pdfjs-dist/wasm',
   'pdfjs/standard_fonts': 'pdfjs-dist/standard_fonts',

@@ -1,5 +1,8 @@
+import { refusal } from '@/i18n/Refusal';
+import { subscriptionTexts } from '@/i18n/texts/subscription';
 import type {
   DemoState,
+  Plan,
   PlanKind,
   PurchaseOutcome,
   StoreAnswer,
@@ -17,6 +20,13 @@ export const demoPreference: Preference<DemoState> = { key: 'demoSubscription', 
 /** The trial is offered unasked only once, and never to someone who has been subscribed. */
 export const trialOfferedPreference: Preference<boolean> = { key: 'trialOffered', fallback: false };
 
+function noAnswer(cause: unknown): never {
+  throw Object.assign(
+    refusal(subscriptionTexts, (t) => t.unreachable),
+    { cause },
+  );
+}
+
 let questionsAsked = 0;
 const lastAnswered = new WeakMap<Core, number>();
 
@@ -33,7 +43,7 @@ async function keep(core: Core, answer: StoreAnswer, question = ++questionsAsked
 /** Rejects when the store gives no answer, and the last known one then stands. */
 export async function refreshEntitlement(core: Core): Promise<void> {
   const question = ++questionsAsked;
-  await keep(core, await core.store.getEntitlement(), question);
+  await keep(core, await core.store.getEntitlement().catch(noAnswer), question);
 }
 
 /** Asks the store now and whenever it may have news. Returns a function that stops asking. */
@@ -49,15 +59,19 @@ export function followEntitlement(core: Core): () => void {
   return core.store.onChange(refresh);
 }
 
+export function listPlans(core: Core): Promise<Plan[]> {
+  return core.store.getPlans().catch(noAnswer);
+}
+
 export async function subscribe(core: Core, plan: PlanKind): Promise<PurchaseOutcome> {
-  const outcome = await core.store.purchase(plan);
+  const outcome = await core.store.purchase(plan).catch(noAnswer);
   if (outcome.status === 'purchased') await keep(core, outcome.answer);
   return outcome;
 }
 
 /** Whether there was a subscription to restore. */
 export async function restorePurchases(core: Core): Promise<boolean> {
-  const answer = await core.store.restore();
+  const answer = await core.store.restore().catch(noAnswer);
   await keep(core, answer);
   return answer.active;
 }

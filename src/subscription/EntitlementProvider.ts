@@ -43,6 +43,8 @@ export interface EntitlementProvider {
   manage?(): Promise<void>;
   /** Calls back when the answer may have changed. Returns a function that stops it. */
   onChange(listener: () => void): () => void;
+  /** The stores require both beside an offer. */
+  links?: { terms: string; privacy?: string };
   /** Only the stand-in has this. */
   demo?: Demo;
 }

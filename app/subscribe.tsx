@@ -1,0 +1,1 @@
+export { SubscribeScreen as default } from '@/screens/subscription/SubscribeScreen';

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { subscriptionTexts } from '@/i18n/texts/subscription';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { Heading, Text } from '@/ui/Text';
+import { useTexts } from '@/ui/useTexts';
+import { goBack } from '../shared/routes';
+import { useEntitled } from '../shared/useCore';
+import { OfferScreen } from './OfferScreen';
+import { SubscriptionStatus } from './SubscriptionStatus';
+
+/** A subscriber is offered nothing: Google Play would sell the second plan beside the first. */
+export function SubscribeScreen(): ReactElement {
+  const t = useTexts(subscriptionTexts);
+  if (!useEntitled()) return <OfferScreen />;
+  return (
+    <Screen
+      title={t.title}
+      onBack={() => goBack()}
+      footer={<Button kind="main" label={t.done} onPress={() => goBack()} />}
+    >
+      <Heading>{t.subscribed}</Heading>
+      <SubscriptionStatus />
+      <Text>{t.alwaysFree}</Text>
+    </Screen>
+  );
+}
