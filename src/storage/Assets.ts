@@ -1,7 +1,10 @@
 import type { ByteSource } from './Files';
 
+/** The report's three fonts, and the two levels of the Norway map. */
+export type AssetName = 'sans' | 'sansBold' | 'mono' | 'overview' | 'streets';
+
 /** The read-only files that ship with the app. */
 export interface Assets {
-  /** `name` is a path under `assets/`. Nothing when this build lacks the file. */
-  open(name: string): Promise<ByteSource | undefined>;
+  /** Nothing when this build lacks the file, which only `streets` may do. */
+  open(name: AssetName): Promise<ByteSource | undefined>;
 }

@@ -1,0 +1,50 @@
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { centreOf, planeAt, type Bounds } from '@/trench/geometry';
+import type { Progress } from '@/trench/Progress';
+import type { Position } from '@/trench/schema';
+import type { Polygon } from './Basemap';
+import { countryOf } from './countryOf';
+import { readOverview } from './readBasemap';
+import type { BasemapFiles } from './tileArchive';
+
+/** The overview's coast is off by up to some 160 m. Its towns are far coarser. */
+const COAST_MARGIN_M = 300;
+const TOWN_MARGIN_M = 700;
+
+function grown({ west, south, east, north }: Bounds, marginM: number): Bounds {
+  const low = planeAt({ lat: south, lon: west }).toPosition({ eastM: -marginM, northM: -marginM });
+  const high = planeAt({ lat: north, lon: east }).toPosition({ eastM: marginM, northM: marginM });
+  return { west: low.lon, south: low.lat, east: high.lon, north: high.lat };
+}
+
+/** The corners, the middles of the sides and the centre. */
+function probesOf(bounds: Bounds): Position[] {
+  const centre = centreOf(bounds);
+  return [bounds.south, centre.lat, bounds.north].flatMap((lat) =>
+    [bounds.west, centre.lon, bounds.east].map((lon) => ({ lat, lon })),
+  );
+}
+
+function isWithin(polygons: Polygon[], { lat, lon }: Position): boolean {
+  return polygons.some((rings) => {
+    const coordinates = rings.map((ring) => ring.map((corner) => [corner.lon, corner.lat]));
+    return booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates });
+  });
+}
+
+/** The ground that the whole box lies well inside, by the overview level. Nothing near water. */
+export async function sureGround(
+  files: BasemapFiles,
+  bounds: Bounds,
+  progress: Progress,
+): Promise<'land' | 'builtUp' | undefined> {
+  const centre = centreOf(bounds);
+  if (!countryOf(centre)) return undefined;
+  const near = await readOverview(files, grown(bounds, COAST_MARGIN_M), progress);
+  // With no shore in the box, it is all land or all water.
+  if (near.lines.shore.length > 0 || isWithin(near.areas.water, centre)) return undefined;
+
+  const wide = grown(bounds, TOWN_MARGIN_M);
+  const { builtUp } = (await readOverview(files, grown(wide, 1), progress)).areas;
+  return probesOf(wide).every((probe) => isWithin(builtUp, probe)) ? 'builtUp' : 'land';
+}

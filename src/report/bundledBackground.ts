@@ -1,0 +1,19 @@
+import { countryOf } from '@/basemap/countryOf';
+import { readOverview, readStreets } from '@/basemap/readBasemap';
+import { sureGround } from '@/basemap/sureGround';
+import type { Assets } from '@/storage/Assets';
+import type { ReportBackground } from './ReportBackground';
+
+/** The map of Norway that ships with the app. It makes no request. */
+export function bundledBackground(assets: Assets): ReportBackground {
+  return {
+    covers: (positions) => positions.some((position) => countryOf(position) === 'NO'),
+    locationMap: (bounds, progress) => readOverview(assets, bounds, progress),
+    async plan(bounds, progress) {
+      const map = await readStreets(assets, bounds, progress);
+      if (map) return { level: 'street', map };
+      const ground = await sureGround(assets, bounds, progress);
+      return ground ? { level: 'coarse', ground } : { level: 'none' };
+    },
+  };
+}
