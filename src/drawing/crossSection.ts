@@ -32,7 +32,7 @@ interface Band {
 /** Bottom first. Nobody records which layer the pipes lie in, so they rest on the lowest fill. */
 function bandsOf(records: Tables): Band[] {
   const recorded = layersOf(records);
-  const layers = recorded.length > 0 ? recorded : [undefined];
+  const layers: Band['layer'][] = recorded.length > 0 ? recorded : [undefined];
   const fills = layers.filter((layer) => layer?.thicknessCm !== 0);
   const pipeIndex = Math.max(0, layers.indexOf(fills[1] ?? fills[0]));
   const allPipes = uniqBy(records.linearInstallations, ({ type, sizeMm }) => `${type} ${sizeMm}`);

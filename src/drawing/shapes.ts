@@ -12,7 +12,7 @@ export interface Paint {
   stroke?: string;
   strokeWidth?: number;
   dash?: readonly number[];
-  /** Filled by the even-odd rule, so an inner ring is a hole. */
+  /** By the non-zero rule: a ring that winds the other way is a hole. */
   fill?: string;
 }
 

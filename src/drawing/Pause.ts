@@ -1,0 +1,2 @@
+/** A large drawing awaits this between its parts, so that the screen keeps moving. */
+export type Pause = () => Promise<void>;
