@@ -1,9 +1,18 @@
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const escapeRegExp = require('lodash/escapeRegExp');
 
 const config = getDefaultConfig(__dirname);
 
 // SQLite in the browser is a WebAssembly file.
 config.resolver.assetExts.push('wasm');
+
+// Installed programs and finished builds are many files, and none is source.
+const projectFolder = escapeRegExp(__dirname + path.sep);
+config.resolver.blockList = [
+  ...[config.resolver.blockList].flat(),
+  new RegExp(`^${projectFolder}(\\.cache|dist|test-results)[\\\\/]`),
+];
 
 // A module is evaluated when it is first used, so launch runs only what the first screen needs.
 config.transformer.getTransformOptions = async () => ({

@@ -64,7 +64,7 @@ export function fakeIap(platform) {
     const error = { code, message: `The store says ${code}` };
     if (isApple) {
       events.emit('purchase-error', error);
-      throw Object.assign(new Error(error.message), error);
+      throw Object.assign(new Error(`OPENIAP_ERROR_JSON:${JSON.stringify(error)}`), { code });
     }
     setTimeout(() => events.emit('purchase-error', error));
     return [];

@@ -1,6 +1,7 @@
 // Builds the browser app: node tools/exportWeb.mjs [FOLDER]
 import fs from 'node:fs';
 import path from 'node:path';
+import { generateSW } from 'workbox-build';
 import { expo, inProject } from './project.mjs';
 
 /** Files that a library loads by address, so that Metro cannot bundle them. */
@@ -12,11 +13,35 @@ const vendorFiles = {
   'pdfjs/standard_fonts': 'pdfjs-dist/standard_fonts',
 };
 
+/** pdf.js needs these only to run a PDF's scripts, or where there is no WebAssembly. */
+const unusedVendorFiles = /quickjs|nowasm/i;
+
 const folder = path.resolve(process.argv[2] ?? inProject('dist'));
 
 expo(['export', '--platform', 'web', '--output-dir', folder]);
+
 for (const [name, source] of Object.entries(vendorFiles)) {
   fs.cpSync(inProject('node_modules', source), path.join(folder, 'vendor', name), {
     recursive: true,
+    filter: (file) => !unusedVendorFiles.test(path.basename(file)),
   });
 }
+
+const { count, size } = await generateSW({
+  swDest: path.join(folder, 'serviceWorker.js'),
+  globDirectory: folder,
+  globPatterns: ['**/*'],
+  // Workbox would leave out assets/node_modules, where the fonts and SQLite are.
+  globIgnores: ['metadata.json', '**/LICENSE*'],
+  maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+  // These have a hash in their names.
+  dontCacheBustURLsMatching: /^(_expo|assets)\//,
+  ignoreURLParametersMatching: [/./],
+  navigateFallback: '/index.html',
+  clientsClaim: true,
+  cleanupOutdatedCaches: true,
+  inlineWorkboxRuntime: true,
+  sourcemap: false,
+  mode: 'production',
+});
+console.log(`Kept for offline use: ${count} files, ${(size / 1e6).toFixed(1)} MB`);
