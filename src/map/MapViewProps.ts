@@ -1,4 +1,5 @@
 import type { Ref } from 'react';
+import type { PointSymbol } from '@/drawing/installationStyle';
 import type { Language } from '@/i18n/language';
 import type { Position } from '@/trench/schema';
 
@@ -31,8 +32,8 @@ export interface MapPoint {
   id: string;
   position: Position;
   name: string;
-  /** An SVG path that replaces the dot, within 10 units of 0,0. */
-  symbol?: string;
+  /** Drawn in place of the dot. */
+  symbol?: PointSymbol;
   /** Highlighted, and never left out or unnamed in a crowd. */
   selected?: boolean;
   /** A phone drags after a long press, a browser at once. */
@@ -81,6 +82,6 @@ export interface MapViewProps extends MapShapes {
   onTap?(position: Position, pointId: string | undefined): void;
   /** The marker goes back to its point until the point itself is given a new position. */
   onDrag?(pointId: string, to: Position): void;
-  /** Called when the map has come to rest, and once at the start. */
+  /** Called at the start, a few times a second while the map moves, and when it comes to rest. */
   onCamera?(camera: Camera): void;
 }

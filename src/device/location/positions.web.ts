@@ -1,8 +1,20 @@
-import type { Report } from './gpsStatus';
+import type { Reading, Report } from './gpsStatus';
 import { readingOf, type Locator } from './Locator';
 
 /** A browser says "unavailable" for a lost signal and for location switched off. This parts them. */
 const OFF_AFTER_MS = 4000;
+
+/**
+ * Asked for nothing cached, a browser that stands still stamps its answer with the time at which
+ * the position last changed. It is taken at its word up to this age.
+ */
+const VOUCHED_FOR_MS = 30_000;
+
+function vouchedReading(position: GeolocationPosition): Reading {
+  const reading = readingOf(position);
+  const isVouched = Date.now() - reading.takenAtMs <= VOUCHED_FOR_MS;
+  return isVouched ? { ...reading, takenAtMs: Date.now() } : reading;
+}
 
 /** Not expo-location: in a browser it returns the previous fix, and its watch drops errors. */
 function watch(report: (report: Report) => void): () => void {
@@ -28,7 +40,7 @@ function watch(report: (report: Report) => void): () => void {
     navigator.geolocation.clearWatch(watchId);
     tell('searching');
     watchId = navigator.geolocation.watchPosition(
-      (position) => tell(readingOf(position)),
+      (position) => tell(vouchedReading(position)),
       onError,
       { enableHighAccuracy: true, maximumAge: 0 },
     );

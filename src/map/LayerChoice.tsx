@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import type { Language } from '@/i18n/language';
+import { creditTexts } from '@/i18n/texts/credits';
+import { mapTexts } from '@/i18n/texts/map';
+import type { Position } from '@/trench/schema';
+import { Choices } from '@/ui/Choices';
+import { Text } from '@/ui/Text';
+import type { MapLayer } from './MapViewProps';
+import { layersAt, layerShown, tileServices } from './tileServices';
+
+interface Props {
+  layer: MapLayer;
+  centre: Position;
+  language: Language;
+  onChange(layer: MapLayer): void;
+}
+
+export function LayerChoice({ layer, centre, language, onChange }: Props): ReactElement {
+  const t = mapTexts[language];
+  const layers = layersAt(centre);
+  const creditOf = (value: MapLayer): string =>
+    `${t.layer[value]}: ${tileServices[value]?.credit ?? creditTexts[language].overview}`;
+  return (
+    <>
+      <Choices
+        list
+        label={t.background}
+        choices={layers.map((value) => ({ value, label: t.layer[value] }))}
+        value={layerShown(layer, centre)}
+        onChange={onChange}
+      />
+      <Text variant="small" tone="pencil">
+        {layers.map(creditOf).join('\n')}
+      </Text>
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export { MapKitSurface as Surface } from './mapkit/MapKitSurface';

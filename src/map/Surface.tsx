@@ -1,0 +1,1 @@
+export { AndroidSurface as Surface } from './maplibre/AndroidSurface';

@@ -1,0 +1,80 @@
+import isEqual from 'lodash/isEqual';
+import throttle from 'lodash/throttle';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { cameraAt, cameraFitting, isWellInView, zoomOf, type Size } from './camera';
+import type { Camera, MapHandle, MapViewProps } from './MapViewProps';
+import type { SurfaceHandle } from './SurfaceProps';
+
+const FOLLOW_EVERY_MS = 150;
+/** Stands in until the view has been laid out. */
+const PHONE: Size = { width: 360, height: 360 };
+
+export interface Viewport {
+  camera: Camera;
+  size?: Size;
+}
+
+export interface CameraControl {
+  viewport: StoreApi<Viewport>;
+  handle: MapHandle;
+  resize(size: Size): void;
+  /** From here on the surface has the true camera. Until then it is the last one asked for. */
+  attach(surface: SurfaceHandle): void;
+  detach(): void;
+  /** The surface has moved. */
+  follow(): void;
+}
+
+export function cameraControl(start: MapViewProps['start']): CameraControl {
+  const first = (size: Size): Camera => ('centre' in start ? start : cameraFitting(start, size));
+  const viewport = createStore<Viewport>(() => ({ camera: first(PHONE) }));
+  const now = (): Required<Viewport> => ({ size: PHONE, ...viewport.getState() });
+  let surface: SurfaceHandle | undefined;
+  let jumps = 0;
+
+  function jumpTo(camera: Camera): void {
+    jumps++;
+    viewport.setState({ camera });
+    surface?.jumpTo(camera);
+  }
+
+  const readCamera = async (): Promise<Camera> => surface?.read() ?? now().camera;
+
+  const follow = throttle(async () => {
+    const jumpsBefore = jumps;
+    // A native map rejects while it is being taken down.
+    const camera = await readCamera().catch(() => now().camera);
+    if (jumps === jumpsBefore && !isEqual(camera, now().camera)) viewport.setState({ camera });
+  }, FOLLOW_EVERY_MS);
+
+  const centreOn: MapHandle['centreOn'] = (centre, metresPerDp = now().camera.metresPerDp) =>
+    jumpTo(cameraAt(centre, zoomOf({ centre, metresPerDp })));
+
+  return {
+    viewport,
+    follow: () => void follow(),
+    handle: {
+      readCamera,
+      centreOn,
+      fit: (positions) => jumpTo(cameraFitting(positions, now().size)),
+      reveal(position) {
+        if (!isWellInView(position, now().camera, now().size)) centreOn(position);
+      },
+      zoomBy: (steps) => centreOn(now().camera.centre, now().camera.metresPerDp / 2 ** steps),
+    },
+    resize(size) {
+      // A screen beneath another has no size in a browser.
+      if (size.width === 0 || size.height === 0) return;
+      const isUntouched = jumps === 0 && !viewport.getState().size;
+      viewport.setState(isUntouched ? { size, camera: first(size) } : { size });
+    },
+    attach(ready) {
+      surface = ready;
+      jumpTo(now().camera);
+    },
+    detach() {
+      surface = undefined;
+      follow.cancel();
+    },
+  };
+}

@@ -1,0 +1,80 @@
+import isEqual from 'lodash/isEqual';
+import { memo, useState, type CSSProperties, type ReactElement } from 'react';
+import type { Xy } from '@/drawing/shapes';
+import { screenOf } from '../camera';
+import type { MapPoint } from '../MapViewProps';
+import { PhoneMarker, PointMarker } from '../PointMarker';
+import type { SurfaceProps } from '../SurfaceProps';
+import { usePointerDrag } from './usePointerDrag';
+
+const SameMarker = memo(PointMarker, isEqual);
+
+const placedAt = ([x, y]: Xy): CSSProperties => ({
+  position: 'absolute',
+  left: 0,
+  top: 0,
+  transform: `translate(-50%, -50%) translate(${x}px, ${y}px)`,
+  pointerEvents: 'none',
+  userSelect: 'none',
+});
+
+const grip: CSSProperties = {
+  padding: 10,
+  cursor: 'grab',
+  pointerEvents: 'auto',
+  touchAction: 'none',
+};
+
+interface DraggableProps {
+  point: MapPoint;
+  at: Xy;
+  onDrop(at: Xy): void;
+  onTap(): void;
+}
+
+function Draggable({ point, at, onDrop, onTap }: DraggableProps): ReactElement {
+  const [by, setBy] = useState<Xy>([0, 0]);
+  const moved = ([x, y]: Xy): Xy => [at[0] + x, at[1] + y];
+  const drag = usePointerDrag({
+    onTap,
+    onMove: setBy,
+    onDrop(dropped) {
+      setBy([0, 0]);
+      onDrop(moved(dropped));
+    },
+  });
+  return (
+    <div {...drag} style={{ ...placedAt(moved(by)), ...grip }}>
+      <SameMarker point={point} />
+    </div>
+  );
+}
+
+/** Laid over either of the browser's maps. Taps go through, to the map beneath. */
+export function DomMarkers(props: SurfaceProps): ReactElement {
+  const { toXy, toPosition } = screenOf(props.camera, props.size);
+  return (
+    <>
+      {props.phone && (
+        <div style={placedAt(toXy(props.phone))}>
+          <PhoneMarker />
+        </div>
+      )}
+      {[...props.markers].reverse().map((point) =>
+        point.draggable ? (
+          <Draggable
+            key={point.id}
+            point={point}
+            at={toXy(point.position)}
+            onDrop={(at) => props.onDrag(point.id, toPosition(at))}
+            onTap={() => props.onTap(point.position)}
+          />
+        ) : (
+          <div key={point.id} style={placedAt(toXy(point.position))}>
+            <SameMarker point={point} />
+          </div>
+        ),
+      )}
+    </>
+  );
+}

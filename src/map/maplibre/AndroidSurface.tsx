@@ -1,0 +1,138 @@
+import {
+  Camera,
+  GeoJSONSource,
+  Layer,
+  Map as MapLibre,
+  Marker,
+  RasterSource,
+  VectorSource,
+  ViewAnnotation,
+  type CameraRef,
+  type LayerProps,
+  type MapRef,
+} from '@maplibre/maplibre-react-native';
+import isEqual from 'lodash/isEqual';
+import { memo, useRef, useState, type ReactElement } from 'react';
+import { cameraAt, MAX_ZOOM, MIN_ZOOM } from '../camera';
+import type { MapPoint } from '../MapViewProps';
+import { DragHandle, PhoneMarker, PointMarker } from '../PointMarker';
+import type { SurfaceProps } from '../SurfaceProps';
+import { baseStyle, lngLatOf, positionOf, stopAt, type Part } from './baseStyle';
+import { useParts } from './useParts';
+
+const mapStyle = JSON.stringify(baseStyle);
+
+const PartView = memo(function PartView({ part }: { part: Part }): ReactElement {
+  const { id, source } = part;
+  const layers = part.layers.map((layer) => (
+    <Layer key={layer.id} {...(layer as LayerProps)} beforeId={part.slot} />
+  ));
+  if (source.type === 'geojson') {
+    return (
+      <GeoJSONSource id={id} data={source.data} maxzoom={source.maxzoom}>
+        {layers}
+      </GeoJSONSource>
+    );
+  }
+  if (source.type === 'vector')
+    return (
+      <VectorSource id={id} url={source.url}>
+        {layers}
+      </VectorSource>
+    );
+  return (
+    <RasterSource id={id} tiles={source.tiles} tileSize={source.tileSize} maxzoom={source.maxzoom}>
+      {layers}
+    </RasterSource>
+  );
+});
+
+const PointView = memo(function PointView(props: {
+  point: MapPoint;
+  onTap: SurfaceProps['onTap'];
+}): ReactElement {
+  return (
+    // A marker takes the tap from the map, and reports where the finger was.
+    <Marker
+      lngLat={lngLatOf(props.point.position)}
+      onPress={(event) => {
+        event.stopPropagation();
+        props.onTap(positionOf(event.nativeEvent.lngLat));
+      }}
+    >
+      <PointMarker point={props.point} />
+    </Marker>
+  );
+}, isEqual);
+
+export function AndroidSurface(props: SurfaceProps): ReactElement {
+  const { markers, phone, onTap, onMove } = props;
+  const map = useRef<MapRef>(null);
+  const camera = useRef<CameraRef>(null);
+  const [initialViewState] = useState(() => stopAt(props.camera));
+  // A dragged annotation stays where it was dropped, until it is made anew.
+  const [drags, setDrags] = useState(0);
+  const parts = useParts(props);
+
+  function onLoaded(): void {
+    props.onReady({
+      async read() {
+        const { center, zoom } = await map.current!.getViewState();
+        return cameraAt(positionOf(center), zoom);
+      },
+      jumpTo: (to) => camera.current?.jumpTo(stopAt(to)),
+    });
+  }
+
+  return (
+    <MapLibre
+      ref={map}
+      mapStyle={mapStyle}
+      // A surface view shows through the screens that slide over it.
+      androidView="texture"
+      touchRotate={false}
+      touchPitch={false}
+      doubleTapZoom={false}
+      attribution={false}
+      logo={false}
+      compass={false}
+      onDidFinishLoadingStyle={onLoaded}
+      onRegionIsChanging={onMove}
+      onRegionDidChange={onMove}
+      onPress={({ nativeEvent }) => onTap(positionOf(nativeEvent.lngLat))}
+    >
+      <Camera
+        ref={camera}
+        initialViewState={initialViewState}
+        minZoom={MIN_ZOOM}
+        maxZoom={MAX_ZOOM}
+      />
+      {parts.map((part) => (
+        <PartView key={part.id} part={part} />
+      ))}
+      {phone && (
+        <Marker lngLat={lngLatOf(phone)}>
+          <PhoneMarker />
+        </Marker>
+      )}
+      {markers.map((point) => (
+        <PointView key={point.id} point={point} onTap={onTap} />
+      ))}
+      {markers
+        .filter((point) => point.draggable)
+        .map(({ id, position }) => (
+          <ViewAnnotation
+            key={`${id}/${drags}`}
+            draggable
+            lngLat={lngLatOf(position)}
+            onDragEnd={({ nativeEvent }) => {
+              setDrags(drags + 1);
+              props.onDrag(id, positionOf(nativeEvent.lngLat));
+            }}
+          >
+            <DragHandle />
+          </ViewAnnotation>
+        ))}
+    </MapLibre>
+  );
+}

@@ -1,0 +1,53 @@
+import Locate from 'lucide-react-native/icons/locate';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { GpsStatus } from '@/device/location/gpsStatus';
+import { gpsTexts } from '@/i18n/texts/gps';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { box, colour, space } from '@/ui/tokens';
+import { useTexts } from '@/ui/useTexts';
+
+/** Rounded up, so that it never promises more than the phone does, and 10.2 is not shown as 10. */
+export const accuracyText = (accuracyM: number): string => `±${Math.ceil(accuracyM)} m`;
+
+export function GpsBadge({ status }: { status: GpsStatus }): ReactElement {
+  const t = useTexts(gpsTexts);
+  const hasFix = status.kind === 'fix';
+  const accuracyM = hasFix ? status.fix.accuracyM : undefined;
+  const words = !hasFix ? t.badge[status.kind] : accuracyM ? accuracyText(accuracyM) : t.unknown;
+  return (
+    <View
+      testID="gps-badge"
+      accessible
+      role="group"
+      aria-label={t.spoken(words)}
+      style={[styles.badge, (!hasFix || status.weak) && styles.marked]}
+    >
+      <Icon
+        glyph={hasFix ? LocateFixed : status.kind === 'searching' ? Locate : LocateOff}
+        tone="ink"
+        size={20}
+      />
+      <Text variant={accuracyM ? 'figure' : 'strong'} maxFontSizeMultiplier={1.4}>
+        {words}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    ...box,
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+  },
+  marked: { backgroundColor: colour.marker },
+});
