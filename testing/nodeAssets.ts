@@ -1,17 +1,15 @@
 import { openNodeFile } from './nodeFiles';
 
-const font = (family, weight, name) =>
-  `node_modules/@expo-google-fonts/${family}/${weight}/${name}_${weight}.ttf`;
-
 /**
  * The bundled files of a fresh clone, whether or not a street level has been built in this one.
  * `streets` is the path of a street file to add.
  */
 export function nodeAssets({ streets } = {}) {
   const paths = {
-    sans: font('ibm-plex-sans', '400Regular', 'IBMPlexSans'),
-    sansBold: font('ibm-plex-sans', '600SemiBold', 'IBMPlexSans'),
-    mono: font('ibm-plex-mono', '400Regular', 'IBMPlexMono'),
+    sans: 'node_modules/@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf',
+    sansBold:
+      'node_modules/@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf',
+    mono: 'node_modules/@expo-google-fonts/ibm-plex-mono/400Regular/IBMPlexMono_400Regular.ttf',
     overview: 'assets/basemap/overview.db',
     streets,
   };
