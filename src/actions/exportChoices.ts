@@ -1,0 +1,35 @@
+import type { CsvDialect } from '@/exchange/csv';
+import { norwegianZone, utmZoneAt, type UtmZone } from '@/exchange/utmZone';
+import type { Language } from '@/i18n/language';
+import { layoutOf } from '@/trench/layout';
+import type { TrenchRecords } from '@/trench/records';
+import type { CoreState } from './Core';
+import { preferenceIn, type Preference } from './preferences';
+
+/** Unset, the dialect follows the language. */
+export const csvDialectPreference: Preference<CsvDialect | undefined> = {
+  key: 'csvDialect',
+  fallback: undefined,
+};
+
+/** Unset, the zone follows the county. */
+export function utmZonePreference(trenchId: string): Preference<number | undefined> {
+  return { key: `${trenchId}/utmZone`, fallback: undefined };
+}
+
+export function csvDialectOf(state: CoreState, language: Language): CsvDialect {
+  return preferenceIn(state, csvDialectPreference) ?? (language === 'nb' ? 'semicolon' : 'comma');
+}
+
+/** The zone where the trench begins. */
+export function ownZoneOf(records: TrenchRecords): UtmZone {
+  const start = layoutOf(records).points[0] ?? records.areas[0]?.corners[0];
+  return start ? utmZoneAt(start) : norwegianZone(32);
+}
+
+/** The trench's own zone, unless the user has picked another of Norway's. */
+export function utmZoneOf(state: CoreState, records: TrenchRecords): UtmZone {
+  const own = ownZoneOf(records);
+  const picked = preferenceIn(state, utmZonePreference(records.trench.id));
+  return picked && own.inNorway ? norwegianZone(picked) : own;
+}

@@ -1,0 +1,49 @@
+import { toCsv } from '@/exchange/csv';
+import { toDxf } from '@/exchange/dxf';
+import { exportFileName } from '@/exchange/fileName';
+import { toGeoJson } from '@/exchange/geojson';
+import { toKml } from '@/exchange/kml';
+import type { Language } from '@/i18n/language';
+import { writeFile } from '@/storage/storeFile';
+import type { Progress } from '@/trench/Progress';
+import type { TrenchRecords } from '@/trench/records';
+import type { Core } from './Core';
+import { csvDialectOf, utmZoneOf } from './exportChoices';
+
+/** A file in `outbox/`, ready to be shared. */
+export interface Exported {
+  path: string;
+  fileName: string;
+  mimeType: string;
+}
+
+/** Each is also the file's extension. */
+export const dataFormats = ['csv', 'geojson', 'kml', 'dxf'] as const;
+export type DataFormat = (typeof dataFormats)[number];
+
+const mimeTypes: Record<DataFormat, string> = {
+  csv: 'text/csv',
+  geojson: 'application/geo+json',
+  kml: 'application/vnd.google-earth.kml+xml',
+  dxf: 'image/vnd.dxf',
+};
+
+/** Writes the trench's data as one file. It needs no subscription. */
+export async function exportData(
+  core: Core,
+  records: TrenchRecords,
+  { format, language }: { format: DataFormat; language: Language },
+  progress: Progress,
+): Promise<Exported> {
+  const state = core.state.getState();
+  const text = await {
+    csv: () => toCsv(records, csvDialectOf(state, language), progress),
+    geojson: () => toGeoJson(records, language, progress),
+    kml: () => toKml(records, language, progress),
+    dxf: () => toDxf(records, { language, zone: utmZoneOf(state, records) }, progress),
+  }[format]();
+  await progress(1);
+  const path = `outbox/${core.newId()}.${format}`;
+  await writeFile(core.files, path, new TextEncoder().encode(text));
+  return { path, fileName: exportFileName(records.trench, format), mimeType: mimeTypes[format] };
+}

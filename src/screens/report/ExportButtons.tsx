@@ -1,0 +1,101 @@
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
+import Earth from 'lucide-react-native/icons/earth';
+import FolderArchive from 'lucide-react-native/icons/folder-archive';
+import Sheet from 'lucide-react-native/icons/sheet';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { HandoverOptions } from '@/actions/exportEverything';
+import type { DataFormat } from '@/actions/exports';
+import { shareFile } from '@/device/share';
+import { exportTexts } from '@/i18n/texts/exports';
+import type { TrenchRecords } from '@/trench/records';
+import { Button } from '@/ui/Button';
+import type { Glyph } from '@/ui/Icon';
+import { confirm } from '@/ui/messages';
+import { Section } from '@/ui/Section';
+import { Across, Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { useLanguage, useTexts } from '@/ui/useTexts';
+import { JobProgress } from '../shared/JobProgress';
+import { useCore } from '../shared/useCore';
+import { useJob } from '../shared/useJob';
+import { ExportChoices } from './ExportChoices';
+
+const icons: Record<DataFormat, Glyph> = {
+  csv: Sheet,
+  geojson: Waypoints,
+  kml: Earth,
+  dxf: DraftingCompass,
+};
+
+interface Props {
+  records: TrenchRecords;
+  makePdf: HandoverOptions['makePdf'];
+}
+
+/** Every way out for a trench but the PDF alone. None needs a subscription. */
+export function ExportButtons({ records, makePdf }: Props): ReactElement {
+  const core = useCore();
+  const t = useTexts(exportTexts);
+  const language = useLanguage();
+  const [dataJob, handoverJob] = [useJob(), useJob()];
+  const busy = dataJob.fraction !== undefined || handoverJob.fraction !== undefined;
+
+  const shareData = (format: DataFormat): Promise<void> =>
+    dataJob.run(async (progress) => {
+      const { exportData } = await import('@/actions/exports');
+      const file = await exportData(core, records, { format, language }, progress);
+      await shareFile(file.path, file);
+    });
+
+  const shareEverything = (): Promise<void> =>
+    handoverJob.run(async (progress) => {
+      const { exportEverything } = await import('@/actions/exportEverything');
+      const file = await exportEverything(core, records, { language, makePdf }, progress);
+      const { missing } = file;
+      const question = { title: t.missing(missing.length), text: t.leftOut(missing) };
+      if (missing.length > 0 && !(await confirm({ ...question, confirmLabel: t.shareAnyway })))
+        return;
+      await shareFile(file.path, file);
+    });
+
+  return (
+    <Stack gap="m">
+      <Section title={t.handOver}>
+        <Text variant="small" tone="pencil">
+          {t.everythingHolds}
+        </Text>
+        <Button
+          label={t.everything}
+          icon={FolderArchive}
+          disabled={busy}
+          onPress={shareEverything}
+        />
+        <JobProgress job={handoverJob} label={t.working} />
+      </Section>
+      <Section title={t.dataFiles}>
+        <Text variant="small" tone="pencil">
+          {t.usedFor}
+        </Text>
+        <Across>
+          {(Object.keys(icons) as DataFormat[]).map((format) => (
+            <Button
+              key={format}
+              label={t.share[format]}
+              icon={icons[format]}
+              disabled={busy}
+              grow
+              style={styles.format}
+              onPress={() => shareData(format)}
+            />
+          ))}
+        </Across>
+        <JobProgress job={dataJob} label={t.working} />
+        <ExportChoices records={records} />
+      </Section>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ format: { minWidth: '45%' } });

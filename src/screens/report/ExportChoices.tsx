@@ -1,0 +1,50 @@
+import union from 'lodash/union';
+import type { ReactElement } from 'react';
+import {
+  csvDialectOf,
+  csvDialectPreference,
+  ownZoneOf,
+  utmZoneOf,
+  utmZonePreference,
+} from '@/actions/exportChoices';
+import { savePreference } from '@/actions/preferences';
+import { mainlandZones } from '@/exchange/utmZone';
+import { exportTexts } from '@/i18n/texts/exports';
+import type { TrenchRecords } from '@/trench/records';
+import { Choices, choicesOf } from '@/ui/Choices';
+import { useLanguage, useTexts } from '@/ui/useTexts';
+import { useAction } from '../shared/useAction';
+import { useCore, useCoreState } from '../shared/useCore';
+
+export function ExportChoices({ records }: { records: TrenchRecords }): ReactElement {
+  const core = useCore();
+  const t = useTexts(exportTexts);
+  const language = useLanguage();
+  const { run } = useAction();
+  const dialect = useCoreState((state) => csvDialectOf(state, language));
+  const zone = useCoreState((state) => utmZoneOf(state, records).number);
+  const own = ownZoneOf(records);
+  return (
+    <>
+      <Choices
+        label={t.dialect}
+        choices={choicesOf(t.dialects)}
+        value={dialect}
+        onChange={(value) => run(() => savePreference(core, csvDialectPreference, value))}
+      />
+      {own.inNorway && (
+        <Choices
+          label={t.zone}
+          choices={union(mainlandZones, [own.number]).map((value) => ({
+            value,
+            label: t.zoneName(value),
+          }))}
+          value={zone}
+          onChange={(value) =>
+            run(() => savePreference(core, utmZonePreference(records.trench.id), value))
+          }
+        />
+      )}
+    </>
+  );
+}
