@@ -4,6 +4,8 @@ import path from 'node:path';
 import { v7 } from 'uuid';
 import { openCore } from '@/actions/Core';
 import { entitlementPreference, savePreference } from '@/actions/preferences';
+import { standIn } from '@/subscription/standIn';
+import { nodeAssets } from './nodeAssets';
 import { nodeFiles } from './nodeFiles';
 import { nodeSql } from './nodeSql';
 
@@ -22,6 +24,14 @@ export function testDevices(folder) {
   return {
     sql: nodeSql(path.join(folder, 'trenches.db')),
     files: nodeFiles(folder),
+    // The encoder is a native module, loaded only by the tests that use it.
+    images: {
+      toJpeg: async (...request) =>
+        (await import('./nodeImages')).nodeImages(folder).toJpeg(...request),
+    },
+    assets: nodeAssets(),
+    store: standIn(),
+    appVersion: '1.0.0',
     now: () => new Date((nowMs += 1000)).toISOString(),
     newId: () => v7(),
   };

@@ -1,6 +1,9 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Words } from '@/i18n/language';
 import { queued, type Database } from '@/storage/Database';
+import type { Assets } from '@/storage/Assets';
+import type { Images } from '@/storage/Images';
+import type { EntitlementProvider } from '@/subscription/EntitlementProvider';
 import type { Files } from '@/storage/Files';
 import { migrate } from '@/storage/migrate';
 import { selectPreferences } from '@/storage/preferenceRows';
@@ -11,6 +14,10 @@ import type { TrenchRecords } from '@/trench/records';
 export interface Devices {
   sql: Sql;
   files: Files;
+  images: Images;
+  assets: Assets;
+  store: EntitlementProvider;
+  appVersion: string;
   /** ISO 8601, in UTC. */
   now(): string;
   /** A UUID that sorts after those before it. */

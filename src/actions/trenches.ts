@@ -1,11 +1,11 @@
-import isEmpty from 'lodash/isEmpty';
 import { say } from '@/i18n/language';
 import { stepTexts } from '@/i18n/texts/steps';
 import { inTransaction } from '@/storage/Database';
 import { writePreference } from '@/storage/preferenceRows';
 import { deleteTrenchRows } from '@/storage/trenchRows';
+import { limits } from '@/trench/limits';
 import { emptyTables, type TrenchRecords } from '@/trench/records';
-import { trenchSchema, type Trench } from '@/trench/schema';
+import { trenchSchema, type Firm, type Trench } from '@/trench/schema';
 import type { Core } from './Core';
 import { firmPreference, readPreference } from './preferences';
 import { loadTrench } from './readTrench';
@@ -17,13 +17,21 @@ export type TrenchDetails = Pick<
   'name' | 'purpose' | 'note' | 'jobRef' | 'address' | 'propertyNo' | 'firm'
 >;
 
+/** Settings keeps the firm as it was typed. A line that it marks as too long is left out. */
+function firmFromSettings(core: Core): Firm | undefined {
+  const lines = Object.entries(readPreference(core, firmPreference))
+    .map(([name, text = '']) => [name, text.trim()] as const)
+    .filter(([, text]) => text && text.length <= limits.labelChars);
+  return lines.length ? Object.fromEntries(lines) : undefined;
+}
+
 export function createTrench(core: Core, details: TrenchDetails): Promise<TrenchRecords> {
   return core.database(async (sql) => {
     requireEntitlement(core);
-    const [now, firm] = [core.now(), readPreference(core, firmPreference)];
+    const now = core.now();
     const trench = trenchSchema.parse({
-      firm: isEmpty(firm) ? undefined : firm,
       ...details,
+      firm: details.firm ?? firmFromSettings(core),
       id: core.newId(),
       status: 'open',
       createdAt: now,

@@ -1,20 +1,31 @@
 import type { ReactElement, ReactNode } from 'react';
+import { controlTexts } from '@/i18n/texts/controls';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useTexts } from './useTexts';
 
 export interface FieldProps {
   label: string;
+  optional?: boolean;
+  hint?: string;
   error?: string;
 }
 
 /** A control with its label above and its error below. */
 export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
+  const t = useTexts(controlTexts);
   return (
     <Stack gap="xs">
       <Text variant="label" tone="pencil">
         {props.label}
+        {props.optional && <Text variant="small" tone="pencil">{` (${t.optional})`}</Text>}
       </Text>
       {props.children}
+      {!!props.hint && (
+        <Text variant="small" tone="pencil">
+          {props.hint}
+        </Text>
+      )}
       {!!props.error && (
         <Text role="alert" aria-live="assertive" variant="strong" tone="red">
           {props.error}

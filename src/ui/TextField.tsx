@@ -40,7 +40,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const figure = ['whole', 'decimal', 'signed'].includes(keypad);
   const variant = props.large ? 'bigFigure' : figure ? 'figure' : 'body';
   return (
-    <Field label={label} error={error}>
+    <Field label={label} optional={props.optional} hint={props.hint} error={error}>
       <View style={[styles.box, focused && styles.focused, !!error && styles.wrong]}>
         <TextInput
           aria-label={label}

@@ -31,7 +31,7 @@ interface Props<Input, Saved> {
   /** The words that confirm the save. */
   saved?: string | ((result: Saved) => string);
   /** A second way to save, that goes on to something else. */
-  saveAnd?: Pick<ButtonProps, 'label' | 'icon'> & { next(input: Input): void };
+  saveAnd?: Pick<ButtonProps, 'label' | 'icon'> & { next(input: NoInfer<Input>): void };
   deletable?: Deletable;
   /** Where Back leads when nothing is behind. */
   parentPath: string;

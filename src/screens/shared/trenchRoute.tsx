@@ -1,5 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import type { LoadedTrench } from '@/actions/Core';
 import { refusalTexts } from '@/i18n/texts/refusals';
 import { useTexts } from '@/ui/useTexts';
@@ -14,12 +14,19 @@ export interface TrenchScreenProps extends LoadedTrench {
 
 /** Makes a route of a screen that shows one trench. */
 export function trenchRoute(Shown: ComponentType<TrenchScreenProps>): ComponentType {
+  // A screen that lies beneath another catches up when it is next in front.
+  const Resting = memo(
+    (props: TrenchScreenProps & { covered: boolean }) => <Shown {...props} />,
+    (before, next) => before.covered && next.covered,
+  );
+  Resting.displayName = 'Resting';
   return function TrenchRoute(): ReactElement | null {
     const { id, ...params } = useLocalSearchParams<{ id: string } & PageParams>();
     const trench = useTrench(id);
+    const focused = useIsFocused();
     const t = useTexts(refusalTexts);
     if (trench === 'loading') return null;
     if (trench === 'missing') return <Gone message={t.trenchGone} />;
-    return <Shown key={id} {...trench} params={params} />;
+    return <Resting key={id} {...trench} params={params} covered={!focused} />;
   };
 }

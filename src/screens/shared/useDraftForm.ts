@@ -1,8 +1,11 @@
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import { useState } from 'react';
 import type * as z from 'zod';
 import { readPreference, savePreference, type Preference } from '@/actions/preferences';
+import type { Trench } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
+import { trenchPath, type PageParams, type TrenchPage } from './routes';
 import { describeIssue } from './typed';
 import { useCore, usePreference } from './useCore';
 
@@ -42,14 +45,27 @@ interface Options<Values, Result> {
   name: string;
   place?: DraftPlace;
   initial: Values;
+  /** Fields whose starting value is kept with a draft, as it may be another the next time. */
+  pinned?: (keyof Values)[];
   schema: z.ZodType<Result, unknown>;
+}
+
+/** Names the draft of a form after the form's address in a trench. */
+export function draftOf(
+  trench: Trench,
+  title: string,
+  page: TrenchPage,
+  params?: PageParams,
+): { owner: string; name: string; place: DraftPlace } {
+  const path = trenchPath(trench.id, page, params);
+  return { owner: trench.id, name: path, place: { path, title: `${title}, ${trench.name}` } };
 }
 
 /** A form whose every keystroke is stored, so that Back, a kill or a dead battery loses nothing. */
 export function useDraftForm<Values extends object, Result>(
   options: Options<Values, Result>,
 ): DraftForm<Values, Result> {
-  const { owner = '', name, place, initial, schema } = options;
+  const { owner = '', name, place, initial, pinned = [], schema } = options;
   const core = useCore();
   const language = useLanguage();
   const preference: Preference<Draft<Values> | undefined> = {
@@ -66,10 +82,11 @@ export function useDraftForm<Values extends object, Result>(
     void savePreference(core, preference, next).catch(() => undefined);
 
   function set(changes: Partial<Values>): void {
-    const differing = Object.entries({ ...latest(), ...changes }).filter(
+    const next = { ...latest(), ...changes };
+    const differing = Object.entries(next).filter(
       ([field, value]) => !isEqual(value, initial[field as keyof Values]),
     );
-    const typed = Object.fromEntries(differing) as Partial<Values>;
+    const typed = { ...pick(next, pinned), ...Object.fromEntries(differing) } as Partial<Values>;
     store(differing.length ? { typed, place } : undefined);
   }
 

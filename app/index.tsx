@@ -1,0 +1,1 @@
+export { TrenchListScreen as default } from '@/screens/trenchList/TrenchListScreen';

@@ -1,0 +1,1 @@
+export { NewTrenchScreen as default } from '@/screens/details/NewTrenchScreen';

@@ -1,0 +1,4 @@
+import { DepthScreen } from '@/screens/depths/DepthScreen';
+import { trenchRoute } from '@/screens/shared/trenchRoute';
+
+export default trenchRoute(DepthScreen);

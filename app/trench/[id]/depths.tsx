@@ -1,0 +1,4 @@
+import { DepthsScreen } from '@/screens/depths/DepthsScreen';
+import { trenchRoute } from '@/screens/shared/trenchRoute';
+
+export default trenchRoute(DepthsScreen);

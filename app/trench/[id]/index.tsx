@@ -1,0 +1,4 @@
+import { OverviewScreen } from '@/screens/overview/OverviewScreen';
+import { trenchRoute } from '@/screens/shared/trenchRoute';
+
+export default trenchRoute(OverviewScreen);

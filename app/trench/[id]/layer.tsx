@@ -1,0 +1,4 @@
+import { LayerScreen } from '@/screens/backfill/LayerScreen';
+import { trenchRoute } from '@/screens/shared/trenchRoute';
+
+export default trenchRoute(LayerScreen);

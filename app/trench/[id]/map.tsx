@@ -1,0 +1,4 @@
+import { MapScreen } from '@/screens/map/MapScreen';
+import { trenchRoute } from '@/screens/shared/trenchRoute';
+
+export default trenchRoute(MapScreen);

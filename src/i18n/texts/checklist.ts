@@ -1,0 +1,46 @@
+import { defineTexts } from '../language';
+
+export const checklistTexts = defineTexts(
+  {
+    title: 'Before backfilling',
+    progress: (done: number, all: number) => `${done} of ${all}`,
+    meaning: 'A tick means only “recorded”.',
+    recorded: (count: number) => `${count} recorded`,
+    nothing: 'Nothing recorded',
+    item: {
+      line: 'Line with two or more points',
+      water: 'Water pipe',
+      sewer: 'Sewer pipe',
+      drain: 'Drain',
+      cable: 'Cable or duct',
+      fall: 'Fall',
+      warningTape: 'Warning tape',
+      connection: 'Connection',
+      chamber: 'Chamber',
+      depth: 'Depth',
+      photo: 'Photo',
+      backfill: 'Backfill layer',
+    },
+  },
+  {
+    title: 'Før gjenfylling',
+    progress: (done, all) => `${done} av ${all}`,
+    meaning: 'En hake betyr bare «registrert».',
+    recorded: (count) => `${count} registrert`,
+    nothing: 'Ingenting registrert',
+    item: {
+      line: 'Trasé med minst to punkter',
+      water: 'Vannledning',
+      sewer: 'Spillvannsledning',
+      drain: 'Drensledning',
+      cable: 'Kabel eller trekkerør',
+      fall: 'Fall',
+      warningTape: 'Varselbånd',
+      connection: 'Tilkobling',
+      chamber: 'Kum',
+      depth: 'Dybde',
+      photo: 'Bilde',
+      backfill: 'Gjenfyllingslag',
+    },
+  },
+);

@@ -1,0 +1,62 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { moveLayer } from '@/actions/records';
+import { formTexts } from '@/i18n/texts/forms';
+import { terms } from '@/i18n/texts/terms';
+import { layersOf, type TrenchRecords } from '@/trench/records';
+import { IconButton } from '@/ui/Button';
+import { Row } from '@/ui/Row';
+import { Tag } from '@/ui/Tag';
+import { space } from '@/ui/tokens';
+import { useTexts } from '@/ui/useTexts';
+import { openPage } from '../shared/routes';
+import { useCore } from '../shared/useCore';
+import { useRecording } from '../shared/useRecording';
+
+/** The layers as they lie: the top one first. */
+export function LayerList({ records }: { records: TrenchRecords }): ReactElement {
+  const trenchId = records.trench.id;
+  const core = useCore();
+  const t = useTexts(formTexts).layer;
+  const { field } = useTexts(terms);
+  const { entitled, record } = useRecording(records);
+  const layers = layersOf(records);
+  const rows = layers.map(({ id, material, thicknessCm, compaction, warningTape }, index) => (
+    <View key={id} style={styles.layer}>
+      <View style={styles.words}>
+        <Row
+          leading={<Tag label={String(index + 1)} />}
+          title={material}
+          details={[`${thicknessCm} cm`, compaction, warningTape && field.warningTape]}
+          onPress={() => openPage(trenchId, 'layer', { record: id })}
+        />
+      </View>
+      <IconButton
+        icon={ArrowUp}
+        label={t.moveUp(index + 1)}
+        disabled={!entitled || index === layers.length - 1}
+        onPress={() => record(() => moveLayer(core, trenchId, id, 'up'))}
+      />
+      <IconButton
+        icon={ArrowDown}
+        label={t.moveDown(index + 1)}
+        disabled={!entitled || index === 0}
+        onPress={() => record(() => moveLayer(core, trenchId, id, 'down'))}
+      />
+    </View>
+  ));
+  return <View>{rows.reverse()}</View>;
+}
+
+const styles = StyleSheet.create({
+  layer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.xs,
+  },
+  words: { flexGrow: 1, flexBasis: 200 },
+});

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { createTrench } from '@/actions/trenches';
+import { trenchTexts } from '@/i18n/texts/trenches';
+import { useTexts } from '@/ui/useTexts';
+import { FormScreen } from '../shared/FormScreen';
+import { openPage, trenchPath } from '../shared/routes';
+import { useCore } from '../shared/useCore';
+import { useDraftForm } from '../shared/useDraftForm';
+import { DetailsFields } from './DetailsFields';
+import { detailsForm, detailsValues } from './detailsForm';
+
+export function NewTrenchScreen(): ReactElement {
+  const core = useCore();
+  const t = useTexts(trenchTexts);
+  const form = useDraftForm({
+    name: 'new',
+    place: { path: '/new', title: t.newTrench },
+    initial: detailsValues({}),
+    schema: detailsForm,
+  });
+  return (
+    <FormScreen
+      title={t.newTrench}
+      form={form}
+      saveLabel={t.create}
+      saved={t.created}
+      save={(details) => createTrench(core, details)}
+      parentPath="/"
+      onSaved={({ trench }) => {
+        // The overview goes beneath the map, so that Back leads there.
+        router.replace(trenchPath(trench.id));
+        openPage(trench.id, 'map');
+      }}
+    >
+      <DetailsFields form={form} />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,95 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { formTexts } from '@/i18n/texts/forms';
+import { terms } from '@/i18n/texts/terms';
+import { layoutOf, routeOf } from '@/trench/layout';
+import { lineName } from '@/trench/names';
+import type { TrenchRecords } from '@/trench/records';
+import { Button } from '@/ui/Button';
+import { Choices, choicesOf } from '@/ui/Choices';
+import { Section } from '@/ui/Section';
+import { Stack } from '@/ui/Stack';
+import { TextField } from '@/ui/TextField';
+import { useLanguage } from '@/ui/useTexts';
+import { PointPicker } from '../shared/PointPicker';
+import { listIn } from '../shared/listIn';
+import type { DraftForm } from '../shared/useDraftForm';
+import { BETWEEN, type InstallationValues } from './installationForm';
+
+const fallUnits = { percent: '%', permille: '‰', ratio: '1:n' };
+
+interface Props {
+  records: TrenchRecords;
+  form: DraftForm<InstallationValues, unknown>;
+}
+
+function Changes({ records, form }: Props): ReactElement | null {
+  const language = useLanguage();
+  const t = formTexts[language].installation;
+  const { extent, ...ends } = form.values;
+  const route = [...new Set(routeOf(records, { ...ends, wholeLineId: extent }))];
+  const changes = listIn(form, 'changes');
+  if (route.length === 0 && changes.rows.length === 0) return null;
+  return (
+    <Section title={terms[language].field.changes}>
+      {changes.rows.map(({ field, remove }, index) => (
+        <Stack key={index}>
+          <PointPicker
+            label={t.changeAt(index + 1)}
+            records={records}
+            among={route}
+            {...field('pointId')}
+          />
+          <TextField keypad="note" label={t.change(index + 1)} {...field('note')} />
+          <Button kind="quiet" icon={X} label={t.removeChange(index + 1)} onPress={remove} />
+        </Stack>
+      ))}
+      <Button
+        icon={Plus}
+        label={t.addChange}
+        onPress={() => changes.add({ pointId: '', note: '' })}
+      />
+    </Section>
+  );
+}
+
+/** What a pipe or cable has that a part at a point has not. */
+export function LinearFields({ records, form }: Props): ReactElement {
+  const language = useLanguage();
+  const t = formTexts[language].installation;
+  const { field, warningTape, wholeLine } = terms[language];
+  const { lines, points } = layoutOf(records);
+  const extents = lines.map(({ line }) => ({
+    value: line.id,
+    label: lines.length === 1 ? wholeLine : t.wholeOf(lineName(line, language)),
+  }));
+  if (points.length >= 2) extents.push({ value: BETWEEN, label: t.between });
+  return (
+    <>
+      <Stack>
+        <TextField
+          optional
+          keypad="decimal"
+          label={field.fall}
+          unit={fallUnits[form.values.fallUnit]}
+          {...form.field('fall')}
+        />
+        <Choices label={t.fallUnit} choices={choicesOf(fallUnits)} {...form.field('fallUnit')} />
+      </Stack>
+      <Choices
+        label={field.warningTape}
+        choices={choicesOf(warningTape)}
+        {...form.field('warningTape')}
+      />
+      <Choices label={t.extent} choices={extents} {...form.field('extent')} />
+      {form.values.extent === BETWEEN && (
+        <>
+          <PointPicker label={field.fromPoint} records={records} {...form.field('fromPointId')} />
+          <PointPicker label={field.toPoint} records={records} {...form.field('toPointId')} />
+        </>
+      )}
+      <Changes records={records} form={form} />
+    </>
+  );
+}

@@ -1,0 +1,121 @@
+import * as z from 'zod';
+import type { Language } from '@/i18n/language';
+import { formTexts } from '@/i18n/texts/forms';
+import { refusalTexts } from '@/i18n/texts/refusals';
+import type { Input } from '@/trench/edits/rows';
+import { toFallPct, typedFall, unitOf, type FallUnit } from '@/trench/fall';
+import {
+  changeSchema,
+  linearInstallationSchema,
+  pointInstallationSchema,
+  type LinearInstallation,
+  type PointInstallation,
+} from '@/trench/schema';
+import { reject, typedNumber, typedText } from '../shared/typed';
+
+const [linear, atPoint] = [linearInstallationSchema.shape, pointInstallationSchema.shape];
+
+/** The `extent` of a pipe that does not run the whole of a line. */
+export const BETWEEN = '';
+
+const shared = {
+  sizeMm: typedNumber(linear.sizeMm),
+  material: typedText(linear.material),
+  note: typedText(linear.note),
+};
+
+const unitMarks: [FallUnit, RegExp][] = [
+  ['ratio', /^\s*1\s*[:/]/],
+  ['percent', /%\s*$/],
+  ['permille', /‰\s*$/],
+];
+
+/** A unit typed with the number, as in "1:200" or "17 ‰", wins over the chosen one. */
+function splitFall(fall: string, chosen: FallUnit): { fall: string; fallUnit: FallUnit } {
+  const [fallUnit, mark] = unitMarks.find(([, each]) => each.test(fall)) ?? [chosen, ''];
+  return { fall: fall.replace(mark, ''), fallUnit };
+}
+
+const linearForm = z
+  .object({
+    ...shared,
+    shape: z.literal('linear'),
+    type: typedText(linear.type),
+    fall: typedNumber(z.number().min(-100_000).max(100_000).optional()),
+    fallUnit: linear.fallUnit.unwrap(),
+    warningTape: linear.warningTape,
+    extent: z.string(),
+    fromPointId: z.string(),
+    toPointId: z.string(),
+    changes: z.array(
+      z.object({
+        pointId: typedText(changeSchema.shape.pointId),
+        note: typedText(changeSchema.shape.note),
+      }),
+    ),
+  })
+  .transform(({ shape, fall, extent, ...fields }, context) => {
+    const fallPct = fall === undefined ? undefined : toFallPct(fall, fields.fallUnit);
+    if (!linear.fallPct.safeParse(fallPct).success) {
+      reject(context, (_, language) => formTexts[language].installation.impossibleFall, ['fall']);
+    }
+    const whole = extent !== BETWEEN;
+    if (!whole && fields.fromPointId === fields.toPointId) {
+      reject(context, (_, language) => refusalTexts[language].samePoint, ['toPointId']);
+    }
+    const input: Input<'linearInstallations'> = {
+      ...fields,
+      fallPct,
+      fallUnit: fallPct === undefined ? undefined : fields.fallUnit,
+      ...(whole && { wholeLineId: extent, fromPointId: undefined, toPointId: undefined }),
+    };
+    return input;
+  });
+
+const pointForm = z.object({
+  ...shared,
+  shape: z.literal('point'),
+  kind: typedText(atPoint.kind),
+  pointId: typedText(atPoint.pointId),
+});
+
+export const installationForm = z.preprocess(
+  (values: InstallationValues) => ({ ...values, ...splitFall(values.fall, values.fallUnit) }),
+  z.discriminatedUnion('shape', [linearForm, pointForm]),
+);
+
+export interface InstallationValues {
+  shape: 'linear' | 'point';
+  type: string;
+  kind: string;
+  sizeMm: string;
+  material: string;
+  note: string;
+  pointId: string;
+  fall: string;
+  fallUnit: FallUnit;
+  warningTape: LinearInstallation['warningTape'];
+  /** The id of a line, or `BETWEEN`. */
+  extent: string;
+  fromPointId: string;
+  toPointId: string;
+  changes: LinearInstallation['changes'];
+}
+
+type Start = Partial<LinearInstallation & PointInstallation>;
+
+export function installationValues(
+  shape: InstallationValues['shape'],
+  start: Start,
+  language: Language,
+): InstallationValues {
+  const { type = '', kind = '', material = '', note = '', pointId = '' } = start;
+  const { warningTape = 'unknown', fromPointId = '', toPointId = '', changes = [] } = start;
+  return {
+    ...{ shape, type, kind, material, note, pointId, warningTape, fromPointId, toPointId, changes },
+    sizeMm: String(start.sizeMm ?? ''),
+    fall: typedFall(start, language),
+    fallUnit: unitOf(start),
+    extent: start.wholeLineId ?? BETWEEN,
+  };
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { firmPreference, savePreference } from '@/actions/preferences';
+import { controlTexts } from '@/i18n/texts/controls';
+import { settingsTexts } from '@/i18n/texts/settings';
+import { limits } from '@/trench/limits';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { useTexts } from '@/ui/useTexts';
+import { FirmFields } from '../shared/FirmFields';
+import { useAttempt } from '../shared/useAction';
+import { useCore, usePreference } from '../shared/useCore';
+
+export function FirmSettings(): ReactElement {
+  const core = useCore();
+  const t = useTexts(settingsTexts);
+  const tooLong = useTexts(controlTexts).problem.tooLong(limits.labelChars);
+  const attempt = useAttempt();
+  const firm = usePreference(firmPreference);
+  return (
+    <Section title={t.firm}>
+      <Text variant="small" tone="pencil">
+        {t.firmHint}
+      </Text>
+      <FirmFields
+        field={(name) => ({
+          value: firm[name] ?? '',
+          error: (firm[name] ?? '').trim().length > limits.labelChars ? tooLong : undefined,
+          onChange: (value) =>
+            attempt(() => savePreference(core, firmPreference, { ...firm, [name]: value })),
+        })}
+      />
+    </Section>
+  );
+}

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { languagePreference, savePreference } from '@/actions/preferences';
+import { creditTexts } from '@/i18n/texts/credits';
+import { settingsTexts } from '@/i18n/texts/settings';
+import { terms } from '@/i18n/texts/terms';
+import { trenchTexts } from '@/i18n/texts/trenches';
+import { Choices, choicesOf } from '@/ui/Choices';
+import { Field } from '@/ui/Field';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { useLanguage } from '@/ui/useTexts';
+import { goBack } from '../shared/routes';
+import { useAttempt } from '../shared/useAction';
+import { useCore, usePreference } from '../shared/useCore';
+import { SubscriptionSettings } from '../subscription/SubscriptionSettings';
+import { FirmSettings } from './FirmSettings';
+
+export function SettingsScreen(): ReactElement {
+  const core = useCore();
+  const language = useLanguage();
+  const attempt = useAttempt();
+  const t = settingsTexts[language];
+  const { appName, notASurvey } = terms[language];
+  return (
+    <Screen title={trenchTexts[language].settings} onBack={goBack}>
+      <Choices
+        label={t.language}
+        choices={choicesOf(t.languages)}
+        value={usePreference(languagePreference)}
+        onChange={(chosen) => attempt(() => savePreference(core, languagePreference, chosen))}
+      />
+      <Field label={t.units}>
+        <Text>{t.metric}</Text>
+      </Field>
+      <FirmSettings />
+      <SubscriptionSettings />
+      <Section title={t.about}>
+        <Text variant="strong">{`${appName} · ${t.version(core.appVersion)}`}</Text>
+        {[t.recordsOnly, notASurvey, t.privacy].map((paragraph) => (
+          <Text key={paragraph}>{paragraph}</Text>
+        ))}
+        <Text variant="small" tone="pencil">
+          {`${creditTexts[language].about} ${t.fonts}`}
+        </Text>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { formatDate, formatNumber } from '@/i18n/format';
+import type { Language } from '@/i18n/language';
+import { terms } from '@/i18n/texts/terms';
+import type { TrenchSummary } from '@/storage/trenchList';
+import { distanceM } from '@/trench/geometry';
+import type { Position } from '@/trench/schema';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/Row';
+import { useLanguage } from '@/ui/useTexts';
+import { purposeIcons } from './purposeIcons';
+
+interface Props {
+  summary: TrenchSummary;
+  /** Shows how far it is from here. */
+  from?: Position;
+  selected?: boolean;
+  onPress(): void;
+}
+
+function formatDistance(metres: number, language: Language): string {
+  if (metres < 1000) return `${Math.round(metres)} m`;
+  return `${formatNumber(metres / 1000, language, metres < 10_000 ? 1 : 0)} km`;
+}
+
+export function TrenchRow({ summary, from, ...row }: Props): ReactElement {
+  const { trench, pointCount, position } = summary;
+  const language = useLanguage();
+  const t = terms[language];
+  const state = [
+    trench.example && t.example,
+    t.status[trench.status],
+    t.count.points(pointCount),
+    formatDate(trench.updatedAt, language),
+  ];
+  return (
+    <Row
+      inset
+      {...row}
+      leading={<Icon glyph={purposeIcons[trench.purpose]} size={28} />}
+      title={trench.name}
+      details={[t.purpose[trench.purpose], trench.address, state.filter(Boolean).join(' · ')]}
+      figure={from && position && formatDistance(distanceM(from, position), language)}
+    />
+  );
+}

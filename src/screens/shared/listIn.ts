@@ -1,0 +1,32 @@
+import type { DraftForm } from './useDraftForm';
+
+interface ListRow<Item> {
+  field(name: keyof Item & string): {
+    value: string;
+    error?: string;
+    onChange(value: string): void;
+  };
+  remove(): void;
+}
+
+/** The rows of a form's field that is a list, each with fields of its own. */
+export function listIn<Name extends string, Values extends Record<Name, Record<string, string>[]>>(
+  form: DraftForm<Values, unknown>,
+  name: Name,
+): { rows: ListRow<Values[Name][number]>[]; add(item: Values[Name][number]): void } {
+  const items = form.values[name];
+  const set = (next: Record<string, string>[]): void =>
+    form.set({ [name]: next } as Partial<Values>);
+  return {
+    rows: items.map((item, index) => ({
+      field: (key) => ({
+        value: item[key]!,
+        error: form.errors[`${name}.${index}.${key}`],
+        onChange: (value) =>
+          set(items.map((each, i) => (i === index ? { ...each, [key]: value } : each))),
+      }),
+      remove: () => set(items.filter((_, i) => i !== index)),
+    })),
+    add: (item) => set([...items, item]),
+  };
+}

@@ -1,0 +1,27 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Shovel from 'lucide-react-native/icons/shovel';
+import type { ReactElement } from 'react';
+import { trenchTexts } from '@/i18n/texts/trenches';
+import { Button } from '@/ui/Button';
+import { Empty } from '@/ui/Empty';
+import { useLanguage } from '@/ui/useTexts';
+import { openPage } from '../shared/routes';
+import { useAction } from '../shared/useAction';
+import { useCore } from '../shared/useCore';
+
+export function NoTrenches(): ReactElement {
+  const core = useCore();
+  const language = useLanguage();
+  const { run, busy } = useAction();
+  const t = trenchTexts[language];
+  const openExample = (): Promise<void> =>
+    run(async () => {
+      const { addExample } = await import('@/actions/example');
+      openPage((await addExample(core, language)).trench.id);
+    });
+  return (
+    <Empty icon={Shovel} title={t.none} text={t.noneHint}>
+      <Button icon={FileText} label={t.openExample} disabled={busy} onPress={openExample} />
+    </Empty>
+  );
+}

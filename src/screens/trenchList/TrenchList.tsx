@@ -1,0 +1,94 @@
+import { FlashList } from '@shopify/flash-list';
+import Navigation from 'lucide-react-native/icons/navigation';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { trenchTexts } from '@/i18n/texts/trenches';
+import type { Position } from '@/trench/schema';
+import { IconButton } from '@/ui/Button';
+import { Empty } from '@/ui/Empty';
+import { Stack } from '@/ui/Stack';
+import { TextField } from '@/ui/TextField';
+import { space } from '@/ui/tokens';
+import { useTexts } from '@/ui/useTexts';
+import { BackupReminder } from '../backup/BackupReminder';
+import { TrenchRow } from '../shared/TrenchRow';
+import { useTrenchList } from '../shared/useTrenchList';
+import { EntitlementNotice } from '../subscription/EntitlementNotice';
+import { NearestFirst } from './NearestFirst';
+import { NoTrenches } from './NoTrenches';
+import { Unfinished } from './Unfinished';
+
+interface Props {
+  selectedId?: string;
+  onOpen(trenchId: string): void;
+}
+
+export function TrenchList({ selectedId, onOpen }: Props): ReactElement | null {
+  const t = useTexts(trenchTexts);
+  const [search, setSearch] = useState<string>();
+  const [order, setOrder] = useState<'lastEdited' | 'locating' | Position>('lastEdited');
+  const near = typeof order === 'string' ? undefined : order;
+  const { summaries, loadMore } = useTrenchList({ search, near });
+  if (!summaries) return null;
+
+  const notices = (
+    <>
+      <EntitlementNotice />
+      <Unfinished />
+    </>
+  );
+  if (summaries.length === 0 && search === undefined) {
+    return (
+      <ScrollView contentContainerStyle={[styles.top, styles.grow]}>
+        {notices}
+        <NoTrenches />
+      </ScrollView>
+    );
+  }
+
+  const header = (
+    <Stack style={styles.top}>
+      {notices}
+      <View style={styles.search}>
+        <View style={styles.fill}>
+          <TextField keypad="search" label={t.search} value={search ?? ''} onChange={setSearch} />
+        </View>
+        <IconButton
+          icon={Navigation}
+          label={t.nearest}
+          selected={order !== 'lastEdited'}
+          onPress={() => setOrder(order === 'lastEdited' ? 'locating' : 'lastEdited')}
+        />
+      </View>
+      {order === 'locating' && <NearestFirst onFound={setOrder} />}
+      <BackupReminder />
+    </Stack>
+  );
+  return (
+    <FlashList
+      data={summaries}
+      keyExtractor={({ trench }) => trench.id}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={loadMore}
+      ListHeaderComponent={header}
+      ListEmptyComponent={<Empty icon={SearchX} title={t.noMatch} text={t.noMatchHint} />}
+      renderItem={({ item }) => (
+        <TrenchRow
+          summary={item}
+          from={near}
+          selected={item.trench.id === selectedId}
+          onPress={() => onOpen(item.trench.id)}
+        />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: space.l, paddingVertical: space.m, gap: space.s },
+  grow: { flexGrow: 1 },
+  fill: { flex: 1 },
+  search: { flexDirection: 'row', alignItems: 'flex-end', gap: space.s },
+});
