@@ -79,6 +79,10 @@ export function routeOf(records: Tables, extent: Extent): Point[] {
   return fork ? from.concat(fork, to.reverse()) : [];
 }
 
+export function anchorId(anchor: Anchor): string {
+  return 'pointId' in anchor ? anchor.pointId : anchor.areaId;
+}
+
 export function anchorPosition(records: Tables, anchor: Anchor): Position | undefined {
   return 'pointId' in anchor
     ? layoutOf(records).pointById.get(anchor.pointId)

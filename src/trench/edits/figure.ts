@@ -1,14 +1,13 @@
 import { planeAt } from '../geometry';
+import { anchorId } from '../layout';
 import type { Tables, TrenchRecords } from '../records';
-import type { Anchor, Position } from '../schema';
+import type { Position } from '../schema';
 import { revise } from './rows';
-
-const idOf = (anchor: Anchor): string => ('pointId' in anchor ? anchor.pointId : anchor.areaId);
 
 /** The ids of the points and areas that tape measurements hold together with this one. */
 export function figureOf(records: Tables, memberId: string): Set<string> {
   const links = records.points.flatMap((point) =>
-    (point.measurements ?? []).map(({ from }) => [point.id, idOf(from)] as const),
+    (point.measurements ?? []).map(({ from }) => [point.id, anchorId(from)] as const),
   );
   const members = new Set([memberId]);
   for (let known = 0; known < members.size;) {

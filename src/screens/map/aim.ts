@@ -1,0 +1,32 @@
+import { refusal } from '@/i18n/Refusal';
+import { editorTexts } from '@/i18n/texts/editor';
+import type { Placement } from '@/trench/edits/points';
+import type { Position } from '@/trench/schema';
+import { needsCrosshair } from './state/tasks';
+import type { Editor } from './useEditor';
+
+export async function underCrosshair({ map }: Editor): Promise<Position> {
+  const { lat, lon } = (await map!.readCamera()).centre;
+  return { lat, lon };
+}
+
+/** Where the user is aiming at the moment of the call. It never waits for a position. */
+export async function aim(editor: Editor): Promise<Placement> {
+  if (editor.byCrosshair) return { ...(await underCrosshair(editor)), source: 'crosshair' };
+  const fix = editor.gps.currentFix();
+  if (!fix) throw refusal(editorTexts, (t) => t.noFix);
+  return { ...fix, source: 'gps' };
+}
+
+export function canAim({ entitled, byCrosshair, gps }: Editor): boolean {
+  return entitled && (byCrosshair || gps.status.kind === 'fix');
+}
+
+/** Whether the main button adds a point or a corner where the user aims. */
+const mainButtonAims = ({ task }: Editor): boolean => !task || task.kind === 'area';
+
+export const usesGps = (editor: Editor): boolean => mainButtonAims(editor) && !editor.byCrosshair;
+
+export function usesCrosshair(editor: Editor): boolean {
+  return mainButtonAims(editor) ? editor.byCrosshair : needsCrosshair(editor.task);
+}

@@ -1,0 +1,103 @@
+import type { MapLine, MapPoint, MapShapes } from '@/map/MapViewProps';
+import { withFigureMoved } from '@/trench/edits/figure';
+import type { Slot } from '@/trench/edits/points';
+import { anchorId, anchorPosition } from '@/trench/layout';
+import { cornerLetter } from '@/trench/names';
+import { parseCoordinates } from '@/trench/parseCoordinates';
+import type { TrenchRecords } from '@/trench/records';
+import type { Position } from '@/trench/schema';
+import { colour } from '@/ui/tokens';
+import type { Task } from '../state/EditorState';
+import { lineOfSlot } from '../state/slots';
+import { readHouse, readTape } from '../tape/readTape';
+import { areaShape, trenchShapes } from './trenchShapes';
+
+export interface Scene {
+  records: TrenchRecords;
+  slot: Slot;
+  task?: Task;
+  /** The point or area whose sheet is open. */
+  selectedId?: string;
+  entitled: boolean;
+  /** What is under the crosshair. */
+  centre?: Position;
+}
+
+function guide(id: string, path: readonly Position[]): MapLine {
+  return { id, path, colour: colour.blue, widthDp: 2, dashDp: [6, 4] };
+}
+
+function cornerMarks(id: string, corners: readonly Position[]): MapPoint[] {
+  const symbol = { outline: 'M-5 -5L5 -5L5 5L-5 5Z', mark: '' };
+  return corners.map((position, i) => ({
+    id: `${id}/${i}`,
+    position,
+    name: cornerLetter(i),
+    symbol,
+  }));
+}
+
+function draftArea(kind: 'dug_out' | 'outline', corners: Position[]): Partial<MapShapes> {
+  return {
+    areas: corners.length > 2 ? [areaShape({ id: 'draft', kind, corners })] : [],
+    lines: corners.length === 2 ? [guide('draft', corners)] : [],
+    points: cornerMarks('draft', corners),
+  };
+}
+
+const draftPoint = (position: Position): MapPoint => ({
+  id: 'draft',
+  position,
+  name: '?',
+  selected: true,
+});
+
+/** What the task would add if it were finished now. */
+function preview({ records, slot, task, centre }: Scene): Partial<MapShapes> {
+  if (task?.kind === 'area') return draftArea(task.areaKind, task.corners);
+  if (task?.kind === 'house' && centre) {
+    return draftArea('outline', readHouse(task, centre)?.corners ?? []);
+  }
+  if (task?.kind === 'coordinates') {
+    const position = parseCoordinates(task.text);
+    return typeof position === 'string' ? {} : { points: [draftPoint(position)] };
+  }
+  const placement = task?.kind === 'tape' && readTape(records, slot, task).placement;
+  if (!placement) return {};
+  return {
+    points: [draftPoint(placement)],
+    lines: placement.measurements?.map(({ from }, i) =>
+      guide(`tape/${i}`, [anchorPosition(records, from)!, placement]),
+    ),
+  };
+}
+
+function recordsShown({ records, task, centre }: Scene): TrenchRecords {
+  if (task?.kind !== 'figure' || !centre) return records;
+  const move = { from: anchorPosition(records, task.anchor)!, to: centre, turnDeg: task.turnDeg };
+  return withFigureMoved(records, anchorId(task.anchor), move);
+}
+
+function markedId({ task, selectedId }: Scene): string | undefined {
+  if (task?.kind === 'branch') return task.pointId;
+  return task && 'anchor' in task ? anchorId(task.anchor) : selectedId;
+}
+
+/** The trench, with what is selected marked and what is under way previewed. */
+export function editorShapes(scene: Scene): MapShapes {
+  const { slot, task } = scene;
+  const [records, marked] = [recordsShown(scene), markedId(scene)];
+  const lineId = slot.at === 'branch' ? undefined : lineOfSlot(records, slot)?.line.id;
+  const trench = trenchShapes(records, {
+    pointId: marked,
+    draggable: !task && scene.entitled,
+    lineId,
+  });
+  const { areas = [], lines = [], points = [] } = preview(scene);
+  const lettered = records.areas.filter(({ id }) => id === marked || task?.kind === 'tape');
+  return {
+    areas: trench.areas.concat(areas),
+    lines: trench.lines.concat(lines),
+    points: trench.points.concat(...lettered.map((a) => cornerMarks(a.id, a.corners)), points),
+  };
+}

@@ -1,0 +1,77 @@
+import { linearPaint, pointSymbols } from '@/drawing/installationStyle';
+import { strandsOf, type Strand } from '@/drawing/strands';
+import type { MapArea, MapLine, MapPoint, MapShapes } from '@/map/MapViewProps';
+import { layoutOf } from '@/trench/layout';
+import type { Tables } from '@/trench/records';
+import type { Area } from '@/trench/schema';
+import { colour } from '@/ui/tokens';
+
+const PIPE_DP = 3;
+const LANE_DP = 5;
+
+export interface Emphasis {
+  pointId?: string;
+  draggable: boolean;
+  /** The line that gets the next point. */
+  lineId?: string;
+}
+
+export function areaShape({ id, kind, corners }: Pick<Area, 'id' | 'kind' | 'corners'>): MapArea {
+  return kind === 'outline'
+    ? { id, corners, colour: colour.pencil, fill: `${colour.pencil}22` }
+    : { id, corners, colour: colour.blue, fill: `${colour.blue}26` };
+}
+
+/** A map line has one offset, so a strand is cut wherever it changes lane. */
+function strandLines({ installation, points, lanes }: Strand): MapLine[] {
+  const { stroke, dash } = linearPaint(installation.type, PIPE_DP);
+  const starts = [...lanes.keys()].filter((i) => lanes[i] !== lanes[i - 1]);
+  return starts.map((start, run) => ({
+    id: `${installation.id}/${run}`,
+    path: points.slice(start, (starts[run + 1] ?? lanes.length) + 1),
+    colour: stroke!,
+    widthDp: PIPE_DP,
+    dashDp: dash,
+    offsetDp: lanes[start]! * LANE_DP,
+  }));
+}
+
+function lineShapes(records: Tables, activeLineId: string | undefined): MapLine[] {
+  const { lines } = layoutOf(records);
+  const pipes = records.linearInstallations.length ? strandsOf(records).flatMap(strandLines) : [];
+  // The trench becomes a pale band that holds its pipes, so that their colours can be told apart.
+  const bandDp = 2 * Math.max(0, ...pipes.map((pipe) => Math.abs(pipe.offsetDp!))) + PIPE_DP + 6;
+  const [ink, widthDp] = pipes.length ? [colour.rule, bandDp] : [colour.ink, 4];
+  const active = lines.filter(({ line }) => lines.length > 1 && line.id === activeLineId);
+  return [
+    ...active.map(({ path }) => ({
+      id: 'active',
+      path,
+      colour: colour.marker,
+      widthDp: widthDp + 8,
+    })),
+    ...lines.map(({ line, path }) => ({ id: line.id, path, colour: ink, widthDp })),
+    ...pipes,
+  ].filter(({ path }) => path.length > 1);
+}
+
+function pointShapes(records: Tables, emphasis: Emphasis): MapPoint[] {
+  // Where several things share a point, the first one recorded gives the symbol.
+  const kinds = new Map([...records.pointInstallations].reverse().map((p) => [p.pointId, p.kind]));
+  return records.points.map((point) => {
+    const kind = kinds.get(point.id);
+    const selected = point.id === emphasis.pointId;
+    const draggable = selected && emphasis.draggable;
+    const symbol = kind && pointSymbols[kind];
+    return { id: point.id, position: point, name: point.name, symbol, selected, draggable };
+  });
+}
+
+/** What has been recorded, as the map draws it. */
+export function trenchShapes(records: Tables, emphasis: Emphasis): MapShapes {
+  return {
+    areas: records.areas.map(areaShape),
+    lines: lineShapes(records, emphasis.lineId),
+    points: pointShapes(records, emphasis),
+  };
+}

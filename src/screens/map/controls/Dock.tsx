@@ -1,0 +1,51 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton, type ButtonProps } from '@/ui/Button';
+import { Heading } from '@/ui/Text';
+import { colour, size, space } from '@/ui/tokens';
+
+interface Props {
+  title?: string;
+  /** Buttons between the title and the one that closes. */
+  actions?: ReactNode;
+  close?: Pick<ButtonProps, 'label' | 'onPress'>;
+  /** Stays under the thumb while the rest scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+/** The controls below or beside the map. They never cover it, so the crosshair stays its middle. */
+export function Dock({ title, actions, close, footer, children }: Props): ReactElement {
+  return (
+    <>
+      {!!title && (
+        <View style={styles.header}>
+          <Heading style={styles.title} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+            {title}
+          </Heading>
+          {actions}
+          {close && <IconButton kind="quiet" icon={X} {...close} />}
+        </View>
+      )}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        {children}
+      </ScrollView>
+      <View style={styles.footer}>{footer}</View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.touch,
+    paddingLeft: space.m,
+    borderBottomWidth: size.rule,
+    borderColor: colour.rule,
+  },
+  title: { flex: 1 },
+  body: { paddingHorizontal: space.s, paddingTop: space.s, gap: space.s },
+  footer: { padding: space.s, gap: space.s },
+});

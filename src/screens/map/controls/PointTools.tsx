@@ -1,0 +1,30 @@
+import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
+import Camera from 'lucide-react-native/icons/camera';
+import Images from 'lucide-react-native/icons/images';
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactElement } from 'react';
+import { editorTexts } from '@/i18n/texts/editor';
+import { useTexts } from '@/ui/useTexts';
+import { usePhotoCapture } from '../../photos/usePhotoCapture';
+import { openPage } from '../../shared/routes';
+import type { Editor } from '../useEditor';
+import { Tool } from './Tool';
+
+/** Depth, Photo and Installation for one point, each one tap away. */
+export function PointTools({ editor, pointId }: { editor: Editor; pointId: string }): ReactElement {
+  const { records, entitled } = editor;
+  const t = useTexts(editorTexts);
+  const { takePhoto, chooseFromLibrary, cameraAllowed } = usePhotoCapture(records);
+  const open = (page: 'depth' | 'installation') => (): void =>
+    openPage(records.trench.id, page, { point: pointId });
+  const photo = cameraAllowed
+    ? { icon: Camera, onPress: () => takePhoto(pointId) }
+    : { icon: Images, onPress: () => chooseFromLibrary(pointId), spokenLabel: t.library };
+  return (
+    <>
+      <Tool name="depth" icon={ArrowDownToLine} disabled={!entitled} onPress={open('depth')} />
+      <Tool name="photo" disabled={!entitled} {...photo} />
+      <Tool name="installation" icon={Wrench} disabled={!entitled} onPress={open('installation')} />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { editorTexts } from '@/i18n/texts/editor';
+import { areaName, cornerLetter } from '@/trench/names';
+import type { Area } from '@/trench/schema';
+import { Button } from '@/ui/Button';
+import { Field } from '@/ui/Field';
+import { Across } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { useLanguage, useTexts } from '@/ui/useTexts';
+import { openPage } from '../../shared/routes';
+import { useDeletion } from '../../shared/useDeletion';
+import { FigureButton } from '../tape/FigureButton';
+import { beginMove } from '../tasks/beginMove';
+import type { Editor } from '../useEditor';
+import { SheetDock } from './SheetDock';
+
+export function AreaSheet(props: { editor: Editor; area: Area; roomy: boolean }): ReactElement {
+  const { editor, area, roomy } = props;
+  const t = useTexts(editorTexts);
+  const remove = useDeletion(editor.records);
+  const name = areaName(area, useLanguage());
+  return (
+    <SheetDock editor={editor} roomy={roomy} title={name}>
+      {!!area.note && <Text>{area.note}</Text>}
+      <Button
+        icon={Pencil}
+        label={t.editArea}
+        disabled={!editor.entitled}
+        onPress={() => openPage(area.trenchId, 'area', { record: area.id })}
+      />
+      <FigureButton editor={editor} anchor={{ areaId: area.id, corner: 0 }} />
+      <Field label={t.moveCorners}>
+        <Across>
+          {area.corners.map((_, corner) => (
+            <Button
+              key={corner}
+              grow
+              label={cornerLetter(corner)}
+              spokenLabel={t.moveCorner(cornerLetter(corner))}
+              disabled={!editor.entitled}
+              onPress={() => beginMove(editor, { areaId: area.id, corner })}
+            />
+          ))}
+        </Across>
+      </Field>
+      <Button
+        kind="danger"
+        icon={Trash}
+        label={t.deleteArea}
+        onPress={() => remove('areas', area.id, name)}
+      />
+    </SheetDock>
+  );
+}

@@ -1,0 +1,62 @@
+import BetweenHorizontalEnd from 'lucide-react-native/icons/between-horizontal-end';
+import Images from 'lucide-react-native/icons/images';
+import Move from 'lucide-react-native/icons/move';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Ruler from 'lucide-react-native/icons/ruler';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { editorTexts } from '@/i18n/texts/editor';
+import { figureOf } from '@/trench/edits/figure';
+import type { Point } from '@/trench/schema';
+import { Button } from '@/ui/Button';
+import { useTexts } from '@/ui/useTexts';
+import { usePhotoCapture } from '../../photos/usePhotoCapture';
+import { openPage } from '../../shared/routes';
+import { useDeletion } from '../../shared/useDeletion';
+import { slotFollowing } from '../state/slots';
+import { FigureButton } from '../tape/FigureButton';
+import { beginMove } from '../tasks/beginMove';
+import type { Editor } from '../useEditor';
+
+export function PointCommands({ editor, point }: { editor: Editor; point: Point }): ReactElement {
+  const { records } = editor;
+  const t = useTexts(editorTexts);
+  const remove = useDeletion(records);
+  const { chooseFromLibrary, cameraAllowed } = usePhotoCapture(records);
+  const [anchor, disabled] = [{ pointId: point.id }, !editor.entitled];
+  const open = (page: 'ties' | 'find') => (): void =>
+    openPage(records.trench.id, page, { point: point.id });
+  return (
+    <>
+      <Button icon={Ruler} label={t.addTie} disabled={disabled} onPress={open('ties')} />
+      {cameraAllowed && (
+        <Button
+          icon={Images}
+          label={t.library}
+          disabled={disabled}
+          onPress={() => chooseFromLibrary(point.id)}
+        />
+      )}
+      <Button
+        icon={Move}
+        label={t.moveToCrosshair}
+        disabled={disabled}
+        onPress={() => beginMove(editor, anchor)}
+      />
+      {figureOf(records, point.id).size > 1 && <FigureButton editor={editor} anchor={anchor} />}
+      <Button
+        icon={BetweenHorizontalEnd}
+        label={t.insertAfter}
+        disabled={disabled}
+        onPress={() => editor.continueAt(slotFollowing(records, point))}
+      />
+      <Button icon={Navigation} label={t.find} onPress={open('find')} />
+      <Button
+        kind="danger"
+        icon={Trash}
+        label={t.deletePoint}
+        onPress={() => remove('points', point.id, point.name)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from 'react';
+import { controlTexts } from '@/i18n/texts/controls';
+import { useTexts } from '@/ui/useTexts';
+import { AddPointButton } from '../controls/AddPointButton';
+import { Dock } from '../controls/Dock';
+import { Toolbar } from '../controls/Toolbar';
+import type { Editor } from '../useEditor';
+
+interface Props {
+  editor: Editor;
+  title: string;
+  actions?: ReactNode;
+  /** Keeps the toolbar in sight too. */
+  roomy: boolean;
+  children: ReactNode;
+}
+
+/** The sheet of a point or an area. The next point is still one tap away. */
+export function SheetDock({ editor, roomy, ...dock }: Props): ReactElement {
+  const close = { label: useTexts(controlTexts).close, onPress: () => editor.select(undefined) };
+  const footer = (
+    <>
+      {roomy && <Toolbar editor={editor} />}
+      <AddPointButton editor={editor} />
+    </>
+  );
+  return <Dock {...dock} close={close} footer={footer} />;
+}

@@ -1,0 +1,30 @@
+import GitBranch from 'lucide-react-native/icons/git-branch';
+import type { ReactElement } from 'react';
+import { editorTexts } from '@/i18n/texts/editor';
+import { anchorPosition } from '@/trench/layout';
+import { pointName } from '@/trench/names';
+import { useTexts } from '@/ui/useTexts';
+import { PointPicker } from '../../shared/PointPicker';
+import type { TaskProps } from '../useEditor';
+import { TaskDock } from './TaskDock';
+
+export function BranchDock({ editor, task }: TaskProps<'branch'>): ReactElement {
+  const { records } = editor;
+  const t = useTexts(editorTexts);
+  const main = {
+    icon: GitBranch,
+    label: t.branchFrom(pointName(records, task.pointId)),
+    onPress: () => editor.continueAt({ at: 'branch', pointId: task.pointId }),
+  };
+
+  function choose(pointId: string): void {
+    editor.update({ task: { ...task, pointId } });
+    editor.map?.reveal(anchorPosition(records, { pointId })!);
+  }
+
+  return (
+    <TaskDock editor={editor} title={t.tool.branch[1]} main={main}>
+      <PointPicker records={records} label={t.branchHint} value={task.pointId} onChange={choose} />
+    </TaskDock>
+  );
+}

@@ -1,0 +1,48 @@
+import Check from 'lucide-react-native/icons/check';
+import type { ReactElement, ReactNode } from 'react';
+import { controlTexts } from '@/i18n/texts/controls';
+import { editorTexts } from '@/i18n/texts/editor';
+import { Button, type ButtonProps } from '@/ui/Button';
+import { confirm } from '@/ui/messages';
+import { useTexts } from '@/ui/useTexts';
+import { Dock } from '../controls/Dock';
+import { holdsWork } from '../state/tasks';
+import type { Editor } from '../useEditor';
+
+interface Props {
+  editor: Editor;
+  title: string;
+  main: ButtonProps;
+  /** Said right above the main action, where it cannot be scrolled away. */
+  notice?: ReactNode;
+  children: ReactNode;
+}
+
+/** The controls of a task. Cancel asks before it throws anything away. */
+export function TaskDock({ editor, title, main, notice, children }: Props): ReactElement {
+  const t = useTexts(controlTexts);
+  const { discardCorners } = useTexts(editorTexts);
+
+  async function cancel(): Promise<void> {
+    const task = editor.task!;
+    const question = {
+      title: task.kind === 'area' ? discardCorners : t.discardQuestion,
+      confirmLabel: t.discard,
+      cancelLabel: t.keepTyping,
+      danger: true,
+    };
+    if (!holdsWork(task) || (await confirm(question))) editor.begin(undefined);
+  }
+
+  const footer = (
+    <>
+      {notice}
+      <Button kind="main" icon={Check} {...main} disabled={!editor.entitled || main.disabled} />
+    </>
+  );
+  return (
+    <Dock title={title} close={{ label: t.cancel, onPress: cancel }} footer={footer}>
+      {children}
+    </Dock>
+  );
+}

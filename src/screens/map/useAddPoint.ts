@@ -1,0 +1,43 @@
+import { useRef } from 'react';
+import { addPoint } from '@/actions/points';
+import { editorTexts } from '@/i18n/texts/editor';
+import type { Placement } from '@/trench/edits/points';
+import type { Point } from '@/trench/schema';
+import { useTexts } from '@/ui/useTexts';
+import { useCore } from '../shared/useCore';
+import { activeSlot, slotsAfter } from './state/slots';
+import type { Editor } from './useEditor';
+
+/** `repeatable` makes a point of each tap; otherwise a double tap makes one. */
+export type AddPoint = (
+  place: () => Promise<Placement> | Placement,
+  options?: { repeatable: boolean },
+) => Promise<Point | undefined>;
+
+export function useAddPoint(editor: Editor): AddPoint {
+  const core = useCore();
+  const t = useTexts(editorTexts);
+  const trenchId = editor.records.trench.id;
+  const previous = useRef<Promise<unknown>>(undefined);
+
+  // Where a point goes depends on the one before it, which may still be on its way to the disk.
+  async function addAfter(before: unknown, placed: Promise<Placement> | Placement): Promise<Point> {
+    const [placement] = await Promise.all([placed, before]);
+    const { slots } = editor.read();
+    const slot = activeSlot(core.state.getState().trenches.get(trenchId)!.records, slots);
+    const point = await addPoint(core, trenchId, slot, placement);
+    const next = slotsAfter(slots, slot, point);
+    if (next !== slots) editor.update({ slots: next });
+    return point;
+  }
+
+  return (place, options) =>
+    editor.record(
+      () => {
+        const added = addAfter(previous.current, place());
+        previous.current = added.catch(() => undefined);
+        return added;
+      },
+      { ...options, saved: (point) => t.saved(point.name) },
+    );
+}

@@ -1,0 +1,95 @@
+import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MapView } from '@/map/MapView';
+import type { MapHandle } from '@/map/MapViewProps';
+import { layoutOf } from '@/trench/layout';
+import { size, space } from '@/ui/tokens';
+import { useLanguage } from '@/ui/useTexts';
+import { usePreference } from '../../shared/useCore';
+import type { Undo } from '../../shared/useUndo';
+import { usesCrosshair } from '../aim';
+import { editorShapes } from '../content/editorShapes';
+import type { Editor } from '../useEditor';
+import { isFarOut } from './bringIntoView';
+import { Hint } from './Hint';
+import { layerPreference } from './LayerButton';
+import { LineChip } from './LineChip';
+import { UndoChip } from './UndoChip';
+import { useCamera } from './useCamera';
+import { useGestures } from './useGestures';
+import { ViewButtons } from './ViewButtons';
+
+interface Props {
+  editor: Editor;
+  undo: Undo;
+  mapRef: Ref<MapHandle>;
+}
+
+/** The row of chips above the view buttons, and the map's credit below them. */
+const TAKEN_DP = size.touch + 3 * space.s + space.xl;
+/** Lets the platform's map learn its new size. */
+const RESIZE_MS = 100;
+
+/** The map with the trench on it, and the few controls that lie over it. */
+export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
+  const { records, slot, task, selectedId, entitled, gps } = editor;
+  const [heightDp, setHeightDp] = useState(0);
+  const { start, camera, onCamera } = useCamera(editor);
+  const crosshair = usesCrosshair(editor);
+  const centre = task?.kind === 'house' || task?.kind === 'figure' ? camera?.centre : undefined;
+  const shapes = useMemo(
+    () => editorShapes({ records, slot, task, selectedId, entitled, centre }),
+    [records, slot, task, selectedId, entitled, centre],
+  );
+
+  // A sheet takes room from the map, and must not push its own point out. An aimed map stays put.
+  const revealSelected = useEffectEvent(() => {
+    const point = layoutOf(records).pointById.get(selectedId ?? '');
+    if (point && !crosshair) editor.map?.reveal(point);
+  });
+  useEffect(() => {
+    const timer = setTimeout(() => revealSelected(), RESIZE_MS);
+    return () => clearTimeout(timer);
+  }, [selectedId, heightDp]);
+
+  const addsPoints = !task || task.kind === 'tape' || task.kind === 'coordinates';
+  return (
+    <View style={styles.map} onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height)}>
+      <MapView
+        ref={mapRef}
+        {...shapes}
+        {...useGestures(editor)}
+        start={start}
+        onCamera={onCamera}
+        layer={usePreference(layerPreference)}
+        language={useLanguage()}
+        phone={gps.status.kind === 'fix' ? gps.status.fix : undefined}
+        crosshair={crosshair}
+      />
+      <Hint editor={editor} aimingFarOut={crosshair && !!camera && isFarOut(camera)} />
+      <View style={styles.overlay}>
+        <View style={styles.corner}>
+          {(addsPoints || task.kind === 'area') && <UndoChip editor={editor} undo={undo} />}
+          {camera && <ViewButtons editor={editor} camera={camera} roomDp={heightDp - TAKEN_DP} />}
+        </View>
+        {addsPoints && <LineChip editor={editor} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden' },
+  overlay: {
+    position: 'absolute',
+    top: space.s,
+    left: space.s,
+    right: space.s,
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
+    alignItems: 'flex-start',
+    gap: space.s,
+    pointerEvents: 'box-none',
+  },
+  corner: { maxWidth: '50%', alignItems: 'flex-end', gap: space.s, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { editorTexts } from '@/i18n/texts/editor';
+import { tapeTexts } from '@/i18n/texts/tape';
+import { Text } from '@/ui/Text';
+import { box, colour, size, space } from '@/ui/tokens';
+import { useLanguage } from '@/ui/useTexts';
+import { usesGps } from '../aim';
+import type { Editor } from '../useEditor';
+
+/** One line on the map about what to do next. Taps go through it. */
+export function Hint(props: { editor: Editor; aimingFarOut: boolean }): ReactElement | null {
+  const { editor, aimingFarOut } = props;
+  const { task, gps } = editor;
+  const language = useLanguage();
+  const t = editorTexts[language];
+  const hint =
+    (aimingFarOut && t.zoomHint) ||
+    (task?.kind === 'area' && task.corners.length === 0 && t.areaHint) ||
+    (task?.kind === 'house' && !task.depth && tapeTexts[language].houseHint) ||
+    (usesGps(editor) && gps.status.kind === 'searching' && t.waiting);
+  if (!hint) return null;
+  return (
+    <View role="status" style={styles.hint}>
+      <Text variant="small" maxFontSizeMultiplier={1.4}>
+        {hint}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: {
+    ...box,
+    position: 'absolute',
+    left: space.s,
+    bottom: size.touch,
+    maxWidth: '76%',
+    padding: space.s,
+    borderWidth: size.rule,
+    backgroundColor: colour.markerWash,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,66 @@
+import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
+import Route from 'lucide-react-native/icons/route';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Language } from '@/i18n/language';
+import { editorTexts } from '@/i18n/texts/editor';
+import { terms } from '@/i18n/texts/terms';
+import { lineName, pointName } from '@/trench/names';
+import { Button } from '@/ui/Button';
+import { Sheet } from '@/ui/Sheet';
+import { space } from '@/ui/tokens';
+import { useLanguage } from '@/ui/useTexts';
+import { LinesAndAreas } from '../sheets/LinesAndAreas';
+import { isMainEnd, lineOfSlot } from '../state/slots';
+import type { Editor } from '../useEditor';
+import { Chip, OnMap } from './Chip';
+
+function slotName({ records, slot }: Editor, language: Language): string {
+  const t = editorTexts[language];
+  if ('pointId' in slot) {
+    return (slot.at === 'branch' ? t.newBranch : t.after)(pointName(records, slot.pointId));
+  }
+  const name = lineName(lineOfSlot(records, slot)!.line, language);
+  return slot.at === 'start' ? t.atStart(name) : name;
+}
+
+/** Says where the next point goes, and leads back to the main line in one tap. */
+export function LineChip({ editor }: { editor: Editor }): ReactElement {
+  const { records, slot } = editor;
+  const language = useLanguage();
+  const t = editorTexts[language];
+  const [listing, setListing] = useState(false);
+  const close = (): void => setListing(false);
+  const elsewhere = !isMainEnd(records, slot);
+  return (
+    <View style={styles.chips}>
+      <Chip
+        icon={Route}
+        label={t.nextPoint}
+        value={slotName(editor, language)}
+        marked={elsewhere}
+        onPress={() => setListing(true)}
+      />
+      {elsewhere && (
+        <OnMap>
+          <Button
+            icon={CornerUpLeft}
+            layout="stacked"
+            label={terms[language].lineKind.main}
+            spokenLabel={t.toMain}
+            onPress={() => editor.update({ slots: [] })}
+          />
+        </OnMap>
+      )}
+      {listing && (
+        <Sheet title={t.linesAndAreas} onClose={close}>
+          <LinesAndAreas editor={editor} onDone={close} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: { flexShrink: 1, alignItems: 'flex-start', gap: space.xs, pointerEvents: 'box-none' },
+});
