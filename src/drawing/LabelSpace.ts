@@ -29,8 +29,11 @@ export class LabelSpace {
   private readonly columns: number;
   private readonly rows: number;
   private readonly cells: Uint8Array;
+  private readonly overMap: boolean;
 
-  constructor(width: number, height: number) {
+  /** `overMap` gives every label a backing, since a map's own lines are not kept track of. */
+  constructor(width: number, height: number, overMap = false) {
+    this.overMap = overMap;
     this.columns = Math.ceil(width / CELL);
     this.rows = Math.ceil(height / CELL);
     this.cells = new Uint8Array(this.columns * this.rows);
@@ -60,6 +63,14 @@ export class LabelSpace {
     }
   }
 
+  isFreeAround([x, y]: Xy, radius: number, worst?: number): boolean {
+    return this.isFree(
+      { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius },
+      worst,
+    );
+  }
+
+  /** With `worst` 0, not even a line may cross the box. */
   isFree({ x, y, width, height }: Box, worst: number = LINE): boolean {
     const left = Math.floor(x / CELL);
     const top = Math.floor(y / CELL);
@@ -108,7 +119,8 @@ export class LabelSpace {
     flushRight: boolean,
   ): Shape[] {
     const shapes: Shape[] = [];
-    if (!this.isFree(box, 0)) shapes.push(path(rectangle(box), { fill: inks.paper }));
+    if (this.overMap || !this.isFree(box, 0))
+      shapes.push(path(rectangle(box), { fill: inks.paper }));
     if (from && to) {
       shapes.push(path(segment(...from, ...to), { stroke, strokeWidth: 0.4 }));
       this.walk(from, to, (cell) => !!(this.cells[cell] = SOLID));

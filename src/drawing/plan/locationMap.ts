@@ -33,19 +33,19 @@ export async function locationMap(
     segment(x + 5, y, x + 14, y) +
     segment(x, y - 14, x, y - 5) +
     segment(x, y + 5, x, y + 14);
-  space.blockAround([x, y], RING);
+  space.blockAround([x, y], RING + 3);
   const name = { words: reportTexts[language].theTrench, style: lettering(9, 'bold', inks.blue) };
   const shapes: Shape[] = [
     ...(await basemapShapes(map, view, pause, 0.55)),
     path(trench.map(polyline).join('') + circle([x, y], RING) + ticks, pen),
     path(circle([x, y], 1.5), { fill: inks.blue }),
-    ...(space.place([x, y], [name], { gaps: [16], leaderFrom: RING, leaderColor: inks.blue }) ??
+    ...(space.place([x, y], [name], { gaps: [20], leaderFrom: RING, leaderColor: inks.blue }) ??
       []),
   ];
   for (const place of map.places) {
     const at = view.toPaper(place.position);
     const label = [{ words: place.name, style: lettering(8, 'sans', inks.pencil) }];
-    const placed = isOnPaper(view, at) && space.place(at, label, { gaps: [3, 8] });
+    const placed = isOnPaper(view, at) && space.place(at, label, { gaps: [3, 8, 18] });
     if (placed) shapes.push(path(circle(at, 1.4), { fill: inks.pencil }), ...placed);
   }
   return { width: view.width, height: view.height, shapes: framed([...shapes, ...fixed], view) };

@@ -19,6 +19,7 @@ export interface Inset {
 
 export interface PlanContent extends Omit<Sheet, 'space'> {
   strands: readonly Strand[];
+  /** The ground's colour, and then the street map if there is one. */
   background: readonly Shape[];
   /** The detail sheets to mark on this one. */
   insets: readonly Inset[];
@@ -49,7 +50,10 @@ function insetShapes({ view, space }: Sheet, { name, view: { bounds } }: Inset):
 /** One sheet of the plan. Labels take their places in the order of how much they matter. */
 export async function plan(content: PlanContent): Promise<Plan> {
   const { records, view, language, pause } = content;
-  const sheet = { ...content, space: new LabelSpace(view.width, view.height) };
+  const sheet = {
+    ...content,
+    space: new LabelSpace(view.width, view.height, content.background.length > 1),
+  };
   const fixed = furniture(view, sheet.space, language);
   const areas = areaShapes(sheet);
   const { band, lines, tags } = await planLines(sheet, content.strands);

@@ -8,7 +8,7 @@ import { polyline } from '../paths';
 import { path, type Paint, type Shape, type Xy } from '../shapes';
 import type { Strand } from '../strands';
 import { shortened } from '../textWidth';
-import { isOnPaper, sideOf, type PlanView } from './PlanView';
+import { sideOf, type PlanView } from './PlanView';
 import { cutLine, type Sheet } from './Sheet';
 
 export const PIPE_WIDTH = 1.3;
@@ -101,11 +101,11 @@ export async function planLines(sheet: Sheet, strands: readonly Strand[]): Promi
       const { color } = linearStyles[installation.type];
       const style = lettering(7, 'bold', color);
       const label = [{ words: shortened(tagOf(installation, sheet), style, 90), style }];
-      for (const shift of [0, 0.13, 0.37, 0.61]) {
+      for (const shift of [0, 0.06, 0.13, 0.37, 0.61, 0.9]) {
         await pause();
         const at = placeAlong(piece, 0.1 + 0.8 * (((index + 0.6) / tagged.length + shift) % 1));
         const placing = { gaps: [14, 22, 32], leaderFrom: 0, leaderColor: color };
-        const placed = isOnPaper(view, at) && space.place(at, label, placing);
+        const placed = space.isFreeAround(at, 6) && space.place(at, label, placing);
         if (!placed) continue;
         shapes.push(...placed);
         break;

@@ -5,6 +5,7 @@ export const reportTexts = defineTexts(
   {
     title: 'Trench record',
     page: (page: number, pages: number) => `Page ${page} of ${pages}`,
+    continued: (title: string) => `${title}, continued`,
     trench: 'Trench',
     theTrench: 'The trench',
     sheet: 'Sheet',
@@ -69,6 +70,7 @@ export const reportTexts = defineTexts(
   {
     title: 'Grøftedokumentasjon',
     page: (page, pages) => `Side ${page} av ${pages}`,
+    continued: (title) => `${title}, forts.`,
     trench: 'Grøft',
     theTrench: 'Grøfta',
     sheet: 'Ark',

@@ -1,0 +1,57 @@
+import { inks, lettering } from '@/drawing/inks';
+import { rectangle, segment } from '@/drawing/paths';
+import { path, text, type Shape } from '@/drawing/shapes';
+import { formatDate } from '@/i18n/format';
+import { reportTexts } from '@/i18n/texts/report';
+import { terms } from '@/i18n/texts/terms';
+import type { Typefaces } from '../pdf/Typeface';
+import type { ReportContent } from '../Report';
+import { joined } from '../wording';
+import { firstLine } from './wrap';
+
+const border = { x: 28, y: 26, width: 539, height: 774 };
+const STRIP_TOP = 770;
+const PAD = 6;
+const labelStyle = lettering(6.5, 'sans', inks.pencil);
+const valueStyle = lettering(8.5, 'bold');
+
+/** The border, title strip and footer of every page. Gives the shapes for one page number. */
+export function pageFrame(
+  { records: { trench }, language, now }: ReportContent,
+  faces: Typefaces,
+  pageCount: number,
+): (pageNumber: number) => Shape[] {
+  const t = reportTexts[language];
+  const { field, notASurvey, example } = terms[language];
+  const firm = trench.firm?.name;
+  const cells = [
+    {
+      label: joined([t.title, trench.example && example]),
+      value: trench.name,
+      width: firm ? 226 : 376,
+    },
+    ...(firm ? [{ label: field.firm, value: firm, width: 150 }] : []),
+    { label: t.date, value: formatDate(now, language), width: 73 },
+    { label: t.sheet, value: '', width: 90 },
+  ];
+  const [right, bottom] = [border.x + border.width, border.y + border.height];
+  const shapes: Shape[] = [
+    path(rectangle(border) + segment(border.x, STRIP_TOP, right, STRIP_TOP), { stroke: inks.ink }),
+    text(notASurvey, [border.x + border.width / 2, bottom + 13], lettering(7.5), 'middle'),
+  ];
+  let x = border.x;
+  let valueX = x;
+  for (const { label, value, width } of cells) {
+    valueX = x + PAD;
+    shapes.push(
+      path(segment(x, STRIP_TOP, x, bottom), { stroke: inks.ink, strokeWidth: 0.5 }),
+      text(label, [valueX, STRIP_TOP + 10], labelStyle),
+      text(firstLine(faces, value, valueStyle, width - PAD), [valueX, STRIP_TOP + 23], valueStyle),
+    );
+    x += width;
+  }
+  return (pageNumber) => [
+    ...shapes,
+    text(t.page(pageNumber, pageCount), [valueX, STRIP_TOP + 23], valueStyle),
+  ];
+}

@@ -1,0 +1,79 @@
+import memoize from 'lodash/memoize';
+import { hundredths } from '@/drawing/paths';
+import type { Pause } from '@/drawing/Pause';
+import type { GroupShape, PathShape, Shape, TextShape } from '@/drawing/shapes';
+import { printable } from './printable';
+import type { Typefaces } from './Typeface';
+
+const rgb = memoize((color: string): string =>
+  [1, 3, 5].map((at) => (parseInt(color.slice(at, at + 2), 16) / 255).toFixed(3)).join(' '),
+);
+
+/** SVG names a step before its numbers, and PDF after them. */
+const pathSteps = (d: string): string =>
+  d
+    .replace(/M([^A-Z]+)/g, 'M$1 m ')
+    .replace(/L([^A-Z]+)/g, 'L$1 l ')
+    .replace(/C([^A-Z]+)/g, 'C$1 c ')
+    .replace(/Z/g, 'h ')
+    .replace(/[MLC]/g, '');
+
+function pathContent({ d, fill, stroke, strokeWidth = 1, dash = [] }: PathShape): string {
+  if (!d) return '';
+  const pen = stroke
+    ? `${rgb(stroke)} RG ${strokeWidth} w [${dash.map(hundredths).join(' ')}] 0 d `
+    : '';
+  const brush = fill ? `${rgb(fill)} rg ` : '';
+  return `${pen}${brush}${pathSteps(d)}${fill ? (stroke ? 'B' : 'f') : 'S'}\n`;
+}
+
+function groupStart({ at, turnDeg, scale = 1, clip }: GroupShape): string {
+  const turn = ((turnDeg ?? 0) * Math.PI) / 180;
+  const cos = turn ? (scale * Math.cos(turn)).toFixed(5) : scale.toFixed(4);
+  const sin = turn ? Number((scale * Math.sin(turn)).toFixed(5)) : 0;
+  const move = at ? `${hundredths(at[0])} ${hundredths(at[1])}` : '0 0';
+  return `q ${cos} ${sin} ${-sin} ${cos} ${move} cm ${clip ? `${pathSteps(clip)}W n` : ''}\n`;
+}
+
+function textContent(
+  { text, x, y, size, face, color, anchor }: TextShape,
+  faces: Typefaces,
+): string {
+  const typeface = faces[face];
+  const words = printable(text);
+  const share = anchor === 'end' ? 1 : anchor === 'middle' ? 0.5 : 0;
+  const left = share ? x - share * typeface.width(words, size) : x;
+  const place = `1 0 0 -1 ${hundredths(left)} ${hundredths(y)} Tm`;
+  return `BT ${rgb(color)} rg /${typeface.font.id} ${size} Tf ${place} <${typeface.encode(words)}> Tj ET\n`;
+}
+
+const SHAPES_BETWEEN_PAUSES = 100;
+const LONG_PATH = 10_000;
+
+/**
+ * Shapes as PDF operators, for a page whose y runs down. pdfkit's own drawing calls make a buffer
+ * for every operator, which is too slow without a JIT.
+ */
+export async function pageContent(
+  shapes: readonly Shape[],
+  faces: Typefaces,
+  pause: Pause,
+): Promise<string> {
+  // Round corners, so that a sharp bend in a line throws no spike.
+  let content = '1 j\n';
+  const todo: (Shape | 'endOfGroup')[] = [...shapes].reverse();
+  for (let count = 0, shape; (shape = todo.pop()); count++) {
+    if (count % SHAPES_BETWEEN_PAUSES === 0) await pause();
+    if (shape === 'endOfGroup') content += 'Q\n';
+    else if (shape.kind === 'text') content += textContent(shape, faces);
+    else if (shape.kind === 'path') {
+      if (shape.d.length > LONG_PATH) await pause();
+      content += pathContent(shape);
+    } else {
+      content += groupStart(shape);
+      todo.push('endOfGroup');
+      for (let i = shape.shapes.length; i-- > 0;) todo.push(shape.shapes[i]!);
+    }
+  }
+  return content;
+}

@@ -1,0 +1,58 @@
+import { formatFixed, formatNumber } from '@/i18n/format';
+import type { Language } from '@/i18n/language';
+import { reportTexts } from '@/i18n/texts/report';
+import { terms } from '@/i18n/texts/terms';
+import type { Tables } from '@/trench/records';
+import { anchorName, installationName } from '@/trench/names';
+import type { Depth, Point, Position } from '@/trench/schema';
+
+type Parts = readonly (string | undefined | false)[];
+
+export const joined = (parts: Parts, between = ', '): string => parts.filter(Boolean).join(between);
+export const lines = (parts: Parts): string => joined(parts, '\n');
+
+/** Six decimals are 0.1 m. The point is kept in Norwegian too, so a map's search box takes it. */
+export const degrees = (value: number): string => value.toFixed(6);
+
+export const positionText = ({ lat, lon }: Position): string => `${degrees(lat)}, ${degrees(lon)}`;
+
+export function accuracyText({ accuracyM, source }: Point, language: Language): string {
+  if (accuracyM) return `±${formatNumber(accuracyM, language, 1)} m`;
+  return source === 'gps' ? reportTexts[language].unknown : '';
+}
+
+export interface Reading {
+  from: string;
+  /** In metres, to the centimetre. */
+  distance: string;
+  turn?: string;
+}
+
+/** Every distance taped to this point: its ties, and the measurements that placed it. */
+export function readingsOf(records: Tables, point: Point, language: Language): Reading[] {
+  const metres = (value: number): string => formatFixed(value, language, 2);
+  const turnText = (turnDeg: number): string =>
+    reportTexts[language].turn(formatNumber(Math.abs(turnDeg), language, 1), turnDeg > 0);
+  return [
+    ...(point.ties ?? []).map(({ from, distanceM }) => ({ from, distance: metres(distanceM) })),
+    ...(point.measurements ?? []).map(({ from, distanceM, turnDeg }) => ({
+      from: anchorName(records, from, language),
+      distance: metres(distanceM),
+      turn: turnDeg ? turnText(turnDeg) : undefined,
+    })),
+  ];
+}
+
+export function pipeMeasuredTo(records: Tables, depth: Depth, language: Language): string {
+  const pipe = records.linearInstallations.find(({ id }) => id === depth.installationId);
+  return pipe ? installationName(pipe, language) : '';
+}
+
+/** "Top of pipe, from finished ground". */
+export function depthBasis(depth: Depth, language: Language): string {
+  const { depthReference, measuredFrom } = terms[language];
+  return joined([
+    depthReference[depth.reference],
+    depth.measuredFrom && reportTexts[language].measuredFrom(measuredFrom[depth.measuredFrom]),
+  ]);
+}

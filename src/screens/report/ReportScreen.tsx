@@ -1,0 +1,93 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Share from 'lucide-react-native/icons/share-2';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { shareFile } from '@/device/share';
+import { reportScreenTexts } from '@/i18n/texts/reportScreen';
+import { Button, IconButton } from '@/ui/Button';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { colour, size, space } from '@/ui/tokens';
+import { useTexts } from '@/ui/useTexts';
+import { useWide } from '@/ui/useWide';
+import { JobProgress } from '../shared/JobProgress';
+import { goBack, trenchPath } from '../shared/routes';
+import type { TrenchScreenProps } from '../shared/trenchRoute';
+import { useAction } from '../shared/useAction';
+import { useJob } from '../shared/useJob';
+import { ExportButtons } from './ExportButtons';
+import { ReportContents } from './ReportContents';
+import { ReportPreview } from './ReportPreview';
+import { useReport } from './useReport';
+
+export function ReportScreen({ records }: TrenchScreenProps): ReactElement {
+  const t = useTexts(reportScreenTexts);
+  const wide = useWide();
+  const job = useJob();
+  const sharing = useAction();
+  const { current: pdf, outOfDate, make } = useReport(records);
+  const [large, setLarge] = useState(false);
+
+  function footer(): ReactElement {
+    if (job.fraction !== undefined) return <JobProgress job={job} label={t.generating} />;
+    if (!pdf)
+      return (
+        <Button kind="main" icon={FileText} label={t.generate} onPress={() => job.run(make)} />
+      );
+    const share = (): unknown => sharing.run(() => shareFile(pdf.path, pdf));
+    return <Button kind="main" icon={Share} label={t.share} onPress={share} />;
+  }
+  const besidePreview = large ? styles.hidden : wide ? styles.beside : styles.under;
+  return (
+    <Screen
+      title={t.title}
+      subtitle={records.trench.name}
+      onBack={() => goBack(trenchPath(records.trench.id))}
+      actions={
+        pdf && (
+          <IconButton
+            kind="quiet"
+            icon={Maximize}
+            label={t.largePreview}
+            selected={large}
+            onPress={() => setLarge(!large)}
+          />
+        )
+      }
+      body="fill"
+      footer={footer()}
+    >
+      <View style={[styles.fill, wide && styles.across]}>
+        {pdf && (
+          <View style={styles.preview}>
+            <ReportPreview path={pdf.path} />
+          </View>
+        )}
+        <View style={pdf ? besidePreview : styles.fill}>
+          <ScrollView contentContainerStyle={styles.content}>
+            {outOfDate && <Notice text={t.outOfDate} />}
+            {!pdf && <ReportContents records={records} />}
+            <ExportButtons records={records} makePdf={make} />
+          </ScrollView>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  across: { flexDirection: 'row' },
+  preview: { flex: 2 },
+  hidden: { display: 'none' },
+  under: { flex: 1, borderTopWidth: size.heavyRule, borderColor: colour.ink },
+  beside: { width: size.sidePane, borderLeftWidth: size.heavyRule, borderColor: colour.ink },
+  content: {
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+    padding: space.l,
+    gap: space.l,
+  },
+});

@@ -1,0 +1,75 @@
+import { destination } from '@/trench/geometry';
+import { seededJpeg } from './seededJpeg';
+import { berlin, oslo, seededTrench } from './seededTrench';
+
+export const manyScripts = 'Kárášjohka čđŋŧž Łukasz Олена Ø110 ‰';
+
+function changed(seeded, change) {
+  return { ...seeded, records: { ...seeded.records, ...change(seeded.records) } };
+}
+
+const placed = (points, positionOf) =>
+  changed(seededTrench(1, { points }), (records) => ({
+    points: records.points.map((point, i) => ({ ...point, ...positionOf(i) })),
+  }));
+
+/** Every field that a user types in holds `text`, as far as the field's limit lets it. */
+export function everyFieldHolding(text) {
+  const [name, label, note] = [80, 200, 2000].map((limit) => text.slice(0, limit));
+  const firm = { name: label, orgNo: label, phone: label, recordedBy: label };
+  const trench = { name, note, address: label, propertyNo: label, jobRef: label, firm };
+  const seeded = seededTrench(1, { points: 4, photos: [seededJpeg(1)], trench });
+  return changed(seeded, (records) => {
+    const all = (rows, fields) => rows.map((row) => ({ ...row, ...fields }));
+    const row = { id: 'extra', trenchId: records.trench.id };
+    const changes = [{ pointId: records.points[1].id, note }];
+    const file = {
+      filePath: 'attachments/a.pdf',
+      sizeBytes: 1,
+      crc32: 1,
+      mimeType: 'application/pdf',
+    };
+    return {
+      points: all(records.points, { ties: [{ from: label, distanceM: 4.2 }] }),
+      areas: [
+        {
+          ...row,
+          kind: 'outline',
+          label,
+          note,
+          corners: [0, 60, 120].map((to) => destination(oslo, 5, to)),
+        },
+      ],
+      linearInstallations: all(records.linearInstallations, { material: label, note, changes }),
+      pointInstallations: all(records.pointInstallations, { material: label, note }),
+      depths: all(records.depths, { note }),
+      photos: all(records.photos, { caption: note }),
+      backfillLayers: all(records.backfillLayers, { material: label, compaction: note }),
+      attachments: [{ ...row, ...file, kind: 'other', title: label }],
+    };
+  });
+}
+
+/** Trenches at the edges of what can be recorded. Each must still give a sound report. */
+export const edgeTrenches = {
+  'an empty trench': () => seededTrench(1, { points: 0, bare: true }),
+  'one point': () => seededTrench(1, { points: 1 }),
+  'two points on one spot': () => placed(2, () => oslo),
+  'a 3 km line': () => placed(61, (i) => destination(oslo, 50 * i, 60 + 4 * Math.sin(i / 9))),
+  'points half a metre apart in a long line': () =>
+    placed(24, (i) => destination(oslo, i < 12 ? i / 2 : i * 6, 70)),
+  'a point typed on another continent': () =>
+    placed(3, (i) => (i < 2 ? destination(oslo, i * 9, 0) : { lat: -33, lon: -80 })),
+  'a trench in Berlin': () => seededTrench(1, { origin: berlin }),
+  '2,000 characters in every note': () =>
+    everyFieldHolding(`${manyScripts} 👷🏽‍♀️ lorem ipsum. `.repeat(50)),
+  'one endless word': () => everyFieldHolding('W'.repeat(2000)),
+  'a thousand line breaks': () => everyFieldHolding('a\n'.repeat(1000)),
+  'a missing photo file': () => {
+    const seeded = seededTrench(1, {
+      photos: [seededJpeg(1), seededJpeg(2), seededJpeg(3, 240, 320)],
+    });
+    seeded.files.delete(seeded.records.photos[1].filePath);
+    return seeded;
+  },
+};
