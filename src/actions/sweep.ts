@@ -1,18 +1,6 @@
-import { selectFilePaths } from '@/storage/trenchRows';
+import { stemOf } from '@/storage/stemOf';
 import type { Core } from './Core';
-import { filesHeldBy } from './releaseFiles';
-
-/** "photos/abc.jpg" and "cache/abc.thumbnail.jpg" both give "abc". */
-const stemOf = (path: string): string => /([^/.]*)[^/]*$/.exec(path)![1]!;
-
-/** Rows and undo steps are read in one turn, so no deletion or undo can slip between them. */
-function heldPaths(core: Core): Promise<Set<string>> {
-  return core.database(async (sql) => {
-    const stored = await selectFilePaths(sql);
-    const loaded = [...core.state.getState().trenches.values()];
-    return new Set(stored.concat(...loaded.map((trench) => [...filesHeldBy(trench)])));
-  });
-}
+import { heldPaths } from './heldPaths';
 
 /**
  * Removes what earlier runs left behind: exports, files that no record holds, and their cached

@@ -4,7 +4,7 @@ import type { StoredFile } from '@/trench/schema';
 import type { ByteSink, ByteSource, Files } from './Files';
 
 /** A phone's engine takes some 20 ms to checksum this much. */
-const CHECKSUM_CHUNK_BYTES = 1 << 18;
+export const CHECKSUM_CHUNK_BYTES = 1 << 18;
 
 export function sourceOf(bytes: Uint8Array): ByteSource {
   return {

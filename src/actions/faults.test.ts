@@ -1,0 +1,117 @@
+import fs from 'node:fs';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { isStorageFull } from '@/storage/isStorageFull';
+import { everythingIn, exportZip, fileOf, importZip } from '~testing/backups';
+import { putFullTrench } from '~testing/fullTrench';
+import { pickedFile } from '~testing/nodeFiles';
+import { seededJpeg } from '~testing/seededJpeg';
+import { scratchFolder, testCore, testDevices } from '~testing/testCore';
+import { addPhoto } from './photos';
+import { readTrench } from './readTrench';
+import { deleteRecord } from './records';
+import { sweep } from './sweep';
+import { deleteTrench } from './trenches';
+
+let installed, before, trenchId, pointId, archive;
+
+beforeAll(async () => {
+  const [core, other] = [await testCore(), await testCore()];
+  await putFullTrench(core);
+  trenchId = await putFullTrench(core);
+  pointId = (await readTrench(core, trenchId)).photos[0].pointId;
+  [installed, before] = [core.folder, await everythingIn(core)];
+  await importZip(other, await exportZip(core, trenchId));
+  await putFullTrench(other);
+  archive = await exportZip(other);
+});
+
+function copyOf(folder) {
+  const copy = scratchFolder();
+  fs.cpSync(folder, copy, { recursive: true });
+  return copy;
+}
+
+/** A copy of the installed app that calls `onWrite` before each write to a file or the database. */
+async function watchedApp(onWrite) {
+  const folder = copyOf(installed);
+  const { sql, files } = testDevices(folder);
+  let [watching, made] = [false, 0];
+  const watched =
+    (write) =>
+    async (...args) => {
+      if (watching && args[0] !== 'ROLLBACK') onWrite(folder);
+      return write(...args);
+    };
+  const create = async (path) => {
+    const sink = await files.create(path);
+    return { write: watched(sink.write), close: watched(sink.close) };
+  };
+  const core = await testCore(folder, {
+    sql: { ...sql, exec: watched(sql.exec), run: watched(sql.run) },
+    files: { ...files, create: watched(create), remove: watched(files.remove) },
+    newId: () => `new-${String(++made).padStart(4, '0')}`,
+  });
+  // With no cache, a half-done transaction is in the file, and only the journal can take it back.
+  await sql.exec('PRAGMA cache_size = 0');
+  watching = true;
+  return core;
+}
+
+async function afterRestart(folder) {
+  const core = await testCore(folder);
+  await sweep(core);
+  return everythingIn(core);
+}
+
+describe.each(
+  Object.entries({
+    'adding a photo': (core) =>
+      addPhoto(core, trenchId, pointId, pickedFile(fileOf(seededJpeg(3, 32, 24)))),
+    'deleting a point': (core) => deleteRecord(core, trenchId, 'points', pointId),
+    'deleting a trench': (core) => deleteTrench(core, trenchId),
+    importing: (core) => importZip(core, archive, 'copy'),
+  }),
+)('%s', (_, action) => {
+  const stops = [];
+  let after;
+
+  beforeAll(async () => {
+    const core = await watchedApp((folder) => stops.push(copyOf(folder)));
+    await action(core);
+    after = await afterRestart(core.folder);
+    expect(after).not.toEqual(before);
+    expect(stops.length).toBeGreaterThan(3);
+  });
+
+  test('is all or nothing when the app stops at any write', async () => {
+    for (const folder of stops) expect([before, after]).toContainEqual(await afterRestart(folder));
+  });
+
+  test('is all or nothing when any write finds the storage full, and says which', async () => {
+    for (let failing = 0; failing < stops.length; failing++) {
+      let count = 0;
+      const core = await watchedApp(() => {
+        if (count++ === failing) throw new Error('write failed: ENOSPC (No space left on device)');
+      });
+      const error = await action(core).then(() => undefined, Object);
+      if (error) {
+        expect(isStorageFull(error)).toBe(true);
+        expect(await everythingIn(core)).toEqual(before);
+        expect(before.trenches).toContainEqual(await readTrench(core, trenchId));
+      }
+      expect(await afterRestart(core.folder)).toEqual(error ? before : after);
+    }
+  });
+});
+
+test('a database that really is full refuses an import, and takes it once there is room', async () => {
+  const core = await testCore(copyOf(installed));
+  const other = await testCore();
+  for (let i = 0; i < 10; i++) await putFullTrench(other);
+  const file = await exportZip(other);
+  await core.database((sql) => sql.exec('PRAGMA max_page_count = 1'));
+  expect(isStorageFull(await importZip(core, file).catch(Object))).toBe(true);
+  expect(await everythingIn(core)).toEqual(before);
+  await core.database((sql) => sql.exec('PRAGMA max_page_count = 10000'));
+  expect(await importZip(core, file)).toEqual({ imported: 10, skipped: 0 });
+});

@@ -1,0 +1,119 @@
+import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
+import { buf as crc32Of } from 'crc-32';
+import { refusal, Refusal } from '@/i18n/Refusal';
+import { zipTexts } from '@/i18n/texts/zip';
+import type { ByteSource } from '@/storage/Files';
+import { CHECKSUM_CHUNK_BYTES } from '@/storage/storeFile';
+import type { Progress } from '@/trench/Progress';
+import {
+  COPY_CHUNK_BYTES,
+  ERR_UNSAFE_FILENAME,
+  readerOf,
+  workInChunksOf,
+  ZipReader,
+} from './zipjs';
+
+type Each = (chunk: Uint8Array) => Promise<void>;
+
+export interface ZipEntry {
+  size: number;
+  crc32: number;
+  /** Gives at most `size` bytes, and refuses at the end if they were not the right ones. */
+  read(each: Each): Promise<void>;
+  /** For a caller that has a faster way than CRC-32 to check them. */
+  readUnchecked(each: Each): Promise<void>;
+}
+
+const [STORED, DEFLATE, DEFLATE_64] = [0, 8, 9];
+/** Small, as a chunk is inflated in one go and can grow a thousandfold. */
+const INFLATE_CHUNK_BYTES = 1 << 15;
+/** The list of entries is read whole. This is room for a million. */
+const MOST_DIRECTORY_BYTES = 100_000_000;
+
+/** One spelling for a name that has been through Windows, macOS or `tar`. */
+export const normalName = (name: string): string =>
+  name
+    .replace(/\\/g, '/')
+    .replace(/^(\.\/)+(?=.)/, '')
+    .normalize('NFC');
+
+function entryOf(source: ByteSource, entry: FileEntry): ZipEntry {
+  const { filename, uncompressedSize: size, crc32 = 0 } = entry;
+  const damaged = (): Refusal => refusal(zipTexts, (t) => t.damagedEntry(filename));
+
+  async function inflate(each: Each): Promise<void> {
+    let ours: unknown;
+    const write: Each = (chunk) => each(chunk).catch((error) => Promise.reject((ours = error)));
+    workInChunksOf(INFLATE_CHUNK_BYTES);
+    await entry
+      .getData(new WritableStream({ write }))
+      .catch(() => Promise.reject(ours ?? damaged()));
+  }
+
+  async function pour(each: Each, chunkBytes: number): Promise<void> {
+    await entry
+      .getData(undefined as never, { checkOverlappingEntryOnly: true })
+      .catch(() => Promise.reject(damaged()));
+    if (entry.compressionMethod !== STORED) return inflate(each);
+    if (entry.compressedSize !== size) throw damaged();
+    // Stored bytes lie as they are, so they need none of zip.js's streams.
+    const start = entry.localDirectory!.dataOffset;
+    for (let at = 0; at < size; at += chunkBytes) {
+      await each(await source.read(start + at, Math.min(chunkBytes, size - at)));
+    }
+  }
+
+  return {
+    size,
+    crc32,
+    readUnchecked: (each) => pour(each, COPY_CHUNK_BYTES),
+    async read(each) {
+      let found = 0;
+      await pour((chunk) => {
+        found = crc32Of(chunk, found);
+        return each(chunk);
+      }, CHECKSUM_CHUNK_BYTES);
+      if (found >>> 0 !== crc32) throw damaged();
+    },
+  };
+}
+
+async function unreadable(source: ByteSource, error: unknown): Promise<Refusal> {
+  if (error instanceof Refusal) return error;
+  const { message, filename } = error as Error & { filename: string };
+  if (message === ERR_UNSAFE_FILENAME) return refusal(zipTexts, (t) => t.unsafeName(filename));
+  const isZip = String.fromCharCode(...(await source.read(0, 2))) === 'PK';
+  return refusal(zipTexts, (t) => (isZip ? t.damaged : t.notZip));
+}
+
+/** The files in a ZIP, by name. Their bytes are read on demand, while `source` is open. */
+export async function readZip(
+  source: ByteSource,
+  progress: Progress,
+): Promise<Map<string, ZipEntry>> {
+  const reader = readerOf({
+    ...source,
+    read: async (offset, length) => {
+      if (length > MOST_DIRECTORY_BYTES) throw refusal(zipTexts, (t) => t.damaged);
+      return source.read(offset, length);
+    },
+  });
+  const listing = new ZipReader(reader, { normalizeFilename: normalName }).getEntriesGenerator();
+  const entries = new Map<string, ZipEntry>();
+  for (;;) {
+    const next = await listing
+      .next()
+      .catch(async (e) => Promise.reject(await unreadable(source, e)));
+    if (next.done) return entries;
+    const entry = next.value;
+    if (entry.directory) continue;
+    const { filename, encrypted, compressionMethod, offset } = entry;
+    if (encrypted) throw refusal(zipTexts, (t) => t.password);
+    if (entries.has(filename)) throw refusal(zipTexts, (t) => t.repeatedName(filename));
+    if (![STORED, DEFLATE, DEFLATE_64].includes(compressionMethod)) {
+      throw refusal(zipTexts, (t) => t.unknownCompression);
+    }
+    entries.set(filename, entryOf(source, entry));
+    await progress(Math.min(1, offset / source.size));
+  }
+}

@@ -1,0 +1,61 @@
+import { useLocalSearchParams } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import type { ReactElement } from 'react';
+import { formatDateTime } from '@/i18n/format';
+import { backupTexts } from '@/i18n/texts/backup';
+import { Button } from '@/ui/Button';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { TitleBlock } from '@/ui/TitleBlock';
+import { useLanguage, useTexts } from '@/ui/useTexts';
+import { goBack } from '../shared/routes';
+import { ImportPreview } from './ImportPreview';
+import { OneTrench } from './OneTrench';
+import { OutcomeNotices } from './OutcomeNotices';
+import { useBackup } from './useBackup';
+import { useWorkSinceBackup } from './useWorkSinceBackup';
+import { Working } from './Working';
+
+export function BackupScreen(): ReactElement {
+  const [t, language] = [useTexts(backupTexts), useLanguage()];
+  const { trench: trenchId } = useLocalSearchParams<{ trench?: string }>();
+  const { lastBackupAt, hasWork } = useWorkSinceBackup();
+  const { job, task, preview, outcome, ...flow } = useBackup();
+
+  if (job.fraction !== undefined) return <Working job={job} label={t[task]} />;
+  if (preview) {
+    return (
+      <ImportPreview
+        preview={preview}
+        onImport={(onDuplicate) => flow.confirmImport(preview, onDuplicate)}
+        onCancel={flow.declineImport}
+      />
+    );
+  }
+  return (
+    <Screen
+      title={t.title}
+      onBack={() => goBack()}
+      footer={<Button kind="main" icon={Archive} label={t.exportAll} onPress={flow.exportZip} />}
+    >
+      {outcome && <OutcomeNotices outcome={outcome} onShareAgain={flow.shareAgain} />}
+      {!!trenchId && <OneTrench trenchId={trenchId} onExport={() => flow.exportZip(trenchId)} />}
+      <TitleBlock
+        facts={[
+          {
+            label: t.lastBackup,
+            value: lastBackupAt ? formatDateTime(lastBackupAt, language) : t.never,
+          },
+          { label: t.editedSince, value: lastBackupAt && (hasWork ? t.yes : t.no) },
+        ]}
+      />
+      <Text>{t.onlyCopy}</Text>
+      <Section title={t.restore}>
+        <Text>{t.restoreHelp}</Text>
+        <Button icon={ArchiveRestore} label={t.importZip} onPress={flow.chooseZip} />
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { exportBackup } from '@/actions/exportBackup';
+export { importBackup } from '@/actions/importBackup';
+export { previewBackup } from '@/actions/previewBackup';
