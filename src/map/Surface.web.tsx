@@ -3,16 +3,23 @@ import { FlatSurface } from './flat/FlatSurface';
 import type { BrowserSurfaceProps } from './maplibre/BrowserSurface';
 import type { SurfaceProps } from './SurfaceProps';
 
+type Drawn = ComponentType<BrowserSurfaceProps>;
+
+let fetched: Drawn | undefined;
+
 /** The flat map serves until MapLibre has been fetched, and for good where that cannot run. */
 export function Surface(props: SurfaceProps): ReactElement {
-  const [Drawn, setDrawn] = useState<ComponentType<BrowserSurfaceProps>>(() => FlatSurface);
+  const [Shown, setShown] = useState<Drawn>(() => fetched ?? FlatSurface);
 
   useEffect(() => {
     import('./maplibre/BrowserSurface').then(
-      ({ BrowserSurface }) => setDrawn(() => BrowserSurface),
+      ({ BrowserSurface }) => {
+        if (!fetched) setShown(() => BrowserSurface);
+        fetched = BrowserSurface;
+      },
       () => undefined,
     );
   }, []);
 
-  return <Drawn {...props} onNoWebGl={() => setDrawn(() => FlatSurface)} />;
+  return <Shown {...props} onNoWebGl={() => setShown(() => FlatSurface)} />;
 }

@@ -22,8 +22,8 @@ async function obstacleNow(): Promise<Obstacle | undefined> {
   // First, because iOS answers "denied" for every app while location is switched off.
   if (!(await Location.hasServicesEnabledAsync())) return 'off';
   let permission = await Location.getForegroundPermissionsAsync();
-  // Once only: Android's prompt sends the app to the background, which begins a new watch.
-  if (permission.status === 'undetermined' && !hasAsked) {
+  // Once a run: Android's prompt sends the app to the background, which begins a new watch.
+  if (!permission.granted && permission.canAskAgain && !hasAsked) {
     hasAsked = true;
     permission = await Location.requestForegroundPermissionsAsync();
   }

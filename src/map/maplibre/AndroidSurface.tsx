@@ -3,21 +3,17 @@ import {
   GeoJSONSource,
   Layer,
   Map as MapLibre,
-  Marker,
   RasterSource,
   VectorSource,
-  ViewAnnotation,
   type CameraRef,
   type LayerProps,
   type MapRef,
 } from '@maplibre/maplibre-react-native';
-import isEqual from 'lodash/isEqual';
 import { memo, useRef, useState, type ReactElement } from 'react';
 import { cameraAt, MAX_ZOOM, MIN_ZOOM } from '../camera';
-import type { MapPoint } from '../MapViewProps';
-import { DragHandle, PhoneMarker, PointMarker } from '../PointMarker';
 import type { SurfaceProps } from '../SurfaceProps';
-import { baseStyle, lngLatOf, positionOf, stopAt, type Part } from './baseStyle';
+import { Annotations } from './Annotations';
+import { baseStyle, positionOf, stopAt, type Part } from './baseStyle';
 import { useParts } from './useParts';
 
 const mapStyle = JSON.stringify(baseStyle);
@@ -47,31 +43,11 @@ const PartView = memo(function PartView({ part }: { part: Part }): ReactElement 
   );
 });
 
-const PointView = memo(function PointView(props: {
-  point: MapPoint;
-  onTap: SurfaceProps['onTap'];
-}): ReactElement {
-  return (
-    // A marker takes the tap from the map, and reports where the finger was.
-    <Marker
-      lngLat={lngLatOf(props.point.position)}
-      onPress={(event) => {
-        event.stopPropagation();
-        props.onTap(positionOf(event.nativeEvent.lngLat));
-      }}
-    >
-      <PointMarker point={props.point} />
-    </Marker>
-  );
-}, isEqual);
-
 export function AndroidSurface(props: SurfaceProps): ReactElement {
-  const { markers, phone, onTap, onMove } = props;
+  const { onTap, onMove } = props;
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
   const [initialViewState] = useState(() => stopAt(props.camera));
-  // A dragged annotation stays where it was dropped, until it is made anew.
-  const [drags, setDrags] = useState(0);
   const parts = useParts(props);
 
   function onLoaded(): void {
@@ -110,29 +86,7 @@ export function AndroidSurface(props: SurfaceProps): ReactElement {
       {parts.map((part) => (
         <PartView key={part.id} part={part} />
       ))}
-      {phone && (
-        <Marker lngLat={lngLatOf(phone)}>
-          <PhoneMarker />
-        </Marker>
-      )}
-      {markers.map((point) => (
-        <PointView key={point.id} point={point} onTap={onTap} />
-      ))}
-      {markers
-        .filter((point) => point.draggable)
-        .map(({ id, position }) => (
-          <ViewAnnotation
-            key={`${id}/${drags}`}
-            draggable
-            lngLat={lngLatOf(position)}
-            onDragEnd={({ nativeEvent }) => {
-              setDrags(drags + 1);
-              props.onDrag(id, positionOf(nativeEvent.lngLat));
-            }}
-          >
-            <DragHandle />
-          </ViewAnnotation>
-        ))}
+      <Annotations {...props} />
     </MapLibre>
   );
 }

@@ -63,6 +63,8 @@ function PartView({ map, part }: { map: MapLibre; part: Part }): null {
     () => () => {
       const { id, layers } = added.current!;
       added.current = undefined;
+      // The style is gone with a lost WebGL context.
+      if (!map.getSource(id)) return;
       for (const layer of layers) map.removeLayer(layer.id);
       map.removeSource(id);
     },

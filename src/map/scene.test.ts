@@ -1,0 +1,92 @@
+import { describe, expect, it } from 'vitest';
+import { seededTrench } from '~testing/seededTrench';
+import { destination, distanceM, planeAt } from '@/trench/geometry';
+import { cameraAt, cameraFitting, screenOf } from './camera';
+import { extentOf } from './extent';
+import { gridSheet, squareM } from './gridSheet';
+import { markersIn, MAX_MARKERS } from './markersIn';
+import { trenchSheet } from './trenchSheet';
+
+const size = { width: 360, height: 400 };
+const oslo = { lat: 59.9139, lon: 10.7522 };
+const extentAt = (centre, metresPerDp = 0.1) => extentOf({ centre, metresPerDp }, size);
+const long = seededTrench(1, { points: 2000 }).records.points;
+const asMarkers = (points) => points.map((p) => ({ id: p.id, name: p.name, position: p }));
+const lineAlong = (path, more = {}) => ({
+  id: 'line',
+  colour: '#000000',
+  widthDp: 3,
+  path,
+  ...more,
+});
+
+describe('what is drawn', () => {
+  it.each([2.2, 11.74, 19.26, 23])('covers the view with room to spare at zoom %d', (zoom) => {
+    const camera = cameraAt(oslo, zoom);
+    const { west, north, east, south } = extentOf(camera, size);
+    const { toXy } = screenOf(camera, size);
+    const [right, bottom] = toXy({ lat: south, lon: east });
+    expect(Math.max(...toXy({ lat: north, lon: west }))).toBeLessThan(-100);
+    expect(Math.min(right - size.width, bottom - size.height)).toBeGreaterThan(100);
+  });
+
+  it('is a small part of a 2,000-point line at working scale', () => {
+    const { strokes } = trenchSheet([], [lineAlong(long)], extentAt(long.at(-1)));
+    expect(strokes.flatMap(({ path }) => path).length).toBeLessThan(150);
+    expect(strokes.at(-1).path.at(-1)).toBe(long.at(-1));
+  });
+
+  it('keeps a stretch that crosses the view with both ends outside', () => {
+    const path = [destination(oslo, 900, 30), destination(oslo, 900, 210)];
+    expect(trenchSheet([], [lineAlong(path)], extentAt(oslo)).strokes[0].path).toEqual(path);
+  });
+
+  it('lays a pipe to the right of the way that the line runs', () => {
+    const line = lineAlong([oslo, destination(oslo, 10, 0)], { offsetDp: 10 });
+    const [start] = trenchSheet([], [line], extentAt(oslo)).strokes[0].path;
+    expect(planeAt(oslo).toOffset(start).eastM).toBeCloseTo(1, 0);
+  });
+});
+
+describe('markers', () => {
+  const whole = extentOf(cameraFitting(long, size), size);
+
+  it('are few however many points are in view, and keep the selected one', () => {
+    const points = asMarkers(long);
+    points[1234].selected = true;
+    const markers = markersIn(points, whole);
+    expect(markers.length).toBeLessThanOrEqual(MAX_MARKERS + 1);
+    expect(markers).toContain(points[1234]);
+  });
+
+  it('stay as they were when a point is added', () => {
+    const before = markersIn(asMarkers(long.slice(0, -1)), whole);
+    expect(markersIn(asMarkers(long), whole)).toEqual(expect.arrayContaining(before));
+  });
+
+  it('show two points on one spot, under one name', () => {
+    const points = asMarkers(['P1', 'P2'].map((name) => ({ ...oslo, id: name, name })));
+    expect(markersIn(points, extentAt(oslo)).map(({ name }) => name)).toEqual(['P1', '']);
+  });
+});
+
+describe('the grid', () => {
+  it.each([oslo, { lat: 78.22, lon: 15.65 }, { lat: -33.9, lon: -70.6 }])(
+    'has true squares at %o',
+    (centre) => {
+      const extent = extentAt(centre);
+      const starts = gridSheet(extent).strokes.map(({ path }) => path[0]);
+      expect([5, 10]).toContain(squareM(extent));
+      expect(distanceM(starts[0], starts[1]) / squareM(extent)).toBeCloseTo(1, 2);
+      expect(distanceM(starts.at(-2), starts.at(-1)) / squareM(extent)).toBeCloseTo(1, 2);
+    },
+  );
+
+  it('stays put on the ground as the map is dragged', () => {
+    const meridians = (centre) =>
+      gridSheet(extentAt(centre))
+        .strokes.filter(({ path }) => path[0].lon === path[1].lon)
+        .map(({ path }) => path[0].lon);
+    expect(meridians(oslo)).toContain(meridians(destination(oslo, 23, 80))[0]);
+  });
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { findTexts } from '@/i18n/texts/find';
+import { terms } from '@/i18n/texts/terms';
+import {
+  accuracyText,
+  depthBasis,
+  joined,
+  pipeMeasuredTo,
+  positionText,
+  readingsOf,
+} from '@/report/wording';
+import { installationName } from '@/trench/names';
+import type { TrenchRecords } from '@/trench/records';
+import type { Point } from '@/trench/schema';
+import { Row } from '@/ui/Row';
+import { Section } from '@/ui/Section';
+import { Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { useLanguage, useTexts } from '@/ui/useTexts';
+import { PhotoStrip } from '../photos/PhotoStrip';
+
+/** What was recorded at a point, in the words of the report, the most exact first. */
+export function Clues({ records, point }: { records: TrenchRecords; point: Point }): ReactElement {
+  const t = useTexts(findTexts);
+  const { field, section, source } = useTexts(terms);
+  const language = useLanguage();
+  const isHere = ({ pointId }: { pointId: string }): boolean => pointId === point.id;
+  const readings = readingsOf(records, point, language);
+  const depths = records.depths.filter(isHere);
+  const photos = records.photos.filter(isHere);
+  const parts = records.pointInstallations.filter(isHere);
+
+  return (
+    <Stack gap="l">
+      <Section title={field.ties}>
+        <View>
+          {readings.map(({ from, distance, turn }, index) => (
+            <Row key={index} title={t.from(from)} details={[turn]} figure={`${distance} m`} />
+          ))}
+          {readings.length === 0 && <Text tone="pencil">{t.noTies}</Text>}
+        </View>
+      </Section>
+      {depths.length > 0 && (
+        <Section title={section.depths}>
+          <View>
+            {depths.map((depth) => (
+              <Row
+                key={depth.id}
+                title={depthBasis(depth, language)}
+                details={[pipeMeasuredTo(records, depth, language), depth.note]}
+                figure={`${depth.depthCm} cm`}
+              />
+            ))}
+          </View>
+        </Section>
+      )}
+      {photos.length > 0 && (
+        <Section title={section.photos}>
+          <PhotoStrip photos={photos} />
+        </Section>
+      )}
+      {parts.length > 0 && (
+        <Section title={section.installations}>
+          <View>
+            {parts.map((part) => (
+              <Row key={part.id} title={installationName(part, language)} details={[part.note]} />
+            ))}
+          </View>
+        </Section>
+      )}
+      <Section title={t.recordedPosition}>
+        <Text selectable variant="figure">
+          {positionText(point)}
+        </Text>
+        <Text tone="pencil">{joined([source[point.source], accuracyText(point, language)])}</Text>
+      </Section>
+    </Stack>
+  );
+}
