@@ -7,7 +7,7 @@ export type Original = Pick<PickedFile, 'name' | 'uri'>;
 
 /** The system's camera and photo library. */
 export interface Camera {
-  /** False once the user has refused the camera. Asks nothing. */
+  /** False once the user has refused the camera for good. Asks nothing. */
   isAllowed(): Promise<boolean>;
   /** Shows the system's question, if the system still lets the app ask. */
   askPermission(): Promise<boolean>;

@@ -1,3 +1,4 @@
+import truncate from 'lodash/truncate';
 import type { PickedFile } from '@/storage/Files';
 import { readPicture, reencode, withPicked } from '@/storage/picture/readPicture';
 import { isPdf, PDF_HEADER_BYTES, type PictureHeader } from '@/storage/picture/sniff';
@@ -16,6 +17,12 @@ export const PDF_TYPE = 'application/pdf';
 const PLAN_QUALITY = 0.92;
 
 export type AttachmentDetails = Pick<Attachment, 'kind' | 'title'>;
+
+/** A first title: the file's name without its ending. */
+export function titleFrom(fileName: string): string {
+  const stem = fileName.normalize('NFC').replace(/\.[a-z]\w{1,4}$/i, '');
+  return truncate(stem.trim(), { length: limits.labelChars / 2, omission: '…' });
+}
 
 function longestEdgePx({ widthPx, heightPx }: PictureHeader): number {
   const scale = Math.sqrt((limits.attachmentMegapixels * 1_000_000) / (widthPx * heightPx));

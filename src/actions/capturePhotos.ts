@@ -9,36 +9,33 @@ import {
   type PhotoTarget,
 } from './photoInbox';
 
-function receive(core: Core, capture: Capture, originals: Original[]): Promise<void> {
-  const { trenchId, pointId } = capture;
-  const takenAt = core.now();
-  return changeInbox(core, ({ openCapture, waiting }) => ({
+async function receive(core: Core, capture: Capture, originals: Original[]): Promise<string[]> {
+  const place = { trenchId: capture.trenchId, pointId: capture.pointId, takenAt: core.now() };
+  const received = originals.map((original) => ({ ...place, id: core.newId(), original }));
+  await changeInbox(core, ({ openCapture, waiting }) => ({
     openCapture: openCapture?.id === capture.id ? undefined : openCapture,
-    waiting: waiting.concat(
-      originals.map((original) => ({ id: core.newId(), trenchId, pointId, takenAt, original })),
-    ),
+    waiting: waiting.concat(received),
   }));
+  return received.map(({ id }) => id);
 }
 
 /**
- * Opens the camera or the library, and puts what comes back in the inbox. The target is on disk
- * first, because the system may stop the app to give the camera its memory.
+ * Opens the camera or the library, and gives the ids of what it put in the inbox. The target is on
+ * disk first, because the system may stop the app to give the camera its memory.
  */
 export async function capturePhotos(
   core: Core,
   camera: Camera,
   source: PhotoSource,
   target: PhotoTarget,
-): Promise<number> {
+): Promise<string[]> {
   const capture = { ...target, source, id: core.newId() };
   await changeInbox(core, () => ({ openCapture: capture }));
-  let originals: Original[] = [];
-  try {
-    originals = await camera.pick(source);
-  } finally {
-    await receive(core, capture, originals);
-  }
-  return originals.length;
+  const originals = await camera.pick(source).catch(async (error: unknown) => {
+    await receive(core, capture, []);
+    throw error;
+  });
+  return receive(core, capture, originals);
 }
 
 async function removeLeftovers(core: Core, camera: Camera): Promise<void> {

@@ -23,7 +23,11 @@ function originalsOf({ assets }: ImagePickerResult): Original[] {
 }
 
 export const camera: Camera = {
-  isAllowed: async () => (await getCameraPermissionsAsync()).status !== 'denied',
+  async isAllowed() {
+    // Android says "denied" also when "Only this time" has run out.
+    const { granted, canAskAgain } = await getCameraPermissionsAsync();
+    return granted || canAskAgain;
+  },
   askPermission: async () => (await requestCameraPermissionsAsync()).granted,
   pick: async (source) =>
     originalsOf(

@@ -18,7 +18,6 @@ export const pictureTexts = defineTexts(
       `“${name}” is ${megabytes} MB. The limit is ${limit} MB.`,
     takeAgain: (point?: string) =>
       `The app was closed before the photo${point ? ` at ${point}` : ''} was saved. Take it again.`,
-    pointGone: 'The point of this photo has been deleted. Choose another.',
   },
   {
     notAPicture: (name) => `«${name}» er ikke et bilde, eller filen er skadet.`,
@@ -35,6 +34,5 @@ export const pictureTexts = defineTexts(
       `«${name}» er på ${megabytes} MB. Grensen er ${limit} MB.`,
     takeAgain: (point) =>
       `Appen ble lukket før bildet${point ? ` i ${point}` : ''} ble lagret. Ta det på nytt.`,
-    pointGone: 'Punktet til dette bildet er slettet. Velg et annet.',
   },
 );

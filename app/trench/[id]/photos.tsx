@@ -1,0 +1,4 @@
+import { PhotosScreen } from '@/screens/photos/PhotosScreen';
+import { trenchRoute } from '@/screens/shared/trenchRoute';
+
+export default trenchRoute(PhotosScreen);

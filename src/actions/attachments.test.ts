@@ -1,0 +1,72 @@
+import fs from 'node:fs';
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+import { readFile } from '@/storage/storeFile';
+import { Cancelled } from '@/trench/Progress';
+import { pickedFile } from '~testing/nodeFiles';
+import { cameraJpeg, fileIn, metadataOf } from '~testing/pictures';
+import { trenchWithPoints } from '~testing/trenchWithPoints';
+import { addAttachment, editAttachment, titleFrom } from './attachments';
+
+const details = { kind: 'excavation_plan', title: 'Plan' };
+const pdf = Buffer.concat([Buffer.from('\n%PDF-1.4\n'), Buffer.alloc(600_000, 7)]);
+
+async function setUp(bytes, name = 'plan') {
+  const { core, trenchId } = await trenchWithPoints(0);
+  const file = fileIn(`${core.folder}/picked`, name, bytes);
+  const add = (progress) => addAttachment(core, trenchId, pickedFile(file), details, progress);
+  return { core, trenchId, file, add };
+}
+
+describe('an attachment', () => {
+  it('that is a PDF is kept byte for byte, whatever it is called', async () => {
+    const { core, add } = await setUp(pdf, 'plan.jpg');
+    const { filePath, mimeType } = await add();
+    expect([filePath.slice(-4), mimeType]).toEqual(['.pdf', 'application/pdf']);
+    expect(pdf.equals(await readFile(core.files, filePath))).toBe(true);
+  });
+
+  it.each([
+    [4000, 3000, [4000, 3000]],
+    [7500, 4800, [6250, 4000]],
+  ])('of %i × %i pixels is stored clean at %o', async (width, height, size) => {
+    const { core, add } = await setUp(await cameraJpeg({ width, height }));
+    const stored = await readFile(core.files, (await add()).filePath);
+    const found = await sharp(stored).metadata();
+    expect([found.width, found.height]).toEqual(size);
+    expect(await metadataOf(stored)).toEqual([]);
+  });
+
+  it('is stripped as a picture even when its metadata mentions a PDF', async () => {
+    const { add } = await setUp(await cameraJpeg({ exif: { UserComment: 'From %PDF-1.7' } }));
+    expect((await add()).mimeType).toBe('image/jpeg');
+  });
+
+  it('of another type, or over 200 MB, is refused with the cause', async () => {
+    const { file, add } = await setUp('PK\x03\x04 a spreadsheet', 'costs.xlsx');
+    await expect(add()).rejects.toThrow('“costs.xlsx” is not a PDF or a picture');
+    fs.truncateSync(file, 200_000_001);
+    await expect(add()).rejects.toThrow('is 201 MB. The limit is 200 MB.');
+  });
+
+  it('that is cancelled halfway leaves nothing', async () => {
+    const { core, add } = await setUp(pdf);
+    const cancelHalfway = (done) => (done > 0.5 ? Promise.reject(new Cancelled()) : undefined);
+    await expect(add(cancelHalfway)).rejects.toThrow(Cancelled);
+    expect(await core.files.list('attachments')).toEqual([]);
+  });
+
+  it('gets another kind and title, and keeps its file', async () => {
+    const { core, trenchId, add } = await setUp(pdf);
+    const added = await add();
+    const change = { id: added.id, kind: 'locating_survey', title: 'Påvisning' };
+    const { attachments } = await editAttachment(core, trenchId, change);
+    expect(attachments).toEqual([{ ...added, ...change }]);
+  });
+
+  it("is first titled by its file's name, within the limit", () => {
+    expect(titleFrom('Gra\u030Asten rev. 2.1.PDF')).toBe('Gråsten rev. 2.1');
+    expect(titleFrom('Plan 2027.01.06')).toBe('Plan 2027.01.06');
+    expect(titleFrom('🚧'.repeat(120)).length).toBeLessThanOrEqual(200);
+  });
+});

@@ -1,0 +1,76 @@
+import { defineTexts } from '../language';
+
+export const photoTexts = defineTexts(
+  {
+    takePhoto: 'Take photo',
+    chooseFromLibrary: 'Choose from library',
+    cameraDenied: 'Camera access is off. You can choose photos from the library.',
+    openSettings: 'Open settings',
+    noPhotos: 'No photos yet',
+    noPhotosHint: 'Photograph the pipes and fittings before they are covered.',
+    photoAt: (point: string) => `Photo at ${point}`,
+    deletedPhoto: (point: string) => `the photo at ${point}`,
+    taken: (time: string) => `Taken ${time}`,
+    enlarge: 'Enlarge photo',
+    nextGoesTo: 'Next photo goes to',
+    away: (point: string, metres: string) => `${point} is ${metres} m away.`,
+    nearestAway: (point: string, metres: string) => `Nearest point: ${point}, ${metres} m away.`,
+    saving: (count: number) => (count === 1 ? 'Saving photo…' : `Saving ${count} photos…`),
+    savedAt: (count: number, points: string) =>
+      count === 1 ? `Photo saved at ${points}` : `${count} photos saved at ${points}`,
+    moreRefused: (count: number) => `${count} more could not be added.`,
+    notSaved: (count: number) =>
+      count === 1 ? 'Photo not saved yet' : `${count} photos not saved yet`,
+    whichPoint: (count: number) =>
+      count === 1 ? 'Where is this photo from?' : `Where are these ${count} photos from?`,
+    keptUnderPhotos: 'If you close this, it waits under Photos.',
+    pointGone: 'Its point has been deleted. Choose another.',
+    noPointYet: 'A photo needs a point. Place one on the map, and you are asked again.',
+    saveAtNewPoint: 'Save at a new point here',
+    openMap: 'Open map',
+    saveNow: 'Save now',
+    tryAgain: 'Try again',
+    discardQuestion: (count: number) =>
+      count === 1 ? 'Throw away this photo?' : `Throw away these ${count} photos?`,
+    fileMissing: 'The file is missing or damaged.',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    share: 'Share',
+  },
+  {
+    takePhoto: 'Ta bilde',
+    chooseFromLibrary: 'Velg fra bilder',
+    cameraDenied: 'Appen har ikke tilgang til kameraet. Du kan velge fra bildene dine.',
+    openSettings: 'Åpne innstillinger',
+    noPhotos: 'Ingen bilder ennå',
+    noPhotosHint: 'Ta bilder av rør og deler før de dekkes til.',
+    photoAt: (point) => `Bilde i ${point}`,
+    deletedPhoto: (point) => `bildet i ${point}`,
+    taken: (time) => `Tatt ${time}`,
+    enlarge: 'Forstørr bildet',
+    nextGoesTo: 'Neste bilde lagres i',
+    away: (point, metres) => `${point} er ${metres} m unna.`,
+    nearestAway: (point, metres) => `Nærmeste punkt: ${point}, ${metres} m unna.`,
+    saving: (count) => (count === 1 ? 'Lagrer bilde …' : `Lagrer ${count} bilder …`),
+    savedAt: (count, points) =>
+      count === 1 ? `Bilde lagret i ${points}` : `${count} bilder lagret i ${points}`,
+    moreRefused: (count) => `${count} til kunne ikke legges til.`,
+    notSaved: (count) =>
+      count === 1 ? 'Bildet er ikke lagret ennå' : `${count} bilder er ikke lagret ennå`,
+    whichPoint: (count) =>
+      count === 1 ? 'Hvor er dette bildet fra?' : `Hvor er disse ${count} bildene fra?`,
+    keptUnderPhotos: 'Lukker du her, kan du fortsette under Bilder.',
+    pointGone: 'Punktet er slettet. Velg et annet.',
+    noPointYet: 'Et bilde må høre til et punkt. Sett et i kartet, så blir du spurt igjen.',
+    saveAtNewPoint: 'Lagre i et nytt punkt her',
+    openMap: 'Åpne kartet',
+    saveNow: 'Lagre nå',
+    tryAgain: 'Prøv igjen',
+    discardQuestion: (count) =>
+      count === 1 ? 'Forkaste dette bildet?' : `Forkaste disse ${count} bildene?`,
+    fileMissing: 'Filen mangler eller er skadet.',
+    zoomIn: 'Zoom inn',
+    zoomOut: 'Zoom ut',
+    share: 'Del',
+  },
+);

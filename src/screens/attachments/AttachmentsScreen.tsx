@@ -1,0 +1,94 @@
+import FileText from 'lucide-react-native/icons/file-text';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { addAttachment, PDF_TYPE, titleFrom } from '@/actions/attachments';
+import { buzz } from '@/device/haptics';
+import { pickFile } from '@/device/pickFile';
+import { attachmentTexts } from '@/i18n/texts/attachments';
+import { terms } from '@/i18n/texts/terms';
+import type { Attachment } from '@/trench/schema';
+import { IconButton } from '@/ui/Button';
+import { Empty } from '@/ui/Empty';
+import { Icon } from '@/ui/Icon';
+import { toast } from '@/ui/messages';
+import { Row } from '@/ui/Row';
+import { space } from '@/ui/tokens';
+import { useLanguage } from '@/ui/useTexts';
+import { JobProgress } from '../shared/JobProgress';
+import { openPage } from '../shared/routes';
+import { SectionScreen } from '../shared/SectionScreen';
+import type { TrenchScreenProps } from '../shared/trenchRoute';
+import { useAttempt } from '../shared/useAction';
+import { useCore } from '../shared/useCore';
+import { useJob } from '../shared/useJob';
+import { useRecording } from '../shared/useRecording';
+import { AttachmentViewer } from './AttachmentViewer';
+import { describeFile } from './describeFile';
+
+export function AttachmentsScreen({ records }: TrenchScreenProps): ReactElement {
+  const core = useCore();
+  const language = useLanguage();
+  const [t, { section, attachmentKind }] = [attachmentTexts[language], terms[language]];
+  const { mayEdit } = useRecording(records);
+  const attempt = useAttempt();
+  const job = useJob();
+  const [opened, setOpened] = useState<Attachment>();
+  const { trench, attachments } = records;
+  const edit = ({ id }: Attachment): void => openPage(trench.id, 'attachment', { record: id });
+
+  // The file is saved first, under its own name, so a kill during the form loses only a title.
+  async function add(): Promise<void> {
+    const picked = (await mayEdit()) && (await attempt(() => pickFile([PDF_TYPE, 'image/*'])));
+    if (!picked) return;
+    const details = { kind: 'other', title: titleFrom(picked.name) || t.attachment } as const;
+    const added = await job.run((progress) =>
+      addAttachment(core, trench.id, picked, details, progress),
+    );
+    picked.release?.();
+    if (!added) return;
+    buzz('saved');
+    toast(t.saved);
+    edit(added);
+  }
+
+  return (
+    <SectionScreen
+      title={section.attachments}
+      trench={trench}
+      add={job.fraction === undefined ? { label: t.add, icon: Paperclip, onPress: add } : undefined}
+      footer={<JobProgress job={job} label={t.adding} />}
+    >
+      {attachments.length === 0 && <Empty icon={Paperclip} title={t.none} text={t.noneHint} />}
+      <View>
+        {attachments.map((attachment) => (
+          <View key={attachment.id} style={styles.line}>
+            <View style={styles.row}>
+              <Row
+                title={attachment.title}
+                details={[
+                  `${attachmentKind[attachment.kind]} · ${describeFile(attachment, language)}`,
+                ]}
+                leading={<Icon glyph={attachment.mimeType === PDF_TYPE ? FileText : ImageIcon} />}
+                onPress={() => setOpened(attachment)}
+              />
+            </View>
+            <IconButton
+              icon={Pencil}
+              label={t.edit(attachment.title)}
+              onPress={() => edit(attachment)}
+            />
+          </View>
+        ))}
+      </View>
+      {opened && <AttachmentViewer attachment={opened} onClose={() => setOpened(undefined)} />}
+    </SectionScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  row: { flex: 1 },
+});

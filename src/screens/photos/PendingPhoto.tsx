@@ -1,0 +1,72 @@
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { recoverCapture } from '@/actions/capturePhotos';
+import { inboxPreference, readInbox } from '@/actions/photoInbox';
+import { readTrench } from '@/actions/readTrench';
+import { takeAgain } from '@/actions/saveWaitingPhoto';
+import { camera } from '@/device/camera';
+import { photoTexts } from '@/i18n/texts/photos';
+import { Button } from '@/ui/Button';
+import { tell } from '@/ui/messages';
+import { Notice } from '@/ui/Notice';
+import { useLanguage } from '@/ui/useTexts';
+import { explain } from '../shared/explain';
+import { useAttempt } from '../shared/useAction';
+import { useCore, useCoreState, usePreference } from '../shared/useCore';
+import { HeldPhotoSheet } from './HeldPhotoSheet';
+import { saveWaitingPhotos, usePhotoSaving } from './saveWaitingPhotos';
+import { WhichPointSheet } from './WhichPointSheet';
+
+function useRecovery(): void {
+  const core = useCore();
+  const language = useLanguage();
+  const attempt = useAttempt();
+  const recover = useEffectEvent(() =>
+    attempt(async () => {
+      const lost = await recoverCapture(core, camera);
+      const records = lost && (await readTrench(core, lost.trenchId));
+      if (lost && records) void tell(takeAgain(records, lost).words[language]);
+      const ids = readInbox(core).waiting.map(({ id }) => id);
+      await saveWaitingPhotos(core, ids, language);
+    }),
+  );
+  useEffect(() => void recover(), []);
+}
+
+/** Mounted once. Finishes what a kill interrupted, and asks about photos that are not saved yet. */
+export function PendingPhoto(): ReactElement | null {
+  useRecovery();
+  const core = useCore();
+  const language = useLanguage();
+  const { held, savingIds } = usePhotoSaving();
+  const { waiting } = usePreference(inboxPreference);
+  const first = held.find(({ id }) => waiting.some((photo) => photo.id === id));
+  const trenchId = waiting.find(({ id }) => id === first?.id)?.trenchId ?? '';
+  const records = useCoreState(({ trenches }) => trenches.get(trenchId)?.records);
+  if (!first || !records) return null;
+
+  const alike = new Set(held.filter(({ error }) => !error === !first.error).map(({ id }) => id));
+  const photos = waiting.filter((photo) => photo.trenchId === trenchId && alike.has(photo.id));
+  if (!first.error) return <WhichPointSheet key={first.id} records={records} photos={photos} />;
+
+  const t = photoTexts[language];
+  const ids = photos.map(({ id }) => id);
+  return (
+    <HeldPhotoSheet
+      title={t.notSaved(photos.length)}
+      trenchName={records.trench.name}
+      photos={photos}
+      footer={
+        <Button
+          kind="main"
+          icon={RotateCw}
+          label={t.tryAgain}
+          disabled={savingIds.length > 0}
+          onPress={() => saveWaitingPhotos(core, ids, language)}
+        />
+      }
+    >
+      <Notice tone="error" text={explain(first.error, language)} />
+    </HeldPhotoSheet>
+  );
+}

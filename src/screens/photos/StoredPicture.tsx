@@ -1,0 +1,75 @@
+import { Image } from 'expo-image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { photoCopy } from '@/actions/photoCopies';
+import { fileUri, releaseUri } from '@/device/files';
+import { photoTexts } from '@/i18n/texts/photos';
+import { Icon } from '@/ui/Icon';
+import { Text } from '@/ui/Text';
+import { colour, space } from '@/ui/tokens';
+import { useTexts } from '@/ui/useTexts';
+import { useCore } from '../shared/useCore';
+
+interface Props {
+  filePath: string;
+  /** Fills the box with a small copy, instead of fitting the whole picture in. */
+  thumbnail?: boolean;
+  /** Left out where a button round the picture speaks for it. */
+  label?: string;
+}
+
+/** Shows a stored picture over the whole of its parent. */
+export function StoredPicture({ filePath, thumbnail, label = '' }: Props): ReactElement {
+  const core = useCore();
+  const t = useTexts(photoTexts);
+  // A list gives this view to another photo as it scrolls, so the address says whose it is.
+  const [found, setFound] = useState<{ filePath: string; uri?: string }>();
+
+  useEffect(() => {
+    let wanted = true;
+    // With no room for a copy, the original will do.
+    const path = thumbnail
+      ? photoCopy(core, { filePath }, 'thumbnail', () => wanted).catch(() => filePath)
+      : Promise.resolve(filePath);
+    const address = path.then((shown) => shown && fileUri(shown)).catch(() => undefined);
+    void address.then((uri) => wanted && setFound({ filePath, uri }));
+    return () => {
+      wanted = false;
+      void address.then((uri) => uri && releaseUri(uri));
+    };
+  }, [core, filePath, thumbnail]);
+
+  if (found?.filePath !== filePath) return <View style={styles.box} />;
+  return (
+    <View style={styles.box}>
+      {found.uri ? (
+        <Image
+          source={{ uri: found.uri }}
+          accessibilityLabel={label}
+          accessible={!!label}
+          contentFit={thumbnail ? 'cover' : 'contain'}
+          // A disk cache would keep a copy of a deleted photo.
+          cachePolicy="none"
+          onError={() => setFound({ filePath })}
+          style={StyleSheet.absoluteFill}
+        />
+      ) : (
+        <>
+          <Icon glyph={ImageOff} tone="pencil" />
+          {!thumbnail && <Text tone="pencil">{t.fileMissing}</Text>}
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.s,
+    backgroundColor: colour.wash,
+  },
+});
