@@ -1,3 +1,4 @@
+import { copyPath, copySizes } from '@/storage/picture/copyPath';
 import { filePathsOf } from '@/trench/records';
 import type { Core, LoadedTrench } from './Core';
 
@@ -19,6 +20,9 @@ export async function releaseFiles(
 ): Promise<void> {
   const held = after ? filesHeldBy(after) : new Set<string>();
   for (const path of filesHeldBy(before)) {
-    if (!held.has(path)) await core.files.remove(path).catch(() => undefined);
+    if (held.has(path)) continue;
+    for (const file of [path, ...copySizes.map((size) => copyPath(path, size))]) {
+      await core.files.remove(file).catch(() => undefined);
+    }
   }
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
-import { colour, typeStyle } from './tokens';
+import { scaledType } from './textScale';
+import { colour, MAX_TEXT_SCALE, typeStyle } from './tokens';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeStyle;
@@ -8,10 +9,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
+  const type = scaledType(typeStyle[variant], rest.maxFontSizeMultiplier ?? undefined);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
-      style={[typeStyle[variant], { color: colour[tone], flexShrink: 1 }, style]}
+      maxFontSizeMultiplier={MAX_TEXT_SCALE}
+      style={[type, { color: colour[tone], flexShrink: 1 }, style]}
       {...rest}
     />
   );

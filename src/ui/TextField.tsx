@@ -5,7 +5,8 @@ import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
 import { Across } from './Stack';
 import { Text } from './Text';
-import { box, colour, size, space, typeStyle } from './tokens';
+import { scaledType } from './textScale';
+import { box, colour, MAX_TEXT_SCALE, size, space, typeStyle } from './tokens';
 import { useTexts } from './useTexts';
 
 const keypads = {
@@ -57,8 +58,8 @@ export function TextField(props: TextFieldProps): ReactElement {
           placeholderTextColor={colour.pencil}
           // With a label, iOS gives its number pads a key that closes them.
           inputAccessoryViewButtonLabel={t.done}
-          maxFontSizeMultiplier={2}
-          style={[styles.input, typeStyle[variant], keypad === 'note' && styles.note]}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+          style={[styles.input, scaledType(typeStyle[variant]), keypad === 'note' && styles.note]}
           {...keypads[keypad]}
         />
         {!!unit && (

@@ -29,6 +29,8 @@ export const size = {
 
 export const font = { regular: 'PlexSans', bold: 'PlexSansBold', mono: 'PlexMono' } as const;
 
+export const MAX_TEXT_SCALE = 2;
+
 export const typeStyle = {
   title: { fontFamily: font.bold, fontSize: 22, lineHeight: 28 },
   heading: { fontFamily: font.bold, fontSize: 19, lineHeight: 25 },

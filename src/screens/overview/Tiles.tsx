@@ -7,13 +7,14 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import { useId, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { terms } from '@/i18n/texts/terms';
 import { trenchTexts } from '@/i18n/texts/trenches';
 import type { TrenchRecords } from '@/trench/records';
 import { Icon, type Glyph } from '@/ui/Icon';
 import { Across } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { useTextScale } from '@/ui/textScale';
 import { box, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useTexts } from '@/ui/useTexts';
@@ -28,14 +29,14 @@ interface TileProps {
 
 function Tile({ label, icon, count, onPress }: TileProps): ReactElement {
   const countId = useId();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   return (
     <Touch
       aria-label={label}
       aria-describedby={countId}
       accessibilityHint={count?.toString()}
       onPress={onPress}
-      style={[styles.tile, { flexBasis: 140 * fontScale }]}
+      style={[styles.tile, { flexBasis: 140 * textScale }]}
     >
       <View style={styles.top}>
         <Icon glyph={icon} />

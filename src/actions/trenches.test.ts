@@ -1,0 +1,96 @@
+import { describe, expect, it } from 'vitest';
+import { job } from '~testing/job';
+import { setEntitled, testCore } from '~testing/testCore';
+import { firmPreference, readPreference, savePreference } from './preferences';
+import { listTrenches } from './readTrench';
+import { deleteRecord } from './records';
+import { createTrench, deleteTrench, setStatus } from './trenches';
+import { undo } from './undo';
+
+const namesOf = async (core, query) =>
+  (await listTrenches(core, { limit: 10, ...query })).map(({ trench }) => trench.name);
+
+describe('the list', () => {
+  it.each([
+    ['ØSTRE', ['Østre vei']],
+    ['  vei   østre ', ['Østre vei']],
+    ['ÅSEN', ['Østre vei']],
+    ['a\u030Asen', ['Østre vei']],
+    ['j-104', ['100% drain']],
+    ['%', ['100% drain']],
+    ["'; --", []],
+  ])('finds %j', async (search, expected) => {
+    const core = await testCore();
+    await createTrench(core, { name: 'Østre vei', purpose: 'other', address: 'Åsen 2' });
+    await createTrench(core, { name: '100% drain', purpose: 'other', jobRef: 'J-104' });
+    expect(await namesOf(core, { search })).toEqual(expected);
+  });
+
+  it('puts the last edited first, or the nearest, with trenches without a point last', async () => {
+    const core = await testCore();
+    const [north, east, empty] = [await job({ core }), await job({ core }), await job({ core })];
+    await east.add(undefined, { lat: 60, lon: 10.15 });
+    await north.add(undefined, { lat: 60.1, lon: 10 });
+    const ids = async (query) =>
+      (await listTrenches(core, { limit: 10, ...query })).map(({ trench }) => trench.id);
+    expect(await ids({})).toEqual([north.id, east.id, empty.id]);
+    expect(await ids({ near: { lat: 60, lon: 10 } })).toEqual([east.id, north.id, empty.id]);
+  });
+});
+
+it('copies the firm from Settings, without stray spaces', async () => {
+  const core = await testCore();
+  await savePreference(core, firmPreference, { name: ' Graving AS ', phone: ' ' });
+  const { trench } = await createTrench(core, { name: 'A', purpose: 'cable' });
+  expect(trench.firm).toEqual({ name: 'Graving AS' });
+});
+
+it('reopens a closed trench when an edit is saved, and not when it is read', async () => {
+  const j = await job({ points: 1 });
+  const { trench: closed } = await setStatus(j.core, j.id, 'closed');
+  expect(closed.closedAt).toBe(closed.updatedAt);
+  expect((await j.afterRestart()).trench).toEqual(closed);
+  await j.add();
+  expect(j.records().trench).toMatchObject({ status: 'open', closedAt: undefined });
+  expect(j.records().trench.updatedAt > closed.updatedAt).toBe(true);
+});
+
+it('takes a deleted trench’s files and drafts with it, and no others', async () => {
+  const j = await job({ points: 1 });
+  const other = await job({ points: 1, core: j.core });
+  await j.photo('P1');
+  const kept = await other.photo('P1');
+  const draft = { key: `${j.id}/draft/depth`, fallback: 'none' };
+  await savePreference(j.core, draft, '120');
+  await deleteTrench(j.core, j.id);
+  expect(await j.core.files.list('photos')).toEqual([kept.filePath]);
+  expect(await j.afterRestart()).toBeUndefined();
+  expect(readPreference(await testCore(j.core.folder), draft)).toBe('none');
+});
+
+describe('without a subscription', () => {
+  it('refuses to create, add, close or undo an addition', async () => {
+    const j = await job({ points: 1 });
+    await setEntitled(j.core, false);
+    for (const write of [
+      () => createTrench(j.core, { name: 'B', purpose: 'other' }),
+      () => j.add(),
+      () => j.pipe(),
+      () => setStatus(j.core, j.id, 'closed'),
+      () => undo(j.core, j.id),
+    ]) {
+      await expect(write()).rejects.toThrow('need a subscription');
+    }
+    expect(j.paths()).toEqual(['P1']);
+  });
+
+  it('deletes, and takes a deletion back with its photo', async () => {
+    const j = await job({ points: 1 });
+    const photo = await j.photo('P1');
+    await setEntitled(j.core, false);
+    await deleteRecord(j.core, j.id, 'points', j.idOf('P1'));
+    await undo(j.core, j.id);
+    expect((await j.afterRestart()).photos).toEqual([photo]);
+    expect(await j.core.files.list('photos')).toEqual([photo.filePath]);
+  });
+});
