@@ -13,6 +13,7 @@ const keypads = {
   text: {},
   note: { multiline: true, textAlignVertical: 'top' },
   search: { inputMode: 'search', autoCorrect: false },
+  password: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },
   whole: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },

@@ -21,7 +21,8 @@ import { Summary } from './Summary';
 import { Tiles } from './Tiles';
 import { TrenchActions } from './TrenchActions';
 
-export function OverviewScreen({ records }: TrenchScreenProps): ReactElement {
+export function OverviewScreen(props: TrenchScreenProps): ReactElement {
+  const { records } = props;
   const { trench } = records;
   const language = useLanguage();
   const t = terms[language];
@@ -62,7 +63,7 @@ export function OverviewScreen({ records }: TrenchScreenProps): ReactElement {
           <Text>{trench.note}</Text>
         </Field>
       )}
-      <TrenchActions records={records} />
+      <TrenchActions {...props} />
     </Screen>
   );
 }
