@@ -11,7 +11,7 @@ async function takeWaitingUpdate() {
   const { held } = await navigator.locks.query();
   if (!update || held.filter(({ name }) => name === OPEN_TAB).length > 1) return;
   navigator.serviceWorker.addEventListener('controllerchange', () => location.reload());
-  update.postMessage({ type: 'SKIP_WAITING' });
+  update.postMessage('take over');
 }
 
 if (navigator.serviceWorker) {

@@ -1,7 +1,8 @@
 // Builds the browser app: node tools/exportWeb.mjs [FOLDER]
 import fs from 'node:fs';
 import path from 'node:path';
-import { generateSW } from 'workbox-build';
+import { build } from 'esbuild';
+import { getManifest } from 'workbox-build';
 import { expo, inProject } from './project.mjs';
 
 /** Files that a library loads by address, so that Metro cannot bundle them. */
@@ -27,8 +28,7 @@ for (const [name, source] of Object.entries(vendorFiles)) {
   });
 }
 
-const { count, size } = await generateSW({
-  swDest: path.join(folder, 'serviceWorker.js'),
+const { manifestEntries, count, size } = await getManifest({
   globDirectory: folder,
   globPatterns: ['**/*'],
   // Workbox would leave out assets/node_modules, where the fonts and SQLite are.
@@ -36,12 +36,12 @@ const { count, size } = await generateSW({
   maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
   // These have a hash in their names.
   dontCacheBustURLsMatching: /^(_expo|assets)\//,
-  ignoreURLParametersMatching: [/./],
-  navigateFallback: '/index.html',
-  clientsClaim: true,
-  cleanupOutdatedCaches: true,
-  inlineWorkboxRuntime: true,
-  sourcemap: false,
-  mode: 'production',
+});
+await build({
+  entryPoints: [inProject('tools/serviceWorker.mjs')],
+  outdir: folder,
+  bundle: true,
+  minify: true,
+  define: { 'self.__WB_MANIFEST': JSON.stringify(manifestEntries) },
 });
 console.log(`Kept for offline use: ${count} files, ${(size / 1e6).toFixed(1)} MB`);

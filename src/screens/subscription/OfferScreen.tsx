@@ -9,7 +9,7 @@ import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
-import { useTexts } from '@/ui/useTexts';
+import { useLanguage, useTexts } from '@/ui/useTexts';
 import { goBack } from '../shared/routes';
 import { useAction } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
@@ -19,6 +19,7 @@ import { usePlans } from './usePlans';
 
 export function OfferScreen(): ReactElement {
   const t = useTexts(subscriptionTexts);
+  const language = useLanguage();
   const core = useCore();
   const { run, busy } = useAction();
   const offer = usePlans();
@@ -82,7 +83,7 @@ export function OfferScreen(): ReactElement {
       )}
       <Text>{t.alwaysFree}</Text>
       <Text variant="small" tone="pencil">
-        {t.renewal}
+        {core.store.demo?.texts[language].hint ?? t.renewal}
       </Text>
       <RestoreButton />
       <StoreLinks />
