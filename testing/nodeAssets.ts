@@ -10,6 +10,10 @@ export function nodeAssets({ streets } = {}) {
     sansBold:
       'node_modules/@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf',
     mono: 'node_modules/@expo-google-fonts/ibm-plex-mono/400Regular/IBMPlexMono_400Regular.ttf',
+    examplePipes: 'assets/example/pipes.jpg',
+    exampleStopValve: 'assets/example/stop-valve.jpg',
+    exampleCrossing: 'assets/example/crossing.jpg',
+    exampleWallEntry: 'assets/example/wall-entry.jpg',
     overview: 'assets/basemap/overview.db',
     streets,
   };

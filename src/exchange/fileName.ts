@@ -20,7 +20,10 @@ export function safeName(text: string): string {
 }
 
 /** "Storgata 1 2027-01-06.csv". The date is that of the last edit, in the device's time zone. */
-export function exportFileName({ name, updatedAt }: Trench, extension: string): string {
+export function exportFileName(
+  { name, updatedAt }: Pick<Trench, 'name' | 'updatedAt'>,
+  extension: string,
+): string {
   const edited = new Date(updatedAt);
   const local = new Date(edited.getTime() - edited.getTimezoneOffset() * 60_000);
   return `${safeName(name)} ${local.toISOString().slice(0, 10)}.${extension}`.trim();

@@ -1,7 +1,16 @@
 import type { ByteSource } from './Files';
 
-/** The report's three fonts, and the two levels of the Norway map. */
-export type AssetName = 'sans' | 'sansBold' | 'mono' | 'overview' | 'streets';
+/** The report's three fonts, the example trench's pictures, and the two levels of the Norway map. */
+export type AssetName =
+  | 'sans'
+  | 'sansBold'
+  | 'mono'
+  | 'examplePipes'
+  | 'exampleStopValve'
+  | 'exampleCrossing'
+  | 'exampleWallEntry'
+  | 'overview'
+  | 'streets';
 
 /** The read-only files that ship with the app. */
 export interface Assets {
