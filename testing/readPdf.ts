@@ -18,6 +18,12 @@ function drawnOn({ fnArray, argsArray }) {
   return { paths, pictures: fnArray.filter((op) => op === OPS.paintImageXObject).length };
 }
 
+/** pdf.js parts a line of figures at its wide spaces. */
+function between(before, word) {
+  const gap = Math.hypot(word.x - before.x, word.y - before.y) - before.width;
+  return Math.abs(gap - 0.6 * word.height) < 0.05 ? ' ' : '\n';
+}
+
 /** A PDF as pdf.js, an independent reader, sees it. */
 export async function readPdf(bytes) {
   const loading = getDocument({ data: Uint8Array.from(bytes), verbosity: 0 });
@@ -30,7 +36,9 @@ export async function readPdf(bytes) {
       .map(({ str, width, height, transform: [, turn, , , x, y] }) => {
         return { text: str, x, y, width, height, level: turn === 0 };
       });
-    const text = words.map((word) => word.text).join('\n');
+    const text = words
+      .map((word, i) => (i ? between(words[i - 1], word) : '') + word.text)
+      .join('');
     pages.push({ words, text, ...drawnOn(await page.getOperatorList()) });
   }
   const attachments = {};

@@ -1,4 +1,7 @@
+import range from 'lodash/range';
 import { destination } from '@/trench/geometry';
+import { emptyTables } from '@/trench/records';
+import { linearInstallationSchema, pointInstallationSchema } from '@/trench/schema';
 import { seededJpeg } from './seededJpeg';
 import { berlin, oslo, seededTrench } from './seededTrench';
 
@@ -60,6 +63,30 @@ export const edgeTrenches = {
     placed(24, (i) => destination(oslo, i < 12 ? i / 2 : i * 6, 70)),
   'a point typed on another continent': () =>
     placed(3, (i) => (i < 2 ? destination(oslo, i * 9, 0) : { lat: -33, lon: -80 })),
+  'a point at the pole': () => placed(2, (i) => ({ lat: 90, lon: 180 * i })),
+  'a line across the date line': () =>
+    placed(2, (i) => ({ lat: -17, lon: i ? 179.9999 : -179.9999 })),
+  'an area and no point': () =>
+    changed(everyFieldHolding('Pit'), ({ areas }) => ({ ...emptyTables, areas })),
+  'every type, every kind and forty layers': () =>
+    changed(seededTrench(1, { points: 14 }), (records) => ({
+      linearInstallations: linearInstallationSchema.shape.type.options.map((type) => ({
+        ...records.linearInstallations[0],
+        id: type,
+        type,
+      })),
+      pointInstallations: pointInstallationSchema.shape.kind.options.map((kind, i) => ({
+        id: kind,
+        trenchId: records.trench.id,
+        pointId: records.points[i].id,
+        kind,
+      })),
+      backfillLayers: range(40).map((order) => ({
+        ...records.backfillLayers[order % 3],
+        id: `layer ${order}`,
+        order,
+      })),
+    })),
   'a trench in Berlin': () => seededTrench(1, { origin: berlin }),
   '2,000 characters in every note': () =>
     everyFieldHolding(`${manyScripts} 👷🏽‍♀️ lorem ipsum. `.repeat(50)),

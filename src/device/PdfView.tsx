@@ -7,11 +7,12 @@ import { GROUND_BETWEEN_PAGES, type PdfViewProps } from './PdfViewProps';
 const FIT_WIDTH = 0;
 
 /** Fills its parent. It scrolls and zooms by itself, so keep it out of a scroll view. */
-export function PdfView({ path, label, onError }: PdfViewProps): ReactElement {
+export function PdfView({ path, password, label, onError }: PdfViewProps): ReactElement {
   return (
     <View accessible role="img" aria-label={label} style={styles.fill}>
       <Pdf
-        key={path}
+        key={`${path} ${password}`}
+        password={password}
         source={{ uri: fileAt(path).uri }}
         fitPolicy={FIT_WIDTH}
         maxScale={6}

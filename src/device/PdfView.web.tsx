@@ -3,15 +3,16 @@ import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { fileUri, releaseUri } from './files';
 import { GROUND_BETWEEN_PAGES, type PdfViewProps } from './PdfViewProps';
 
-/** Enough to read the small print after a pinch. */
-const PAGE_WIDTH_PX = 1600;
+const WIDEST_PAGE_PX = 2000;
 /** pdf.js is a module with workers, which Metro cannot bundle, so it is served as files. */
 const PDFJS = '/vendor/pdf.mjs';
 
 async function drawPage(pdf: PDFDocumentProxy, number: number, into: HTMLElement): Promise<void> {
   const page = await pdf.getPage(number);
   const { width, height } = page.getViewport({ scale: 1 });
-  const viewport = page.getViewport({ scale: PAGE_WIDTH_PX / Math.max(width, height / 2) });
+  // Twice what the screen shows, so that the small print can be read after a pinch.
+  const widthPx = Math.min(WIDEST_PAGE_PX, 2 * devicePixelRatio * into.clientWidth);
+  const viewport = page.getViewport({ scale: widthPx / Math.max(width, height / 2) });
   const canvas = document.createElement('canvas');
   Object.assign(canvas, { width: viewport.width, height: viewport.height });
   canvas.style.cssText = 'display:block;width:100%';
@@ -23,7 +24,7 @@ async function drawPage(pdf: PDFDocumentProxy, number: number, into: HTMLElement
 
 /** Only the pages near the view hold a canvas, so a report of any length can be shown. */
 async function showPages(
-  path: string,
+  { path, password }: Pick<PdfViewProps, 'path' | 'password'>,
   list: HTMLElement,
   signal: AbortSignal,
   fail: (error: unknown) => void,
@@ -33,6 +34,7 @@ async function showPages(
   const url = await fileUri(path);
   const loading = pdfjs.getDocument({
     url,
+    password,
     wasmUrl: '/vendor/pdfjs/wasm/',
     standardFontDataUrl: '/vendor/pdfjs/standard_fonts/',
   });
@@ -67,19 +69,19 @@ async function showPages(
 }
 
 /** Fills its parent, and scrolls by itself. */
-export function PdfView({ path, label, onError }: PdfViewProps): ReactElement {
+export function PdfView({ path, password, label, onError }: PdfViewProps): ReactElement {
   const listRef = useRef<HTMLDivElement>(null);
   const report = useEffectEvent(onError);
   useEffect(() => {
     const list = listRef.current!;
     const shown = new AbortController();
     const fail = (error: unknown): void => void (shown.signal.aborted || report(error));
-    showPages(path, list, shown.signal, fail).catch(fail);
+    showPages({ path, password }, list, shown.signal, fail).catch(fail);
     return () => {
       shown.abort();
       list.replaceChildren();
     };
-  }, [path]);
+  }, [path, password]);
   const style = {
     flex: '1 1 0',
     overflow: 'auto',

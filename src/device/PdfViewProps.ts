@@ -3,6 +3,7 @@ export interface PdfViewProps {
   path: string;
   /** What a screen reader calls the pages. */
   label: string;
+  password?: string;
   /** The file is missing, damaged or locked with a password. */
   onError(error: unknown): void;
 }

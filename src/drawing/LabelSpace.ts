@@ -100,10 +100,12 @@ export class LabelSpace {
           const box = { x, y, width, height };
           if (!this.isFree(box, worst)) continue;
           const along = (reach: number): Xy => [at[0] + dx * reach, at[1] + dy * reach];
-          const leads = gap > NEAR || placing.leaderFrom === 0;
+          const { leaderFrom = gap > NEAR ? 2 : undefined } = placing;
+          // What the leader starts from is solid too, so only the way on from there must be clear.
+          const clearFrom = Math.max(6, 2 * (leaderFrom ?? 0) + 3);
           const clear = (cell: number): boolean => this.cells[cell] !== SOLID;
-          if (gap > NEAR && !this.walk(along(NEAR + CELL), along(gap), clear)) continue;
-          const leader = leads ? [along(placing.leaderFrom ?? 2), along(gap)] : [];
+          if (gap > clearFrom && !this.walk(along(clearFrom), along(gap), clear)) continue;
+          const leader = leaderFrom === undefined ? [] : [along(leaderFrom), along(gap)];
           return this.take(box, lines, leader, placing.leaderColor ?? inks.pencil, dx < 0);
         }
       }

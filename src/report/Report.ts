@@ -1,4 +1,4 @@
-import type { UtmZone } from '@/exchange/utm';
+import type { UtmZone } from '@/exchange/utmZone';
 import type { Language } from '@/i18n/language';
 import type { TrenchRecords } from '@/trench/records';
 import type { Photo } from '@/trench/schema';

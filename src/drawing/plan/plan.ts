@@ -1,7 +1,8 @@
+import partition from 'lodash/partition';
 import { inks, lettering } from '../inks';
 import { LabelSpace } from '../LabelSpace';
 import { polygon } from '../paths';
-import { path, type Drawing, type Paint, type Shape } from '../shapes';
+import { path, type Drawing, type Paint, type Shape, type Xy } from '../shapes';
 import type { Strand } from '../strands';
 import { dimensions } from './dimensions';
 import { framed, furniture } from './furniture';
@@ -32,18 +33,23 @@ export interface Plan extends Drawing {
 
 const insetPaint: Paint = { stroke: inks.pencil, strokeWidth: 0.5, dash: [5, 2, 1, 2] };
 
-function insetShapes({ view, space }: Sheet, { name, view: { bounds } }: Inset): Shape[] {
+function cornersOf({ view: { bounds } }: Inset, view: PlanView): Xy[] {
   const [left, top] = view.toPaper({ lat: bounds.north, lon: bounds.west });
   const [right, bottom] = view.toPaper({ lat: bounds.south, lon: bounds.east });
-  const corners = [
+  return [
     [left, top],
     [right, top],
     [right, bottom],
     [left, bottom],
-  ] as const;
-  const label = [{ words: name, style: lettering(7, 'bold', inks.pencil) }];
+  ];
+}
+
+function insetShapes({ view, space }: Sheet, inset: Inset): Shape[] {
+  const corners = cornersOf(inset, view);
+  const label = [{ words: inset.name, style: lettering(7, 'bold', inks.pencil) }];
   let placed: Shape[] | undefined;
-  for (const corner of corners) placed ??= space.place(corner, label, { gaps: [3] });
+  for (const corner of corners) placed ??= space.place(corner, label, { gaps: [4, 14] });
+  space.avoid([...corners, corners[0]!]);
   return [path(polygon(corners), insetPaint), ...(placed ?? [])];
 }
 
@@ -60,16 +66,19 @@ export async function plan(content: PlanContent): Promise<Plan> {
   const { shown, crowded } = await spotsIn(records, view, pause);
   const markers = markerShapes(sheet, shown);
   await pause();
+  const insets = content.insets.flatMap((inset) => insetShapes(sheet, inset));
   const letters = cornerLabels(sheet);
   const measured = await dimensions(sheet);
-  const names = await pointLabels(sheet, shown);
-  const labels = [...letters, ...names.shapes, ...(await tags()), ...areaLabels(sheet)];
-  const insets = content.insets.flatMap((inset) => insetShapes(sheet, inset));
+  const [sought, plain] = partition(shown, ({ kinds, points }) => kinds[0] ?? points[0]!.ties);
+  const callouts = await pointLabels(sheet, sought);
+  const codes = await tags();
+  const names = await pointLabels(sheet, plain);
+  const labels = [letters, callouts.shapes, codes, names.shapes, areaLabels(sheet)].flat();
   const shapes = [content.background, band, areas, insets, lines, measured, labels, markers, fixed];
   return {
     width: view.width,
     height: view.height,
     shapes: framed(shapes.flat(), view),
-    allNamed: names.allNamed && crowded.length === 0,
+    allNamed: callouts.allNamed && names.allNamed && crowded.length === 0,
   };
 }

@@ -1,3 +1,4 @@
+import sum from 'lodash/sum';
 import { terms } from '@/i18n/texts/terms';
 import { layoutOf } from '@/trench/layout';
 import type { LinearInstallation, Position } from '@/trench/schema';
@@ -52,21 +53,31 @@ function tagOf({ type, sizeMm, material }: LinearInstallation, { language }: She
   return [terms[language].linearCode[type], sizeMm, material].filter(Boolean).join(' ');
 }
 
-function placeAlong(line: readonly Xy[], fraction: number): Xy {
+const TAG_PLACES = 16;
+
+/** Places spread evenly along the line, beginning `first` of the way along it and going round. */
+function placesAlong(line: readonly Xy[], first: number): Xy[] {
   const lengths = line
     .slice(1)
     .map((to, i) => Math.hypot(to[0] - line[i]![0], to[1] - line[i]![1]));
-  let rest = fraction * lengths.reduce((sum, length) => sum + length, 0);
-  const index = lengths.findIndex((length) => (rest -= length) <= 0);
-  const [from, to] = [line[index]!, line[index + 1]!];
-  const back = rest / (lengths[index] || 1);
-  return [to[0] + (to[0] - from[0]) * back, to[1] + (to[1] - from[1]) * back];
+  const step = sum(lengths) / TAG_PLACES;
+  const places: Xy[] = [];
+  let next = step / 2;
+  lengths.forEach((length, i) => {
+    for (; next < length; next += step) {
+      const [from, to, part] = [line[i]!, line[i + 1]!, next / length];
+      places.push([from[0] + (to[0] - from[0]) * part, from[1] + (to[1] - from[1]) * part]);
+    }
+    next -= length;
+  });
+  const start = Math.floor(first * TAG_PLACES);
+  return [...places.slice(start), ...places.slice(0, start)];
 }
 
 export interface DrawnLines {
   band: Shape;
   lines: Shape[];
-  /** Called once the names of points have their places. */
+  /** Called once the labels that matter more have their places. */
   tags(): Promise<Shape[]>;
 }
 
@@ -101,15 +112,19 @@ export async function planLines(sheet: Sheet, strands: readonly Strand[]): Promi
       const { color } = linearStyles[installation.type];
       const style = lettering(7, 'bold', color);
       const label = [{ words: shortened(tagOf(installation, sheet), style, 90), style }];
-      for (const shift of [0, 0.06, 0.13, 0.37, 0.61, 0.9]) {
-        await pause();
-        const at = placeAlong(piece, 0.1 + 0.8 * (((index + 0.6) / tagged.length + shift) % 1));
-        const placing = { gaps: [14, 22, 32], leaderFrom: 0, leaderColor: color };
-        const placed = space.isFreeAround(at, 6) && space.place(at, label, placing);
-        if (!placed) continue;
-        shapes.push(...placed);
-        break;
+      const placing = { gaps: [14, 22, 32], leaderFrom: 0, leaderColor: color };
+      await pause();
+      const places = placesAlong(piece, (index + 0.6) / tagged.length);
+      let placed: Shape[] | undefined;
+      // As far from the markers as can be had.
+      for (const clearance of [8, 1]) {
+        for (const at of places) {
+          placed ??= space.isFreeAround(at, clearance)
+            ? space.place(at, label, placing)
+            : undefined;
+        }
       }
+      shapes.push(...(placed ?? []));
     }
     return shapes;
   }

@@ -23,7 +23,8 @@ export function dotShape(places: readonly Xy[]): Shape {
 }
 
 export function markerShapes({ space }: Sheet, spots: readonly Spot[]): Shape[] {
-  for (const { at, kinds } of spots) space.blockAround(at, kinds[0] ? SYMBOL_SIZE - 2 : DOT_RADIUS);
+  for (const { at, kinds } of spots)
+    space.blockAround(at, kinds[0] ? SYMBOL_SIZE + 1.5 : DOT_RADIUS);
   return [
     dotShape(spots.filter(({ kinds }) => !kinds[0]).map(({ at }) => at)),
     // Backwards, so that the most sought lies on top.
@@ -69,7 +70,7 @@ export async function pointLabels(sheet: Sheet, spots: readonly Spot[]): Promise
     await sheet.pause();
     const placing = spot.kinds[0]
       ? { gaps: [16, 26, 38, 54, 74], leaderFrom: SYMBOL_SIZE }
-      : { gaps: [6, 9, 16, 26, 38] };
+      : { gaps: [9, 14, 22, 32, 44], leaderFrom: DOT_RADIUS };
     let placed: Shape[] | undefined;
     for (const label of labelsOf(spot, sheet.language)) {
       placed ??= sheet.space.place(spot.at, label, placing);

@@ -28,7 +28,7 @@ export async function areas({ flow, records, language, pause }: Report): Promise
       face: 'mono',
       cell: ({ taped }) => taped && `A–B ${metres(taped.wallM)} m\nB–C ${metres(taped.depthM)} m`,
     },
-    { title: field.note, share: 125, cell: ({ note }) => note },
+    { title: field.note, share: 125, note: ({ note }) => note },
   ];
   flow.heading(t.areas);
   await table(flow, columns, records.areas, pause);

@@ -27,7 +27,7 @@ export async function backfill({ flow, records, language, pause }: Report): Prom
       share: 66,
       cell: (row) => warningTape[row.warningTape ? 'yes' : 'no'],
     },
-    { title: field.compaction, share: 185, cell: ({ compaction }) => compaction },
+    { title: field.compaction, share: 185, note: ({ compaction }) => compaction },
   ];
   flow.heading(`${section.backfill}: ${title.toLowerCase()}`);
   flow.lead(flow.note(reportTexts[language].sectionNote));

@@ -84,7 +84,7 @@ export async function depths(report: Report): Promise<void> {
       share: 96,
       cell: (row) => row.measuredFrom && measuredFrom[row.measuredFrom],
     },
-    { title: field.note, share: 125, cell: ({ note }) => note },
+    { title: field.note, share: 125, note: ({ note }) => note },
   ];
   const { points, lines } = layoutOf(records);
   await pause();

@@ -32,7 +32,7 @@ export async function installations({ flow, records, language, pause }: Report):
     { title: field.fall, share: 44, figures: true, cell: (pipe) => formatFall(pipe, language) },
     { title: field.warningTape, share: 58, cell: (pipe) => warningTape[pipe.warningTape] },
     { title: t.extent, share: 60, face: 'mono', cell: extent },
-    { title: field.note, share: 119, cell: ({ note }) => note },
+    { title: field.note, share: 119, note: ({ note }) => note },
   ];
   flow.heading(t.along);
   await table(flow, columns, pipes, pause);
@@ -47,7 +47,7 @@ export async function changes({ flow, records, language, pause }: Report): Promi
   const columns: Column<(typeof all)[number]>[] = [
     { title: field.point, share: 44, face: 'mono', cell: (row) => pointName(records, row.pointId) },
     { title: field.installation, share: 150, cell: ({ pipe }) => installationName(pipe, language) },
-    { title: field.note, share: 321, cell: ({ note }) => note },
+    { title: field.note, share: 321, note: ({ note }) => note },
   ];
   flow.heading(field.changes);
   await table(flow, columns, inPointOrder(records, all), pause);

@@ -13,12 +13,17 @@ import { joined, positionText } from '../wording';
 type Fact = [label: string, value: string | undefined];
 
 const PAD = 6;
+/** A cell cannot go on over a page break, so past this its line breaks become spaces. */
+const MOST_LINES = 15;
 const labelStyle = lettering(7, 'sans', inks.pencil);
 const valueStyle = lettering(9.5, 'bold');
 
 function factRow(flow: Flow, facts: readonly Fact[]): Block {
   const width = body.width / facts.length;
-  const values = facts.map(([, value]) => wrap(flow.faces, value!, valueStyle, width - 2 * PAD));
+  const linesOf = (value: string): string[] => wrap(flow.faces, value, valueStyle, width - 2 * PAD);
+  const values = facts.map(([, value = '']) =>
+    linesOf(linesOf(value).length > MOST_LINES ? value.replace(/\s+/g, ' ') : value),
+  );
   const height = 18 + Math.max(...values.map((lines) => lines.length)) * valueStyle.size * LEADING;
   const shapes = facts.flatMap(([label], i) => [
     path(rectangle({ x: i * width, y: 0, width, height }), { stroke: inks.ink, strokeWidth: 0.5 }),

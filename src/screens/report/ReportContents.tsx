@@ -6,6 +6,8 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
 
+const unbroken = (words: string): string => words.replace(' ', '\u00A0');
+
 /** What will go into the PDF. */
 export function ReportContents({ records }: { records: TrenchRecords }): ReactElement {
   const t = useTexts(reportScreenTexts);
@@ -19,7 +21,7 @@ export function ReportContents({ records }: { records: TrenchRecords }): ReactEl
   return (
     <Section title={t.pdf}>
       <Text tone="pencil">{t.about}</Text>
-      <Text variant="strong">{contents.join(' · ')}</Text>
+      <Text variant="strong">{contents.map(unbroken).join(' · ')}</Text>
     </Section>
   );
 }

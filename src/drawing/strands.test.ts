@@ -1,0 +1,41 @@
+import { describe, expect, it } from 'vitest';
+import { seededTrench } from '~testing/seededTrench';
+import { offsetLine } from './offsetLine';
+import { strandsOf } from './strands';
+
+function lanesOf(...extents) {
+  const { records } = seededTrench(1, { points: 4 });
+  const linearInstallations = extents.map(([from, to]) => ({
+    ...records.linearInstallations[0],
+    wholeLineId: undefined,
+    fromPointId: records.points[from].id,
+    toPointId: records.points[to].id,
+  }));
+  return strandsOf({ ...records, linearInstallations }).map(({ lanes }) =>
+    lanes.map((lane) => lane + 0),
+  );
+}
+
+describe('installations in one trench', () => {
+  it('lie side by side only where they share it', () => {
+    expect(lanesOf([0, 3], [1, 2])).toEqual([[0, -0.5, 0], [0.5]]);
+  });
+
+  it('keep to their own sides when recorded in opposite directions', () => {
+    expect(lanesOf([0, 1], [1, 0])).toEqual([[-0.5], [-0.5]]);
+  });
+
+  it('stay parallel round a corner, and past two points on one spot', () => {
+    const corner = [
+      [0, 0],
+      [10, 0],
+      [10, 0],
+      [10, 10],
+    ];
+    expect(offsetLine(corner, [2, 2, 2])).toEqual([
+      [0, 2],
+      [8, 2],
+      [8, 10],
+    ]);
+  });
+});
