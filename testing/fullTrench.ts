@@ -1,88 +1,113 @@
-import { storeFile } from '@/storage/storeFile';
-import { putTrench } from './putTrench';
-import { seededJpeg } from './seededJpeg';
+import { planeAt } from '@/trench/geometry';
+import { oslo } from './seededTrench';
 
-const at = '2027-01-05T09:30:00.000Z';
-const smallPdf = new TextEncoder().encode('%PDF-1.4\n%%EOF\n');
+export const awkwardText = 'Kárášjohka ÆØÅ "Олена"; 1,5 <b>&amp;</b>\nline two';
 
-/** Stores a trench that uses every table, field and kind of reference, and gives its id. */
-export async function putFullTrench(core, options = {}) {
-  const { text = 'Kárášjohka "Ø110" \\ {‰]\n😀', number = 59.9139, photo, plan } = options;
-  const trenchId = core.newId();
-  const row = () => ({ id: core.newId(), trenchId });
-  const [main, branch, house, pipe] = [row(), row(), row(), row()];
-  const point = (line, seq, name) => ({
-    ...row(),
-    lineId: line.id,
-    seq,
-    name,
-    lat: number,
-    lon: 10.7522 + seq / 1e4,
-    source: 'crosshair',
-    createdAt: at,
-  });
-  const [p1, p2, p4] = [point(main, 1, 'P1'), point(main, 2, 'P2'), point(branch, 1, 'P4')];
-  const measurements = [
-    { from: { pointId: p2.id }, distanceM: 3.5, turnDeg: -90 },
-    { from: { areaId: house.id, corner: 2 }, distanceM: 1.25 },
-  ];
-  const ties = [{ from: `NW ${text}`, distanceM: 4.2 }];
-  const stored = (folder, extension, bytes) =>
-    storeFile(core.files, `${folder}/${core.newId()}.${extension}`, bytes);
-  const pipeFacts = { sizeMm: 110, material: text, fallPct: 1.7, fallUnit: 'permille', note: text };
-  const records = {
+/** One of every record, with text that trips up spreadsheets, XML and file systems. */
+export function fullTrench(origin = oslo) {
+  const time = '2027-01-06T12:00:00.000Z';
+  const row = (id, fields) => ({ id, trenchId: 't', ...fields });
+  const at = (eastM, northM) => planeAt(origin).toPosition({ eastM, northM });
+  const point = (number, lineId, seq, position, fields) =>
+    row(`p${number}`, {
+      name: `P${number}`,
+      lineId,
+      seq,
+      ...position,
+      source: 'gps',
+      createdAt: time,
+      ...fields,
+    });
+  const file = (filePath) => ({ filePath, sizeBytes: 0, crc32: 0 });
+  return {
     trench: {
-      id: trenchId,
-      name: `Åsveien ${text}`,
+      id: 't',
+      name: '=1+1',
       purpose: 'water_sewer',
-      ...{ note: text, jobRef: text, address: text, propertyNo: '12/345', countryCode: 'NO' },
-      firm: { name: text, orgNo: '000 000 000', phone: '00 00 00 00', recordedBy: text },
-      ...{ status: 'closed', lastPointNo: 5, createdAt: at, updatedAt: at, closedAt: at },
+      status: 'open',
+      address: 'Åsveien 3',
+      firm: { name: 'Rør AS', orgNo: '000 000 000' },
+      createdAt: time,
+      updatedAt: time,
     },
     lines: [
-      { ...main, kind: 'main', label: 'Main', ring: false },
-      { ...branch, kind: 'branch', label: text, parentPointId: p2.id },
+      row('branch', { kind: 'branch', label: '1', parentPointId: 'p2' }),
+      row('main', { kind: 'main', label: 'Main' }),
     ],
     points: [
-      { ...p1, source: 'gps', accuracyM: 3.5, ties },
-      p2,
-      { ...p4, source: 'tape', measurements },
+      point(3, 'main', 30, at(20, 5), { source: 'crosshair' }),
+      point(1, 'main', 10, at(0, 0), { accuracyM: 3.5 }),
+      point(2, 'main', 20, at(10, 0), {
+        accuracyM: 0,
+        ties: [{ from: 'Hjørne NØ', distanceM: 4.2 }],
+      }),
+      point(4, 'branch', 1, at(10, -8), {
+        source: 'tape',
+        measurements: [{ from: { pointId: 'p2' }, distanceM: 8, turnDeg: 90 }],
+      }),
     ],
+    // The corners go clockwise.
     areas: [
-      {
-        ...{ ...house, kind: 'outline', label: text, note: text, taped: { wallM: 10, depthM: 12 } },
-        corners: [0, 1, 2].map((i) => ({ lat: number, lon: 10.752 + i / 1e4 })),
-      },
+      row('house', {
+        kind: 'outline',
+        label: 'Bryggerhus ÆØÅ',
+        corners: [at(0, 4), at(0, 10), at(8, 10), at(8, 4)],
+      }),
     ],
     linearInstallations: [
-      {
-        ...{ ...pipe, type: 'sewer', warningTape: 'yes', ...pipeFacts },
-        ...{ wholeLineId: main.id, fromPointId: p1.id, toPointId: p2.id },
-        changes: [{ pointId: p2.id, note: text }],
-      },
+      row('water', {
+        type: 'water',
+        sizeMm: 32,
+        material: '=1+1',
+        warningTape: 'yes',
+        fromPointId: 'p4',
+        toPointId: 'p1',
+        changes: [],
+      }),
+      row('sewer', {
+        type: 'sewer',
+        sizeMm: 110,
+        material: 'PVC',
+        fallPct: -1.5,
+        fallUnit: 'permille',
+        warningTape: 'unknown',
+        wholeLineId: 'main',
+        fromPointId: 'p1',
+        toPointId: 'p3',
+        changes: [{ pointId: 'p2', note: 'To PP' }],
+      }),
     ],
-    pointInstallations: [
-      { ...row(), pointId: p4.id, kind: 'stop_valve', sizeMm: 32, material: text, note: text },
+    pointInstallations: [row('valve', { pointId: 'p2', kind: 'stop_valve', note: awkwardText })],
+    depths: [
+      row('deep', {
+        pointId: 'p2',
+        depthCm: 180,
+        reference: 'top_of_pipe',
+        installationId: 'water',
+        measuredFrom: 'ground',
+      }),
+      row('level', { pointId: 'p3', depthCm: 0, reference: 'trench_bottom' }),
     ],
-    depths: [0, 180].map((depthCm) => ({
-      ...{ ...row(), pointId: p2.id, depthCm, reference: 'pipe_invert', note: text },
-      ...{ installationId: pipe.id, measuredFrom: 'finished_ground' },
-    })),
     photos: [
-      {
-        ...{ ...row(), pointId: p2.id, takenAt: at, caption: text },
-        ...(await stored('photos', 'jpg', photo ?? seededJpeg(1, 32, 24))),
-      },
+      row('photo', { pointId: 'p2', ...file('photos/a.jpg'), takenAt: time, caption: '@SUM(A1)' }),
     ],
     attachments: [
-      {
-        ...{ ...row(), kind: 'excavation_plan', title: text, mimeType: 'application/pdf' },
-        ...(await stored('attachments', 'pdf', plan ?? smallPdf)),
-      },
+      row('plan', {
+        kind: 'excavation_plan',
+        title: 'Plan',
+        ...file('attachments/b.pdf'),
+        mimeType: 'application/pdf',
+      }),
     ],
     backfillLayers: [
-      { ...row(), order: 1, material: 'Pukk', thicknessCm: 0, compaction: text, warningTape: true },
+      row('cover', { order: 7, material: 'Sand', thicknessCm: 30, warningTape: true }),
+      row('bed', {
+        order: 2,
+        material: 'Pukk 8-16',
+        thicknessCm: 15,
+        warningTape: false,
+        compaction: 'By hand',
+      }),
     ],
   };
-  return putTrench(core, { records, files: new Map() });
 }

@@ -1,5 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import { centreOf, planeAt, type Bounds } from '@/trench/geometry';
+import { centreOf, distanceM, planeAt, type Bounds } from '@/trench/geometry';
 import type { Progress } from '@/trench/Progress';
 import type { Position } from '@/trench/schema';
 import type { Polygon } from './Basemap';
@@ -10,6 +10,8 @@ import type { BasemapFiles } from './tileArchive';
 /** The overview's coast is off by up to some 160 m. Its towns are far coarser. */
 const COAST_MARGIN_M = 300;
 const TOWN_MARGIN_M = 700;
+/** Over a wider box, the lakes that the overview lacks would be shown as land. */
+const WIDEST_M = 10_000;
 
 function grown({ west, south, east, north }: Bounds, marginM: number): Bounds {
   const low = planeAt({ lat: south, lon: west }).toPosition({ eastM: -marginM, northM: -marginM });
@@ -39,7 +41,8 @@ export async function sureGround(
   progress: Progress,
 ): Promise<'land' | 'builtUp' | undefined> {
   const centre = centreOf(bounds);
-  if (!countryOf(centre)) return undefined;
+  const diagonalM = 2 * distanceM(centre, { lat: bounds.south, lon: bounds.west });
+  if (diagonalM > WIDEST_M || !countryOf(centre)) return undefined;
   const near = await readOverview(files, grown(bounds, COAST_MARGIN_M), progress);
   // With no shore in the box, it is all land or all water.
   if (near.lines.shore.length > 0 || isWithin(near.areas.water, centre)) return undefined;

@@ -1,4 +1,12 @@
-import { Colors, Dxfier, DxfWriter, LWPolylineFlags, point3d, Units } from '@tarikjabiri/dxf';
+import {
+  Colors,
+  Dxfier,
+  DxfWriter,
+  LWPolylineFlags,
+  MTextAttachmentPoint,
+  point3d,
+  Units,
+} from '@tarikjabiri/dxf';
 import type { Offset } from '@/trench/geometry';
 
 /** Readable when plotted at 1:100. */
@@ -16,17 +24,19 @@ const layerColours: Record<string, number> = {
   TRENCH: 8,
 };
 
+const asCode = (letter: string): string =>
+  `\\U+${letter.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
+
 /**
- * One line of plain ASCII. Programs disagree on a DXF's encoding but all read `\U+00C6`, and
- * `%`, `^` and `\` would otherwise begin a formatting code.
+ * One line of MTEXT in plain ASCII, with nothing that begins a formatting code. Programs disagree
+ * on a DXF's encoding, and GDAL reads `\U+00C6` in MTEXT but not in TEXT.
  */
 function escaped(text: string): string {
   return text
     .replace(/[\s\u0000-\u001f]+/g, ' ')
     .replace(/[\ud800-\udfff]+/g, '?')
-    .replace(/[^ -~]|[\\^]|%(?=%)/g, (letter) => {
-      return `\\U+${letter.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
-    });
+    .replace(/[\\{}]/g, '\\$&')
+    .replace(/[^ -~]|\^|%(?=%)/g, asCode);
 }
 
 /** A drawing in metres. Layers are made as they are used. */
@@ -47,7 +57,8 @@ export class DxfSheet {
   }
 
   text(layer: string, { eastM, northM }: Offset, text: string): void {
-    this.writer.addText(point3d(eastM, northM), TEXT_HEIGHT_M, escaped(text), this.on(layer));
+    const options = { ...this.on(layer), attachmentPoint: MTextAttachmentPoint.BottomLeft };
+    this.writer.addMText(point3d(eastM, northM), TEXT_HEIGHT_M, escaped(text), options);
   }
 
   path(layer: string, path: readonly Offset[], { closed = false } = {}): void {

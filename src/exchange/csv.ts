@@ -63,15 +63,16 @@ export async function toCsv(
     return typeof value === 'string' && FORMULA.test(value) ? `'${value}` : value;
   };
   const cellsOf = (row: Facts): Facts[string][] => {
-    const whole: Facts = { ...row, trench: records.trench.name, note: noteOf(row) };
-    return columns.map((column) => cellOf(whole[column]));
+    row.trench = records.trench.name;
+    row.note = noteOf(row);
+    return columns.map((column) => cellOf(row[column]));
   };
   const groups = csvRowGroups(records, await stationsOf(records, progress));
   const batches = await inBatches(groups, progress, (batch) => {
     const rows = batch.flatMap((group) => group()).map(cellsOf);
-    return rows.length > 0
-      ? Papa.unparse(rows, { delimiter, quotes, newline: NEWLINE }) + NEWLINE
-      : '';
+    if (rows.length === 0) return '';
+    // Joining makes one flat string. With `+`, every cell would stay a live piece until the end.
+    return [Papa.unparse(rows, { delimiter, quotes, newline: NEWLINE }), NEWLINE].join('');
   });
   return BYTE_ORDER_MARK + columns.join(delimiter) + NEWLINE + batches.join('');
 }

@@ -85,5 +85,7 @@ export async function toKml(
   const meta = { name, description: asHtml([address, terms[language].notASurvey]) };
   const frame = foldersToKML({ type: 'root', children: [{ type: 'folder', meta, children: [] }] });
   const [start, end] = frame.split('</Folder>');
-  return `<?xml version="1.0" encoding="UTF-8"?>\n${start}${shapes.concat(points).join('\n')}</Folder>${end}\n`;
+  const xml = `<?xml version="1.0" encoding="UTF-8"?>\n${start}${shapes.concat(points).join('\n')}</Folder>${end}\n`;
+  // XML forbids these in text, and the library lets them through.
+  return xml.replace(/[\ufffe\uffff]/g, '').replace(/]]>/g, ']]&gt;');
 }
