@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { terms } from '@/i18n/texts/terms';
 import type { MapHandle } from '@/map/MapViewProps';
 import { Screen } from '@/ui/Screen';
-import { colour, size } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { GpsBadge } from '../shared/GpsBadge';
@@ -15,10 +14,13 @@ import { useUndo } from '../shared/useUndo';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
 import { usesGps } from './aim';
 import { Controls } from './controls/Controls';
+import { Split } from './Split';
 import { useEditor } from './useEditor';
 import { EditorMap } from './view/EditorMap';
 import { LayerButton } from './view/LayerButton';
 
+/** A narrower window is an upright phone, however low its keyboard makes it. */
+const LYING_PHONE_DP = 560;
 /** Below this height, a pane beside the map has room for the tools and no more. */
 const ROOMY_HEIGHT_DP = 560;
 
@@ -28,13 +30,13 @@ export function MapScreen({ params, ...trench }: TrenchScreenProps): ReactElemen
   const editor = useEditor(trench.records, map, params.point);
   const undo = useUndo(trench);
   const { width, height } = useWindowDimensions();
-  const beside = useWide() || width > height;
+  const beside = useWide() || (width > height && width >= LYING_PHONE_DP);
   const roomy = beside && height >= ROOMY_HEIGHT_DP;
+  const busy = !!editor.task || !!editor.selectedId;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   // The accuracy matters only while GPS is in use, and a small map cannot spare a banner.
-  const mapHasRoom = roomy || (!editor.task && !editor.selectedId);
-  const gpsMatters = editor.entitled && (editor.gpsUsable ? usesGps(editor) : mapHasRoom);
+  const gpsMatters = editor.entitled && (editor.gpsUsable ? usesGps(editor) : roomy || !busy);
 
   return (
     <Screen
@@ -44,31 +46,22 @@ export function MapScreen({ params, ...trench }: TrenchScreenProps): ReactElemen
       onBack={() => goBack(trenchPath(id))}
       actions={
         <>
-          <GpsBadge status={editor.gps.status} />
+          <View>
+            <GpsBadge status={editor.gps.status} />
+          </View>
           <LayerButton map={map} />
         </>
       }
     >
-      <View style={[styles.fill, beside && styles.across]}>
-        <View style={styles.fill}>
-          <ScrollView style={styles.notices}>
-            <EntitlementNotice />
-            {gpsMatters && <GpsNotice gps={editor.gps} />}
-          </ScrollView>
-          <EditorMap editor={editor} undo={undo} mapRef={setMap} />
-        </View>
-        <View style={beside ? styles.beside : styles.below}>
-          <Controls editor={editor} roomy={roomy} />
-        </View>
-      </View>
+      <Split beside={beside} busy={busy} controls={<Controls editor={editor} roomy={roomy} />}>
+        <ScrollView style={styles.notices}>
+          <EntitlementNotice />
+          {gpsMatters && <GpsNotice gps={editor.gps} />}
+        </ScrollView>
+        <EditorMap editor={editor} undo={undo} mapRef={setMap} />
+      </Split>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
-  across: { flexDirection: 'row' },
-  notices: { flexGrow: 0, maxHeight: '40%' },
-  below: { maxHeight: '62%', borderTopWidth: size.heavyRule, borderColor: colour.ink },
-  beside: { width: size.sidePane + 20, borderLeftWidth: size.heavyRule, borderColor: colour.ink },
-});
+const styles = StyleSheet.create({ notices: { flexGrow: 0, maxHeight: '40%' } });

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { readPreference, savePreference } from '@/actions/preferences';
 import type { MapHandle } from '@/map/MapViewProps';
 import type { Slot } from '@/trench/edits/points';
+import { layoutOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
 import { holdTaps } from '@/ui/Touch';
 import { useCore, usePreference } from '../shared/useCore';
@@ -47,6 +48,10 @@ export function useEditor(records: TrenchRecords, map: MapHandle | null, pointId
   const state = usePreference(preference);
   const slot = useMemo(() => activeSlot(records, state.slots), [records, state.slots]);
   const [selection, setSelection] = useState({ id: pointId, linkedId: pointId });
+  const wantedId = selection.linkedId === pointId ? selection.id : pointId;
+  const exists =
+    layoutOf(records).pointById.has(wantedId ?? '') ||
+    records.areas.some(({ id }) => id === wantedId);
   const gpsUsable = gps.status.kind === 'fix' || gps.status.kind === 'searching';
 
   const select = (id: string | undefined): void => setSelection({ id, linkedId: pointId });
@@ -68,7 +73,7 @@ export function useEditor(records: TrenchRecords, map: MapHandle | null, pointId
     gps,
     slot,
     task: state.task && isStillPossible(records, state.task) ? state.task : undefined,
-    selectedId: selection.linkedId === pointId ? selection.id : pointId,
+    selectedId: exists ? wantedId : undefined,
     byCrosshair: state.crosshair || !gpsUsable,
     gpsUsable,
     select,

@@ -22,10 +22,15 @@ export function ToolRow({ children }: { children: ReactNode }): ReactElement {
   return <Across style={styles.row}>{children}</Across>;
 }
 
-export function CrosshairTool({ editor }: { editor: Editor }): ReactElement {
+export function CrosshairTool({
+  editor,
+  kind,
+}: { editor: Editor } & Pick<ButtonProps, 'kind'>): ReactElement {
   const { byCrosshair, gpsUsable, update } = editor;
   const toggle = (): void => update({ crosshair: !byCrosshair || !gpsUsable });
-  return <Tool name="crosshair" icon={Crosshair} selected={byCrosshair} onPress={toggle} />;
+  return (
+    <Tool name="crosshair" kind={kind} icon={Crosshair} selected={byCrosshair} onPress={toggle} />
+  );
 }
 
 const styles = StyleSheet.create({ row: { gap: space.xs + 2 } });

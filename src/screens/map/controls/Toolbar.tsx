@@ -15,10 +15,11 @@ export function Toolbar({ editor }: { editor: Editor }): ReactElement {
   const pointOpen = layoutOf(records).pointById.has(editor.selectedId ?? '');
   return (
     <ToolRow>
-      <CrosshairTool editor={editor} />
+      <CrosshairTool editor={editor} kind="quiet" />
       {!pointOpen && (
         <Tool
           name="branch"
+          kind="quiet"
           icon={GitBranch}
           disabled={!entitled || !latest}
           onPress={() => begin({ kind: 'branch', pointId: latest!.id })}
@@ -26,11 +27,18 @@ export function Toolbar({ editor }: { editor: Editor }): ReactElement {
       )}
       <Tool
         name="area"
+        kind="quiet"
         icon={Pentagon}
         disabled={!entitled}
         onPress={() => begin({ kind: 'area', areaKind: 'dug_out', corners: [] })}
       />
-      <Tool name="tape" icon={Ruler} disabled={!entitled} onPress={() => setChoosingTape(true)} />
+      <Tool
+        name="tape"
+        kind="quiet"
+        icon={Ruler}
+        disabled={!entitled}
+        onPress={() => setChoosingTape(true)}
+      />
       {choosingTape && <TapeMenu editor={editor} onClose={() => setChoosingTape(false)} />}
     </ToolRow>
   );

@@ -6,6 +6,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { editorTexts } from '@/i18n/texts/editor';
+import { photoTexts } from '@/i18n/texts/photos';
 import { figureOf } from '@/trench/edits/figure';
 import type { Point } from '@/trench/schema';
 import { Button } from '@/ui/Button';
@@ -21,6 +22,7 @@ import type { Editor } from '../useEditor';
 export function PointCommands({ editor, point }: { editor: Editor; point: Point }): ReactElement {
   const { records } = editor;
   const t = useTexts(editorTexts);
+  const libraryLabel = useTexts(photoTexts).chooseFromLibrary;
   const remove = useDeletion(records);
   const { chooseFromLibrary, cameraAllowed } = usePhotoCapture(records);
   const [anchor, disabled] = [{ pointId: point.id }, !editor.entitled];
@@ -32,7 +34,7 @@ export function PointCommands({ editor, point }: { editor: Editor; point: Point 
       {cameraAllowed && (
         <Button
           icon={Images}
-          label={t.library}
+          label={libraryLabel}
           disabled={disabled}
           onPress={() => chooseFromLibrary(point.id)}
         />

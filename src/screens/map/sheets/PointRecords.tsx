@@ -1,39 +1,38 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { formatNumber } from '@/i18n/format';
-import { terms } from '@/i18n/texts/terms';
+import { readingsOf } from '@/report/wording';
 import { routeOf } from '@/trench/layout';
-import { anchorName, installationName } from '@/trench/names';
+import { installationName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
 import { Row } from '@/ui/Row';
-import { useLanguage, useTexts } from '@/ui/useTexts';
+import { useLanguage } from '@/ui/useTexts';
 import { PhotoStrip } from '../../photos/PhotoStrip';
+import { describeDepth } from '../../shared/describeDepth';
 import { openPage } from '../../shared/routes';
 
 /** Everything recorded at a point or passing it. Each row opens its record. */
 export function PointRecords(props: { records: TrenchRecords; point: Point }): ReactElement {
   const { records, point } = props;
   const language = useLanguage();
-  const t = useTexts(terms);
   const trenchId = records.trench.id;
   const here = ({ pointId }: { pointId: string }): boolean => pointId === point.id;
   const pipes = records.linearInstallations.filter((pipe) =>
     routeOf(records, pipe).includes(point),
   );
   const photos = records.photos.filter(here);
-  const metres = (distanceM: number): string => `${formatNumber(distanceM, language)} m`;
+  const openTies = (): void => openPage(trenchId, 'ties', { point: point.id });
 
   return (
     <>
       <View>
         {records.depths.filter(here).map((depth) => {
-          const pipe = records.linearInstallations.find(({ id }) => id === depth.installationId);
+          const [title = '', ...details] = describeDepth(records, depth, language);
           return (
             <Row
               key={depth.id}
-              title={t.depthReference[depth.reference]}
-              details={[pipe && installationName(pipe, language), depth.note]}
+              title={title}
+              details={details}
               figure={`${depth.depthCm} cm`}
               onPress={() => openPage(trenchId, 'depth', { record: depth.id })}
             />
@@ -47,16 +46,14 @@ export function PointRecords(props: { records: TrenchRecords; point: Point }): R
             onPress={() => openPage(trenchId, 'installation', { record: each.id })}
           />
         ))}
-        {point.ties?.map((tie, index) => (
+        {readingsOf(records, point, language).map(({ from, distance, turn }, index) => (
           <Row
             key={index}
-            title={tie.from}
-            figure={metres(tie.distanceM)}
-            onPress={() => openPage(trenchId, 'ties', { point: point.id })}
+            title={from}
+            details={[turn]}
+            figure={`${distance} m`}
+            onPress={index < (point.ties?.length ?? 0) ? openTies : undefined}
           />
-        ))}
-        {point.measurements?.map(({ from, distanceM }, index) => (
-          <Row key={index} title={anchorName(records, from, language)} figure={metres(distanceM)} />
         ))}
       </View>
       {photos.length > 0 && <PhotoStrip photos={photos} />}

@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { tapeTexts } from '@/i18n/texts/tape';
 import { anchorName, cornerLetter } from '@/trench/names';
 import type { Anchor } from '@/trench/schema';
@@ -11,6 +11,7 @@ import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { Across } from '@/ui/Stack';
 import { useLanguage, useTexts } from '@/ui/useTexts';
+import { Half } from './Half';
 import { LengthField } from './LengthField';
 import { anchorsOf, placesOf } from './readTape';
 import type { TapeFieldsProps } from './TapeFieldsProps';
@@ -30,21 +31,25 @@ export function DistanceFields({ editor, task, tried, set }: TapeFieldsProps): R
 
   return (
     <>
-      {readings.map((reading, i) => (
-        <Across key={reading} style={styles.reading}>
-          <LengthField
-            label={t.distanceFrom(nameOf(places[i]!))}
-            tried={tried}
-            value={task[reading].length}
-            onChange={(length) => set({ [reading]: { from: places[i], length } })}
-          />
-          <Button
-            label={t.change}
-            spokenLabel={t.changePlace(nameOf(places[i]!))}
-            onPress={() => setChanging(reading)}
-          />
-        </Across>
-      ))}
+      <Across>
+        {readings.map((reading, i) => (
+          <Half key={reading}>
+            <Button
+              layout="stacked"
+              icon={ChevronDown}
+              label={nameOf(places[i]!)}
+              spokenLabel={t.changePlace(nameOf(places[i]!))}
+              onPress={() => setChanging(reading)}
+            />
+            <LengthField
+              label={t.distanceFrom(markOf(places[i]!))}
+              tried={tried}
+              value={task[reading].length}
+              onChange={(length) => set({ [reading]: { from: places[i], length } })}
+            />
+          </Half>
+        ))}
+      </Across>
       <Choices
         label={t.sideOf(markOf(places[0]), markOf(places[1]))}
         choices={choicesOf(t.side)}
@@ -71,5 +76,3 @@ export function DistanceFields({ editor, task, tried, set }: TapeFieldsProps): R
     </>
   );
 }
-
-const styles = StyleSheet.create({ reading: { alignItems: 'flex-end' } });

@@ -10,6 +10,7 @@ import { underCrosshair } from '../aim';
 import type { HouseTask } from '../state/EditorState';
 import { TaskDock } from '../tasks/TaskDock';
 import type { TaskProps } from '../useEditor';
+import { Half } from './Half';
 import { LengthField } from './LengthField';
 import { readHouse } from './readTape';
 import { TurnButtons } from './TurnButtons';
@@ -43,18 +44,22 @@ export function HouseDock({ editor, task }: TaskProps<'house'>): ReactElement {
       main={{ icon: House, label: t.addHouse, onPress: add }}
     >
       <Across>
-        <LengthField
-          label={t.wall}
-          tried={tried}
-          value={task.wall}
-          onChange={(wall) => set({ wall })}
-        />
-        <LengthField
-          label={t.houseDepth}
-          tried={tried}
-          value={task.depth}
-          onChange={(depth) => set({ depth })}
-        />
+        <Half>
+          <LengthField
+            label={t.wall}
+            tried={tried}
+            value={task.wall}
+            onChange={(wall) => set({ wall })}
+          />
+        </Half>
+        <Half>
+          <LengthField
+            label={t.houseDepth}
+            tried={tried}
+            value={task.depth}
+            onChange={(depth) => set({ depth })}
+          />
+        </Half>
       </Across>
       <TurnButtons onTurn={(degrees) => set({ headingDeg: task.headingDeg + degrees })} />
     </TaskDock>

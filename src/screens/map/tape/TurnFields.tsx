@@ -6,6 +6,7 @@ import { Notice } from '@/ui/Notice';
 import { Across } from '@/ui/Stack';
 import { TextField } from '@/ui/TextField';
 import { useLanguage, useTexts } from '@/ui/useTexts';
+import { Half } from './Half';
 import { LengthField } from './LengthField';
 import { angleFault } from './readTape';
 import type { TapeFieldsProps } from './TapeFieldsProps';
@@ -19,12 +20,26 @@ export function TurnFields({ editor, task, tried, set }: TapeFieldsProps): React
   return (
     <>
       <Across>
-        <LengthField
-          label={t.distanceFrom(name)}
-          tried={tried}
-          value={task.length}
-          onChange={(length) => set({ length })}
-        />
+        <Half>
+          <LengthField
+            label={t.distanceFrom(name)}
+            tried={tried}
+            value={task.length}
+            onChange={(length) => set({ length })}
+          />
+        </Half>
+        {(task.turn === 'left' || task.turn === 'right') && (
+          <Half>
+            <TextField
+              label={start.behind ? t.angle : t.angleFromNorth}
+              keypad="decimal"
+              unit="°"
+              value={task.angle}
+              error={tried ? angleFault(task.angle, language) : undefined}
+              onChange={(angle) => set({ angle })}
+            />
+          </Half>
+        )}
       </Across>
       <Choices
         label={start.behind ? t.turnAt(name) : t.directionFrom(name)}
@@ -32,16 +47,6 @@ export function TurnFields({ editor, task, tried, set }: TapeFieldsProps): React
         value={task.turn}
         onChange={(turn) => set({ turn })}
       />
-      {(task.turn === 'left' || task.turn === 'right') && (
-        <TextField
-          label={start.behind ? t.angle : t.angleFromNorth}
-          keypad="decimal"
-          unit="°"
-          value={task.angle}
-          error={tried ? angleFault(task.angle, language) : undefined}
-          onChange={(angle) => set({ angle })}
-        />
-      )}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import type { Language } from '@/i18n/language';
 import { parseDecimal } from '@/i18n/parseDecimal';
 import { Refusal } from '@/i18n/Refusal';
@@ -6,7 +7,7 @@ import type { Placement, Slot } from '@/trench/edits/points';
 import { anchorPosition } from '@/trench/layout';
 import { limits } from '@/trench/limits';
 import type { Tables } from '@/trench/records';
-import type { Anchor, Position } from '@/trench/schema';
+import type { Anchor, Area, Position } from '@/trench/schema';
 import { placeByDistances, placeByTurn, rectangleCorners, tapeStart } from '@/trench/tape';
 import type { HouseTask, TapeTask } from '../state/EditorState';
 
@@ -27,12 +28,14 @@ export function angleFault(typed: string, language: Language): string | undefine
 
 const usable = (...lengths: string[]): boolean => lengths.every((each) => !lengthFault(each, 'en'));
 
-/** Every corner and point that a tape can be held to, in the order they are offered. */
+/** Every corner and point that a tape can be held to: a house first, and the newest first. */
 export function anchorsOf({ areas, points }: Tables): Anchor[] {
-  return [
-    ...areas.flatMap(({ id, corners }) => corners.map((_, corner) => ({ areaId: id, corner }))),
-    ...points.map(({ id }) => ({ pointId: id })).reverse(),
-  ];
+  const [outlines, dugOut] = partition([...areas].reverse(), ({ kind }) => kind === 'outline');
+  const cornersOf = ({ id, corners }: Area): Anchor[] =>
+    corners.map((_, corner) => ({ areaId: id, corner }));
+  return outlines
+    .flatMap(cornersOf)
+    .concat(points.map(({ id }) => ({ pointId: id })).reverse(), dugOut.flatMap(cornersOf));
 }
 
 /** The two places measured from: those chosen, while they exist, else the first on offer. */

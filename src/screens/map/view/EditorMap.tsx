@@ -1,9 +1,10 @@
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CREDIT_BOTTOM_DP } from '@/map/credit';
 import { MapView } from '@/map/MapView';
 import type { MapHandle } from '@/map/MapViewProps';
 import { layoutOf } from '@/trench/layout';
-import { size, space } from '@/ui/tokens';
+import { space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { usePreference } from '../../shared/useCore';
 import type { Undo } from '../../shared/useUndo';
@@ -25,8 +26,8 @@ interface Props {
   mapRef: Ref<MapHandle>;
 }
 
-/** The row of chips above the view buttons, and the map's credit below them. */
-const TAKEN_DP = size.touch + 3 * space.s + space.xl;
+/** On a lower map than this, only the middle is clear of the chips. */
+const LOW_DP = 250;
 /** Lets the platform's map learn its new size. */
 const RESIZE_MS = 100;
 
@@ -35,6 +36,7 @@ export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
   const { records, slot, task, selectedId, entitled, gps } = editor;
   const [heightDp, setHeightDp] = useState(0);
   const { start, camera, onCamera } = useCamera(editor);
+  const low = heightDp < LOW_DP;
   const crosshair = usesCrosshair(editor);
   const centre = task?.kind === 'house' || task?.kind === 'figure' ? camera?.centre : undefined;
   const shapes = useMemo(
@@ -45,7 +47,9 @@ export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
   // A sheet takes room from the map, and must not push its own point out. An aimed map stays put.
   const revealSelected = useEffectEvent(() => {
     const point = layoutOf(records).pointById.get(selectedId ?? '');
-    if (point && !crosshair) editor.map?.reveal(point);
+    if (!point || crosshair) return;
+    if (low) editor.map?.centreOn(point);
+    else editor.map?.reveal(point);
   });
   useEffect(() => {
     const timer = setTimeout(() => revealSelected(), RESIZE_MS);
@@ -67,12 +71,16 @@ export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
         crosshair={crosshair}
       />
       <Hint editor={editor} aimingFarOut={crosshair && !!camera && isFarOut(camera)} />
-      <View style={styles.overlay}>
-        <View style={styles.corner}>
+      <View style={styles.chips}>
+        <View style={styles.undo}>
           {(addsPoints || task.kind === 'area') && <UndoChip editor={editor} undo={undo} />}
-          {camera && <ViewButtons editor={editor} camera={camera} roomDp={heightDp - TAKEN_DP} />}
         </View>
-        {addsPoints && <LineChip editor={editor} />}
+        {addsPoints && <LineChip editor={editor} compact={low || !!task} />}
+      </View>
+      <View style={styles.viewButtons}>
+        {camera && (!low || crosshair) && (
+          <ViewButtons editor={editor} camera={camera} zoomOnly={low} />
+        )}
       </View>
     </View>
   );
@@ -80,7 +88,7 @@ export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
-  overlay: {
+  chips: {
     position: 'absolute',
     top: space.s,
     left: space.s,
@@ -91,5 +99,6 @@ const styles = StyleSheet.create({
     gap: space.s,
     pointerEvents: 'box-none',
   },
-  corner: { maxWidth: '50%', alignItems: 'flex-end', gap: space.s, pointerEvents: 'box-none' },
+  undo: { maxWidth: '50%' },
+  viewButtons: { position: 'absolute', right: space.s, bottom: CREDIT_BOTTOM_DP + space.xl },
 });

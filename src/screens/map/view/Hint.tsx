@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
 import { tapeTexts } from '@/i18n/texts/tape';
+import { CREDIT_BOTTOM_DP } from '@/map/credit';
 import { Text } from '@/ui/Text';
 import { box, colour, size, space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
@@ -34,8 +35,8 @@ const styles = StyleSheet.create({
     ...box,
     position: 'absolute',
     left: space.s,
-    bottom: size.touch,
-    maxWidth: '76%',
+    right: space.s,
+    bottom: CREDIT_BOTTOM_DP + size.touch + space.xl + space.s,
     padding: space.s,
     borderWidth: size.rule,
     backgroundColor: colour.markerWash,

@@ -25,7 +25,7 @@ function slotName({ records, slot }: Editor, language: Language): string {
 }
 
 /** Says where the next point goes, and leads back to the main line in one tap. */
-export function LineChip({ editor }: { editor: Editor }): ReactElement {
+export function LineChip({ editor, compact }: { editor: Editor; compact: boolean }): ReactElement {
   const { records, slot } = editor;
   const language = useLanguage();
   const t = editorTexts[language];
@@ -41,7 +41,7 @@ export function LineChip({ editor }: { editor: Editor }): ReactElement {
         marked={elsewhere}
         onPress={() => setListing(true)}
       />
-      {elsewhere && (
+      {elsewhere && !compact && (
         <OnMap>
           <Button
             icon={CornerUpLeft}

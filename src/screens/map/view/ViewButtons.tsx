@@ -19,12 +19,11 @@ import { OnMap } from './Chip';
 interface Props {
   editor: Editor;
   camera: Camera;
-  /** The height that they may take. Those that do not fit are left out. */
-  roomDp: number;
+  zoomOnly: boolean;
 }
 
 /** Gloves cannot pinch. The third button goes to the phone, and from there to the whole trench. */
-export function ViewButtons({ editor, camera, roomDp }: Props): ReactElement | null {
+export function ViewButtons({ editor, camera, zoomOnly }: Props): ReactElement {
   const { map, gps, records } = editor;
   const t = useTexts(editorTexts);
   const fix = gps.status.kind === 'fix' ? gps.status.fix : undefined;
@@ -42,8 +41,7 @@ export function ViewButtons({ editor, camera, roomDp }: Props): ReactElement | n
           disabled: empty,
           onPress: () => map?.fit(positionsOf(records)),
         },
-  ].slice(0, Math.max(0, Math.floor(roomDp / (size.touch + space.xs))));
-  if (buttons.length < 2) return null;
+  ].slice(0, zoomOnly ? 2 : 3);
   return (
     <OnMap>
       <View style={styles.buttons}>
@@ -55,4 +53,4 @@ export function ViewButtons({ editor, camera, roomDp }: Props): ReactElement | n
   );
 }
 
-const styles = StyleSheet.create({ buttons: { gap: space.xs } });
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: space.xs } });

@@ -1,0 +1,36 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colour, size } from '@/ui/tokens';
+
+/** A title, one field with its error, and the main action. A keyboard squeezes the map first. */
+const LEAST_DP = 300;
+
+interface Props {
+  beside: boolean;
+  /** A sheet or a task is open, and may take more than half. */
+  busy: boolean;
+  controls: ReactNode;
+  children: ReactNode;
+}
+
+/** The map, with its controls below or beside it. Turning the device remounts neither. */
+export function Split({ beside, busy, controls, children }: Props): ReactElement {
+  const [heightDp, setHeightDp] = useState(0);
+  const maxHeight = Math.max(LEAST_DP, heightDp * (busy ? 2 / 3 : 1 / 2));
+  return (
+    <View
+      style={[styles.fill, beside && styles.across]}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeightDp(layout.height)}
+    >
+      <View style={styles.fill}>{children}</View>
+      <View style={beside ? styles.beside : [styles.below, { maxHeight }]}>{controls}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  across: { flexDirection: 'row' },
+  below: { flexShrink: 1, borderTopWidth: size.heavyRule, borderColor: colour.ink },
+  beside: { width: size.sidePane, borderLeftWidth: size.heavyRule, borderColor: colour.ink },
+});
