@@ -25,8 +25,8 @@ async function openGallery(app, driver, shape = {}) {
 }
 
 async function storedPhotos(app) {
-  const { data, files } = await app.stored();
-  return data.photos.map((photo) => ({ ...photo, bytes: Buffer.from(files.get(photo.filePath)) }));
+  const { photos, files } = await app.stored();
+  return photos.map((photo) => ({ ...photo, bytes: Buffer.from(files[photo.filePath]) }));
 }
 
 const sizeOf = (bytes) =>
@@ -140,7 +140,7 @@ test('a photo far from every point waits through a restart, and gets a new point
   await expectAccessible(page);
   await driver.doubleTap('Save at a new point here');
   await driver.sees('Photo saved at P4');
-  const { data } = await app.stored();
+  const data = await app.stored();
   expect(data.points).toHaveLength(4);
   expect(data.photos).toMatchObject([{ pointId: data.points[3].id }]);
 });

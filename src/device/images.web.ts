@@ -35,7 +35,8 @@ export const images: Images = {
       throw new Undecodable();
     });
     const canvas = new OffscreenCanvas(bitmap.width, bitmap.height);
-    const context = canvas.getContext('2d', { colorSpace: 'srgb' })!;
+    // This keeps the canvas in memory. Reading it back from the GPU would freeze the screen.
+    const context = canvas.getContext('2d', { colorSpace: 'srgb', willReadFrequently: true })!;
     context.fillStyle = 'white';
     context.fillRect(0, 0, canvas.width, canvas.height);
     context.drawImage(bitmap, 0, 0);

@@ -17,7 +17,7 @@ import { trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { typedText } from '../shared/typed';
 import { useCore } from '../shared/useCore';
-import { useDraftForm } from '../shared/useDraftForm';
+import { draftOf, useDraftForm } from '../shared/useDraftForm';
 import { useSubject } from '../shared/useSubject';
 import { AttachmentViewer } from './AttachmentViewer';
 import { describeFile } from './describeFile';
@@ -35,9 +35,7 @@ function AttachmentForm(props: { records: TrenchRecords; attachment: Attachment 
   const [opened, setOpened] = useState(false);
   const { id, trenchId, kind, title } = attachment;
   const form = useDraftForm({
-    owner: trenchId,
-    name: `attachment/${id}`,
-    place: { path: trenchPath(trenchId, 'attachment', { record: id }), title },
+    ...draftOf(records.trench, title, 'attachment', { record: id }),
     initial: { kind, title },
     schema,
   });

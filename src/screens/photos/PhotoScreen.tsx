@@ -11,6 +11,7 @@ import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import { photoSchema, type Photo } from '@/trench/schema';
 import { Icon } from '@/ui/Icon';
+import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { box, size, space } from '@/ui/tokens';
@@ -23,7 +24,7 @@ import { trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { typedText } from '../shared/typed';
 import { useCore } from '../shared/useCore';
-import { useDraftForm } from '../shared/useDraftForm';
+import { draftOf, useDraftForm } from '../shared/useDraftForm';
 import { useSubject } from '../shared/useSubject';
 import { FileViewer } from './FileViewer';
 import { StoredPicture } from './StoredPicture';
@@ -43,9 +44,7 @@ function PhotoForm({ records, photo }: { records: TrenchRecords; photo: Photo })
   const point = pointName(records, photo.pointId);
   const title = t.photoAt(point);
   const form = useDraftForm({
-    owner: trenchId,
-    name: `photo/${id}`,
-    place: { path: trenchPath(trenchId, 'photo', { record: id }), title },
+    ...draftOf(records.trench, title, 'photo', { record: id }),
     initial: { pointId: photo.pointId, caption: photo.caption ?? '' },
     schema,
   });
@@ -59,15 +58,19 @@ function PhotoForm({ records, photo }: { records: TrenchRecords; photo: Photo })
       deletable={{ table: 'photos', id, name: t.deletedPhoto(point) }}
       parentPath={trenchPath(trenchId, 'photos')}
     >
-      <Touch aria-label={t.enlarge} onPress={() => setEnlarged(true)} style={styles.frame}>
-        <View style={styles.picture}>
-          <StoredPicture filePath={filePath} />
-        </View>
-        <View style={styles.legend}>
-          <Text variant="small">{t.taken(formatDateTime(photo.takenAt, language))}</Text>
-          <Icon glyph={ZoomIn} />
-        </View>
-      </Touch>
+      <Stack gap="xs">
+        <Touch aria-label={t.enlarge} onPress={() => setEnlarged(true)} style={styles.frame}>
+          <View style={styles.picture}>
+            <StoredPicture filePath={filePath} />
+            <View style={styles.badge}>
+              <Icon glyph={ZoomIn} />
+            </View>
+          </View>
+        </Touch>
+        <Text variant="small" tone="pencil">
+          {t.taken(formatDateTime(photo.takenAt, language))}
+        </Text>
+      </Stack>
       <TextField label={field.caption} keypad="note" {...form.field('caption')} />
       <PointPicker label={field.point} records={records} {...form.field('pointId')} />
       {enlarged && (
@@ -97,12 +100,6 @@ export function PhotoScreen(props: TrenchScreenProps): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { ...box, borderWidth: size.rule, padding: size.heavyRule },
-  picture: { aspectRatio: 4 / 3 },
-  legend: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: space.s,
-    padding: space.s,
-  },
+  picture: { aspectRatio: 4 / 3, alignItems: 'flex-end', justifyContent: 'flex-end' },
+  badge: { ...box, borderWidth: size.rule, margin: space.s, padding: space.xs },
 });
