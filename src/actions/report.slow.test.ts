@@ -41,15 +41,16 @@ describe('the report at the edges', () => {
     expectSound(await reportOf(edgeTrenches[name]()));
   });
 
-  it.each(['a 3 km line', 'points half a metre apart in a long line'])(
-    'names every point of %s, on detail sheets',
-    async (name) => {
-      const seeded = edgeTrenches[name]();
-      const report = await reportOf(seeded);
-      expect(sheetsOf(report).length).toBeGreaterThan(1);
-      expect(namesOnSheets(report).size).toBe(seeded.records.points.length);
-    },
-  );
+  it.each([
+    'a 3 km line',
+    'points half a metre apart in a long line',
+    'every type, every kind and forty layers',
+  ])('names every point of %s, on detail sheets', async (name) => {
+    const seeded = edgeTrenches[name]();
+    const report = await reportOf(seeded);
+    expect(sheetsOf(report).length).toBeGreaterThan(1);
+    expect(namesOnSheets(report).size).toBe(seeded.records.points.length);
+  });
 
   it('names both of two points on one spot', async () => {
     const report = await reportOf(edgeTrenches['two points on one spot']());

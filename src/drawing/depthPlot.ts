@@ -21,7 +21,7 @@ export interface DepthSeries {
   depths: PlottedDepth[];
 }
 
-const HEIGHT = 176;
+const HEIGHT = 190;
 const [LEFT, RIGHT, TOP, BOTTOM] = [44, 14, 18, 30];
 const INSET = 14;
 const MARK_GAP = 4;
@@ -105,7 +105,9 @@ export async function depthPlot(
   for (const { at, depthCm, paint } of marks) {
     await pause();
     const label = [{ words: String(depthCm), style: lettering(7, 'mono', paint.stroke) }];
-    const placed = numbered && space.place(at, label, { gaps: [4, 7, 14] });
+    const placed =
+      numbered &&
+      space.place(at, label, { gaps: [7, 12, 20], leaderFrom: 2, leaderColor: paint.stroke });
     shapes.push(...(placed || []), depthMark(at, paint));
   }
   shapes.push(path(rectangle(box), { stroke: inks.ink, strokeWidth: 0.6 }));

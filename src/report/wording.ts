@@ -11,10 +11,9 @@ type Parts = readonly (string | undefined | false)[];
 export const joined = (parts: Parts, between = ', '): string => parts.filter(Boolean).join(between);
 export const lines = (parts: Parts): string => joined(parts, '\n');
 
-/** Six decimals are 0.1 m. The point is kept in Norwegian too, so a map's search box takes it. */
-export const degrees = (value: number): string => value.toFixed(6);
-
-export const positionText = ({ lat, lon }: Position): string => `${degrees(lat)}, ${degrees(lon)}`;
+/** To 0.1 m. With decimal points in Norwegian too, so that a map's search box takes it. */
+export const positionText = ({ lat, lon }: Position): string =>
+  `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
 
 export function accuracyText({ accuracyM, source }: Point, language: Language): string {
   if (accuracyM) return `±${formatNumber(accuracyM, language, 1)} m`;

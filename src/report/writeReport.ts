@@ -5,6 +5,7 @@ import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import type { Assets } from '@/storage/Assets';
 import type { ByteSink } from '@/storage/Files';
+import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
 import type { Photo } from '@/trench/schema';
 import { reportPages } from './reportPages';
@@ -26,10 +27,6 @@ export async function writeReport(
 ): Promise<void> {
   const { records, language } = sources;
   const { trench } = records;
-  const part =
-    (from: number, to: number): Progress =>
-    (done) =>
-      progress(from + (to - from) * done);
   const info = {
     title: `${reportTexts[language].title}: ${trench.name}`,
     author: trench.firm?.name ?? '',
@@ -43,23 +40,24 @@ export async function writeReport(
     const jpeg = await sources.readPhoto(photo);
     return jpeg && pdf.addPicture(jpeg);
   };
-  const pages = await reportPages(sources, pdf.faces, pictureOf, part(0, 0.65));
+  const pages = await reportPages(sources, pdf.faces, pictureOf, partOf(progress, 0, 0.65));
   const pageCount = pages.length;
   const frameOf = pageFrame(sources, pdf.faces, pageCount);
+  const painting = partOf(progress, 0.65, 0.9);
   for (let number = 1, page; (page = pages.shift()); number++) {
-    const pause = (): Promise<void> => part(0.65, 0.9)(number / pageCount);
+    const pause = (): Promise<void> => painting(number / pageCount);
     await pdf.addPage({ ...page, shapes: [...page.shapes, ...frameOf(number)] }, pause);
   }
 
   await pdf.attach({
     name: exportFileName(trench, 'csv'),
     mimeType: 'text/csv',
-    text: await toCsv(records, sources.csvDialect, part(0.9, 0.95)),
+    text: await toCsv(records, sources.csvDialect, partOf(progress, 0.9, 0.95)),
   });
   await pdf.attach({
     name: exportFileName(trench, 'geojson'),
     mimeType: 'application/geo+json',
-    text: await toGeoJson(records, language, part(0.95, 1)),
+    text: await toGeoJson(records, language, partOf(progress, 0.95, 1)),
   });
   await pdf.close(() => progress(1));
 }

@@ -1,7 +1,7 @@
 import { boundsOf, centreOf, distanceM, planeAt, type Bounds } from '@/trench/geometry';
 import { layoutOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
-import type { Position } from '@/trench/schema';
+import type { Point, Position } from '@/trench/schema';
 import type { Pause } from '../Pause';
 import { planView, POINTS_PER_METRE, sideOf, type PlanView, type Size } from './PlanView';
 import { MARKER_GAP, SAME_SPOT_M, spotsIn } from './spots';
@@ -13,6 +13,7 @@ const roundScales = [10, 1e2, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8]
 
 /** Paper kept free round the trench, for names. */
 const EDGE = 44;
+const SYMBOL_ROOM = 18;
 const FINEST_PLAN = 50;
 /** Coarser than this, a metre is less than a millimetre. */
 const COARSEST_USEFUL = 1000;
@@ -70,11 +71,25 @@ function scaleToPart(positions: readonly Position[]): number {
   return ((gapsM[Math.floor(gapsM.length / 10)] ?? Infinity) * POINTS_PER_METRE) / MARKER_GAP;
 }
 
+/** Points with no marker of their own, or with a symbol whose label could be taken for another's. */
+async function crampedPoints(records: Tables, view: PlanView, pause: Pause): Promise<Point[]> {
+  const { shown, crowded } = await spotsIn(records, view, pause);
+  const cramped = new Set(crowded);
+  for (const spot of shown.filter(({ kinds }) => kinds[0])) {
+    await pause();
+    const near = shown.filter(
+      ({ at }) => Math.hypot(at[0] - spot.at[0], at[1] - spot.at[1]) < SYMBOL_ROOM,
+    );
+    if (near.length > 1) for (const { points } of near) cramped.add(points[0]!);
+  }
+  return layoutOf(records).points.filter((point) => cramped.has(point));
+}
+
 /** Closer views of a trench that is too long for `whole`, or of where it is too crowded. */
 async function detailsOf(records: Tables, whole: PlanView, pause: Pause): Promise<PlanView[]> {
   const { points } = layoutOf(records);
   const long = whole.scale > COARSEST_USEFUL;
-  const wanted = long ? points : (await spotsIn(records, whole, pause)).crowded;
+  const wanted = long ? points : await crampedPoints(records, whole, pause);
   if (wanted.length === 0) return [];
   const partingScale = scaleToPart(wanted);
   const mostForCrowding = Math.min(MOST_DETAILS, 2 + Math.ceil(wanted.length / POINTS_FOR_A_SHEET));

@@ -7,7 +7,7 @@ import { lineName } from '@/trench/names';
 import type { Point } from '@/trench/schema';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';
-import { accuracyText, degrees, joined } from '../wording';
+import { accuracyText, joined } from '../wording';
 
 function utmColumns({ utmZone, language }: Report): Column<Point>[] {
   const t = reportTexts[language];
@@ -34,8 +34,18 @@ export async function coordinates(report: Report): Promise<void> {
   const columns: Column<Point>[] = [
     { title: field.point, share: 42, face: 'mono', cell: ({ name }) => name },
     { title: field.line, share: 70, cell: ({ lineId }) => lineNames.get(lineId) },
-    { title: field.latitude, share: 60, figures: true, cell: ({ lat }) => degrees(lat) },
-    { title: field.longitude, share: 63, figures: true, cell: ({ lon }) => degrees(lon) },
+    {
+      title: field.latitude,
+      share: 60,
+      figures: true,
+      cell: ({ lat }) => formatFixed(lat, language, 6),
+    },
+    {
+      title: field.longitude,
+      share: 63,
+      figures: true,
+      cell: ({ lon }) => formatFixed(lon, language, 6),
+    },
     ...(inNorway ? utmColumns(report) : []),
     { title: field.source, share: 50, cell: (point) => source[point.source] },
     {

@@ -29,7 +29,14 @@ export async function installations({ flow, records, language, pause }: Report):
     },
     { title: t.sizeMm, share: 46, figures: true, cell: ({ sizeMm }) => sizeMm?.toString() },
     { title: field.material, share: 66, cell: ({ material }) => material },
-    { title: field.fall, share: 44, figures: true, cell: (pipe) => formatFall(pipe, language) },
+    // The mono face's ‰ is so narrow that it can be read as %.
+    {
+      title: field.fall,
+      share: 44,
+      face: 'sans',
+      figures: true,
+      cell: (pipe) => formatFall(pipe, language),
+    },
     { title: field.warningTape, share: 58, cell: (pipe) => warningTape[pipe.warningTape] },
     { title: t.extent, share: 60, face: 'mono', cell: extent },
     { title: field.note, share: 119, note: ({ note }) => note },

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { csvDialectOf, utmZoneOf } from '@/actions/exportChoices';
 import type { MadeReport } from '@/actions/report';
 import type { Progress } from '@/trench/Progress';
@@ -23,17 +23,13 @@ export function useReport(records: TrenchRecords): ReportState {
   const [last, setLast] = useState<{ pdf: MadeReport; records: TrenchRecords; choices: string }>();
   const current = last?.records === records && last.choices === choices ? last.pdf : undefined;
 
-  const lastPath = last?.pdf.path;
-  useEffect(() => {
-    // If this fails, the sweep at the next start takes the file.
-    return () => void (lastPath && core.files.remove(lastPath).catch(() => undefined));
-  }, [core, lastPath]);
-
   async function make(progress: Progress): Promise<MadeReport> {
     if (current) return current;
     const { makeReport } = await import('@/actions/report');
     const pdf = await makeReport(core, records, language, progress);
     setLast({ pdf, records, choices });
+    // If this fails, the sweep at the next start takes the file.
+    if (last) void core.files.remove(last.pdf.path).catch(() => undefined);
     return pdf;
   }
   return { current, outOfDate: !!last && !current, make };
