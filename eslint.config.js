@@ -99,15 +99,29 @@ module.exports = defineConfig(
   {
     files: ['**/*.{ts,tsx,mts}'],
     rules: {
-      '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { ignoreRestSiblings: true, argsIgnorePattern: '^_', varsIgnorePattern: '^_' },
+      ],
       // Metro finds assets by require, and Jest's mock factories cannot import.
       '@typescript-eslint/no-require-imports': 'off',
     },
   },
   { ignores: ['app/**', 'src/**'], languageOptions: { globals: globals.node } },
   { files: ['e2e/**'], languageOptions: { globals: globals.jest } },
-  // Playwright's fixtures call a function named `use`, which is not React's.
-  { files: ['e2e/**', 'bench/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
+  {
+    files: [...tests, '{e2e,bench,testing}/**'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'off',
+      // Playwright reads which fixtures a function needs from its first parameter's pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
+  },
+  {
+    // There is no React here, so a function named `use` is no hook.
+    files: ['{e2e,bench,testing}/**', ...layers.filter(isCore).map((layer) => `src/${layer}/**`)],
+    rules: { 'react-hooks/rules-of-hooks': 'off', 'react-hooks/exhaustive-deps': 'off' },
+  },
   {
     files: ['{app,src}/**/*.{ts,tsx}'],
     ignores: tests,
@@ -120,13 +134,14 @@ module.exports = defineConfig(
   },
   {
     files: ['{app,src}/**/*.{ts,tsx}'],
-    ignores: [...tests, '**/*.web.{ts,tsx}'],
+    ignores: [...tests, '**/*.web.{ts,tsx}', '**/[bB]rowser*.{ts,tsx}'],
     rules: {
       'no-restricted-globals': [
         'error',
         ...[...browserGlobals, ...nodeGlobals, ...hermesLacksGlobals].map((name) => ({
           name,
-          message: 'A phone does not have this. Code for the browser goes in a .web file.',
+          message:
+            'A phone does not have this. Code for the browser goes in x.web.ts or browserX.ts.',
         })),
       ],
     },

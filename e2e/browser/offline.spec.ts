@@ -13,7 +13,6 @@ const stored = (page) => page.waitForFunction(() => navigator.serviceWorker.cont
 
 test.describe('on a server of its own', () => {
   const served = test.extend({
-    // eslint-disable-next-line no-empty-pattern
     async server({}, provide) {
       const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'trench-web-'));
       fs.cpSync(process.env.WEB_DIST ?? 'dist', folder, { recursive: true });
