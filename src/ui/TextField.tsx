@@ -74,6 +74,7 @@ export function TextField(props: TextFieldProps): ReactElement {
           {suggestions.map((suggestion) => (
             <Button
               key={suggestion}
+              grow
               label={suggestion}
               selected={suggestion === value.trim()}
               onPress={() => onChange(suggestion)}

@@ -12,6 +12,7 @@ import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { usePhotoCapture } from '../photos/usePhotoCapture';
+import { describeDepth } from '../shared/describeDepth';
 import { FormScreen } from '../shared/FormScreen';
 import { PointPicker } from '../shared/PointPicker';
 import { trenchPath } from '../shared/routes';
@@ -42,7 +43,7 @@ export function DepthForm({ records, depth, pointId }: Props): ReactElement {
   const [t, { field, ...words }] = [formTexts[language], terms[language]];
   const camera = usePhotoCapture(records);
   // The way of measuring carries over from the last depth. The figure never does.
-  const habit = depth ?? records.depths.at(-1);
+  const habit = depth ?? records.depths.findLast(({ reference }) => reference !== 'other');
   const subject = depth ? { record: depth.id } : { point: pointId };
   const form = useDraftForm({
     ...draftOf(trench, t.at(field.depth, pointName(records, pointId)), 'depth', subject),
@@ -88,6 +89,12 @@ export function DepthForm({ records, depth, pointId }: Props): ReactElement {
         keypad="whole"
         unit="cm"
         label={field.depth}
+        // The keyboard covers the choices below, and what is saved must be in sight.
+        hint={describeDepth(
+          records,
+          { ...values, measuredFrom: shape.measuredFrom.safeParse(values.measuredFrom).data },
+          language,
+        )}
         {...form.field('depthCm')}
       />
       <Choices

@@ -6,10 +6,9 @@ import { inPointOrder } from '@/trench/layout';
 import { pointName } from '@/trench/names';
 import type { Depth } from '@/trench/schema';
 import { List } from '@/ui/List';
-import { Row } from '@/ui/Row';
 import { Tag } from '@/ui/Tag';
 import { useLanguage } from '@/ui/useTexts';
-import { describeDepth } from '../shared/describeDepth';
+import { DepthRow } from '../shared/DepthRow';
 import { openPage } from '../shared/routes';
 import { SectionScreen } from '../shared/SectionScreen';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
@@ -20,14 +19,12 @@ export function DepthsScreen({ records }: TrenchScreenProps): ReactElement {
   const t = formTexts[language].depth;
 
   function row(depth: Depth): ReactElement {
-    const [title, ...details] = describeDepth(records, depth, language);
     return (
-      <Row
+      <DepthRow
         inset
         leading={<Tag label={pointName(records, depth.pointId)} />}
-        title={title!}
-        details={details}
-        figure={`${depth.depthCm} cm`}
+        records={records}
+        depth={depth}
         onPress={() => openPage(trench.id, 'depth', { record: depth.id })}
       />
     );

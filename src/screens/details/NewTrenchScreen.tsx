@@ -16,7 +16,7 @@ export function NewTrenchScreen(): ReactElement {
   const form = useDraftForm({
     name: 'new',
     place: { path: '/new', title: t.newTrench },
-    initial: detailsValues({}),
+    initial: detailsValues({ purpose: 'water_sewer' }),
     schema: detailsForm,
   });
   return (

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { linearStyles } from '@/drawing/installationStyle';
 import type { Language } from '@/i18n/language';
 import { formTexts } from '@/i18n/texts/forms';
 import { terms } from '@/i18n/texts/terms';
@@ -47,7 +48,9 @@ export function InstallationRow({ records, installation }: Props): ReactElement 
   return (
     <Row
       inset
-      leading={<Tag label={code} />}
+      leading={
+        <Tag label={code} stripe={linear ? linearStyles[installation.type].color : undefined} />
+      }
       title={installationName(installation, language)}
       details={[
         ...(linear ? describePipe(records, installation, language) : []),

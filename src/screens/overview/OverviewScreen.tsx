@@ -31,7 +31,11 @@ export function OverviewScreen(props: TrenchScreenProps): ReactElement {
   return (
     <Screen
       title={trench.name}
-      subtitle={[trench.example && t.example, t.purpose[trench.purpose]]
+      subtitle={[
+        trench.example && t.example,
+        t.status[trench.status],
+        t.count.points(records.points.length),
+      ]
         .filter(Boolean)
         .join(' · ')}
       onBack={goBack}
@@ -55,9 +59,10 @@ export function OverviewScreen(props: TrenchScreenProps): ReactElement {
       }
     >
       {!wide && <EntitlementNotice />}
-      <Summary records={records} />
+      {wide && <Summary records={records} />}
       <ChecklistProgress label={checklistTexts[language].title} items={checklistOf(records)} />
       <Tiles records={records} />
+      {!wide && <Summary records={records} />}
       {!!trench.note && (
         <Field label={t.field.siteNote}>
           <Text>{trench.note}</Text>

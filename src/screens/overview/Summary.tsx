@@ -10,14 +10,13 @@ import { useLanguage } from '@/ui/useTexts';
 export function Summary({ records }: { records: TrenchRecords }): ReactElement {
   const { trench } = records;
   const language = useLanguage();
-  const { field, status, count, about } = terms[language];
+  const { field, purpose, about } = terms[language];
   const lengthM = Math.round(trenchLengthM(records));
-  const line = [count.points(records.points.length), lengthM > 0 && about(String(lengthM))];
   return (
     <TitleBlock
       facts={[
-        { label: field.status, value: status[trench.status] },
-        { label: field.line, value: line.filter(Boolean).join(', ') },
+        { label: field.purpose, value: purpose[trench.purpose] },
+        { label: field.line, value: lengthM > 0 ? about(String(lengthM)) : undefined },
         { label: field.address, value: trench.address },
         { label: field.propertyNo, value: trench.propertyNo },
         { label: field.jobRef, value: trench.jobRef },

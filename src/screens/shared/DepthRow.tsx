@@ -1,0 +1,16 @@
+import type { ComponentProps, ReactElement } from 'react';
+import type { Tables } from '@/trench/records';
+import type { Depth } from '@/trench/schema';
+import { Row } from '@/ui/Row';
+import { useLanguage } from '@/ui/useTexts';
+import { describeDepth } from './describeDepth';
+
+interface Props extends Pick<ComponentProps<typeof Row>, 'inset' | 'leading' | 'onPress'> {
+  records: Tables;
+  depth: Depth;
+}
+
+export function DepthRow({ records, depth, ...row }: Props): ReactElement {
+  const way = describeDepth(records, depth, useLanguage());
+  return <Row {...row} title={`${depth.depthCm} cm`} details={[way, depth.note]} />;
+}
