@@ -72,8 +72,8 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     pointerEvents: 'none',
   },
-  clearOfDot: { paddingLeft: 10, paddingBottom: 6 },
-  clearOfHalo: { paddingLeft: 16, paddingBottom: 11 },
+  clearOfDot: { paddingLeft: 7, paddingBottom: 10 },
+  clearOfHalo: { paddingLeft: 13, paddingBottom: 14 },
   name: {
     fontFamily: font.mono,
     fontSize: 14,

@@ -1,9 +1,16 @@
-import { areaLayers, lineLayers, type Basemap, type BasemapLayer } from '@/basemap/Basemap';
+import {
+  areaLayers,
+  hasFeatures,
+  lineLayers,
+  type Basemap,
+  type BasemapLayer,
+} from '@/basemap/Basemap';
 import { areaColours, lineStyles } from '@/basemap/basemapStyle';
 import { readOverview, readStreets } from '@/basemap/readBasemap';
 import type { BasemapFiles } from '@/basemap/tileArchive';
 import { centreOf } from '@/trench/geometry';
 import type { Progress } from '@/trench/Progress';
+import border from '../../assets/basemap/border.json';
 import type { Extent } from './extent';
 import { metresPerDpAt } from './mercator';
 import { emptySheet, type Sheet } from './Sheet';
@@ -44,6 +51,15 @@ function sheetOf({ areas, lines }: Basemap, maxShapes: number): Sheet {
   return fills.length + strokes.length > 0 ? { fills, strokes } : emptySheet;
 }
 
+/** For a view too wide for the overview. */
+function borderSheet(): Sheet {
+  const rings = border.map((ring) => ring.map(([lon, lat]) => ({ lat: lat!, lon: lon! })));
+  return {
+    fills: rings.map((ring) => ({ rings: [ring], colour: areaColours.builtUp })),
+    strokes: rings.map((path) => ({ path, colour: lineStyles.buildingEdge.colour, widthDp: 1 })),
+  };
+}
+
 /** The report's map of Norway. Past `maxShapes`, whole layers are left out. */
 export async function bundledSheet(
   files: BasemapFiles,
@@ -52,8 +68,11 @@ export async function bundledSheet(
   progress: Progress,
 ): Promise<Sheet> {
   const metresPerDp = metresPerDpAt(centreOf(extent).lat, extent.zoom);
-  let map: Basemap | undefined;
-  if (metresPerDp <= STREETS_UP_TO_METRES_PER_DP) map = await readStreets(files, extent, progress);
-  if (metresPerDp >= OVERVIEW_FROM_METRES_PER_DP) map = await readOverview(files, extent, progress);
-  return map ? sheetOf(map, maxShapes) : emptySheet;
+  if (metresPerDp >= OVERVIEW_FROM_METRES_PER_DP) {
+    const overview = await readOverview(files, extent, progress);
+    return hasFeatures(overview) ? sheetOf(overview, maxShapes) : borderSheet();
+  }
+  if (metresPerDp > STREETS_UP_TO_METRES_PER_DP) return emptySheet;
+  const streets = await readStreets(files, extent, progress);
+  return streets ? sheetOf(streets, maxShapes) : emptySheet;
 }

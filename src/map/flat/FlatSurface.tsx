@@ -1,12 +1,11 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { Xy } from '@/drawing/shapes';
-import type { Position } from '@/trench/schema';
 import { cameraAt, screenOf, zoomOf } from '../camera';
 import type { Camera } from '../MapViewProps';
-import { sheetNames } from '../Sheet';
 import type { SurfaceProps } from '../SurfaceProps';
 import { useSteady } from '../useSteady';
-import { DomMarkers } from './DomMarkers';
+import { DomOverlay } from './DomOverlay';
+import { SvgSheets } from './SvgSheets';
 import { usePointerDrag } from './usePointerDrag';
 
 const WHEEL_DP_PER_ZOOM = 300;
@@ -39,7 +38,6 @@ export function FlatSurface(props: SurfaceProps): ReactElement {
       props.onTap(toPosition([clientX - left, clientY - top]));
     },
   });
-  const pathOf = (path: readonly Position[]): string => `M${path.map(toXy).join('L')}`;
 
   return (
     <>
@@ -52,24 +50,9 @@ export function FlatSurface(props: SurfaceProps): ReactElement {
           setCamera(cameraAt(camera.centre, zoomOf(camera) - deltaY / WHEEL_DP_PER_ZOOM))
         }
       >
-        {sheetNames.map((name) => (
-          <g key={name} fill="none" fillRule="evenodd" strokeLinejoin="round">
-            {sheets[name].fills.map(({ rings, colour }, index) => (
-              <path key={index} d={rings.map(pathOf).join('Z')} fill={colour} />
-            ))}
-            {sheets[name].strokes.map(({ path, colour, widthDp, dashDp }, index) => (
-              <path
-                key={index}
-                d={pathOf(path)}
-                stroke={colour}
-                strokeWidth={widthDp}
-                strokeDasharray={dashDp?.join(' ')}
-              />
-            ))}
-          </g>
-        ))}
+        <SvgSheets sheets={[sheets.bundled]} toXy={toXy} />
       </svg>
-      <DomMarkers {...props} camera={camera} />
+      <DomOverlay {...props} camera={camera} />
     </>
   );
 }

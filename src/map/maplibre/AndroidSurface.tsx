@@ -14,7 +14,7 @@ import { cameraAt, MAX_ZOOM, MIN_ZOOM } from '../camera';
 import type { SurfaceProps } from '../SurfaceProps';
 import { Annotations } from './Annotations';
 import { baseStyle, positionOf, stopAt, type Part } from './baseStyle';
-import { useParts } from './useParts';
+import { useBackgroundParts, useForegroundParts } from './useParts';
 
 const mapStyle = JSON.stringify(baseStyle);
 
@@ -48,7 +48,7 @@ export function AndroidSurface(props: SurfaceProps): ReactElement {
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
   const [initialViewState] = useState(() => stopAt(props.camera));
-  const parts = useParts(props);
+  const parts = [...useBackgroundParts(props), ...useForegroundParts(props)];
 
   function onLoaded(): void {
     props.onReady({

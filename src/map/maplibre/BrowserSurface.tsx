@@ -10,11 +10,11 @@ import {
 } from 'react';
 import { mapTexts } from '@/i18n/texts/map';
 import { cameraAt, MAX_ZOOM, MIN_ZOOM } from '../camera';
-import { DomMarkers } from '../flat/DomMarkers';
+import { DomOverlay } from '../flat/DomOverlay';
 import type { Camera } from '../MapViewProps';
 import type { SurfaceProps } from '../SurfaceProps';
 import { baseStyle, positionOf, stopAt, type Part } from './baseStyle';
-import { useParts } from './useParts';
+import { useBackgroundParts } from './useParts';
 
 export interface BrowserSurfaceProps extends SurfaceProps {
   onNoWebGl(): void;
@@ -76,9 +76,9 @@ function PartView({ map, part }: { map: MapLibre; part: Part }): null {
 export function BrowserSurface(props: BrowserSurfaceProps): ReactElement {
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibre>();
-  // Markers follow every frame, while the rest of the app hears of the camera now and then.
+  // The overlay follows every frame, while the rest of the app hears of the camera now and then.
   const [camera, setCamera] = useState<Camera>();
-  const parts = useParts(props);
+  const parts = useBackgroundParts(props);
 
   const start = useEffectEvent((): MapLibre | undefined => {
     let opened: MapLibre;
@@ -112,7 +112,7 @@ export function BrowserSurface(props: BrowserSurfaceProps): ReactElement {
     <>
       <div ref={container} style={{ position: 'absolute', inset: 0 }} />
       {map && parts.map((part) => <PartView key={part.id} map={map} part={part} />)}
-      <DomMarkers {...props} camera={camera ?? props.camera} />
+      <DomOverlay {...props} camera={camera ?? props.camera} />
     </>
   );
 }

@@ -22,13 +22,17 @@ function tileParts(layer: MapLayer, round: number): Part[] {
 const useSheetPart = (name: SheetName, sheet: Sheet): Part =>
   useMemo(() => sheetPart(name, sheet), [name, sheet]);
 
-/** What both MapLibre surfaces add to the base style. */
-export function useParts({ layer, tileRound, sheets }: SurfaceProps): Part[] {
+const hasLayers = ({ layers }: Part): boolean => layers.length > 0;
+
+export function useBackgroundParts({ layer, tileRound, sheets }: SurfaceProps): Part[] {
+  const tiles = useMemo(() => tileParts(layer, tileRound), [layer, tileRound]);
+  return [useSheetPart('bundled', sheets.bundled), ...tiles].filter(hasLayers);
+}
+
+export function useForegroundParts({ sheets }: SurfaceProps): Part[] {
   return [
-    useSheetPart('bundled', sheets.bundled),
-    ...useMemo(() => tileParts(layer, tileRound), [layer, tileRound]),
     useSheetPart('grid', sheets.grid),
     useSheetPart('phone', sheets.phone),
     useSheetPart('trench', sheets.trench),
-  ].filter(({ layers }) => layers.length > 0);
+  ].filter(hasLayers);
 }

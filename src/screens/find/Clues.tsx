@@ -2,14 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { findTexts } from '@/i18n/texts/find';
 import { terms } from '@/i18n/texts/terms';
-import {
-  accuracyText,
-  depthBasis,
-  joined,
-  pipeMeasuredTo,
-  positionText,
-  readingsOf,
-} from '@/report/wording';
+import { accuracyText, joined, positionText, readingsOf } from '@/report/wording';
 import { installationName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
@@ -19,8 +12,9 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { PhotoStrip } from '../photos/PhotoStrip';
+import { describeDepth } from '../shared/describeDepth';
 
-/** What was recorded at a point, in the words of the report, the most exact first. */
+/** What was recorded at a point, the most exact first. */
 export function Clues({ records, point }: { records: TrenchRecords; point: Point }): ReactElement {
   const t = useTexts(findTexts);
   const { field, section, source } = useTexts(terms);
@@ -44,14 +38,17 @@ export function Clues({ records, point }: { records: TrenchRecords; point: Point
       {depths.length > 0 && (
         <Section title={section.depths}>
           <View>
-            {depths.map((depth) => (
-              <Row
-                key={depth.id}
-                title={depthBasis(depth, language)}
-                details={[pipeMeasuredTo(records, depth, language), depth.note]}
-                figure={`${depth.depthCm} cm`}
-              />
-            ))}
+            {depths.map((depth) => {
+              const [title = '', ...details] = describeDepth(records, depth, language);
+              return (
+                <Row
+                  key={depth.id}
+                  title={title}
+                  details={details}
+                  figure={`${depth.depthCm} cm`}
+                />
+              );
+            })}
           </View>
         </Section>
       )}

@@ -5,16 +5,16 @@ import { screenOf } from '../camera';
 import type { MapPoint } from '../MapViewProps';
 import { PhoneMarker, PointMarker } from '../PointMarker';
 import type { SurfaceProps } from '../SurfaceProps';
+import { SvgSheets } from './SvgSheets';
 import { usePointerDrag } from './usePointerDrag';
 
 const SameMarker = memo(PointMarker, isEqual);
 
+const untouchable: CSSProperties = { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' };
+
 const placedAt = ([x, y]: Xy): CSSProperties => ({
-  position: 'absolute',
-  left: 0,
-  top: 0,
+  ...untouchable,
   transform: `translate(-50%, -50%) translate(${x}px, ${y}px)`,
-  pointerEvents: 'none',
   userSelect: 'none',
 });
 
@@ -50,11 +50,18 @@ function Draggable({ point, at, onDrop, onTap }: DraggableProps): ReactElement {
   );
 }
 
-/** Laid over either of the browser's maps. Taps go through, to the map beneath. */
-export function DomMarkers(props: SurfaceProps): ReactElement {
+/**
+ * All that lies over the browser's background map. It needs neither WebGL nor a worker, so a new
+ * point shows in the next frame. Taps go through to the map beneath.
+ */
+export function DomOverlay(props: SurfaceProps): ReactElement {
   const { toXy, toPosition } = screenOf(props.camera, props.size);
+  const { grid, phone, trench } = props.sheets;
   return (
     <>
+      <svg {...props.size} data-testid="map-shapes" aria-hidden style={untouchable}>
+        <SvgSheets sheets={[grid, phone, trench]} toXy={toXy} />
+      </svg>
       {props.phone && (
         <div style={placedAt(toXy(props.phone))}>
           <PhoneMarker />
