@@ -6,7 +6,7 @@ import { findFault } from '@/trench/integrity';
 import { Cancelled } from '@/trench/Progress';
 import { tables } from '@/trench/records';
 import { everythingIn, exportZip, importZip, noProgress, unzipped } from '~testing/backups';
-import { putFullTrench } from '~testing/fullTrench';
+import { putFullTrench } from '~testing/putFullTrench';
 import { pickedFile } from '~testing/nodeFiles';
 import { putTrench } from '~testing/putTrench';
 import { seededTrench } from '~testing/seededTrench';

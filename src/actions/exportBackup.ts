@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { DATA_NAME, FORMAT_VERSION, MANIFEST_NAME, type Manifest } from '@/exchange/backup/format';
 import { packFiles } from '@/exchange/backup/packFiles';
 import { writeData, type WrittenData } from '@/exchange/backup/writeData';
-import { safeName } from '@/exchange/fileName';
+import { exportFileName } from '@/exchange/fileName';
 import { writeZip, type ZipInput } from '@/exchange/zip/writeZip';
 import { refusal } from '@/i18n/Refusal';
 import { refusalTexts } from '@/i18n/texts/refusals';
@@ -78,8 +78,8 @@ export async function exportBackup(
       exportedAt,
       ...troubled,
     } as const;
-    const subject = trenchId ? safeName(trenches[0]!.name) : 'trenches';
-    const fileName = `${subject}-backup-${exportedAt.slice(0, 10)}.zip`;
+    const name = trenchId ? trenches[0]!.name : 'Trench Recording';
+    const fileName = exportFileName({ name, updatedAt: exportedAt }, 'backup.zip');
     const path = `${FOLDER}/${fileName}`;
     const open: ZipInput['open'] = async () => ({ ...(await files.open(DATA_PATH))!, crc32 });
     // The manifest comes last, when it is known which files were missing.

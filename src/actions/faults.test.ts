@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { isStorageFull } from '@/storage/isStorageFull';
 import { everythingIn, exportZip, fileOf, importZip } from '~testing/backups';
-import { putFullTrench } from '~testing/fullTrench';
+import { putFullTrench } from '~testing/putFullTrench';
 import { pickedFile } from '~testing/nodeFiles';
 import { seededJpeg } from '~testing/seededJpeg';
 import { scratchFolder, testCore, testDevices } from '~testing/testCore';

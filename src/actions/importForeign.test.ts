@@ -6,7 +6,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { layoutOf } from '@/trench/layout';
 import { tables, tableSchemas } from '@/trench/records';
 import { everythingIn, exportZip, importZip, unzipped, zipOf } from '~testing/backups';
-import { putFullTrench } from '~testing/fullTrench';
+import { putFullTrench } from '~testing/putFullTrench';
 import { seededJpeg } from '~testing/seededJpeg';
 import { testCore } from '~testing/testCore';
 

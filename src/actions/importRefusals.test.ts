@@ -4,7 +4,7 @@ import set from 'lodash/set';
 import { beforeAll, expect, test } from 'vitest';
 import { Refusal } from '@/i18n/Refusal';
 import { everythingIn, exportZip, fileOf, importZip, unzipped, zipOf } from '~testing/backups';
-import { putFullTrench } from '~testing/fullTrench';
+import { putFullTrench } from '~testing/putFullTrench';
 import { testCore } from '~testing/testCore';
 
 let core, before, bytes, entries, data, photoPath;

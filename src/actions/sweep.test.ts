@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { copyPath } from '@/storage/picture/copyPath';
 import { writeFile } from '@/storage/storeFile';
 import { everythingIn } from '~testing/backups';
-import { putFullTrench } from '~testing/fullTrench';
+import { putFullTrench } from '~testing/putFullTrench';
 import { testCore } from '~testing/testCore';
 import { readTrench } from './readTrench';
 import { deleteRecord } from './records';

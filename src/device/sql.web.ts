@@ -30,6 +30,12 @@ async function openWhenFree(untilMs: number): Promise<SQLiteDatabase> {
   }
 }
 
+/** When a private window is full it writes less than it was given, which SQLite calls an I/O error. */
+function nameShortWrite(error: Error): never {
+  const isShort = error.message.includes('disk I/O error');
+  throw isShort ? new DOMException(error.message, 'QuotaExceededError') : error;
+}
+
 async function open(): Promise<Sql> {
   try {
     await navigator.storage.getDirectory();
@@ -39,7 +45,12 @@ async function open(): Promise<Sql> {
   await becomeOnlyTab();
   // Without this the browser may clear the trenches to make room. Firefox asks the user: don't wait.
   void navigator.storage.persist();
-  return sqlOn(await openWhenFree(Date.now() + HANDOVER_MS));
+  const sql = sqlOn(await openWhenFree(Date.now() + HANDOVER_MS));
+  return {
+    ...sql,
+    exec: (script) => sql.exec(script).catch(nameShortWrite),
+    run: (statement, parameters) => sql.run(statement, parameters).catch(nameShortWrite),
+  };
 }
 
 export function openSql(): Promise<Sql> {

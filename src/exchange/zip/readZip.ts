@@ -25,6 +25,7 @@ export interface ZipEntry {
 }
 
 const [STORED, DEFLATE, DEFLATE_64] = [0, 8, 9];
+const LOCAL_HEADER_BYTES = 30;
 /** Small, as a chunk is inflated in one go and can grow a thousandfold. */
 const INFLATE_CHUNK_BYTES = 1 << 15;
 /** The list of entries is read whole. This is room for a million. */
@@ -37,32 +38,40 @@ export const normalName = (name: string): string =>
     .replace(/^(\.\/)+(?=.)/, '')
     .normalize('NFC');
 
-function entryOf(source: ByteSource, entry: FileEntry): ZipEntry {
-  const { filename, uncompressedSize: size, crc32 = 0 } = entry;
-  const damaged = (): Refusal => refusal(zipTexts, (t) => t.damagedEntry(filename));
+type Pour = (each: Each, chunkBytes: number) => Promise<void>;
 
-  async function inflate(each: Each): Promise<void> {
+const damaged = (name: string): Refusal => refusal(zipTexts, (t) => t.damagedEntry(name));
+
+function inflating(entry: FileEntry): Pour {
+  return async (each) => {
     let ours: unknown;
     const write: Each = (chunk) => each(chunk).catch((error) => Promise.reject((ours = error)));
     workInChunksOf(INFLATE_CHUNK_BYTES);
     await entry
       .getData(new WritableStream({ write }))
-      .catch(() => Promise.reject(ours ?? damaged()));
-  }
+      .catch(() => Promise.reject(ours ?? damaged(entry.filename)));
+  };
+}
 
-  async function pour(each: Each, chunkBytes: number): Promise<void> {
-    await entry
-      .getData(undefined as never, { checkOverlappingEntryOnly: true })
-      .catch(() => Promise.reject(damaged()));
-    if (entry.compressionMethod !== STORED) return inflate(each);
-    if (entry.compressedSize !== size) throw damaged();
-    // Stored bytes lie as they are, so they need none of zip.js's streams.
-    const start = entry.localDirectory!.dataOffset;
+/** Stored bytes lie as they are. Reading them by range lets go of zip.js's 7 kB for each entry. */
+function copying(source: ByteSource, name: string, offset: number, size: number): Pour {
+  return async (each, chunkBytes) => {
+    if (offset + LOCAL_HEADER_BYTES > source.size) throw damaged(name);
+    const { buffer, byteOffset } = await source.read(offset, LOCAL_HEADER_BYTES);
+    const header = new DataView(buffer, byteOffset);
+    const [nameBytes, extraBytes] = [header.getUint16(26, true), header.getUint16(28, true)];
+    const start = offset + LOCAL_HEADER_BYTES + nameBytes + extraBytes;
+    if (start + size > source.size) throw damaged(name);
     for (let at = 0; at < size; at += chunkBytes) {
       await each(await source.read(start + at, Math.min(chunkBytes, size - at)));
     }
-  }
+  };
+}
 
+function entryOf(source: ByteSource, entry: FileEntry): ZipEntry {
+  const { filename, offset, uncompressedSize: size, crc32 = 0 } = entry;
+  const isStored = entry.compressionMethod === STORED;
+  const pour = isStored ? copying(source, filename, offset, size) : inflating(entry);
   return {
     size,
     crc32,
@@ -73,7 +82,7 @@ function entryOf(source: ByteSource, entry: FileEntry): ZipEntry {
         found = crc32Of(chunk, found);
         return each(chunk);
       }, CHECKSUM_CHUNK_BYTES);
-      if (found >>> 0 !== crc32) throw damaged();
+      if (found >>> 0 !== crc32) throw damaged(filename);
     },
   };
 }

@@ -1,0 +1,93 @@
+import { seededJpeg } from '../../testing/seededJpeg';
+import { seededTrench } from '../../testing/seededTrench';
+import { writeArchive } from '../../testing/backupArchive';
+import { expect, expectAccessible, test } from '../chromium/fixtures';
+
+const small = () =>
+  seededTrench(1, { points: 3, photos: [seededJpeg(1)], trench: { name: 'Åsveien 4' } });
+
+test('one trench is exported, skipped as a duplicate, and imported as a copy', async ({
+  app,
+  driver,
+  page,
+}) => {
+  const id = await app.seed(small(), seededTrench(2));
+  await driver.launch(`/backup?trench=${id}`);
+  const { name, bytes } = await driver.shared(() => driver.tap('Export this trench as ZIP'));
+  expect(name).toMatch(/^Åsveien 4.*\.zip$/);
+  await expectAccessible(page);
+
+  await app.backup.pick(bytes);
+  await driver.sees('1 trench in this backup');
+  await expectAccessible(page);
+  await driver.tap('Import');
+  await driver.sees('0 trenches imported, 1 skipped');
+
+  await app.backup.pick(bytes);
+  await driver.tap('Import as copies', 'radio');
+  await driver.tap('Import');
+  await driver.tap('Show trenches');
+  await expect(page.getByText('Åsveien 4')).toHaveCount(2);
+});
+
+test('the list reminds of a backup until one is made', async ({ app, driver }) => {
+  await app.seed(small());
+  await driver.launch('/');
+  await driver.sees('No backup yet');
+  await driver.tap('Back up');
+  await app.backup.exportAll();
+  await driver.sees('Edited since');
+  await driver.back();
+  await driver.sees('Åsveien 4');
+  await driver.seesNo('No backup yet');
+});
+
+test('storage is asked to persist, and a second tab is turned away', async ({ app, page }) => {
+  const asked = page.waitForEvent('console', (message) => message.text() === 'persist');
+  await page.addInitScript(() => {
+    navigator.storage.persist = async () => (console.log('persist'), true);
+  });
+  await app.seed(small());
+  await asked;
+  const second = await page.context().newPage();
+  await second.goto('/');
+  await expect(second.getByText(/already open in another tab/)).toBeVisible();
+  await page.close();
+  await second.reload();
+  await expect(second.getByText('Åsveien 4')).toBeVisible();
+});
+
+test('an import that fills the storage, or is killed, changes nothing', async ({
+  app,
+  driver,
+  page,
+  baseURL,
+}) => {
+  await app.seed(small());
+  const large = await writeArchive([3, 4, 5].map((n) => seededTrench(n, { points: 10_000 })));
+  const devTools = await page.context().newCDPSession(page);
+  const origin = new URL(baseURL!).origin;
+
+  await app.backup.pick(large);
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 3e6 });
+  await driver.tap('Import');
+  await driver.sees(/^Storage full/);
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin });
+
+  // The database goes silent at the commit, when most of the rows are in its file already.
+  await app.backup.open();
+  await app.backup.pick(large);
+  const atCommit = page.waitForEvent('console', (message) => message.text() === 'commit');
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (message.data?.source === 'COMMIT') console.log('commit');
+      else postMessage.call(this, message);
+    };
+  });
+  await driver.tap('Import');
+  await atCommit;
+
+  const data = await app.stored();
+  expect([data.trenches.length, data.points.length]).toEqual([1, 3]);
+});
