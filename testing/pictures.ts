@@ -26,6 +26,16 @@ export async function cameraJpeg({ width = 160, height = 120, orientation = 1, e
     .toBuffer();
 }
 
+/** A small PNG whose header claims this size. */
+export async function pngClaiming(width: number, height: number) {
+  const png = await sharp(await cameraJpeg())
+    .png()
+    .toBuffer();
+  png.writeUInt32BE(width, 16);
+  png.writeUInt32BE(height, 20);
+  return png;
+}
+
 /** The colours of a picture's quarters in reading order, ignoring any orientation it declares. */
 export async function quartersOf(bytes: Uint8Array) {
   const pixels = await sharp(bytes).resize(8, 8, { fit: 'fill' }).removeAlpha().raw().toBuffer();

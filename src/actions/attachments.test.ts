@@ -1,10 +1,10 @@
 import fs from 'node:fs';
 import sharp from 'sharp';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { readFile } from '@/storage/storeFile';
 import { Cancelled } from '@/trench/Progress';
 import { pickedFile } from '~testing/nodeFiles';
-import { cameraJpeg, fileIn, metadataOf } from '~testing/pictures';
+import { cameraJpeg, fileIn, metadataOf, pngClaiming } from '~testing/pictures';
 import { trenchWithPoints } from '~testing/trenchWithPoints';
 import { addAttachment, editAttachment, titleFrom } from './attachments';
 
@@ -26,15 +26,18 @@ describe('an attachment', () => {
     expect(pdf.equals(await readFile(core.files, filePath))).toBe(true);
   });
 
-  it.each([
-    [4000, 3000, [4000, 3000]],
-    [7500, 4800, [6250, 4000]],
-  ])('of %i × %i pixels is stored clean at %o', async (width, height, size) => {
-    const { core, add } = await setUp(await cameraJpeg({ width, height }));
+  it('that is a picture is stored clean, and larger than a photo would be', async () => {
+    const { core, add } = await setUp(await cameraJpeg({ width: 4000, height: 100 }));
     const stored = await readFile(core.files, (await add()).filePath);
-    const found = await sharp(stored).metadata();
-    expect([found.width, found.height]).toEqual(size);
+    expect(await sharp(stored).metadata()).toMatchObject({ width: 4000, height: 100 });
     expect(await metadataOf(stored)).toEqual([]);
+  });
+
+  it('of 36 megapixels is shrunk to 25', async () => {
+    const { core, add } = await setUp(await pngClaiming(7500, 4800));
+    const encoder = vi.spyOn(core.images, 'toJpeg').mockResolvedValue(await cameraJpeg());
+    await add();
+    expect(encoder.mock.calls[0][1].maxEdgePx).toBe(6250);
   });
 
   it('is stripped as a picture even when its metadata mentions a PDF', async () => {

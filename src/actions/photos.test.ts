@@ -4,7 +4,14 @@ import { describe, expect, it, vi } from 'vitest';
 import { Undecodable } from '@/storage/Images';
 import { readFile, writeFile } from '@/storage/storeFile';
 import { pickedFile } from '~testing/nodeFiles';
-import { cameraJpeg, fileIn, metadataOf, quartersOf, UPRIGHT } from '~testing/pictures';
+import {
+  cameraJpeg,
+  fileIn,
+  metadataOf,
+  pngClaiming,
+  quartersOf,
+  UPRIGHT,
+} from '~testing/pictures';
 import { setEntitled } from '~testing/testCore';
 import { trenchWithPoints } from '~testing/trenchWithPoints';
 import { photoCopy, prepareCopies } from './photoCopies';
@@ -49,11 +56,7 @@ describe('adding a photo', () => {
 
   it('refuses more than 200 megapixels without decoding', async () => {
     const { core, add } = await setUp();
-    const png = await sharp(await cameraJpeg())
-      .png()
-      .toBuffer();
-    png.writeUInt32BE(20_000, 16);
-    png.writeUInt32BE(10_001, 20);
+    const png = await pngClaiming(20_000, 10_001);
     const decoder = vi.spyOn(core.images, 'toJpeg');
     await expect(add(png)).rejects.toThrow('has 201 megapixels. The limit is 200.');
     expect(decoder).not.toHaveBeenCalled();

@@ -14,7 +14,7 @@ export type ExamplePicture = keyof Phrases['captions'];
 /** On an open field in Oslo, so that the made-up house stands on nobody's real one. */
 const HOUSE = { origin: { lat: 59.8949, lon: 10.7772 }, headingDeg: 82, side: 'left' } as const;
 const WALLS = { wallM: 12, depthM: 10 };
-const VALVE_FROM_CORNERS_M = [21.38, 20.81] as const;
+const VALVE_FROM_CORNERS_M = [21.37, 20.81] as const;
 
 /** Records one thing after another through the same edits that the screens use. */
 function recorder(start: TrenchRecords, stamp: Stamp): Recorder {
@@ -52,15 +52,15 @@ function tapeLine(job: Recorder, t: Phrases): Places {
         'right',
       ),
     );
-  const straightOn = (lengthM: number): string =>
-    job.addPoint(placeByTurn(job.records, mainLineEnd(job.records), lengthM, 0));
+  const onward = (lengthM: number, turnDeg = 0): string =>
+    job.addPoint(placeByTurn(job.records, mainLineEnd(job.records), lengthM, turnDeg));
   return {
     wall: fromCorners(4, 8),
     lawn: fromCorners(7.21, 10),
-    crossing: straightOn(4.5),
-    bend: straightOn(4.5),
-    valve: fromCorners(...VALVE_FROM_CORNERS_M),
-    road: straightOn(4),
+    crossing: onward(4.5),
+    bend: onward(4.5),
+    valve: onward(6, -30),
+    road: onward(4),
   };
 }
 

@@ -23,7 +23,7 @@ export const photoTexts = defineTexts(
       count === 1 ? 'Photo not saved yet' : `${count} photos not saved yet`,
     whichPoint: (count: number) =>
       count === 1 ? 'Where is this photo from?' : `Where are these ${count} photos from?`,
-    keptUnderPhotos: 'If you close this, it waits under Photos.',
+    keptUnderPhotos: 'You can close this and go on later, under Photos.',
     pointGone: 'Its point has been deleted. Choose another.',
     noPointYet: 'A photo needs a point. Place one on the map, and you are asked again.',
     saveAtNewPoint: 'Save at a new point here',

@@ -47,14 +47,14 @@ export function HeldPhotoSheet({ photos, trenchName, children, ...sheet }: Props
             <StoredPicture filePath={inboxPath(shown)} />
           </View>
         )}
-        <View style={styles.words}>
-          <Text variant="strong">{trenchName}</Text>
-          <Text variant="small" tone="pencil">
-            {t.keptUnderPhotos}
-          </Text>
-        </View>
+        <Text variant="strong" numberOfLines={2}>
+          {trenchName}
+        </Text>
       </View>
       {children}
+      <Text variant="small" tone="pencil">
+        {t.keptUnderPhotos}
+      </Text>
       <Button kind="quiet" label={discard} onPress={() => run(throwAway)} />
     </Sheet>
   );
@@ -63,5 +63,4 @@ export function HeldPhotoSheet({ photos, trenchName, children, ...sheet }: Props
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   picture: { width: 112, height: 84 },
-  words: { flex: 1 },
 });

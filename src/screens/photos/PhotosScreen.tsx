@@ -11,6 +11,7 @@ import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Notice } from '@/ui/Notice';
 import { Stack } from '@/ui/Stack';
+import { useTextScale } from '@/ui/textScale';
 import { size, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { SectionScreen } from '../shared/SectionScreen';
@@ -23,7 +24,7 @@ import { PhotoTile } from './PhotoTile';
 import { usePhotoCapture } from './usePhotoCapture';
 import { WaitingNotice } from './WaitingNotice';
 
-const TILE_WIDTH = 200;
+const TILE_WIDTH = 160;
 
 export function PhotosScreen({ records, params }: TrenchScreenProps): ReactElement {
   const t = useTexts(photoTexts);
@@ -31,6 +32,7 @@ export function PhotosScreen({ records, params }: TrenchScreenProps): ReactEleme
   const { takePhoto, chooseFromLibrary, cameraAllowed } = usePhotoCapture(records);
   const [chosenId, setChosenId] = useState(params.point);
   const { width } = useWindowDimensions();
+  const textScale = useTextScale();
   const photos = useMemo(() => inPointOrder(records, records.photos), [records]);
   const { trench, points } = records;
 
@@ -73,7 +75,7 @@ export function PhotosScreen({ records, params }: TrenchScreenProps): ReactEleme
     >
       <FlashList
         data={photos}
-        numColumns={Math.max(2, Math.floor(width / TILE_WIDTH))}
+        numColumns={Math.max(1, Math.floor(width / (TILE_WIDTH * textScale)))}
         keyExtractor={(photo) => photo.id}
         renderItem={({ item }) => <PhotoTile labelled photo={item} style={styles.tile} />}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -12,11 +12,11 @@ export function WaitingNotice({ trenchId }: { trenchId: string }): ReactElement 
   const core = useCore();
   const language = useLanguage();
   const t = photoTexts[language];
-  const { held, savingIds } = usePhotoSaving();
+  const { savingIds } = usePhotoSaving();
   const ids = usePreference(inboxPreference)
     .waiting.filter((photo) => photo.trenchId === trenchId)
     .map(({ id }) => id);
-  if (ids.length === 0 || held.length > 0) return null;
+  if (ids.length === 0) return null;
   if (savingIds.length > 0) {
     return <Notice tone="quiet" icon={Clock} text={t.saving(savingIds.length)} />;
   }

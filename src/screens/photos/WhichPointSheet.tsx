@@ -3,11 +3,9 @@ import MapIcon from 'lucide-react-native/icons/map';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState, type ReactElement } from 'react';
 import { changeWaiting, type WaitingPhoto } from '@/actions/photoInbox';
-import { addPoint } from '@/actions/points';
 import { controlTexts } from '@/i18n/texts/controls';
 import { photoTexts } from '@/i18n/texts/photos';
 import { terms } from '@/i18n/texts/terms';
-import { mainLineEnd } from '@/trench/edits/points';
 import { nearest } from '@/trench/geometry';
 import type { TrenchRecords } from '@/trench/records';
 import { Button } from '@/ui/Button';
@@ -19,6 +17,7 @@ import { openPage } from '../shared/routes';
 import { useAction } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
 import { useGps } from '../shared/useGps';
+import { addPointHere } from './addPointHere';
 import { HeldPhotoSheet } from './HeldPhotoSheet';
 import { nearbyPoint } from './nearbyPoint';
 import { PhotoPointPicker } from './PhotoPointPicker';
@@ -50,9 +49,7 @@ export function WhichPointSheet({ records, photos }: Props): ReactElement {
 
   async function saveAtNewPoint(): Promise<void> {
     const fix = currentFix();
-    if (!fix) return;
-    const point = await addPoint(core, trench.id, mainLineEnd(records), { ...fix, source: 'gps' });
-    await saveAt(point.id);
+    if (fix) await saveAt((await addPointHere(core, records, fix)).id);
   }
 
   function openMap(): void {
@@ -105,7 +102,7 @@ export function WhichPointSheet({ records, photos }: Props): ReactElement {
       ) : (
         !here && <Notice text={t.noPointYet} />
       )}
-      <GpsBadge status={status} />
+      {(here || status.kind === 'searching') && <GpsBadge status={status} />}
     </HeldPhotoSheet>
   );
 }
