@@ -78,9 +78,11 @@ function recordsShown({ records, task, centre }: Scene): TrenchRecords {
   return withFigureMoved(records, anchorId(task.anchor), move);
 }
 
-function markedId({ task, selectedId }: Scene): string | undefined {
+/** With nothing else to mark, it is the newest point, which Depth and Photo apply to. */
+function markedId({ records, task, selectedId }: Scene): string | undefined {
   if (task?.kind === 'branch') return task.pointId;
-  return task && 'anchor' in task ? anchorId(task.anchor) : selectedId;
+  if (task) return 'anchor' in task ? anchorId(task.anchor) : undefined;
+  return selectedId ?? records.points.at(-1)?.id;
 }
 
 /** The trench, with what is selected marked and what is under way previewed. */
@@ -90,7 +92,7 @@ export function editorShapes(scene: Scene): MapShapes {
   const lineId = slot.at === 'branch' ? undefined : lineOfSlot(records, slot)?.line.id;
   const trench = trenchShapes(records, {
     pointId: marked,
-    draggable: !task && scene.entitled,
+    draggable: !task && scene.entitled && marked === scene.selectedId,
     lineId,
   });
   const { areas = [], lines = [], points = [] } = preview(scene);

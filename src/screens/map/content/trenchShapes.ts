@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import { linearPaint, pointSymbols } from '@/drawing/installationStyle';
 import { strandsOf, type Strand } from '@/drawing/strands';
 import type { MapArea, MapLine, MapPoint, MapShapes } from '@/map/MapViewProps';
@@ -25,7 +26,7 @@ export function areaShape({ id, kind, corners }: Pick<Area, 'id' | 'kind' | 'cor
 /** A map line has one offset, so a strand is cut wherever it changes lane. */
 function strandLines({ installation, points, lanes }: Strand): MapLine[] {
   const { stroke, dash } = linearPaint(installation.type, PIPE_DP);
-  const starts = [...lanes.keys()].filter((i) => lanes[i] !== lanes[i - 1]);
+  const starts = range(lanes.length).filter((i) => lanes[i] !== lanes[i - 1]);
   return starts.map((start, run) => ({
     id: `${installation.id}/${run}`,
     path: points.slice(start, (starts[run + 1] ?? lanes.length) + 1),

@@ -2,12 +2,12 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactElement } from 'react';
 import { editorTexts } from '@/i18n/texts/editor';
-import { Button } from '@/ui/Button';
 import { useTexts } from '@/ui/useTexts';
 import { aim, canAim } from '../aim';
 import { bringIntoView } from '../view/bringIntoView';
 import { useAddPoint } from '../useAddPoint';
 import type { Editor } from '../useEditor';
+import { SteadyButton } from './steady';
 
 export function AddPointButton({ editor }: { editor: Editor }): ReactElement {
   const t = useTexts(editorTexts);
@@ -21,7 +21,7 @@ export function AddPointButton({ editor }: { editor: Editor }): ReactElement {
   }
 
   return (
-    <Button
+    <SteadyButton
       kind="main"
       icon={editor.byCrosshair ? Crosshair : MapPinPlus}
       label={editor.byCrosshair ? t.addAtCrosshair : t.addHere}

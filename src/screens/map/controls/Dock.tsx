@@ -21,7 +21,12 @@ export function Dock({ title, actions, close, footer, children }: Props): ReactE
     <>
       {!!title && (
         <View style={styles.header}>
-          <Heading style={styles.title} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Heading
+            aria-live="polite"
+            style={styles.title}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}
+          >
             {title}
           </Heading>
           {actions}

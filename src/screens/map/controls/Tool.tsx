@@ -2,11 +2,12 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
-import { Button, type ButtonProps } from '@/ui/Button';
+import type { ButtonProps } from '@/ui/Button';
 import { Across } from '@/ui/Stack';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import type { Editor } from '../useEditor';
+import { SteadyButton } from './steady';
 
 interface Props extends Omit<ButtonProps, 'label'> {
   name: keyof typeof editorTexts.en.tool;
@@ -15,7 +16,7 @@ interface Props extends Omit<ButtonProps, 'label'> {
 /** An icon over one word. A screen reader hears the whole command. */
 export function Tool({ name, ...button }: Props): ReactElement {
   const [label, spokenLabel] = useTexts(editorTexts).tool[name];
-  return <Button grow layout="stacked" label={label} spokenLabel={spokenLabel} {...button} />;
+  return <SteadyButton grow layout="stacked" label={label} spokenLabel={spokenLabel} {...button} />;
 }
 
 export function ToolRow({ children }: { children: ReactNode }): ReactElement {

@@ -8,7 +8,7 @@ import type { Point } from '@/trench/schema';
 import { Row } from '@/ui/Row';
 import { useLanguage } from '@/ui/useTexts';
 import { PhotoStrip } from '../../photos/PhotoStrip';
-import { describeDepth } from '../../shared/describeDepth';
+import { DepthRow } from '../../shared/DepthRow';
 import { openPage } from '../../shared/routes';
 
 /** Everything recorded at a point or passing it. Each row opens its record. */
@@ -26,18 +26,14 @@ export function PointRecords(props: { records: TrenchRecords; point: Point }): R
   return (
     <>
       <View>
-        {records.depths.filter(here).map((depth) => {
-          const [title = '', ...details] = describeDepth(records, depth, language);
-          return (
-            <Row
-              key={depth.id}
-              title={title}
-              details={details}
-              figure={`${depth.depthCm} cm`}
-              onPress={() => openPage(trenchId, 'depth', { record: depth.id })}
-            />
-          );
-        })}
+        {records.depths.filter(here).map((depth) => (
+          <DepthRow
+            key={depth.id}
+            records={records}
+            depth={depth}
+            onPress={() => openPage(trenchId, 'depth', { record: depth.id })}
+          />
+        ))}
         {[...records.pointInstallations.filter(here), ...pipes].map((each) => (
           <Row
             key={each.id}

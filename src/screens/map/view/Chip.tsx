@@ -4,6 +4,7 @@ import { Icon, type Glyph } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { box, colour, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
+import { steady } from '../controls/steady';
 
 interface Props {
   icon: Glyph;
@@ -15,7 +16,13 @@ interface Props {
 }
 
 /** A button on the map that also says how things stand. */
-export function Chip({ icon, label, value, marked, onPress }: Props): ReactElement {
+export const Chip = steady(function Chip({
+  icon,
+  label,
+  value,
+  marked,
+  onPress,
+}: Props): ReactElement {
   return (
     <OnMap>
       <Touch
@@ -38,7 +45,7 @@ export function Chip({ icon, label, value, marked, onPress }: Props): ReactEleme
       </Touch>
     </OnMap>
   );
-}
+});
 
 /** A disabled button lets taps through, and the map beneath would take them for corners. */
 export function OnMap({ children }: { children: ReactElement }): ReactElement {

@@ -1,5 +1,5 @@
 import Layers from 'lucide-react-native/icons/layers';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { savePreference, type Preference } from '@/actions/preferences';
 import { editorTexts } from '@/i18n/texts/editor';
 import { LayerChoice } from '@/map/LayerChoice';
@@ -13,7 +13,11 @@ import { useCore, usePreference } from '../../shared/useCore';
 
 export const layerPreference: Preference<MapLayer> = { key: 'mapLayer', fallback: 'streets' };
 
-export function LayerButton({ map }: { map: MapHandle | null }): ReactElement {
+export const LayerButton = memo(function LayerButton({
+  map,
+}: {
+  map: MapHandle | null;
+}): ReactElement {
   const core = useCore();
   const attempt = useAttempt();
   const language = useLanguage();
@@ -38,4 +42,4 @@ export function LayerButton({ map }: { map: MapHandle | null }): ReactElement {
       )}
     </>
   );
-}
+});

@@ -9,9 +9,9 @@ import { WORKING_METRES_PER_DP } from '@/map/camera';
 import type { Camera } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
 import { positionsOf } from '@/trench/layout';
-import { IconButton } from '@/ui/Button';
 import { size, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
+import { SteadyButton } from '../controls/steady';
 import type { Editor } from '../useEditor';
 import { isFarOut } from './bringIntoView';
 import { OnMap } from './Chip';
@@ -46,7 +46,7 @@ export function ViewButtons({ editor, camera, zoomOnly }: Props): ReactElement {
     <OnMap>
       <View style={styles.buttons}>
         {buttons.map((button, index) => (
-          <IconButton key={index} {...button} />
+          <SteadyButton layout="icon" key={index} {...button} />
         ))}
       </View>
     </OnMap>
