@@ -101,14 +101,20 @@ export async function depthPlot(
   }
   for (const { at } of marks) space.blockAround(at, 1.5);
   // Among many more, a number could not be matched with its mark.
-  const numbered = marks.length <= 60;
-  for (const { at, depthCm, paint } of marks) {
+  let unnumbered = marks.length <= 60 ? marks : [];
+  // Every mark tries the near places before any leader may cross them.
+  for (const gaps of [[6], [12, 20, 30]]) {
     await pause();
-    const label = [{ words: String(depthCm), style: lettering(7, 'mono', paint.stroke) }];
-    const placed =
-      numbered &&
-      space.place(at, label, { gaps: [7, 12, 20], leaderFrom: 2, leaderColor: paint.stroke });
-    shapes.push(...(placed || []), depthMark(at, paint));
+    unnumbered = unnumbered.filter(({ at, depthCm, paint }) => {
+      const label = [{ words: String(depthCm), style: lettering(7, 'mono', paint.stroke) }];
+      const placed = space.place(at, label, { gaps, leaderFrom: 2, leaderColor: paint.stroke });
+      shapes.push(...(placed ?? []));
+      return !placed;
+    });
+  }
+  for (const { at, paint } of marks) {
+    await pause();
+    shapes.push(depthMark(at, paint));
   }
   shapes.push(path(rectangle(box), { stroke: inks.ink, strokeWidth: 0.6 }));
   return { width, height: HEIGHT, shapes };
