@@ -15,7 +15,7 @@ import { Icon, type Glyph } from '@/ui/Icon';
 import { Across } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useTextScale } from '@/ui/textScale';
-import { box, space } from '@/ui/tokens';
+import { box, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useTexts } from '@/ui/useTexts';
 import { openPage, type TrenchPage } from '../shared/routes';
@@ -31,21 +31,24 @@ function Tile({ label, icon, count, onPress }: TileProps): ReactElement {
   const countId = useId();
   const textScale = useTextScale();
   return (
-    <Touch
-      aria-label={label}
-      aria-describedby={countId}
-      accessibilityHint={count?.toString()}
-      onPress={onPress}
-      style={[styles.tile, { flexBasis: 140 * textScale }]}
-    >
-      <View style={styles.top}>
-        <Icon glyph={icon} />
+    <View style={[styles.place, { flexBasis: 140 * textScale }]}>
+      <Touch
+        aria-label={label}
+        aria-describedby={countId}
+        accessibilityHint={count?.toString()}
+        onPress={onPress}
+        style={styles.tile}
+      >
+        <Icon glyph={icon} size={size.icon * textScale} />
+        <Text variant="strong">{label}</Text>
+      </Touch>
+      {/* Outside the button, so that the count describes it and is no part of its name. */}
+      <View aria-hidden style={styles.count}>
         <Text id={countId} variant="figure">
           {count}
         </Text>
       </View>
-      <Text variant="strong">{label}</Text>
-    </Touch>
+    </View>
   );
 }
 
@@ -81,13 +84,13 @@ export function Tiles({ records }: { records: TrenchRecords }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  place: { flexGrow: 1, flexShrink: 1 },
   tile: {
     ...box,
     flexGrow: 1,
-    flexShrink: 1,
     paddingHorizontal: space.m,
     paddingVertical: space.s,
     gap: space.xs,
   },
-  top: { flexDirection: 'row', justifyContent: 'space-between', alignItems: 'center' },
+  count: { position: 'absolute', top: space.s, right: space.m, pointerEvents: 'none' },
 });
