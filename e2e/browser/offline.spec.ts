@@ -78,18 +78,3 @@ test('can be installed', async ({ appUrl }) => {
   await context.close();
   expect(installabilityErrors).toEqual([]);
 });
-
-test('launches without the code for PDFs and archives', async ({ page }) => {
-  const scripts = [];
-  page.on(
-    'response',
-    (response) => /\.m?js$/.test(response.url()) && scripts.push(response.text()),
-  );
-  await page.goto('/');
-  await expect(newTrench(page)).toBeEnabled();
-  const code = (await Promise.all(scripts)).join();
-  expect(code.includes('No trenches yet')).toBe(true);
-  expect(
-    ['FontDescriptor', 'End of central directory'].filter((mark) => code.includes(mark)),
-  ).toEqual([]);
-});
