@@ -1,13 +1,17 @@
+import fs from 'node:fs';
 import { installHermesGlobals } from './hermesGlobals';
 
 const node = process;
 const load = require;
 installHermesGlobals();
 
-const jobs = {
-  ...load(node.argv[2]),
-  peakMemoryMb: () => node.resourceUsage().maxRSS / 1024,
-};
+/** On Linux `maxRSS` starts from the parent's at the fork, which would hide a smaller figure. */
+function peakMemoryMb() {
+  if (node.platform !== 'linux') return node.resourceUsage().maxRSS / 1024;
+  return Number(/VmHWM:\s*(\d+)/.exec(fs.readFileSync('/proc/self/status', 'utf8'))[1]) / 1024;
+}
+
+const jobs = { ...load(node.argv[2]), peakMemoryMb };
 
 node.on('message', async ({ name, args }) => {
   try {
