@@ -24,7 +24,7 @@ export function LayerChoice({ layer, centre, language, onChange }: Props): React
     <>
       <Choices
         list
-        label={t.background}
+        label={t.showBeneath}
         choices={layers.map((value) => ({ value, label: t.layer[value] }))}
         value={layerShown(layer, centre)}
         onChange={onChange}

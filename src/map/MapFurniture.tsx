@@ -1,10 +1,11 @@
 import { memo, type ReactElement } from 'react';
-import { Platform, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { mapTexts } from '@/i18n/texts/map';
 import { colour, font, size, space } from '@/ui/tokens';
+import { CREDIT_BOTTOM_DP } from './credit';
 
 const ARMS = 'M-34 0H-5M5 0H34M0 -34V-5M0 5V34';
 
@@ -28,7 +29,8 @@ interface Props {
   language: Language;
 }
 
-export function ScaleAndCredit({ lengthM, metresPerDp, credit, language }: Props): ReactElement {
+export const ScaleAndCredit = memo(function ScaleAndCredit(props: Props): ReactElement {
+  const { lengthM, metresPerDp, credit, language } = props;
   const length = lengthM < 1000 ? `${formatNumber(lengthM, language)} m` : `${lengthM / 1000} km`;
   return (
     <View style={styles.foot}>
@@ -50,7 +52,7 @@ export function ScaleAndCredit({ lengthM, metresPerDp, credit, language }: Props
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   middle: {
@@ -64,8 +66,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     right: 0,
-    // Apple's logo and legal link must stay in sight.
-    bottom: Platform.OS === 'ios' ? 32 : 0,
+    bottom: CREDIT_BOTTOM_DP,
     alignItems: 'flex-start',
     pointerEvents: 'none',
   },

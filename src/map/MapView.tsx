@@ -1,4 +1,11 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useState, type ReactElement } from 'react';
+import {
+  memo,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useState,
+  type ReactElement,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { landColour } from '@/basemap/basemapStyle';
@@ -12,6 +19,8 @@ import { pointAt } from './pointAt';
 import { Surface } from './Surface';
 import { useScene } from './useScene';
 import { useSteady } from './useSteady';
+
+const SameSurface = memo(Surface);
 
 export function MapView({ ref, ...props }: MapViewProps): ReactElement {
   const [control] = useState(() => cameraControl(props.start));
@@ -51,12 +60,11 @@ function LaidOutMap(props: LaidOutProps): ReactElement {
   const onDrag = useSteady((pointId: string, to: Position) => props.onDrag?.(pointId, to));
   return (
     <>
-      <Surface
+      <SameSurface
         {...scene}
         camera={camera}
         size={size}
         language={language}
-        phone={props.phone}
         onReady={control.attach}
         onMove={control.follow}
         onTap={onTap}

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colour, font } from '@/ui/tokens';
-import type { MapPoint } from './MapViewProps';
+import type { Marker } from './markersIn';
 
 interface Props {
-  point: MapPoint;
+  point: Marker;
 }
 
 /** Its middle is the point. */
@@ -25,10 +25,10 @@ export function PointGlyph({ point: { symbol, selected } }: Props): ReactElement
   );
 }
 
-/** Its bottom left corner is the point. */
+/** A flag, whose pole stands on the point. */
 export function PointName({ point: { name, selected } }: Props): ReactElement {
   return (
-    <View style={selected ? styles.clearOfHalo : styles.clearOfDot}>
+    <View style={[styles.pole, selected && styles.tallPole]}>
       <Text allowFontScaling={false} style={[styles.name, selected && styles.selectedName]}>
         {name}
       </Text>
@@ -41,12 +41,12 @@ export function PointMarker({ point }: Props): ReactElement {
   return (
     // Flattened away, it would leave a native marker with no size.
     <View testID={`map-point-${point.name}`} aria-hidden collapsable={false} style={styles.marker}>
-      <PointGlyph point={point} />
-      {!!point.name && (
+      {point.showsName && (
         <View style={styles.nameRoom}>
           <PointName point={point} />
         </View>
       )}
+      <PointGlyph point={point} />
     </View>
   );
 }
@@ -72,8 +72,8 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     pointerEvents: 'none',
   },
-  clearOfDot: { paddingLeft: 7, paddingBottom: 10 },
-  clearOfHalo: { paddingLeft: 13, paddingBottom: 14 },
+  pole: { borderLeftWidth: 1, borderColor: colour.ink, paddingBottom: 14 },
+  tallPole: { paddingBottom: 21 },
   name: {
     fontFamily: font.mono,
     fontSize: 14,

@@ -1,7 +1,8 @@
 import type { Language } from '@/i18n/language';
 import type { Position } from '@/trench/schema';
 import type { Size } from './camera';
-import type { Camera, MapLayer, MapPoint } from './MapViewProps';
+import type { Camera, MapLayer } from './MapViewProps';
+import type { Marker } from './markersIn';
 import type { Sheets } from './Sheet';
 
 export interface SurfaceHandle {
@@ -19,7 +20,7 @@ export interface SurfaceProps {
   /** Goes up when tiles that failed are worth asking for again. */
   tileRound: number;
   sheets: Sheets;
-  markers: readonly MapPoint[];
+  markers: readonly Marker[];
   phone: Position | undefined;
   onReady(handle: SurfaceHandle): void;
   /** The camera is moving or has stopped. */

@@ -51,22 +51,25 @@ describe('what is drawn', () => {
 describe('markers', () => {
   const whole = extentOf(cameraFitting(long, size), size);
 
-  it('are few however many points are in view, and keep the selected one', () => {
+  it('are few however many points are in view, and keep the selected and the newest', () => {
     const points = asMarkers(long);
     points[1234].selected = true;
     const markers = markersIn(points, whole);
-    expect(markers.length).toBeLessThanOrEqual(MAX_MARKERS + 1);
-    expect(markers).toContain(points[1234]);
+    expect(markers.length).toBeLessThanOrEqual(MAX_MARKERS + 2);
+    expect(markers.slice(0, 2)).toMatchObject([points[1234], points[1999]]);
   });
 
   it('stay as they were when a point is added', () => {
-    const before = markersIn(asMarkers(long.slice(0, -1)), whole);
-    expect(markersIn(asMarkers(long), whole)).toEqual(expect.arrayContaining(before));
+    const idsOf = (points) => markersIn(asMarkers(points), whole).map(({ id }) => id);
+    const before = idsOf(long.slice(0, -1)).slice(1);
+    expect(idsOf(long)).toEqual(expect.arrayContaining(before));
   });
 
-  it('show two points on one spot, under one name', () => {
+  it('show two points on one spot, under the newer name', () => {
     const points = asMarkers(['P1', 'P2'].map((name) => ({ ...oslo, id: name, name })));
-    expect(markersIn(points, extentAt(oslo)).map(({ name }) => name)).toEqual(['P1', '']);
+    expect(
+      markersIn(points, extentAt(oslo)).map(({ name, showsName }) => showsName && name),
+    ).toEqual(['P2', false]);
   });
 });
 

@@ -15,7 +15,7 @@ import { useBundledSheet } from './useBundledSheet';
 import { useSame } from './useSame';
 import { useTiles } from './useTiles';
 
-interface Scene extends Pick<SurfaceProps, 'layer' | 'tileRound' | 'sheets' | 'markers'> {
+interface Scene extends Pick<SurfaceProps, 'layer' | 'tileRound' | 'sheets' | 'markers' | 'phone'> {
   extent: Extent;
   credit: string;
 }
@@ -43,7 +43,11 @@ export function useScene(props: MapViewProps, camera: Camera, size: Size): Scene
     extent,
     layer,
     tileRound: round,
-    sheets: { bundled, grid, phone: accuracy, trench },
+    sheets: useMemo(
+      () => ({ bundled, grid, phone: accuracy, trench }),
+      [bundled, grid, accuracy, trench],
+    ),
+    phone: samePhone,
     markers: useMemo(() => markersIn(points, extent), [points, extent]),
     credit: bundled === emptySheet ? tileCredit : creditTexts[language].streets,
   };

@@ -2,8 +2,8 @@ import { defineTexts } from '../language';
 
 export const mapTexts = defineTexts(
   {
-    map: 'Map',
     background: 'Background map',
+    showBeneath: 'Show under the trench',
     layer: {
       streets: 'Street map',
       satellite: 'Satellite',
@@ -13,8 +13,8 @@ export const mapTexts = defineTexts(
     scale: (length: string) => `Scale bar, ${length}`,
   },
   {
-    map: 'Kart',
     background: 'Bakgrunnskart',
+    showBeneath: 'Vis under grøfta',
     layer: {
       streets: 'Gatekart',
       satellite: 'Flyfoto',

@@ -1,11 +1,11 @@
 import isEqual from 'lodash/isEqual';
-import { memo, useState, type CSSProperties, type ReactElement } from 'react';
+import { memo, useMemo, useState, type CSSProperties, type ReactElement } from 'react';
 import type { Xy } from '@/drawing/shapes';
 import { screenOf } from '../camera';
-import type { MapPoint } from '../MapViewProps';
+import type { Marker } from '../markersIn';
 import { PhoneMarker, PointMarker } from '../PointMarker';
 import type { SurfaceProps } from '../SurfaceProps';
-import { SvgSheets } from './SvgSheets';
+import { SvgSheet } from './SvgSheet';
 import { usePointerDrag } from './usePointerDrag';
 
 const SameMarker = memo(PointMarker, isEqual);
@@ -26,7 +26,7 @@ const grip: CSSProperties = {
 };
 
 interface DraggableProps {
-  point: MapPoint;
+  point: Marker;
   at: Xy;
   onDrop(at: Xy): void;
   onTap(): void;
@@ -55,12 +55,15 @@ function Draggable({ point, at, onDrop, onTap }: DraggableProps): ReactElement {
  * point shows in the next frame. Taps go through to the map beneath.
  */
 export function DomOverlay(props: SurfaceProps): ReactElement {
-  const { toXy, toPosition } = screenOf(props.camera, props.size);
+  const { camera, size } = props;
+  const { toXy, toPosition } = useMemo(() => screenOf(camera, size), [camera, size]);
   const { grid, phone, trench } = props.sheets;
   return (
     <>
-      <svg {...props.size} data-testid="map-shapes" aria-hidden style={untouchable}>
-        <SvgSheets sheets={[grid, phone, trench]} toXy={toXy} />
+      <svg {...size} data-testid="map-shapes" aria-hidden style={untouchable}>
+        {[grid, phone, trench].map((sheet, place) => (
+          <SvgSheet key={place} sheet={sheet} toXy={toXy} />
+        ))}
       </svg>
       {props.phone && (
         <div style={placedAt(toXy(props.phone))}>

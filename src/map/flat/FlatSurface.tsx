@@ -1,11 +1,11 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import type { Xy } from '@/drawing/shapes';
 import { cameraAt, screenOf, zoomOf } from '../camera';
 import type { Camera } from '../MapViewProps';
 import type { SurfaceProps } from '../SurfaceProps';
 import { useSteady } from '../useSteady';
 import { DomOverlay } from './DomOverlay';
-import { SvgSheets } from './SvgSheets';
+import { SvgSheet } from './SvgSheet';
 import { usePointerDrag } from './usePointerDrag';
 
 const WHEEL_DP_PER_ZOOM = 300;
@@ -15,7 +15,7 @@ export function FlatSurface(props: SurfaceProps): ReactElement {
   const { size, sheets, onReady, onMove } = props;
   const [camera, setCamera] = useState(props.camera);
   const dragged = useRef<Xy>([0, 0]);
-  const { toXy, toPosition } = screenOf(camera, size);
+  const { toXy, toPosition } = useMemo(() => screenOf(camera, size), [camera, size]);
 
   const read = useSteady(async () => camera);
   useEffect(() => onReady({ read, jumpTo: setCamera }), [onReady, read]);
@@ -50,7 +50,7 @@ export function FlatSurface(props: SurfaceProps): ReactElement {
           setCamera(cameraAt(camera.centre, zoomOf(camera) - deltaY / WHEEL_DP_PER_ZOOM))
         }
       >
-        <SvgSheets sheets={[sheets.bundled]} toXy={toXy} />
+        <SvgSheet sheet={sheets.bundled} toXy={toXy} />
       </svg>
       <DomOverlay {...props} camera={camera} />
     </>

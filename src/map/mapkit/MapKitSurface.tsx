@@ -8,7 +8,8 @@ import MapKit, {
   type MarkerPressEvent,
 } from 'react-native-maps';
 import { cameraAt, MAX_ZOOM } from '../camera';
-import type { Camera, MapPoint } from '../MapViewProps';
+import type { Camera } from '../MapViewProps';
+import type { Marker as Point } from '../markersIn';
 import { PhoneMarker, PointMarker } from '../PointMarker';
 import type { SurfaceProps } from '../SurfaceProps';
 import { kartverket } from '../tileServices';
@@ -22,7 +23,7 @@ const cameraZoomRange = { minCenterCoordinateDistance: 3, maxCenterCoordinateDis
 const ECHO_MS = 600;
 
 interface PointProps extends Pick<SurfaceProps, 'onDrag'> {
-  point: MapPoint;
+  point: Point;
   onPress(event: MarkerPressEvent): void;
 }
 
@@ -31,7 +32,8 @@ const PointView = memo(function PointView({ point, onPress, onDrag }: PointProps
   const [drags, setDrags] = useState(0);
   return (
     <Marker
-      key={drags}
+      // One that changes height is shifted off its point, as if it were a pin.
+      key={`${drags} ${point.selected} ${!!point.symbol}`}
       coordinate={latLngOf(point.position)}
       zIndex={point.selected ? 2 : 1}
       draggable={point.draggable}

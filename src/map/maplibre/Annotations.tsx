@@ -2,7 +2,7 @@ import { ViewAnnotation, type ViewAnnotationProps } from '@maplibre/maplibre-rea
 import isEqual from 'lodash/isEqual';
 import { memo, useState, type ReactElement } from 'react';
 import type { Position } from '@/trench/schema';
-import type { MapPoint } from '../MapViewProps';
+import type { Marker } from '../markersIn';
 import { PhoneMarker, PointGlyph, PointName } from '../PointMarker';
 import type { SurfaceProps } from '../SurfaceProps';
 import { lngLatOf, positionOf } from './baseStyle';
@@ -22,7 +22,7 @@ const placedAt = (
 });
 
 interface PointProps extends Pick<SurfaceProps, 'onTap' | 'onDrag'> {
-  point: MapPoint;
+  point: Marker;
 }
 
 const PointView = memo(function PointView({ point, onTap, onDrag }: PointProps): ReactElement {
@@ -32,7 +32,7 @@ const PointView = memo(function PointView({ point, onTap, onDrag }: PointProps):
   const place = placedAt(point.position, onTap);
   return (
     <>
-      {!!point.name && (
+      {point.showsName && (
         <ViewAnnotation key={`name ${look}`} anchor="bottom-left" {...place}>
           <PointName point={point} />
         </ViewAnnotation>

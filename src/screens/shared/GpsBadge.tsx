@@ -31,7 +31,7 @@ export function GpsBadge({ status }: { status: GpsStatus }): ReactElement {
         tone="ink"
         size={20}
       />
-      <Text variant={accuracyM ? 'figure' : 'strong'} maxFontSizeMultiplier={1.4}>
+      <Text variant={accuracyM ? 'figure' : 'label'} maxFontSizeMultiplier={1.4}>
         {words}
       </Text>
     </View>
@@ -42,7 +42,8 @@ const styles = StyleSheet.create({
   badge: {
     ...box,
     alignSelf: 'flex-start',
-    maxWidth: '100%',
+    // It shares a small phone's header with the title.
+    maxWidth: 164,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.s,
