@@ -78,6 +78,8 @@ export function PhotosScreen({ records, params }: TrenchScreenProps): ReactEleme
         numColumns={Math.max(1, Math.floor(width / (TILE_WIDTH * textScale)))}
         keyExtractor={(photo) => photo.id}
         renderItem={({ item }) => <PhotoTile labelled photo={item} style={styles.tile} />}
+        // About one row ahead. The default draws twice what is in sight before the screen opens.
+        drawDistance={60}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={header}
         ListEmptyComponent={<Empty icon={Camera} title={t.noPhotos} text={t.noPhotosHint} />}
