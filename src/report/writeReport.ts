@@ -16,7 +16,7 @@ import type { Report, ReportContent } from './Report';
 export interface ReportSources extends ReportContent {
   assets: Assets;
   csvDialect: CsvDialect;
-  /** The JPEG to print. Nothing when the photo's file is missing. */
+  /** The JPEG to print, freshly read. Nothing when the photo's file is missing. */
   readPhoto(photo: Photo): Promise<Uint8Array | undefined>;
 }
 

@@ -44,6 +44,15 @@ interface Kit extends PDFKit.PDFDocument {
 const WRITE_BYTES = 1 << 16;
 const utf8 = new TextEncoder();
 
+/** Frees a buffer now. A browser's engine would let some 60 MB of spent photos pile up first. */
+function release({ buffer }: Uint8Array): void {
+  try {
+    (buffer as ArrayBuffer).transfer(0);
+  } catch {
+    // An engine may lack `transfer`, or refuse it for native memory. Its collector then does this.
+  }
+}
+
 /** Writes a PDF to a sink as it is made, and so never holds more than one photo. */
 export class PdfFile {
   readonly faces = {} as Typefaces;
@@ -84,9 +93,11 @@ export class PdfFile {
     return pdf;
   }
 
+  /** Uses up `jpeg`, which must have its buffer to itself. */
   async addPicture(jpeg: Uint8Array): Promise<Picture> {
     const picture = this.document.openImage(jpeg);
     picture.embed(this.document);
+    release(jpeg);
     await this.drain();
     return picture;
   }
@@ -145,8 +156,10 @@ export class PdfFile {
     this.chunks = [];
     for (const chunk of chunks) {
       if (this.buffered + chunk.length > WRITE_BYTES) await this.flush();
-      if (chunk.length > WRITE_BYTES) await this.sink.write(chunk);
-      else {
+      if (chunk.length > WRITE_BYTES) {
+        await this.sink.write(chunk);
+        release(chunk);
+      } else {
         this.buffer.set(chunk, this.buffered);
         this.buffered += chunk.length;
       }
