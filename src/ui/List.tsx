@@ -1,7 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ComponentProps, ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Empty } from './Empty';
+import { Scroll } from './Scroll';
 
 interface Props<Item> {
   rows: readonly Item[];
@@ -13,9 +14,9 @@ interface Props<Item> {
 export function List<Item extends { id: string }>({ rows, row, empty }: Props<Item>): ReactElement {
   if (rows.length === 0) {
     return (
-      <ScrollView contentContainerStyle={styles.grow}>
+      <Scroll contentContainerStyle={styles.grow}>
         <Empty {...empty} />
-      </ScrollView>
+      </Scroll>
     );
   }
   return (

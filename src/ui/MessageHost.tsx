@@ -1,6 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useId, type ReactElement } from 'react';
-import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { controlTexts } from '@/i18n/texts/controls';
@@ -9,6 +9,7 @@ import { Icon } from './Icon';
 import { useMessages } from './messages';
 import { Overlay } from './Overlay';
 import { Panel } from './Panel';
+import { Scroll } from './Scroll';
 import { Heading, Text } from './Text';
 import { box, colour, size, space } from './tokens';
 import { holdTaps } from './Touch';
@@ -25,7 +26,7 @@ function QuestionPanel(): ReactElement | null {
   };
   const panel = (
     <Panel>
-      <ScrollView contentContainerStyle={styles.question}>
+      <Scroll contentContainerStyle={styles.question}>
         <View role="alert" style={styles.words}>
           <Heading>{title}</Heading>
           {!!text && <Text>{text}</Text>}
@@ -38,7 +39,7 @@ function QuestionPanel(): ReactElement | null {
           />
         )}
         <Button label={cancelLabel} onPress={answer(false)} />
-      </ScrollView>
+      </Scroll>
     </Panel>
   );
   // iOS cannot present the camera or the share sheet while a modal is on its way out.

@@ -1,9 +1,10 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { controlTexts } from '@/i18n/texts/controls';
 import { IconButton } from './Button';
+import { Scroll } from './Scroll';
 import { Heading, Text } from './Text';
 import { colour, size, space } from './tokens';
 import { useTexts } from './useTexts';
@@ -45,12 +46,7 @@ export function Pane(props: PaneProps): ReactElement {
       {body === 'fill' ? (
         <View style={styles.fill}>{children}</View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, width]}
-        >
-          {children}
-        </ScrollView>
+        <Scroll contentContainerStyle={[styles.content, width]}>{children}</Scroll>
       )}
       {!!footer && (
         <View style={styles.footerRule}>

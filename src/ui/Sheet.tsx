@@ -1,11 +1,12 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
 import { IconButton } from './Button';
 import { MessageHost } from './MessageHost';
 import { Overlay } from './Overlay';
 import { Panel } from './Panel';
+import { Scroll } from './Scroll';
 import { Heading } from './Text';
 import { colour, size, space } from './tokens';
 import { useTexts } from './useTexts';
@@ -32,9 +33,7 @@ export function Sheet({ title, onClose, footer, list, children }: Props): ReactE
         {list ? (
           <View style={styles.list}>{children}</View>
         ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <Scroll contentContainerStyle={styles.content}>{children}</Scroll>
         )}
         {!!footer && <View style={styles.content}>{footer}</View>}
       </Panel>

@@ -2,11 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { trenchTexts } from '@/i18n/texts/trenches';
 import type { Position } from '@/trench/schema';
 import { IconButton } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
+import { Scroll } from '@/ui/Scroll';
 import { Stack } from '@/ui/Stack';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/tokens';
@@ -40,10 +41,10 @@ export function TrenchList({ selectedId, onOpen }: Props): ReactElement | null {
   );
   if (summaries.length === 0 && search === undefined) {
     return (
-      <ScrollView contentContainerStyle={[styles.top, styles.grow]}>
+      <Scroll contentContainerStyle={[styles.top, styles.grow]}>
         {notices}
         <NoTrenches />
-      </ScrollView>
+      </Scroll>
     );
   }
 
