@@ -60,7 +60,7 @@ test('one ZIP holds the report, the data, and photos and attachments under telli
   ]);
   expect(await zip.file('Photos/P2 stop valve 2.jpg').async('string')).toBe('photos/b.jpg');
   expect(await zip.file(`${stem}.pdf`).async('string')).toBe('the report');
-  expect((await core.files.list('outbox')).sort()).toEqual([file.path, 'outbox/report.pdf']);
+  expect((await core.files.list('outbox')).sort()).toEqual(['outbox/report.pdf', file.path]);
 });
 
 test('a photo whose file is gone is named, and the rest is handed over', async () => {

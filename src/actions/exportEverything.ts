@@ -53,9 +53,10 @@ export async function exportEverything(
         },
       }));
 
-    const path = `outbox/${core.newId()}.zip`;
-    await writeZip(files, path, made.concat(stored), partOf(progress, 0.7, 1));
+    // Under its own name it is shared without a copy, and replaces the last one made.
     const fileName = exportFileName(records.trench, 'zip');
+    const path = `outbox/${fileName}`;
+    await writeZip(files, path, made.concat(stored), partOf(progress, 0.7, 1));
     return { path, fileName, mimeType: 'application/zip', missing };
   } finally {
     for (const { path } of data) await files.remove(path);

@@ -20,7 +20,8 @@ export function installed(name: string, spec: string): string {
   const folder = inProject('.cache', name);
   if (!fs.existsSync(path.join(folder, 'installed'))) {
     console.log(`Installing ${spec} from conda-forge`);
-    micromamba(['create', '--yes', '--quiet', '--prefix', folder, '-c', 'conda-forge', spec]);
+    const channel = ['--override-channels', '--channel', 'conda-forge'];
+    micromamba(['create', '--yes', '--quiet', '--prefix', folder, ...channel, spec]);
     fs.writeFileSync(path.join(folder, 'installed'), spec);
   }
   return folder;

@@ -85,6 +85,7 @@ export function ExportButtons({ records, makePdf }: Props): ReactElement {
               label={t.share[format]}
               icon={icons[format]}
               disabled={busy}
+              layout="stacked"
               grow
               style={styles.format}
               onPress={() => shareData(format)}
@@ -98,4 +99,4 @@ export function ExportButtons({ records, makePdf }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ format: { minWidth: '45%' } });
+const styles = StyleSheet.create({ format: { flexBasis: '45%' } });

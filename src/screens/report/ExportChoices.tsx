@@ -13,14 +13,14 @@ import { exportTexts } from '@/i18n/texts/exports';
 import type { TrenchRecords } from '@/trench/records';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { useAction } from '../shared/useAction';
+import { useAttempt } from '../shared/useAction';
 import { useCore, useCoreState } from '../shared/useCore';
 
 export function ExportChoices({ records }: { records: TrenchRecords }): ReactElement {
   const core = useCore();
   const t = useTexts(exportTexts);
   const language = useLanguage();
-  const { run } = useAction();
+  const attempt = useAttempt();
   const dialect = useCoreState((state) => csvDialectOf(state, language));
   const zone = useCoreState((state) => utmZoneOf(state, records).number);
   const own = ownZoneOf(records);
@@ -30,7 +30,7 @@ export function ExportChoices({ records }: { records: TrenchRecords }): ReactEle
         label={t.dialect}
         choices={choicesOf(t.dialects)}
         value={dialect}
-        onChange={(value) => run(() => savePreference(core, csvDialectPreference, value))}
+        onChange={(value) => attempt(() => savePreference(core, csvDialectPreference, value))}
       />
       {own.inNorway && (
         <Choices
@@ -41,7 +41,7 @@ export function ExportChoices({ records }: { records: TrenchRecords }): ReactEle
           }))}
           value={zone}
           onChange={(value) =>
-            run(() => savePreference(core, utmZonePreference(records.trench.id), value))
+            attempt(() => savePreference(core, utmZonePreference(records.trench.id), value))
           }
         />
       )}
