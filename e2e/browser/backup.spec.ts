@@ -64,17 +64,17 @@ test('an import that fills the storage, or is killed, changes nothing', async ({
   baseURL,
 }) => {
   await app.seed(small());
-  const large = await writeArchive([3, 4, 5].map((n) => seededTrench(n, { points: 10_000 })));
+  const large = await writeArchive([seededTrench(3, { points: 10_000 })]);
   const devTools = await page.context().newCDPSession(page);
   const origin = new URL(baseURL!).origin;
 
   await app.backup.pick(large);
-  await devTools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 3e6 });
+  await devTools.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1e6 });
   await driver.tap('Import');
   await driver.sees(/^Storage full/);
   await devTools.send('Storage.overrideQuotaForOrigin', { origin });
 
-  // The database goes silent at the commit, when most of the rows are in its file already.
+  // The database goes silent at the commit, when half of the rows are in its file already.
   await app.backup.open();
   await app.backup.pick(large);
   const atCommit = page.waitForEvent('console', (message) => message.text() === 'commit');

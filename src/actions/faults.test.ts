@@ -57,6 +57,13 @@ async function watchedApp(onWrite) {
   return core;
 }
 
+function fullAtWrite(index) {
+  let count = 0;
+  return watchedApp(() => {
+    if (count++ === index) throw new Error('write failed: ENOSPC (No space left on device)');
+  });
+}
+
 async function afterRestart(folder) {
   const core = await testCore(folder);
   await sweep(core);
@@ -89,10 +96,7 @@ describe.each(
 
   test('is all or nothing when any write finds the storage full, and says which', async () => {
     for (let failing = 0; failing < stops.length; failing++) {
-      let count = 0;
-      const core = await watchedApp(() => {
-        if (count++ === failing) throw new Error('write failed: ENOSPC (No space left on device)');
-      });
+      const core = await fullAtWrite(failing);
       const error = await action(core).then(() => undefined, Object);
       if (error) {
         expect(isStorageFull(error)).toBe(true);
@@ -114,4 +118,16 @@ test('a database that really is full refuses an import, and takes it once there 
   expect(await everythingIn(core)).toEqual(before);
   await core.database((sql) => sql.exec('PRAGMA max_page_count = 10000'));
   expect(await importZip(core, file)).toEqual({ imported: 10, skipped: 0 });
+});
+
+test('an export that finds the storage full at any write says so, and leaves no file', async () => {
+  let failing = 0;
+  for (; ; failing++) {
+    const core = await fullAtWrite(failing);
+    const error = await exportZip(core, trenchId).then(() => undefined, Object);
+    if (!error) break;
+    expect(isStorageFull(error)).toBe(true);
+    expect(await core.files.list('outbox/backup')).toEqual([]);
+  }
+  expect(failing).toBeGreaterThan(20);
 });

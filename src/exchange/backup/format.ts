@@ -19,8 +19,7 @@ export const manifestSchema = z.object({
 
 export type Manifest = z.infer<typeof manifestSchema>;
 
-export const fileTables = ['photos', 'attachments'] as const;
-export type FileTable = (typeof fileTables)[number];
+export type FileTable = 'photos' | 'attachments';
 
 const { lines, points, areas, linearInstallations, photos, attachments } = tableSchemas;
 const checksums = { sizeBytes: true, crc32: true } as const;

@@ -21,9 +21,11 @@ export function splitJson(onRow: (key: string, json: string) => void): JsonSplit
   /** Where in `rest` the scan goes on. Inside a row, `rest` begins with that row. */
   let scanned = 0;
   let afterRow = false;
+  let unread = '';
 
-  function push(text: string): void {
-    const all = rest + text;
+  function scan(): void {
+    const all = rest + unread;
+    unread = '';
     let start = 0;
     TO_BRACKET.lastIndex = scanned;
     while (TO_BRACKET.test(all)) {
@@ -52,5 +54,15 @@ export function splitJson(onRow: (key: string, json: string) => void): JsonSplit
     if (frame.length + rest.length > MOST_CHARS) throw new RangeError();
   }
 
-  return { push, end: () => JSON.parse(frame + rest) };
+  return {
+    push(text) {
+      unread += text;
+      // Text with no bracket is scanned anew each time, so wait until it has doubled.
+      if (unread.length >= rest.length - scanned) scan();
+    },
+    end() {
+      scan();
+      return JSON.parse(frame + rest);
+    },
+  };
 }

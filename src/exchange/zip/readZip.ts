@@ -1,5 +1,6 @@
 import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { buf as crc32Of } from 'crc-32';
+import clamp from 'lodash/clamp';
 import { refusal, Refusal } from '@/i18n/Refusal';
 import { zipTexts } from '@/i18n/texts/zip';
 import type { ByteSource } from '@/storage/Files';
@@ -26,8 +27,8 @@ export interface ZipEntry {
 
 const [STORED, DEFLATE, DEFLATE_64] = [0, 8, 9];
 const LOCAL_HEADER_BYTES = 30;
-/** Small, as a chunk is inflated in one go and can grow a thousandfold. */
-const INFLATE_CHUNK_BYTES = 1 << 15;
+/** A chunk is inflated in one go and can grow a thousandfold, so denser entries get smaller ones. */
+const [LEAST_INFLATE_BYTES, MOST_INFLATE_BYTES] = [1 << 10, 1 << 15];
 /** The list of entries is read whole. This is room for a million. */
 const MOST_DIRECTORY_BYTES = 100_000_000;
 
@@ -46,7 +47,10 @@ function inflating(entry: FileEntry): Pour {
   return async (each) => {
     let ours: unknown;
     const write: Each = (chunk) => each(chunk).catch((error) => Promise.reject((ours = error)));
-    workInChunksOf(INFLATE_CHUNK_BYTES);
+    const chunkBytes = Math.ceil(
+      (MOST_INFLATE_BYTES * entry.compressedSize) / (entry.uncompressedSize || 1),
+    );
+    workInChunksOf(clamp(chunkBytes, LEAST_INFLATE_BYTES, MOST_INFLATE_BYTES));
     await entry
       .getData(new WritableStream({ write }))
       .catch(() => Promise.reject(ours ?? damaged(entry.filename)));
