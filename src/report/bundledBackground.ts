@@ -1,4 +1,4 @@
-import { countryOf } from '@/basemap/countryOf';
+import { anyInNorway } from '@/basemap/anyInNorway';
 import { readOverview, readStreets } from '@/basemap/readBasemap';
 import { sureGround } from '@/basemap/sureGround';
 import type { Assets } from '@/storage/Assets';
@@ -7,7 +7,7 @@ import type { ReportBackground } from './ReportBackground';
 /** The map of Norway that ships with the app. It makes no request. */
 export function bundledBackground(assets: Assets): ReportBackground {
   return {
-    covers: (positions) => positions.some((position) => countryOf(position) === 'NO'),
+    covers: anyInNorway,
     locationMap: (bounds, progress) => readOverview(assets, bounds, progress),
     async plan(bounds, progress) {
       const map = await readStreets(assets, bounds, progress);
