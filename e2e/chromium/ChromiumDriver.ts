@@ -1,7 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { expect, type Locator, type Page } from '@playwright/test';
-import type { Driver, Fix, Name, NamedFile, Role } from '../Driver';
+import { expect as hastyExpect, type Locator, type Page } from '@playwright/test';
+import type { Driver, Fix, MapPicture, Name, NamedFile, Role, Xy } from '../Driver';
+import { databaseIdle } from './databaseIdle';
+import { mapPicture } from './mapPicture';
+
+// The bench uses this driver too, outside Playwright's runner and its settings.
+const expect = hastyExpect.configure({ timeout: 60_000 });
 
 const mimeTypes = {
   '.jpg': 'image/jpeg',
@@ -29,6 +34,7 @@ export class ChromiumDriver implements Driver {
   }
 
   async launch(route = '/') {
+    await databaseIdle(this.page);
     await this.page.goto(route);
   }
 
@@ -83,6 +89,24 @@ export class ChromiumDriver implements Driver {
     await expect(this.field(label).filter({ visible: true })).toHaveValue(value);
   }
 
+  async seesOnMap(what: string, isShown: (map: MapPicture) => boolean) {
+    const map = this.page.getByTestId('map').last();
+    await expect.poll(async () => isShown(await mapPicture(map)), what).toBe(true);
+  }
+
+  async dragMap([x, y]: Xy) {
+    const canvas = this.page.getByTestId('map').last().locator('canvas');
+    const { width, height } = (await canvas.boundingBox())!;
+    const at = (dx: number, dy: number) => ({ x: width / 3 + dx, y: height / 2 + dy });
+    await canvas.dragTo(canvas, { sourcePosition: at(0, 0), targetPosition: at(x, y), steps: 4 });
+  }
+
+  async endSubscription() {
+    await this.launch('/settings');
+    await this.tap('Expired', 'radio');
+    await this.sees(/No subscription|Not subscribed/);
+  }
+
   async moveTo({ lat, lon, accuracyM = 3 }: Fix) {
     const context = this.page.context();
     await context.setGeolocation({ latitude: lat, longitude: lon, accuracy: accuracyM });
@@ -94,7 +118,10 @@ export class ChromiumDriver implements Driver {
     await this.page.context().grantPermissions(['camera']);
   }
 
+  /** Needs service workers allowed: offline, the app itself comes from one. */
   async airplaneMode() {
+    await this.launch();
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller);
     await this.page.context().setOffline(true);
   }
 

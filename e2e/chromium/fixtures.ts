@@ -3,6 +3,7 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { App } from '../pages/App';
 import { oslo } from '../../testing/seededTrench';
 import { ChromiumDriver } from './ChromiumDriver';
+import { countDatabaseCalls } from './databaseIdle';
 import { serveApp } from './serveApp';
 
 const OUTSIDE = /^(https?|wss?):\/\/(?!127\.0\.0\.1[:/])/;
@@ -36,6 +37,7 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
   async driver({ page }, provide) {
     const uncaught: Error[] = [];
     page.on('pageerror', (error) => uncaught.push(error));
+    await countDatabaseCalls(page);
     const driver = new ChromiumDriver(page);
     await driver.moveTo(oslo);
     await provide(driver);

@@ -3,15 +3,18 @@ import type { SeededTrench } from '../../testing/seededTrench';
 import type { Driver } from '../Driver';
 import { BackupPage } from './BackupPage';
 import { MapPage } from './MapPage';
+import { ReportPage } from './ReportPage';
 
 /** The app's screens as a user thinks of them, over either driver. */
 export class App {
   readonly backup: BackupPage;
   readonly map: MapPage;
+  readonly report: ReportPage;
 
   constructor(readonly driver: Driver) {
     this.backup = new BackupPage(driver);
     this.map = new MapPage(driver);
+    this.report = new ReportPage(driver);
   }
 
   /** Ends in the new trench's map editor, and gives its id. */

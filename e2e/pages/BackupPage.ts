@@ -18,8 +18,6 @@ export class BackupPage {
   async import(bytes: Uint8Array, trenchCount: number): Promise<void> {
     await this.pick(bytes);
     await this.driver.tap('Import');
-    await this.driver.sees(
-      new RegExp(`${trenchCount} trench(es)? .*imported|Imported ${trenchCount} trench`),
-    );
+    await this.driver.sees(new RegExp(`^${trenchCount} trench(es)? imported`));
   }
 }

@@ -1,0 +1,119 @@
+import { createHash } from 'node:crypto';
+import fs from 'node:fs';
+import path from 'node:path';
+import { pathToFileURL } from 'node:url';
+import { emitting, nativeError, type AppProcess } from '../AppProcess';
+import { pathOf } from './addresses';
+
+const folderUri = (folder: string): string => `${pathToFileURL(folder).href}/`;
+const statOf = (file: string) => fs.statSync(file, { throwIfNoEntry: false });
+
+function openHandle(app: AppProcess, file: string, mode: 'r' | 'w') {
+  // "w" neither makes the file nor empties it.
+  const descriptor = fs.openSync(file, mode === 'r' ? 'r' : fs.constants.O_WRONLY);
+  const handle = {
+    offset: 0,
+    get size() {
+      return fs.fstatSync(descriptor).size;
+    },
+    readBytesSync(length: number) {
+      const bytes = new Uint8Array(Math.max(0, Math.min(length, handle.size - handle.offset)));
+      handle.offset += fs.readSync(descriptor, bytes, 0, bytes.length, handle.offset);
+      return bytes;
+    },
+    writeBytes: app.async((bytes: Uint8Array) => {
+      handle.offset += fs.writeSync(descriptor, bytes, 0, bytes.length, handle.offset);
+    }),
+    close: () => fs.closeSync(descriptor),
+  };
+  return handle;
+}
+
+/** expo-file-system's FileSystemModule, on real files. */
+export function fileSystem(app: AppProcess) {
+  const { world } = app;
+
+  class FileSystemPath {
+    constructor(public uri: string) {}
+
+    get path() {
+      return pathOf(world, this.uri);
+    }
+
+    /** The user's own documents can only be read. */
+    get writablePath() {
+      if (this.path.startsWith(path.join(world.root, 'app'))) return this.path;
+      throw nativeError('ERR_INVALID_PERMISSION', `Missing 'WRITE' permission for ${this.uri}`);
+    }
+
+    validatePath() {}
+
+    delete() {
+      fs.rmSync(this.writablePath, { recursive: true });
+    }
+  }
+
+  class FileSystemFile extends FileSystemPath {
+    get exists() {
+      return statOf(this.path)?.isFile() ?? false;
+    }
+
+    get size() {
+      return statOf(this.path)?.size ?? null;
+    }
+
+    create({ intermediates = false, overwrite = false } = {}) {
+      if (intermediates) fs.mkdirSync(path.dirname(this.writablePath), { recursive: true });
+      fs.writeFileSync(this.writablePath, '', { flag: overwrite ? 'w' : 'wx' });
+    }
+
+    open(mode: 'r' | 'w') {
+      return openHandle(app, mode === 'r' ? this.path : this.writablePath, mode);
+    }
+
+    bytes = app.async(() => new Uint8Array(fs.readFileSync(this.path)));
+
+    digest = app.async((algorithm: string) =>
+      createHash(algorithm).update(fs.readFileSync(this.path)).digest('hex'),
+    );
+
+    copy = app.async((to: FileSystemFile, { overwrite = false } = {}) =>
+      fs.copyFileSync(this.path, to.writablePath, overwrite ? 0 : fs.constants.COPYFILE_EXCL),
+    );
+  }
+
+  class FileSystemDirectory extends FileSystemPath {
+    constructor(uri: string) {
+      super(uri.replace(/\/?$/, '/'));
+    }
+
+    get exists() {
+      return statOf(this.path)?.isDirectory() ?? false;
+    }
+
+    create({ intermediates = false, idempotent = false } = {}) {
+      if (this.exists && idempotent) return;
+      fs.mkdirSync(this.writablePath, { recursive: intermediates && !this.exists });
+    }
+
+    listAsRecords() {
+      return fs.readdirSync(this.path, { withFileTypes: true }).map((entry) => {
+        const [isDirectory, file] = [entry.isDirectory(), path.join(this.path, entry.name)];
+        return { isDirectory, uri: isDirectory ? folderUri(file) : pathToFileURL(file).href };
+      });
+    }
+  }
+
+  const { bavail, bsize } = fs.statfsSync(world.root);
+  return emitting({
+    FileSystemFile,
+    FileSystemDirectory,
+    documentDirectory: folderUri(world.folder('Documents')),
+    cacheDirectory: folderUri(world.folder('Caches')),
+    availableDiskSpace: bavail * bsize,
+    info(uri: string) {
+      const stat = statOf(pathOf(world, uri));
+      return { exists: !!stat, isDirectory: stat?.isDirectory() ?? null };
+    },
+  });
+}
