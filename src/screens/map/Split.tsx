@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { colour, size } from '@/ui/tokens';
 
 /** A title, one field with its error, and the main action. A keyboard squeezes the map first. */
-const LEAST_DP = 300;
+const LEAST_BUSY_DP = 300;
 
 interface Props {
   beside: boolean;
@@ -16,7 +16,7 @@ interface Props {
 /** The map, with its controls below or beside it. Turning the device remounts neither. */
 export function Split({ beside, busy, controls, children }: Props): ReactElement {
   const [heightDp, setHeightDp] = useState(0);
-  const maxHeight = Math.max(LEAST_DP, heightDp * (busy ? 2 / 3 : 1 / 2));
+  const maxHeight = busy ? Math.max(LEAST_BUSY_DP, (heightDp * 2) / 3) : '50%';
   return (
     <View
       style={[styles.fill, beside && styles.across]}

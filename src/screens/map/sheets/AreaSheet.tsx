@@ -2,6 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { editorTexts } from '@/i18n/texts/editor';
+import { figureOf } from '@/trench/edits/figure';
 import { areaName, cornerLetter } from '@/trench/names';
 import type { Area } from '@/trench/schema';
 import { Button } from '@/ui/Button';
@@ -21,6 +22,7 @@ export function AreaSheet(props: { editor: Editor; area: Area; roomy: boolean })
   const t = useTexts(editorTexts);
   const remove = useDeletion(editor.records);
   const name = areaName(area, useLanguage());
+  const taped = !!area.taped || figureOf(editor.records, area.id).size > 1;
   return (
     <SheetDock editor={editor} roomy={roomy} title={name}>
       {!!area.note && <Text>{area.note}</Text>}
@@ -30,7 +32,7 @@ export function AreaSheet(props: { editor: Editor; area: Area; roomy: boolean })
         disabled={!editor.entitled}
         onPress={() => openPage(area.trenchId, 'area', { record: area.id })}
       />
-      <FigureButton editor={editor} anchor={{ areaId: area.id, corner: 0 }} />
+      {taped && <FigureButton editor={editor} anchor={{ areaId: area.id, corner: 0 }} />}
       <Field label={t.moveCorners}>
         <Across>
           {area.corners.map((_, corner) => (

@@ -28,6 +28,8 @@ interface Props {
 
 /** On a lower map than this, only the middle is clear of the chips. */
 const LOW_DP = 250;
+/** Below this the chips and the zoom buttons would meet. */
+const LOWEST_DP = 180;
 /** Lets the platform's map learn its new size. */
 const RESIZE_MS = 100;
 
@@ -47,9 +49,11 @@ export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
   // A sheet takes room from the map, and must not push its own point out. An aimed map stays put.
   const revealSelected = useEffectEvent(() => {
     const point = layoutOf(records).pointById.get(selectedId ?? '');
-    if (!point || crosshair) return;
-    if (low) editor.map?.centreOn(point);
-    else editor.map?.reveal(point);
+    const area = records.areas.find(({ id }) => id === selectedId);
+    if (crosshair) return;
+    if (point && low) editor.map?.centreOn(point);
+    else if (point) editor.map?.reveal(point);
+    else if (area && low) editor.map?.fit(area.corners);
   });
   useEffect(() => {
     const timer = setTimeout(() => revealSelected(), RESIZE_MS);
@@ -78,7 +82,7 @@ export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
         {addsPoints && <LineChip editor={editor} compact={low || !!task} />}
       </View>
       <View style={styles.viewButtons}>
-        {camera && (!low || crosshair) && (
+        {camera && (!low || (crosshair && heightDp >= LOWEST_DP)) && (
           <ViewButtons editor={editor} camera={camera} zoomOnly={low} />
         )}
       </View>
