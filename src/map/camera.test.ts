@@ -29,8 +29,8 @@ describe('the camera', () => {
     const { toXy } = screenOf(cameraFitting(ends, size), size);
     const [from, to] = ends.map((end) => toXy(end)[0]);
     expect((from + to) / 2).toBeCloseTo(180, 3);
-    expect(from).toBeGreaterThan(71);
-    if (lengthM > 10) expect(from).toBeLessThan(73);
+    expect(from).toBeGreaterThan(55);
+    if (lengthM > 10) expect(from).toBeLessThan(57);
   });
 
   it('opens on one point at working scale, and on Norway with none', () => {

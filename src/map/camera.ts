@@ -15,8 +15,8 @@ export const MIN_ZOOM = 2;
 /** Half a metre is then 54 dp at the equator, and over 100 dp in Norway. */
 export const MAX_ZOOM = 23;
 
-/** Room for a marker and its name, and for the controls along the map's edges. */
-const EDGE_DP = 72;
+/** Room for a marker and its name, and for the controls along the map's top and bottom. */
+const EDGE_DP = { width: 56, height: 104 };
 /** A fitted trench is shown no larger than this, so that its surroundings show too. */
 const CLOSEST_FIT_METRES_PER_DP = 0.04;
 const norway: Position[] = [
@@ -47,7 +47,8 @@ export function screenOf(camera: Camera, { width, height }: Size): Mercator {
   };
 }
 
-const innerDp = (lengthDp: number): number => Math.max(lengthDp - 2 * EDGE_DP, lengthDp / 2);
+const innerDp = (size: Size, side: keyof Size): number =>
+  Math.max(size[side] - 2 * EDGE_DP[side], size[side] / 4);
 
 export function cameraFitting(positions: readonly Position[], size: Size): Camera {
   const { west, south, east, north } = boundsOf(positions) ?? boundsOf(norway)!;
@@ -56,8 +57,8 @@ export function cameraFitting(positions: readonly Position[], size: Size): Camer
   const [right, bottom] = world.toXy({ lat: south, lon: east });
   const centre = world.toPosition([(left + right) / 2, (top + bottom) / 2]);
   const scale = Math.min(
-    innerDp(size.width) / (right - left),
-    innerDp(size.height) / (bottom - top),
+    innerDp(size, 'width') / (right - left),
+    innerDp(size, 'height') / (bottom - top),
   );
   const closest = scale === Infinity ? WORKING_METRES_PER_DP : CLOSEST_FIT_METRES_PER_DP;
   return cameraAt(centre, Math.min(Math.log2(scale), zoomAt(centre.lat, closest)));
@@ -66,8 +67,8 @@ export function cameraFitting(positions: readonly Position[], size: Size): Camer
 export function isWellInView(position: Position, camera: Camera, size: Size): boolean {
   const [x, y] = screenOf(camera, size).toXy(position);
   return (
-    Math.abs(2 * x - size.width) <= innerDp(size.width) &&
-    Math.abs(2 * y - size.height) <= innerDp(size.height)
+    Math.abs(2 * x - size.width) <= innerDp(size, 'width') &&
+    Math.abs(2 * y - size.height) <= innerDp(size, 'height')
   );
 }
 
