@@ -12,6 +12,11 @@ export function formatFixed(value: number, language: Language, decimals: number)
   return withDecimalSign(value.toFixed(decimals), language);
 }
 
+/** A tape reading in metres: to the centimetre, or to the millimetre where it was read so. */
+export function formatTaped(metres: number, language: Language): string {
+  return withDecimalSign(metres.toFixed(3).replace(/0$/, ''), language);
+}
+
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 const months = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 

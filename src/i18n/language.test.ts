@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { formatDateTime, formatNumber } from './format';
+import { formatDateTime, formatNumber, formatTaped } from './format';
 import { languageFor } from './language';
 
 it.each([
@@ -24,6 +24,10 @@ it('writes numbers and times as each language does', () => {
     '1.5',
     '6 Jan 2027 14:05',
   ]);
+});
+
+it('prints a tape reading as finely as it was read', () => {
+  expect([4, 21.4, 11.045].map((m) => formatTaped(m, 'nb'))).toEqual(['4,00', '21,40', '11,045']);
 });
 
 const texts = Object.values(import.meta.glob('./texts/*.ts', { eager: true })).flatMap(

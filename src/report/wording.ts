@@ -1,4 +1,4 @@
-import { formatFixed, formatNumber } from '@/i18n/format';
+import { formatTaped, formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
@@ -22,14 +22,14 @@ export function accuracyText({ accuracyM, source }: Point, language: Language): 
 
 export interface Reading {
   from: string;
-  /** In metres, to the centimetre. */
+  /** In metres. */
   distance: string;
   turn?: string;
 }
 
 /** Every distance taped to this point: its ties, and the measurements that placed it. */
 export function readingsOf(records: Tables, point: Point, language: Language): Reading[] {
-  const metres = (value: number): string => formatFixed(value, language, 2);
+  const metres = (value: number): string => formatTaped(value, language);
   const turnText = (turnDeg: number): string =>
     reportTexts[language].turn(formatNumber(Math.abs(turnDeg), language, 1), turnDeg > 0);
   return [

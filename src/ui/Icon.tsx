@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { colour, size as sizes } from './tokens';
 
@@ -11,10 +11,14 @@ interface Props {
   size?: number;
 }
 
-export function Icon({ glyph: Shape, tone = 'blue', size = sizes.icon }: Props): ReactElement {
+export const Icon = memo(function Icon({
+  glyph: Shape,
+  tone = 'blue',
+  size = sizes.icon,
+}: Props): ReactElement {
   return (
     <View aria-hidden>
       <Shape color={colour[tone]} size={size} />
     </View>
   );
-}
+});

@@ -1,11 +1,7 @@
+import { inks } from '@/drawing/inks';
+
 export const colour = {
-  paper: '#FFFFFF',
-  wash: '#EDF1F8',
-  ink: '#0B1633',
-  pencil: '#3E4862',
-  rule: '#B9C2D6',
-  blue: '#12379B',
-  marker: '#FFD84A',
+  ...inks,
   markerWash: '#FFF4C7',
   red: '#96130F',
   shade: '#0B1633B3',

@@ -1,4 +1,4 @@
-import { formatFixed } from '@/i18n/format';
+import { formatTaped } from '@/i18n/format';
 import { distanceM } from '@/trench/geometry';
 import { anchorPosition } from '@/trench/layout';
 import type { Position } from '@/trench/schema';
@@ -63,7 +63,7 @@ function dimension(
 /** The figure stands along its line where that is clear, and else aside with a leader. */
 function drawn({ space, language }: Sheet, measured: Dimension): Shape[] {
   const { lengthM, length, off, from, turnDeg, onPaper } = measured;
-  const words = `${formatFixed(lengthM, language, 2)} m`;
+  const words = `${formatTaped(lengthM, language)} m`;
   const width = textWidth(words, style);
   const lettersAt = (x: number): Xy[] =>
     [...words].map((_, i) => onPaper(x + ((i + 0.5) / words.length - 0.5) * width, off - 6.5));

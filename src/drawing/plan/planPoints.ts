@@ -1,4 +1,4 @@
-import { formatFixed } from '@/i18n/format';
+import { formatTaped } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
@@ -53,7 +53,7 @@ function labelsOf({ points, kinds }: Spot, language: Language): LabelLine[][] {
   const what = kinds.map((kind) => terms[language].pointKind[kind]).join(', ');
   const named = [line(`${names} ${what}`, lettering(8, 'bold'))];
   const tieLines = ties.map(({ from, distanceM }) =>
-    line(reportTexts[language].tie(formatFixed(distanceM, language, 2), from), lettering(7)),
+    line(reportTexts[language].tie(formatTaped(distanceM, language), from), lettering(7)),
   );
   return [[...named, ...tieLines], named, bare];
 }

@@ -1,4 +1,5 @@
 import memoize from 'lodash/memoize';
+import sumBy from 'lodash/sumBy';
 import { inks, lettering } from '@/drawing/inks';
 import { rectangle, segment } from '@/drawing/paths';
 import { group, path, text, type Face, type Lettering, type Shape } from '@/drawing/shapes';
@@ -33,7 +34,7 @@ const SIZE = 8;
 const LINE = SIZE * LEADING;
 const [PAD_X, PAD_Y] = [4, 2.8];
 const NOTE_LINES_IN_CELL = 5;
-/** A row with more lines than this may go on over a page break. */
+/** A row or a table with more lines than this may go on over a page break. */
 const UNBROKEN_LINES = 10;
 const rulePaint = { stroke: inks.rule, strokeWidth: 0.5 };
 
@@ -133,9 +134,7 @@ export async function table<Row>(
     );
   }
 
-  for (let index = 0; index < rows.length; index++) {
-    if (index % 8 === 0) await progress(index / rows.length);
-    const row = rows[index]!;
+  function layOut(row: Row): { cells: string[][]; icons: Shape[]; longNote?: string } {
     const icons: Shape[] = [];
     let longNote: string | undefined;
     const cells = columns.map(({ cell, note, icon }, i) => {
@@ -148,6 +147,17 @@ export async function table<Row>(
       longNote = note(row);
       return own.concat('↓');
     });
+    return { cells, icons, longNote };
+  }
+
+  if (rows.length <= UNBROKEN_LINES) {
+    const lines = sumBy(rows, (row) => longest(layOut(row).cells));
+    const height = lines * LINE + rows.length * 2 * PAD_Y;
+    if (lines <= UNBROKEN_LINES && height > flow.room) flow.breakPage();
+  }
+  for (let index = 0; index < rows.length; index++) {
+    if (index % 8 === 0) await progress(index / rows.length);
+    const { cells, icons, longNote } = layOut(rows[index]!);
     addRow(slots, cells, icons);
     if (longNote) addRow(across, [linesOf(across[0]!, longNote)], []);
   }

@@ -1,4 +1,4 @@
-import { formatFixed } from '@/i18n/format';
+import { formatTaped } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { areaName, cornerLetter } from '@/trench/names';
@@ -11,7 +11,7 @@ export async function areas({ flow, records, language, pause }: Report): Promise
   if (records.areas.length === 0) return;
   const t = reportTexts[language];
   const { field, areaKind } = terms[language];
-  const metres = (value: number): string => formatFixed(value, language, 2);
+  const metres = (value: number): string => formatTaped(value, language);
   const columns: Column<Area>[] = [
     { title: field.name, share: 90, cell: (area) => areaName(area, language) },
     { title: field.kind, share: 76, cell: ({ kind }) => areaKind[kind] },

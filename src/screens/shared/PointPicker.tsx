@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
 import { laidLine, layoutOf } from '@/trench/layout';
 import { installationName, lineName } from '@/trench/names';
@@ -40,7 +41,7 @@ export function PointPicker(props: Props): ReactElement {
 
   return (
     <Field label={label} error={props.error}>
-      <Across role="group" aria-label={label}>
+      <Across role="group" aria-label={label} style={styles.steps}>
         <IconButton
           icon={ChevronLeft}
           label={t.previousPoint}
@@ -48,7 +49,7 @@ export function PointPicker(props: Props): ReactElement {
           onPress={() => onChange(previous!.id)}
         />
         <Button
-          grow
+          style={styles.point}
           label={name ?? t.choosePoint}
           spokenLabel={`${label}: ${name ?? t.choosePoint}`}
           onPress={() => setListing(true)}
@@ -83,3 +84,5 @@ export function PointPicker(props: Props): ReactElement {
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ steps: { flexWrap: 'nowrap' }, point: { flex: 1 } });
