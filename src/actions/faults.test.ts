@@ -23,6 +23,7 @@ beforeAll(async () => {
   await importZip(other, await exportZip(core, trenchId));
   await putFullTrench(other);
   archive = await exportZip(other);
+  await core.files.remove('outbox');
 });
 
 function copyOf(folder) {
