@@ -51,7 +51,7 @@ describe('the report', () => {
     expect(POINTS_PER_METRE).toBeCloseTo(2834.646, 3);
     expect([drawn(10, 12), drawn(12, 14), drawn(10.1, 12)]).toEqual([true, true, false]);
     expect(text.split('\n')).toEqual(
-      expect.arrayContaining([...'ABCD', '10.00 m', '12.00 m', '14.00 m', '1.41 m']),
+      expect.arrayContaining([...'ABCD', '10.00 m', '12.00 m', '14.00 m', '1.414 m']),
     );
   });
 
