@@ -14,7 +14,6 @@ export const formTexts = defineTexts(
       none: 'No depths yet',
       noneHint: 'Record each depth at the point where you measured it.',
       this: 'this depth',
-      from: (level: string) => `from ${level}`,
     },
     installation: {
       add: 'Add installation',
@@ -77,7 +76,6 @@ export const formTexts = defineTexts(
       none: 'Ingen dybder ennå',
       noneHint: 'Registrer hver dybde i punktet der du målte den.',
       this: 'denne dybden',
-      from: (level) => `fra ${level}`,
     },
     installation: {
       add: 'Legg til ledning eller del',

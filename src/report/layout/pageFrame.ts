@@ -6,7 +6,7 @@ import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import type { Typefaces } from '../pdf/Typeface';
 import type { ReportContent } from '../Report';
-import { joined } from '../wording';
+import { joined } from '@/trench/wording';
 import { firstLine } from './wrap';
 
 const border = { x: 28, y: 26, width: 539, height: 774 };

@@ -5,7 +5,7 @@ import { areaName, cornerLetter } from '@/trench/names';
 import type { Area } from '@/trench/schema';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';
-import { lines, positionText } from '../wording';
+import { lines, positionText } from '@/trench/wording';
 
 export async function areas({ flow, records, language, pause }: Report): Promise<void> {
   if (records.areas.length === 0) return;

@@ -7,7 +7,7 @@ import { lineName } from '@/trench/names';
 import type { Point } from '@/trench/schema';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';
-import { accuracyText, joined } from '../wording';
+import { accuracyText, joined } from '@/trench/wording';
 
 function utmColumns({ utmZone, language }: Report): Column<Point>[] {
   const t = reportTexts[language];

@@ -15,7 +15,7 @@ import { body } from '../layout/Flow';
 import { legendBlocks } from '../layout/legendBlocks';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';
-import { depthBasis, joined, pipeMeasuredTo } from '../wording';
+import { depthBasis, joined, pipeMeasuredTo } from '@/trench/wording';
 
 const plainDashes = [[], [1, 2], [4, 2], [6, 2, 1, 2]];
 

@@ -7,7 +7,7 @@ import { installationName, lineName, pointName } from '@/trench/names';
 import type { LinearInstallation } from '@/trench/schema';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';
-import { joined } from '../wording';
+import { joined } from '@/trench/wording';
 
 export async function installations({ flow, records, language, pause }: Report): Promise<void> {
   const pipes = records.linearInstallations;

@@ -15,7 +15,7 @@ import { body, LEADING, noteStyle, textLines, type Block } from '../layout/Flow'
 import { firstLine, wrap } from '../layout/wrap';
 import type { Picture } from '../pdf/PdfFile';
 import type { Report } from '../Report';
-import { joined } from '../wording';
+import { joined } from '@/trench/wording';
 
 const GUTTER = 13;
 const WIDTH = (body.width - GUTTER) / 2;

@@ -17,7 +17,7 @@ import { legendBlocks } from '../layout/legendBlocks';
 import { basemapShapes, groundShape } from '../maps/basemapShapes';
 import type { Report } from '../Report';
 import type { PlanBackground } from '../ReportBackground';
-import { lines } from '../wording';
+import { lines } from '@/trench/wording';
 
 /** With a street map, the first sheet shows at least this much round the trench. */
 const STREET_MARGIN_M = 20;

@@ -3,7 +3,7 @@ import { terms } from '@/i18n/texts/terms';
 import { layoutOf } from '@/trench/layout';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';
-import { readingsOf, type Reading } from '../wording';
+import { readingsOf, type Reading } from '@/trench/wording';
 
 type Row = Reading & { name: string };
 

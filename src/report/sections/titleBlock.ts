@@ -8,7 +8,7 @@ import { layoutOf, trenchLengthM } from '@/trench/layout';
 import { body, LEADING, textLines, type Block, type Flow } from '../layout/Flow';
 import { wrap } from '../layout/wrap';
 import type { Report } from '../Report';
-import { joined, positionText } from '../wording';
+import { joined, positionText } from '@/trench/wording';
 
 type Fact = [label: string, value: string | undefined];
 

@@ -16,7 +16,7 @@ import {
   pipeMeasuredTo,
   positionText,
   readingsOf,
-} from '../wording';
+} from '@/trench/wording';
 
 /** Everything that leads to each installation at a point, in one row. Stop valves come first. */
 export async function whereToFind({ flow, records, language, pause }: Report): Promise<void> {

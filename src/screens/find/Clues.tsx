@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { findTexts } from '@/i18n/texts/find';
 import { terms } from '@/i18n/texts/terms';
-import { accuracyText, joined, positionText, readingsOf } from '@/report/wording';
+import { accuracyText, joined, positionText, readingsOf } from '@/trench/wording';
 import { installationName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
@@ -12,7 +12,7 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { PhotoStrip } from '../photos/PhotoStrip';
-import { describeDepth } from '../shared/describeDepth';
+import { DepthRow } from '../shared/DepthRow';
 
 /** What was recorded at a point, the most exact first. */
 export function Clues({ records, point }: { records: TrenchRecords; point: Point }): ReactElement {
@@ -38,17 +38,9 @@ export function Clues({ records, point }: { records: TrenchRecords; point: Point
       {depths.length > 0 && (
         <Section title={section.depths}>
           <View>
-            {depths.map((depth) => {
-              const [title = '', ...details] = describeDepth(records, depth, language);
-              return (
-                <Row
-                  key={depth.id}
-                  title={title}
-                  details={details}
-                  figure={`${depth.depthCm} cm`}
-                />
-              );
-            })}
+            {depths.map((depth) => (
+              <DepthRow key={depth.id} records={records} depth={depth} />
+            ))}
           </View>
         </Section>
       )}

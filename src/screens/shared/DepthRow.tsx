@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { Tables } from '@/trench/records';
 import type { Depth } from '@/trench/schema';
+import { describeDepth } from '@/trench/wording';
 import { Row } from '@/ui/Row';
 import { useLanguage } from '@/ui/useTexts';
-import { describeDepth } from './describeDepth';
 
 interface Props extends Pick<ComponentProps<typeof Row>, 'inset' | 'leading' | 'onPress'> {
   records: Tables;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { terms } from '@/i18n/texts/terms';
-import { accuracyText, positionText } from '@/report/wording';
+import { accuracyText, positionText } from '@/trench/wording';
 import type { Point } from '@/trench/schema';
 import { Across } from '@/ui/Stack';
 import { Text } from '@/ui/Text';

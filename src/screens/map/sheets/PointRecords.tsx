@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { readingsOf } from '@/report/wording';
+import { readingsOf } from '@/trench/wording';
 import { routeOf } from '@/trench/layout';
 import { installationName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';

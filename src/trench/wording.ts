@@ -2,9 +2,9 @@ import { formatTaped, formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
-import type { Tables } from '@/trench/records';
-import { anchorName, installationName } from '@/trench/names';
-import type { Depth, Point, Position } from '@/trench/schema';
+import type { Tables } from './records';
+import { anchorName, installationName } from './names';
+import type { Depth, Point, Position } from './schema';
 
 type Parts = readonly (string | undefined | false)[];
 
@@ -42,16 +42,24 @@ export function readingsOf(records: Tables, point: Point, language: Language): R
   ];
 }
 
-export function pipeMeasuredTo(records: Tables, depth: Depth, language: Language): string {
+/** How a depth was measured. */
+type Way = Pick<Depth, 'reference' | 'installationId' | 'measuredFrom'>;
+
+export function pipeMeasuredTo(records: Tables, depth: Way, language: Language): string {
   const pipe = records.linearInstallations.find(({ id }) => id === depth.installationId);
   return pipe ? installationName(pipe, language) : '';
 }
 
 /** "Top of pipe, from finished ground". */
-export function depthBasis(depth: Depth, language: Language): string {
+export function depthBasis(depth: Way, language: Language): string {
   const { depthReference, measuredFrom } = terms[language];
   return joined([
     depthReference[depth.reference],
     depth.measuredFrom && reportTexts[language].measuredFrom(measuredFrom[depth.measuredFrom]),
   ]);
+}
+
+/** "Water 32 mm PE · Top of pipe, from ground now". */
+export function describeDepth(records: Tables, depth: Way, language: Language): string {
+  return joined([pipeMeasuredTo(records, depth, language), depthBasis(depth, language)], ' · ');
 }
