@@ -29,6 +29,7 @@ export const zipRoundTrip: Flow = async (app, driver) => {
 export const badImport: Flow = async (app, driver) => {
   await app.seed(seededTrench(1, { photos: [seededJpeg(1)] }));
   const before = await app.stored();
+  await app.backup.open();
   await app.backup.pick(await writeArchive([seededTrench(2)], 99));
   await driver.sees('Backup made by a newer version.');
   assert.deepEqual(await app.stored(), before);
