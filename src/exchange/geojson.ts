@@ -108,7 +108,9 @@ export async function toGeoJson(
     await progress(0);
     add(featureOf('area', area.id, polygonOf(area.corners), facts.areaFacts(area)));
   }
-  await inBatches(stations, progress, (batch) => batch.map((it) => add(pointFeature(records, it))));
+  const points = await inBatches(stations, progress, (batch) =>
+    batch.map((it) => JSON.stringify(pointFeature(records, it))).join(',\n'),
+  );
 
   const head = JSON.stringify({
     type: 'FeatureCollection',
@@ -116,5 +118,5 @@ export async function toGeoJson(
     description: terms[language].notASurvey,
     trench: trenchMember(records, unplaced),
   });
-  return `${head.slice(0, -1)},"features":[\n${features.join(',\n')}\n]}\n`;
+  return `${head.slice(0, -1)},"features":[\n${features.concat(points).join(',\n')}\n]}\n`;
 }

@@ -10,10 +10,13 @@ export interface Station {
   line: Line;
   /** The point's place on its own line, from 1. */
   seq: number;
-  installations: PointInstallation[];
-  depths: Depth[];
-  photos: Photo[];
+  installations: readonly PointInstallation[];
+  depths: readonly Depth[];
+  photos: readonly Photo[];
 }
+
+/** Most points have nothing at them, and 30,000 empty lists are work for the garbage collector. */
+const NONE = [] as const;
 
 /** By point id, in order along the trench. */
 export async function stationsOf(
@@ -35,14 +38,22 @@ export async function stationsOf(
         point,
         line,
         seq: ++seq,
-        installations: [],
-        depths: [],
-        photos: [],
+        installations: NONE,
+        depths: NONE,
+        photos: NONE,
       }),
     );
   }
-  await each(records.pointInstallations, (it) => stations.get(it.pointId)!.installations.push(it));
-  await each(records.depths, (depth) => stations.get(depth.pointId)!.depths.push(depth));
-  await each(records.photos, (photo) => stations.get(photo.pointId)!.photos.push(photo));
+  const place = <List extends 'installations' | 'depths' | 'photos'>(
+    list: List,
+    rows: Station[List],
+  ): Promise<unknown> =>
+    each<Station[List][number]>(rows, (row) => {
+      const station = stations.get(row.pointId)!;
+      station[list] = [...station[list], row] as Station[List];
+    });
+  await place('installations', records.pointInstallations);
+  await place('depths', records.depths);
+  await place('photos', records.photos);
   return stations;
 }
