@@ -48,7 +48,7 @@ export function screenOf(camera: Camera, { width, height }: Size): Mercator {
 }
 
 const innerDp = (size: Size, side: keyof Size): number =>
-  Math.max(size[side] - 2 * EDGE_DP[side], size[side] / 4);
+  Math.max(size[side] - 2 * EDGE_DP[side], size[side] * 0.45);
 
 export function cameraFitting(positions: readonly Position[], size: Size): Camera {
   const { west, south, east, north } = boundsOf(positions) ?? boundsOf(norway)!;
