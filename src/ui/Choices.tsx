@@ -4,6 +4,7 @@ import { Field, type FieldProps } from './Field';
 import { Icon, type Glyph } from './Icon';
 import { Across } from './Stack';
 import { Text } from './Text';
+import { useTextScale } from './textScale';
 import { box, colour, space } from './tokens';
 import { Touch } from './Touch';
 
@@ -28,6 +29,8 @@ interface Props<Value> extends FieldProps {
 
 /** One of a few, all in sight and each one tap away. */
 export function Choices<Value extends string | number>(props: Props<Value>): ReactElement {
+  // Large text needs the room more than an icon does.
+  const showIcons = useTextScale() < 1.5;
   return (
     <Field label={props.label} error={props.error}>
       <Across role="radiogroup" aria-label={props.label}>
@@ -43,7 +46,7 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
               pressedColour={chosen ? colour.ink : undefined}
               style={[styles.choice, props.list && styles.listed, chosen && styles.chosen]}
             >
-              {icon && <Icon glyph={icon} tone={chosen ? 'paper' : 'blue'} />}
+              {icon && showIcons && <Icon glyph={icon} tone={chosen ? 'paper' : 'blue'} />}
               <Text variant="strong" tone={chosen ? 'paper' : 'ink'}>
                 {label}
               </Text>

@@ -13,7 +13,7 @@ export function Text({ variant = 'body', tone = 'ink', style, ...rest }: Props):
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[type, { color: colour[tone], flexShrink: 1 }, style]}
+      style={[type, { color: colour[tone], flexShrink: 1, minWidth: 0 }, style]}
       {...rest}
     />
   );

@@ -31,7 +31,7 @@ export const checklistTexts = defineTexts(
     item: {
       line: 'Trasé med minst to punkter',
       water: 'Vannledning',
-      sewer: 'Spillvannsledning',
+      sewer: 'Spillvann',
       drain: 'Drensledning',
       cable: 'Kabel eller trekkerør',
       fall: 'Fall',

@@ -33,10 +33,9 @@ export const formTexts = defineTexts(
       materials: { concrete: 'Concrete', copper: 'Copper', castIron: 'Cast iron', fibre: 'Fibre' },
     },
     tie: {
-      hint: 'Measure from things that will still be there in five years. Two ties fix a point.',
+      hint: 'Measure from things that will stay, such as house corners. Two ties fix a point.',
       from: (number: number) => `Fixed point ${number}`,
       distance: (number: number) => `Distance ${number}`,
-      fromExample: 'Such as a house corner',
       add: 'Add tie',
       remove: (number: number) => `Remove tie ${number}`,
     },
@@ -95,10 +94,9 @@ export const formTexts = defineTexts(
       materials: { concrete: 'Betong', copper: 'Kobber', castIron: 'Støpejern', fibre: 'Fiber' },
     },
     tie: {
-      hint: 'Mål fra noe som står der om fem år også. To mål bestemmer et punkt.',
+      hint: 'Mål fra noe som blir stående, for eksempel hushjørner. To mål bestemmer et punkt.',
       from: (number) => `Fast punkt ${number}`,
       distance: (number) => `Avstand ${number}`,
-      fromExample: 'For eksempel et hushjørne',
       add: 'Legg til mål',
       remove: (number) => `Fjern mål ${number}`,
     },

@@ -9,6 +9,7 @@ import { layersOf, type TrenchRecords } from '@/trench/records';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { Tag } from '@/ui/Tag';
+import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { openPage } from '../shared/routes';
@@ -22,10 +23,11 @@ export function LayerList({ records }: { records: TrenchRecords }): ReactElement
   const t = useTexts(formTexts).layer;
   const { field } = useTexts(terms);
   const { entitled, record } = useRecording(records);
+  const textScale = useTextScale();
   const layers = layersOf(records);
   const rows = layers.map(({ id, material, thicknessCm, compaction, warningTape }, index) => (
     <View key={id} style={styles.layer}>
-      <View style={styles.words}>
+      <View style={[styles.words, { flexBasis: 200 * textScale }]}>
         <Row
           leading={<Tag label={String(index + 1)} />}
           title={material}
@@ -58,5 +60,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  words: { flexGrow: 1, flexBasis: 200 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

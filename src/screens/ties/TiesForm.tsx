@@ -79,7 +79,6 @@ export function TiesForm({
         <Stack key={index}>
           <TextField
             label={t.from(index + 1)}
-            placeholder={t.fromExample}
             suggestions={usedBefore.slice(-SUGGESTED)}
             {...field('from')}
           />
