@@ -21,6 +21,8 @@ export class World extends EventEmitter {
   readonly store = fakeIap(platform);
   /** What the user will choose in the next camera or picker. With nothing, they back out. */
   toGive?: NamedFile;
+  /** Set it, and the user stays in the next camera until the app is killed. */
+  camera?: 'staysOpen' | 'isOpen';
   shared: NamedFile[] = [];
 
   constructor() {

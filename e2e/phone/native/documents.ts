@@ -29,9 +29,11 @@ export function documentPicker(app: AppProcess) {
 /** expo-sharing's module. It takes only `file://`, and the other app sees the file's own name. */
 export function sharing(app: AppProcess) {
   return {
-    shareAsync: app.async((uri: string) => {
+    shareAsync: app.async((uri: string, { mimeType }) => {
       const file = fileURLToPath(uri);
-      app.world.shared.push({ name: path.basename(file), bytes: fs.readFileSync(file) });
+      // iOS adds the type's preferred extension, where the file has another.
+      const added = platform === 'ios' && mimeType === 'image/jpeg' ? '.jpeg' : '';
+      app.world.shared.push({ name: path.basename(file) + added, bytes: fs.readFileSync(file) });
     }),
   };
 }

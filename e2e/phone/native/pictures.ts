@@ -27,11 +27,18 @@ export function imagePicker(app: AppProcess) {
     }),
     launchCameraAsync: app.async(() => {
       if (platform === 'android') world.ask('camera');
-      if (world.permission('camera').granted) return pick(false);
-      throw nativeError('ERR_MISSING_CAMERA_PERMISSION', 'Missing camera permission');
+      if (!world.permission('camera').granted) {
+        throw nativeError('ERR_MISSING_CAMERA_PERMISSION', 'Missing camera permission');
+      }
+      if (!world.camera) return pick(false);
+      world.camera = 'isOpen';
+      return new Promise(() => {});
     }),
     launchImageLibraryAsync: app.async(() => pick(true)),
-    ...(platform === 'android' && { getPendingResultAsync: app.async(() => null) }),
+    // Android's camera is another app, which outlives this one and hands over its picture later.
+    ...(platform === 'android' && {
+      getPendingResultAsync: app.async(() => (world.camera && world.toGive ? pick(false) : null)),
+    }),
   };
 }
 
