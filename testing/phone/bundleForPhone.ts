@@ -6,7 +6,7 @@ import { exports as exported } from 'resolve.exports';
 
 /** Files that stand in for the phone's devices, or drive it. Only these may use Node. */
 const isHost = (file) =>
-  /^(testing|bench|e2e|node_modules\/(uuid|sharp|detect-libc))\//.test(
+  /^(testing|bench|e2e|node_modules\/(uuid|jpeg-js|sharp|detect-libc))\//.test(
     path.relative('.', file).replaceAll('\\', '/'),
   );
 
