@@ -13,7 +13,19 @@ export interface Strand {
   lanes: number[];
 }
 
+/** The usual case, and a quick one: pipes that run whole lines never change lane. */
+function wholeLineStrands(records: Tables): Strand[] {
+  return records.linearInstallations.map((installation, _, pipes) => {
+    const beside = pipes.filter(({ wholeLineId }) => wholeLineId === installation.wholeLineId);
+    const points = routeOf(records, installation);
+    const lane = beside.indexOf(installation) - (beside.length - 1) / 2;
+    return { installation, points, lanes: points.slice(1).map(() => lane) };
+  });
+}
+
 export function strandsOf(records: Tables): Strand[] {
+  if (records.linearInstallations.every((pipe) => pipe.wholeLineId))
+    return wholeLineStrands(records);
   const before = new Map<Point, Point | undefined>();
   for (const { line, path } of layoutOf(records).lines) {
     const end = line.ring ? path.length - 1 : path.length;

@@ -1,7 +1,7 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GpsStatus } from '@/device/location/gpsStatus';
 import { gpsTexts } from '@/i18n/texts/gps';
@@ -13,7 +13,7 @@ import { useTexts } from '@/ui/useTexts';
 /** Rounded up, so that it never promises more than the phone does, and 10.2 is not shown as 10. */
 export const accuracyText = (accuracyM: number): string => `±${Math.ceil(accuracyM)} m`;
 
-export function GpsBadge({ status }: { status: GpsStatus }): ReactElement {
+export const GpsBadge = memo(function GpsBadge({ status }: { status: GpsStatus }): ReactElement {
   const t = useTexts(gpsTexts);
   const hasFix = status.kind === 'fix';
   const accuracyM = hasFix ? status.fix.accuracyM : undefined;
@@ -36,7 +36,7 @@ export function GpsBadge({ status }: { status: GpsStatus }): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

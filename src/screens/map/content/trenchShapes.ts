@@ -39,7 +39,7 @@ function strandLines({ installation, points, lanes }: Strand): MapLine[] {
 
 function lineShapes(records: Tables, activeLineId: string | undefined): MapLine[] {
   const { lines } = layoutOf(records);
-  const pipes = records.linearInstallations.length ? strandsOf(records).flatMap(strandLines) : [];
+  const pipes = strandsOf(records).flatMap(strandLines);
   // The trench becomes a pale band that holds its pipes, so that their colours can be told apart.
   const bandDp = 2 * Math.max(0, ...pipes.map((pipe) => Math.abs(pipe.offsetDp!))) + PIPE_DP + 6;
   const [ink, widthDp] = pipes.length ? [colour.rule, bandDp] : [colour.ink, 4];
