@@ -9,11 +9,11 @@ export interface RunningApp {
   back(): void;
 }
 
+const start = globalThis.setTimeout;
+
 function endTimersOnKill(app: AppProcess): void {
-  const start = globalThis.setTimeout;
-  app.onKill(() => (globalThis.setTimeout = start));
   globalThis.setTimeout = ((...args: Parameters<typeof start>) => {
-    const timer = start(...args);
+    const timer = start(...args).unref();
     app.onKill(() => clearTimeout(timer));
     return timer;
   }) as typeof start;
