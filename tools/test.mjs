@@ -14,13 +14,19 @@ const webFolder = inProject('.cache/web');
 const lint = ['eslint', '.', '--max-warnings=0', '--cache', '--cache-location=.cache/eslint'];
 const types = ['tsc', '--noEmit', '--incremental', '--tsBuildInfoFile', '.cache/tsbuildinfo'];
 
+// Several tests use the tiler, and two must not install it at once.
+const tiler = ['tsx', '--eval', "require('./tools/basemap/gdal').gdal('ogrinfo', ['--version'])"];
+// Both runners would leave one core idle, which is half of a small machine.
+const vitest = ['vitest', 'run', '--maxWorkers=100%'];
+const jest = ['jest', '--maxWorkers=2'];
+
 /** Stages run in turn, and the steps of one stage side by side. */
 const stages = isQuick
-  ? [{ Types: types, 'Quick tests': ['vitest', 'run', '--exclude=**/*.slow.test.ts'] }]
+  ? [{ Types: types, 'Quick tests': [...vitest, '--exclude=**/*.slow.test.ts'] }]
   : [
-      { Lint: lint, Types: types },
-      { 'Core, and the phone builds': ['vitest', 'run'] },
-      { 'Screens on iOS and Android': ['jest'] },
+      { Lint: lint, Types: types, Tiler: tiler },
+      { 'Core, and the phone builds': vitest },
+      { 'Screens on iOS and Android': jest },
       { 'Browser build': ['node', 'tools/exportWeb.mjs', webFolder] },
       { 'Screens in Chromium': ['playwright', 'test'] },
     ];
