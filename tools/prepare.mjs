@@ -9,6 +9,6 @@ const isInCheckout = `${process.env.INIT_CWD}/`.startsWith(`${root}/`);
 if (isPacking || !isInCheckout) {
   ensureNode();
   ensurePackages();
-  // `npm pack` prints the package's name, and scripts expect nothing else there.
+  // The standard output is for what `npm pack` prints.
   run('node', ['tools/exportWeb.mjs'], { stdio: ['ignore', 2, 2] });
 }
