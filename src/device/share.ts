@@ -1,5 +1,6 @@
 import type { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 import { files } from './files';
 import { fileAt } from './nativeFile';
 
@@ -20,5 +21,8 @@ async function named(path: string, fileName: string): Promise<File> {
 
 /** Returns when the share sheet closes. No platform says whether the file was sent. */
 export async function shareFile(path: string, { fileName, mimeType }: ShareAs): Promise<void> {
-  await shareAsync((await named(path, fileName)).uri, { mimeType, dialogTitle: fileName });
+  const { uri } = await named(path, fileName);
+  // Given a type, iOS adds its own extension to the name: "x.jpg.jpeg".
+  const type = Platform.OS === 'android' ? { mimeType } : {};
+  await shareAsync(uri, { ...type, dialogTitle: fileName });
 }

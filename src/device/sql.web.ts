@@ -46,6 +46,8 @@ async function open(): Promise<Sql> {
   // Without this the browser may clear the trenches to make room. Firefox asks the user: don't wait.
   void navigator.storage.persist();
   const sql = sqlOn(await openWhenFree(Date.now() + HANDOVER_MS));
+  // A commit then flushes one file once. With no shared memory, the lock must come before any read.
+  await sql.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
   return {
     ...sql,
     exec: (script) => sql.exec(script).catch(nameShortWrite),

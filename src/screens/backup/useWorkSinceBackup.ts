@@ -1,10 +1,13 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { hasWorkSinceBackup, lastBackupPreference } from '@/actions/lastBackup';
 import { useCore, useCoreState, usePreference } from '../shared/useCore';
 
 export function useWorkSinceBackup(): { lastBackupAt: string | undefined; hasWork: boolean } {
   const core = useCore();
-  const revision = useCoreState((state) => state.revision);
+  // Beneath the map, every point would otherwise cost a query here.
+  const isFocused = useIsFocused();
+  const revision = useCoreState((state) => (isFocused ? state.revision : undefined));
   const lastBackupAt = usePreference(lastBackupPreference);
   const [hasWork, setHasWork] = useState(false);
   useEffect(() => {
