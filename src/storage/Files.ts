@@ -1,6 +1,7 @@
 /** Bytes that can be read by range, without holding them all. */
 export interface ByteSource {
   size: number;
+  /** The bytes are the caller's own, to keep or to release. */
   read(offset: number, length: number): Promise<Uint8Array>;
   close(): Promise<void>;
 }

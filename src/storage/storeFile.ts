@@ -9,7 +9,7 @@ export const CHECKSUM_CHUNK_BYTES = 1 << 18;
 export function sourceOf(bytes: Uint8Array): ByteSource {
   return {
     size: bytes.length,
-    read: async (offset, length) => bytes.subarray(offset, offset + length),
+    read: async (offset, length) => new Uint8Array(bytes.subarray(offset, offset + length)),
     close: async () => undefined,
   };
 }

@@ -3,6 +3,7 @@ import type { Pause } from '@/drawing/Pause';
 import type { Box, Face, Shape } from '@/drawing/shapes';
 import type { Assets } from '@/storage/Assets';
 import type { ByteSink } from '@/storage/Files';
+import { release } from '@/storage/release';
 import { pageContent } from './pageContent';
 import { loadFont, Typeface, type EmbeddedFont, type Typefaces } from './Typeface';
 
@@ -43,15 +44,6 @@ interface Kit extends PDFKit.PDFDocument {
 /** Smaller chunks are joined before they are written: each write is a call into the platform. */
 const WRITE_BYTES = 1 << 16;
 const utf8 = new TextEncoder();
-
-/** Frees a buffer now. A browser's engine would let some 60 MB of spent photos pile up first. */
-function release({ buffer }: Uint8Array): void {
-  try {
-    (buffer as ArrayBuffer).transfer(0);
-  } catch {
-    // An engine may lack `transfer`, or refuse it for native memory. Its collector then does this.
-  }
-}
 
 /** Writes a PDF to a sink as it is made, and so never holds more than one photo. */
 export class PdfFile {
