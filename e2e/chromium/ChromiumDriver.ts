@@ -95,6 +95,8 @@ export class ChromiumDriver implements Driver {
   }
 
   async dragMap([x, y]: Xy) {
+    // Otherwise the map glides on after the drag.
+    await this.page.emulateMedia({ reducedMotion: 'reduce' });
     const canvas = this.page.getByTestId('map').last().locator('canvas');
     const { width, height } = (await canvas.boundingBox())!;
     const at = (dx: number, dy: number) => ({ x: width / 3 + dx, y: height / 2 + dy });
