@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
 import { memo, useMemo, useState, type CSSProperties, type ReactElement } from 'react';
 import type { Xy } from '@/drawing/shapes';
 import { screenOf } from '../camera';
@@ -19,11 +20,20 @@ const placedAt = ([x, y]: Xy): CSSProperties => ({
 });
 
 const grip: CSSProperties = {
+  zIndex: 2,
   padding: 10,
   cursor: 'grab',
   pointerEvents: 'auto',
   touchAction: 'none',
 };
+
+const Fixed = memo(function Fixed({ point, at }: { point: Marker; at: Xy }): ReactElement {
+  return (
+    <div style={{ ...placedAt(at), zIndex: point.selected ? 2 : point.symbol ? 1 : 0 }}>
+      <SameMarker point={point} />
+    </div>
+  );
+}, isEqual);
 
 interface DraggableProps {
   point: Marker;
@@ -70,7 +80,8 @@ export function DomOverlay(props: SurfaceProps): ReactElement {
           <PhoneMarker />
         </div>
       )}
-      {[...props.markers].reverse().map((point) =>
+      {/* In an order that holds still: a marker that changes place makes the browser lay all out anew. */}
+      {sortBy(props.markers, 'id').map((point) =>
         point.draggable ? (
           <Draggable
             key={point.id}
@@ -80,9 +91,7 @@ export function DomOverlay(props: SurfaceProps): ReactElement {
             onTap={() => props.onTap(point.position)}
           />
         ) : (
-          <div key={point.id} style={placedAt(toXy(point.position))}>
-            <SameMarker point={point} />
-          </div>
+          <Fixed key={point.id} point={point} at={toXy(point.position)} />
         ),
       )}
     </>
