@@ -12,7 +12,7 @@ import { mainLineEnd } from '@/trench/edits/points';
 import { planeAt } from '@/trench/geometry';
 import { placeByDistances, placeByTurn, rectangleCorners } from '@/trench/tape';
 
-export const lillehammer = { lat: 61.1203, lon: 10.4712 };
+const lillehammer = { lat: 61.1203, lon: 10.4712 };
 
 async function begin(core, details, origin, headingDeg = 90) {
   const created = await createTrench(core, details);

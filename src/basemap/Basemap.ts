@@ -12,7 +12,6 @@ export const lineLayers = [
 ] as const;
 
 /** In drawing order, bottom first. Land is the bare ground beneath them. */
-export const basemapLayers = [...areaLayers, ...lineLayers];
 
 export type AreaLayer = (typeof areaLayers)[number];
 export type LineLayer = (typeof lineLayers)[number];

@@ -28,7 +28,7 @@ export function linearPaint(type: LinearInstallation['type'], strokeWidth: numbe
 }
 
 /** A symbol is centred on 0,0 and reaches this far. */
-export const SYMBOL_RADIUS = 10;
+const SYMBOL_RADIUS = 10;
 
 export interface PointSymbol {
   /** Filled white and stroked in ink. */

@@ -1,9 +1,6 @@
-import { planeAt } from '@/trench/geometry';
 import { layoutOf, routeOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
-import type { LinearInstallation, Point, Position } from '@/trench/schema';
-import { offsetLine } from './offsetLine';
-import type { Xy } from './shapes';
+import type { LinearInstallation, Point } from '@/trench/schema';
 
 /** A linear installation's way along the trench, beside the others that share it. */
 export interface Strand {
@@ -50,16 +47,4 @@ export function strandsOf(records: Tables): Strand[] {
     points,
     lanes: stretches.map(({ key, place, side }) => side * (place - (sharing.get(key)! - 1) / 2)),
   }));
-}
-
-/** The strand on the ground, with `spacingM` between lanes. */
-export function strandPositions({ points, lanes }: Strand, spacingM: number): Position[] {
-  if (!points[0]) return [];
-  const plane = planeAt(points[0]);
-  const centre = points.map((point): Xy => {
-    const { eastM, northM } = plane.toOffset(point);
-    return [eastM, -northM];
-  });
-  const offsets = lanes.map((lane) => lane * spacingM);
-  return offsetLine(centre, offsets).map(([x, y]) => plane.toPosition({ eastM: x, northM: -y }));
 }
