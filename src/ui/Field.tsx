@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { controlTexts } from '@/i18n/texts/controls';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 import { useTexts } from './useTexts';
 
 export interface FieldProps {
@@ -14,6 +15,7 @@ export interface FieldProps {
 /** A control with its label above and its error below. */
 export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
   const t = useTexts(controlTexts);
+  useAnnouncement(props.error && `${props.label}: ${props.error}`);
   return (
     <Stack gap="xs">
       <Text variant="label" tone="pencil">

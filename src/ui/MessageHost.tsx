@@ -1,13 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useId, type ReactElement } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { controlTexts } from '@/i18n/texts/controls';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { useMessages } from './messages';
-import { Overlay } from './Overlay';
+import { SuddenOverlay } from './Overlay';
 import { Panel } from './Panel';
 import { Scroll } from './Scroll';
 import { Heading, Text } from './Text';
@@ -24,30 +24,25 @@ function QuestionPanel(): ReactElement | null {
     holdTaps();
     question.answer(agreed);
   };
-  const panel = (
-    <Panel>
-      <Scroll contentContainerStyle={styles.question}>
-        <View role="alert" style={styles.words}>
-          <Heading>{title}</Heading>
-          {!!text && <Text>{text}</Text>}
-        </View>
-        {!!confirmLabel && (
-          <Button
-            kind={question.danger ? 'danger' : 'main'}
-            label={confirmLabel}
-            onPress={answer(true)}
-          />
-        )}
-        <Button label={cancelLabel} onPress={answer(false)} />
-      </Scroll>
-    </Panel>
-  );
-  // iOS cannot present the camera or the share sheet while a modal is on its way out.
-  if (Platform.OS === 'ios') return panel;
   return (
-    <Overlay label={title} onClose={answer(false)}>
-      {panel}
-    </Overlay>
+    <SuddenOverlay label={title} onClose={answer(false)}>
+      <Panel>
+        <Scroll contentContainerStyle={styles.question}>
+          <View role="alert" style={styles.words}>
+            <Heading>{title}</Heading>
+            {!!text && <Text>{text}</Text>}
+          </View>
+          {!!confirmLabel && (
+            <Button
+              kind={question.danger ? 'danger' : 'main'}
+              label={confirmLabel}
+              onPress={answer(true)}
+            />
+          )}
+          <Button label={cancelLabel} onPress={answer(false)} />
+        </Scroll>
+      </Panel>
+    </SuddenOverlay>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal } from 'react-native';
+import { Modal, Platform } from 'react-native';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   label: string;
@@ -22,3 +23,14 @@ export function Overlay({ label, onClose, children }: Props): ReactElement {
     </Modal>
   );
 }
+
+function InPlace({ label, children }: Props): ReactNode {
+  useAnnouncement(label);
+  return children;
+}
+
+/**
+ * An overlay for a panel that may come at any moment. Mount it over a whole screen. iOS drops a
+ * modal that is asked for while the camera is leaving, and the camera if a modal is.
+ */
+export const SuddenOverlay = Platform.OS === 'ios' ? InPlace : Overlay;

@@ -1,10 +1,10 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
 import { IconButton } from './Button';
 import { MessageHost } from './MessageHost';
-import { Overlay } from './Overlay';
+import { Overlay, SuddenOverlay } from './Overlay';
 import { Panel } from './Panel';
 import { Scroll } from './Scroll';
 import { Heading } from './Text';
@@ -17,14 +17,18 @@ interface Props {
   footer?: ReactNode;
   /** Gives a list that scrolls by itself a height, instead of scrolling the children. */
   list?: boolean;
+  /** Opened by no tap, from the app's root. */
+  sudden?: boolean;
   children: ReactNode;
 }
 
 /** A modal sheet from the bottom, open while it is mounted. */
-export function Sheet({ title, onClose, footer, list, children }: Props): ReactElement {
+export function Sheet({ title, onClose, footer, list, sudden, children }: Props): ReactElement {
   const t = useTexts(controlTexts);
+  const Frame = sudden ? SuddenOverlay : Overlay;
+  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Frame label={title} onClose={onClose}>
       <Panel>
         <View style={styles.header}>
           <Heading style={styles.title}>{title}</Heading>
@@ -37,8 +41,9 @@ export function Sheet({ title, onClose, footer, list, children }: Props): ReactE
         )}
         {!!footer && <View style={styles.content}>{footer}</View>}
       </Panel>
-      <MessageHost />
-    </Overlay>
+      {/* A modal covers the app's own host. */}
+      {Frame === Overlay && <MessageHost />}
+    </Frame>
   );
 }
 

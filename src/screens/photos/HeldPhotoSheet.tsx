@@ -40,7 +40,7 @@ export function HeldPhotoSheet({ photos, trenchName, children, ...sheet }: Props
   }
 
   return (
-    <Sheet {...sheet} onClose={() => putOff(ids)}>
+    <Sheet sudden {...sheet} onClose={() => putOff(ids)}>
       <View style={styles.summary}>
         {shown && (
           <View style={styles.picture}>
