@@ -1,7 +1,7 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { controlTexts } from '@/i18n/texts/controls';
 import { IconButton } from './Button';
 import { Scroll } from './Scroll';
@@ -59,9 +59,11 @@ export function Pane(props: PaneProps): ReactElement {
 
 /** `beside` is a narrow pane to the left, for a tablet. */
 export function Screen({ beside, ...pane }: PaneProps & { beside?: ReactNode }): ReactElement {
+  // The keyboard covers the home bar, whose room the safe area keeps all the same.
+  const { bottom } = useSafeAreaInsets();
   return (
     // Android draws edge to edge, so there too the keyboard does not resize the window.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
       <SafeAreaView role="main" style={styles.panes}>
         {!!beside && <View style={styles.beside}>{beside}</View>}
         <Pane {...pane} />
