@@ -1,5 +1,7 @@
+import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { controlTexts } from '@/i18n/texts/controls';
+import { useBackButton } from '@/ui/useBackButton';
 import { useTexts } from '@/ui/useTexts';
 import { AddPointButton } from '../controls/AddPointButton';
 import { Dock } from '../controls/Dock';
@@ -18,6 +20,7 @@ interface Props {
 /** The sheet of a point or an area. The next point is still one tap away. */
 export function SheetDock({ editor, roomy, ...dock }: Props): ReactElement {
   const close = { label: useTexts(controlTexts).close, onPress: () => editor.select(undefined) };
+  useBackButton(useIsFocused(), close.onPress);
   const footer = (
     <>
       {roomy && <Toolbar editor={editor} />}
