@@ -1,5 +1,6 @@
 import type { Position } from '@/trench/schema';
 
+/** In drawing order, bottom first. Land is the bare ground beneath them. */
 export const areaLayers = ['builtUp', 'water', 'building'] as const;
 export const lineLayers = [
   'shore',
@@ -10,8 +11,6 @@ export const lineLayers = [
   'road',
   'mainRoad',
 ] as const;
-
-/** In drawing order, bottom first. Land is the bare ground beneath them. */
 
 export type AreaLayer = (typeof areaLayers)[number];
 export type LineLayer = (typeof lineLayers)[number];
