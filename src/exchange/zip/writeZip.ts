@@ -66,6 +66,7 @@ export function writeZip(
         await source.close();
       }
     }
-    await zip.close();
+    // The list of entries is long enough to freeze the screen when there are thousands.
+    await zip.close(undefined, { onprogress: report });
   });
 }

@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { trenchTexts } from '@/i18n/texts/trenches';
+import type { TrenchSummary } from '@/storage/trenchList';
 import type { Position } from '@/trench/schema';
 import { IconButton } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
@@ -31,6 +32,18 @@ export function TrenchList({ selectedId, onOpen }: Props): ReactElement | null {
   const [order, setOrder] = useState<'lastEdited' | 'locating' | Position>('lastEdited');
   const near = typeof order === 'string' ? undefined : order;
   const { summaries, loadMore } = useTrenchList({ search, near });
+  // While it stays the same, a keystroke in the search does not redraw the rows.
+  const row = useCallback(
+    ({ item }: { item: TrenchSummary }) => (
+      <TrenchRow
+        summary={item}
+        from={near}
+        selected={item.trench.id === selectedId}
+        onPress={() => onOpen(item.trench.id)}
+      />
+    ),
+    [near, selectedId, onOpen],
+  );
   if (!summaries) return null;
 
   const notices = (
@@ -75,14 +88,7 @@ export function TrenchList({ selectedId, onOpen }: Props): ReactElement | null {
       onEndReached={loadMore}
       ListHeaderComponent={header}
       ListEmptyComponent={<Empty icon={SearchX} title={t.noMatch} text={t.noMatchHint} />}
-      renderItem={({ item }) => (
-        <TrenchRow
-          summary={item}
-          from={near}
-          selected={item.trench.id === selectedId}
-          onPress={() => onOpen(item.trench.id)}
-        />
-      )}
+      renderItem={row}
     />
   );
 }
