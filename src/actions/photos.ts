@@ -54,9 +54,12 @@ export async function addPhoto(
   return storePhoto(core, trenchId, pointId, await cleanPhoto(core, picked));
 }
 
-/** Changes the caption, or moves the photo to another point. */
+/** Changes the caption or the time, or moves the photo to another point. */
 export const editPhoto = saving(
   'photos',
-  (records, input: Pick<Photo, 'id' | 'pointId' | 'caption'>, stamp) =>
-    putRow(records, 'photos', { ...rowById(records, 'photos', input.id), ...input }, stamp),
+  (
+    records,
+    input: Pick<Photo, 'id' | 'pointId' | 'caption'> & Partial<Pick<Photo, 'takenAt'>>,
+    stamp,
+  ) => putRow(records, 'photos', { ...rowById(records, 'photos', input.id), ...input }, stamp),
 );

@@ -9,6 +9,7 @@ import {
   type Placement,
   type Slot,
 } from '@/trench/edits/points';
+import { withPointRetaped } from '@/trench/edits/retape';
 import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point, Position, Tie } from '@/trench/schema';
@@ -37,6 +38,18 @@ export function movePoint(
   return editTrench(core, trenchId, {
     apply: (records, stamp) => withPointMoved(records, pointId, to, stamp),
     name: (after) => say(stepTexts, (t) => t.move(pointName(after, pointId))),
+  });
+}
+
+export function retapePoint(
+  core: Core,
+  trenchId: string,
+  pointId: string,
+  placement: Placement,
+): Promise<TrenchRecords> {
+  return editTrench(core, trenchId, {
+    apply: (records, stamp) => withPointRetaped(records, pointId, placement, stamp),
+    name: (after) => say(stepTexts, (t) => t.edit(pointName(after, pointId))),
   });
 }
 

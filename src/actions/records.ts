@@ -1,5 +1,6 @@
 import { say, type Words } from '@/i18n/language';
 import { stepTexts } from '@/i18n/texts/steps';
+import { withArea, withCornerEdited, type CornerEdit } from '@/trench/edits/areas';
 import { withLayer, withLayerMoved, type LayerInput } from '@/trench/edits/backfill';
 import { without } from '@/trench/edits/deletion';
 import { withLinearInstallation } from '@/trench/edits/installations';
@@ -25,7 +26,7 @@ export function saving<T extends Exclude<Table, 'points'>, I extends { id?: stri
     });
 }
 
-export const saveArea = saving('areas');
+export const saveArea = saving('areas', withArea);
 export const savePointInstallation = saving('pointInstallations');
 export const saveLinearInstallation = saving('linearInstallations', withLinearInstallation);
 export const saveLayer = saving<'backfillLayers', LayerInput>('backfillLayers', withLayer);
@@ -38,6 +39,15 @@ export const saveDepth = saving('depths', (records, input: Input<'depths'>, stam
 export const renameLine = saving('lines', (records, input: { id: string; label: string }, stamp) =>
   putRow(records, 'lines', { ...rowById(records, 'lines', input.id), ...input }, stamp),
 );
+
+export function editCorner(core: Core, trenchId: string, edit: CornerEdit): Promise<TrenchRecords> {
+  const verb = ({ move: 'move', addAfter: 'add', remove: 'delete' } as const)[edit.kind];
+  return editTrench(core, trenchId, {
+    isDeletion: edit.kind === 'remove',
+    apply: (records) => withCornerEdited(records, edit),
+    name: () => say(stepTexts, (t) => t[verb](t.noun.corner)),
+  });
+}
 
 export function moveLayer(
   core: Core,

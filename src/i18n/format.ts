@@ -18,7 +18,7 @@ export function formatTaped(metres: number, language: Language): string {
 }
 
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
-const months = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
+export const months = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
 
 /** In the device's time zone: "6 Jan 2027" or "06.01.2027". */
 export function formatDate(isoTime: string, language: Language): string {

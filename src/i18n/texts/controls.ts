@@ -7,14 +7,12 @@ export const controlTexts = defineTexts(
     close: 'Close',
     cancel: 'Cancel',
     save: 'Save',
-    edit: 'Edit',
     delete: 'Delete',
     done: 'Done',
     saved: 'Saved',
     deleted: 'Deleted',
     undo: 'Undo',
     optional: 'optional',
-    moreDetails: 'More details',
     previousPoint: 'Previous point',
     nextPoint: 'Next point',
     choosePoint: 'Choose a point',
@@ -24,6 +22,10 @@ export const controlTexts = defineTexts(
     reopensOnDelete: 'The trench is closed, and will be reopened.',
     deleteQuestion: (what: string) => `Delete ${what}?`,
     thisDeletes: (what: string) => `This deletes ${what}.`,
+    depthsLosePipe: (count: number) =>
+      count === 1
+        ? '1 depth is kept, but no longer says which installation it was measured to.'
+        : `${count} depths are kept, but no longer say which installation they were measured to.`,
     discardQuestion: 'Throw away what you have typed?',
     discard: 'Throw away',
     keepTyping: 'Keep it',
@@ -42,14 +44,12 @@ export const controlTexts = defineTexts(
     close: 'Lukk',
     cancel: 'Avbryt',
     save: 'Lagre',
-    edit: 'Endre',
     delete: 'Slett',
     done: 'Ferdig',
     saved: 'Lagret',
     deleted: 'Slettet',
     undo: 'Angre',
     optional: 'valgfritt',
-    moreDetails: 'Flere opplysninger',
     previousPoint: 'Forrige punkt',
     nextPoint: 'Neste punkt',
     choosePoint: 'Velg et punkt',
@@ -59,6 +59,10 @@ export const controlTexts = defineTexts(
     reopensOnDelete: 'Grøfta er lukket og blir åpnet igjen.',
     deleteQuestion: (what) => `Slette ${what}?`,
     thisDeletes: (what) => `Dette sletter ${what}.`,
+    depthsLosePipe: (count) =>
+      count === 1
+        ? '1 dybde beholdes, men viser ikke lenger hvilken ledning den ble målt til.'
+        : `${count} dybder beholdes, men viser ikke lenger hvilken ledning de ble målt til.`,
     discardQuestion: 'Forkaste det du har skrevet?',
     discard: 'Forkast',
     keepTyping: 'Behold',

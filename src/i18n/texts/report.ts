@@ -124,7 +124,7 @@ export const reportTexts = defineTexts(
     east: 'Øst',
     unknown: 'Ukjent',
     recorded: 'Registrert',
-    photoMissing: 'Bildefila mangler.',
+    photoMissing: 'Bildefilen mangler.',
     attachmentsNote: 'Disse ligger sammen med grøfta i appen, og er ikke en del av denne PDF-en.',
     format: 'Format',
     embedded: 'Dataene er lagt ved denne PDF-en som regneark (CSV) og kartfil (GeoJSON).',

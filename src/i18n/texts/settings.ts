@@ -21,8 +21,8 @@ export const settingsTexts = defineTexts(
     languages: { system: 'Følg telefonen', en: 'English', nb: 'Norsk' },
     units: 'Måleenheter',
     metric: 'Metriske: mm, cm og m',
-    firm: 'Ditt firma',
-    firmHint: 'Legges inn i hver nye grøft, og derfra i rapporten. Lagres mens du skriver.',
+    firm: 'Firmaet ditt',
+    firmHint: 'Legges inn i hver ny grøft, og derfra i rapporten. Lagres mens du skriver.',
     about: 'Om appen',
     version: (version) => `Versjon ${version}`,
     recordsOnly:

@@ -67,7 +67,7 @@ export const subscriptionTexts = defineTexts(
       'Butikkontoen din belastes når du bekrefter, eller når prøveperioden er over. Abonnementet fornyes til samme pris hvis du ikke sier det opp i butikkontoen senest 24 timer før perioden utløper.',
     terms: 'Bruksvilkår',
     privacy: 'Personvernerklæring',
-    askingStore: 'Henter priser fra butikken…',
+    askingStore: 'Henter priser fra butikken …',
     unreachable: 'Butikken svarte ikke. Koble til internett og prøv igjen.',
     pending:
       'Butikken venter på betaling eller samtykke. Du kan registrere så snart kjøpet har gått gjennom.',

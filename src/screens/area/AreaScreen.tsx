@@ -1,37 +1,52 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 import { saveArea } from '@/actions/records';
+import { formatNumber } from '@/i18n/format';
 import { editorTexts } from '@/i18n/texts/editor';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { tapeTexts } from '@/i18n/texts/tape';
 import { terms } from '@/i18n/texts/terms';
 import { areaName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
-import { areaSchema, type Area } from '@/trench/schema';
+import { areaSchema, tapeDistanceSchema, type Area } from '@/trench/schema';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
-import { useLanguage, useTexts } from '@/ui/useTexts';
+import { useLanguage } from '@/ui/useTexts';
 import { FormScreen } from '../shared/FormScreen';
-import { Gone } from '../shared/Gone';
+import { RecordGone } from '../shared/RecordGone';
 import { trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { typedText } from '../shared/typed';
+import { typedNumber, typedText } from '../shared/typed';
 import { useCore } from '../shared/useCore';
-import { useDraftForm } from '../shared/useDraftForm';
+import { draftOf, useDraftForm } from '../shared/useDraftForm';
+import { useSubject } from '../shared/useSubject';
 
 const { kind, label, note } = areaSchema.shape;
-const schema = z.object({ kind, label: typedText(label.default('')), note: typedText(note) });
+const plainSchema = z.object({ kind, label: typedText(label.default('')), note: typedText(note) });
+const length = typedNumber(tapeDistanceSchema.min(0.01));
+const tapedSchema = plainSchema
+  .extend({ wallM: length, depthM: length })
+  .transform(({ wallM, depthM, ...rest }) => ({ ...rest, taped: { wallM, depthM } }));
 
 function AreaForm({ records, area }: { records: TrenchRecords; area: Area }): ReactElement {
-  const { id, trenchId } = area;
+  const { id, trenchId, taped } = area;
   const core = useCore();
   const language = useLanguage();
   const { field, areaKind } = terms[language];
   const title = editorTexts[language].editArea;
+  const t = tapeTexts[language];
+  const [wallM, depthM] = [taped?.wallM, taped?.depthM].map((m = 0) => formatNumber(m, language));
+  const schema: z.ZodType<Pick<Area, 'kind' | 'label' | 'note' | 'taped'>> = taped
+    ? tapedSchema
+    : plainSchema;
   const form = useDraftForm({
-    owner: trenchId,
-    name: `area/${id}`,
-    place: { path: trenchPath(trenchId, 'area', { record: id }), title },
-    initial: { kind: area.kind, label: area.label, note: area.note ?? '' },
+    ...draftOf(records.trench, title, 'area', { record: id }),
+    initial: {
+      kind: area.kind,
+      label: area.label,
+      note: area.note ?? '',
+      wallM: wallM!,
+      depthM: depthM!,
+    },
     schema,
   });
   return (
@@ -45,13 +60,25 @@ function AreaForm({ records, area }: { records: TrenchRecords; area: Area }): Re
     >
       <TextField label={field.name} {...form.field('label')} />
       <Choices label={field.kind} choices={choicesOf(areaKind)} {...form.field('kind')} />
+      {taped && (
+        <>
+          <TextField keypad="decimal" unit="m" label={t.wall} {...form.field('wallM')} />
+          <TextField
+            keypad="decimal"
+            unit="m"
+            label={t.houseDepth}
+            hint={t.resizeHint}
+            {...form.field('depthM')}
+          />
+        </>
+      )}
       <TextField label={field.note} keypad="note" {...form.field('note')} />
     </FormScreen>
   );
 }
 
-export function AreaScreen({ records, params }: TrenchScreenProps): ReactElement {
-  const t = useTexts(refusalTexts);
-  const area = records.areas.find(({ id }) => id === params.record);
-  return area ? <AreaForm records={records} area={area} /> : <Gone message={t.recordGone} />;
+export function AreaScreen(props: TrenchScreenProps): ReactElement {
+  const { records } = props;
+  const area = useSubject(props, records.areas).record;
+  return area ? <AreaForm records={records} area={area} /> : <RecordGone {...props} />;
 }

@@ -3,16 +3,16 @@ import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
 import { editAttachment } from '@/actions/attachments';
 import { attachmentTexts } from '@/i18n/texts/attachments';
-import { refusalTexts } from '@/i18n/texts/refusals';
+
 import { terms } from '@/i18n/texts/terms';
 import type { TrenchRecords } from '@/trench/records';
 import { attachmentSchema, type Attachment } from '@/trench/schema';
 import { Button } from '@/ui/Button';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
-import { useLanguage, useTexts } from '@/ui/useTexts';
+import { useLanguage } from '@/ui/useTexts';
 import { FormScreen } from '../shared/FormScreen';
-import { Gone } from '../shared/Gone';
+import { RecordGone } from '../shared/RecordGone';
 import { trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { typedText } from '../shared/typed';
@@ -67,9 +67,8 @@ function AttachmentForm(props: { records: TrenchRecords; attachment: Attachment 
 }
 
 export function AttachmentScreen(props: TrenchScreenProps): ReactElement {
-  const { recordGone } = useTexts(refusalTexts);
   const { records } = props;
   const attachment = useSubject(props, records.attachments).record;
-  if (!attachment) return <Gone message={recordGone} />;
+  if (!attachment) return <RecordGone {...props} />;
   return <AttachmentForm key={attachment.id} records={records} attachment={attachment} />;
 }

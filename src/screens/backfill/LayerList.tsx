@@ -60,5 +60,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xs,
   },
-  words: { flexGrow: 1, flexShrink: 1 },
+  // Yoga ignores the basis of a row's only child that can both grow and shrink.
+  words: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import * as z from 'zod';
 import { saveLayer } from '@/actions/records';
 import { formTexts } from '@/i18n/texts/forms';
-import { refusalTexts } from '@/i18n/texts/refusals';
+
 import { terms } from '@/i18n/texts/terms';
 import { layersOf, type TrenchRecords } from '@/trench/records';
 import { backfillLayerSchema } from '@/trench/schema';
@@ -10,7 +10,7 @@ import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { FormScreen } from '../shared/FormScreen';
-import { Gone } from '../shared/Gone';
+import { RecordGone } from '../shared/RecordGone';
 import { trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { typedNumber, typedText } from '../shared/typed';
@@ -55,7 +55,7 @@ export function LayerScreen(props: TrenchScreenProps): ReactElement {
     return saved;
   }
 
-  if (gone) return <Gone message={refusalTexts[language].recordGone} />;
+  if (gone) return <RecordGone {...props} />;
   return (
     <FormScreen
       title={title}

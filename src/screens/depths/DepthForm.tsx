@@ -56,6 +56,7 @@ export function DepthForm({ records, depth, pointId }: Props): ReactElement {
       measuredFrom: depth ? (depth.measuredFrom ?? '') : (habit?.measuredFrom ?? 'ground'),
       note: depth?.note ?? '',
     },
+    pinned: depth ? [] : ['reference', 'measuredFrom'],
   });
   const { values } = form;
   const name = pointName(records, values.pointId);

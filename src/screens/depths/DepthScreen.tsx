@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { refusalTexts } from '@/i18n/texts/refusals';
+
 import { terms } from '@/i18n/texts/terms';
 import { useLanguage } from '@/ui/useTexts';
-import { Gone } from '../shared/Gone';
+import { RecordGone } from '../shared/RecordGone';
 import { NeedsPoint } from '../shared/NeedsPoint';
 import { SectionScreen } from '../shared/SectionScreen';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
@@ -14,7 +14,7 @@ export function DepthScreen(props: TrenchScreenProps): ReactElement {
   const language = useLanguage();
   const { record, point, gone } = useSubject(props, records.depths);
   const pointId = record?.pointId ?? point?.id;
-  if (gone) return <Gone message={refusalTexts[language].recordGone} />;
+  if (gone) return <RecordGone {...props} />;
   if (pointId) return <DepthForm records={records} depth={record} pointId={pointId} />;
   return (
     <SectionScreen trench={records.trench} title={terms[language].field.depth}>

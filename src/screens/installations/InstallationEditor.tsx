@@ -37,7 +37,7 @@ export function InstallationEditor({ records, params, edited, initial }: Props):
     ...draftOf(trench, field.installation, 'installation', edited ? { record: edited.id } : params),
     schema: installationForm,
     initial,
-    pinned: edited ? [] : ['pointId'],
+    pinned: edited ? [] : ['pointId', 'fromPointId', 'toPointId'],
   });
   const linear = form.values.shape === 'linear';
   const product = linear ? form.values.type : form.values.kind;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { refusalTexts } from '@/i18n/texts/refusals';
+
 import type { Language } from '@/i18n/language';
 import { laidLine, layoutOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
 import { linearInstallationSchema, pointInstallationSchema, type Point } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
-import { Gone } from '../shared/Gone';
+import { RecordGone } from '../shared/RecordGone';
 import type { PageParams } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { useSubject } from '../shared/useSubject';
@@ -37,7 +37,7 @@ export function InstallationScreen(props: TrenchScreenProps): ReactElement {
   const language = useLanguage();
   const all = [...records.linearInstallations, ...records.pointInstallations];
   const { record, point, gone } = useSubject(props, all);
-  if (gone) return <Gone message={refusalTexts[language].recordGone} />;
+  if (gone) return <RecordGone {...props} />;
   const initial = record
     ? installationValues('type' in record ? 'linear' : 'point', record, language)
     : blankValues(records, params, point, language);

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
+import type { Language } from '@/i18n/language';
 import { formTexts } from '@/i18n/texts/forms';
 import { terms } from '@/i18n/texts/terms';
 import { layoutOf, routeOf } from '@/trench/layout';
@@ -22,6 +23,13 @@ const fallUnits = { percent: '%', permille: '‰', ratio: '1:n' };
 interface Props {
   records: TrenchRecords;
   form: DraftForm<InstallationValues, unknown>;
+}
+
+/** Round a ring there are two ways between two points, so the one taken is spelled out. */
+function describeRoute({ records, form }: Props, language: Language): string | undefined {
+  const names = routeOf(records, form.values).map(({ name }) => name);
+  if (names.length > 6) names.splice(3, names.length - 5, '…');
+  return names.length > 2 ? formTexts[language].installation.route(names.join(' – ')) : undefined;
 }
 
 function Changes({ records, form }: Props): ReactElement | null {
@@ -86,7 +94,12 @@ export function LinearFields({ records, form }: Props): ReactElement {
       {form.values.extent === BETWEEN && (
         <>
           <PointPicker label={field.fromPoint} records={records} {...form.field('fromPointId')} />
-          <PointPicker label={field.toPoint} records={records} {...form.field('toPointId')} />
+          <PointPicker
+            label={field.toPoint}
+            hint={describeRoute({ records, form }, language)}
+            records={records}
+            {...form.field('toPointId')}
+          />
         </>
       )}
       <Changes records={records} form={form} />

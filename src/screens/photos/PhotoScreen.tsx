@@ -4,25 +4,25 @@ import { StyleSheet, View } from 'react-native';
 import * as z from 'zod';
 import { editPhoto } from '@/actions/photos';
 import { formatDateTime } from '@/i18n/format';
+import { parseDateTime } from '@/i18n/parseDateTime';
 import { photoTexts } from '@/i18n/texts/photos';
-import { refusalTexts } from '@/i18n/texts/refusals';
+
 import { terms } from '@/i18n/texts/terms';
 import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import { photoSchema, type Photo } from '@/trench/schema';
 import { Icon } from '@/ui/Icon';
-import { Stack } from '@/ui/Stack';
-import { Text } from '@/ui/Text';
+
 import { TextField } from '@/ui/TextField';
 import { box, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
-import { useLanguage, useTexts } from '@/ui/useTexts';
+import { useLanguage } from '@/ui/useTexts';
 import { FormScreen } from '../shared/FormScreen';
-import { Gone } from '../shared/Gone';
+import { RecordGone } from '../shared/RecordGone';
 import { PointPicker } from '../shared/PointPicker';
 import { trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { typedText } from '../shared/typed';
+import { reject, typedText } from '../shared/typed';
 import { useCore } from '../shared/useCore';
 import { draftOf, useDraftForm } from '../shared/useDraftForm';
 import { useSubject } from '../shared/useSubject';
@@ -30,9 +30,20 @@ import { FileViewer } from './FileViewer';
 import { StoredPicture } from './StoredPicture';
 import { ZoomablePicture } from './ZoomablePicture';
 
+const EXAMPLE_TIME = '2027-05-14T13:30';
+
 const schema = z.object({
   pointId: photoSchema.shape.pointId,
   caption: typedText(photoSchema.shape.caption),
+  takenAt: z
+    .string()
+    .transform(
+      (text, context) =>
+        parseDateTime(text) ??
+        reject(context, (_, language) =>
+          photoTexts[language].notATime(formatDateTime(EXAMPLE_TIME, language)),
+        ),
+    ),
 });
 
 function PhotoForm({ records, photo }: { records: TrenchRecords; photo: Photo }): ReactElement {
@@ -43,9 +54,10 @@ function PhotoForm({ records, photo }: { records: TrenchRecords; photo: Photo })
   const { id, trenchId, filePath } = photo;
   const point = pointName(records, photo.pointId);
   const title = t.photoAt(point);
+  const taken = formatDateTime(photo.takenAt, language);
   const form = useDraftForm({
     ...draftOf(records.trench, title, 'photo', { record: id }),
-    initial: { pointId: photo.pointId, caption: photo.caption ?? '' },
+    initial: { pointId: photo.pointId, caption: photo.caption ?? '', takenAt: taken },
     schema,
   });
 
@@ -54,25 +66,29 @@ function PhotoForm({ records, photo }: { records: TrenchRecords; photo: Photo })
       title={title}
       records={records}
       form={form}
-      save={({ pointId, caption }) => editPhoto(core, trenchId, { id, pointId, caption })}
+      // The field has no seconds, so a time left alone is kept as it was.
+      save={({ takenAt, ...input }) =>
+        editPhoto(core, trenchId, {
+          id,
+          ...input,
+          ...(takenAt !== parseDateTime(taken) && { takenAt }),
+        })
+      }
       deletable={{ table: 'photos', id, name: t.deletedPhoto(point) }}
       parentPath={trenchPath(trenchId, 'photos')}
     >
-      <Stack gap="xs">
-        <Touch aria-label={t.enlarge} onPress={() => setEnlarged(true)} style={styles.frame}>
-          <View style={styles.picture}>
-            <StoredPicture filePath={filePath} />
-            <View style={styles.badge}>
-              <Icon glyph={ZoomIn} />
-            </View>
+      <Touch aria-label={t.enlarge} onPress={() => setEnlarged(true)} style={styles.frame}>
+        <View style={styles.picture}>
+          <StoredPicture filePath={filePath} />
+          <View style={styles.badge}>
+            <Icon glyph={ZoomIn} />
           </View>
-        </Touch>
-        <Text variant="small" tone="pencil">
-          {t.taken(formatDateTime(photo.takenAt, language))}
-        </Text>
-      </Stack>
+        </View>
+      </Touch>
+
       <TextField label={field.caption} keypad="note" {...form.field('caption')} />
       <PointPicker label={field.point} records={records} {...form.field('pointId')} />
+      <TextField keypad="signed" label={t.taken} {...form.field('takenAt')} />
       {enlarged && (
         <FileViewer
           title={title}
@@ -88,13 +104,12 @@ function PhotoForm({ records, photo }: { records: TrenchRecords; photo: Photo })
 }
 
 export function PhotoScreen(props: TrenchScreenProps): ReactElement {
-  const { recordGone } = useTexts(refusalTexts);
   const { records } = props;
   const photo = useSubject(props, records.photos).record;
   return photo ? (
     <PhotoForm key={photo.id} records={records} photo={photo} />
   ) : (
-    <Gone message={recordGone} />
+    <RecordGone {...props} />
   );
 }
 

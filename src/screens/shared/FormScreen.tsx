@@ -66,6 +66,8 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
   async function submit(next?: (input: Input) => void): Promise<void> {
     const input = finished.current ? undefined : form.read();
     if (input === undefined) return;
+    // Looking at a record and tapping Save is no edit, and must not reopen a closed trench.
+    if (deletable && !form.changed) return finish();
     const result = await record(() => props.save(input), { saved: props.saved });
     if (result === undefined) return;
     finish(props.onSaved && (() => props.onSaved?.(result)));

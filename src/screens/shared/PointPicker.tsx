@@ -40,7 +40,7 @@ export function PointPicker(props: Props): ReactElement {
   ];
 
   return (
-    <Field label={label} error={props.error}>
+    <Field label={label} hint={props.hint} error={props.error}>
       <Across role="group" aria-label={label} style={styles.steps}>
         <IconButton
           icon={ChevronLeft}

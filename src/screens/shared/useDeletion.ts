@@ -1,9 +1,11 @@
+import difference from 'lodash/difference';
 import { deleteRecord } from '@/actions/records';
 import type { Language } from '@/i18n/language';
 import { controlTexts } from '@/i18n/texts/controls';
 import { terms } from '@/i18n/texts/terms';
 import { lossesBetween, without, type Loss } from '@/trench/edits/deletion';
 import type { Table, TrenchRecords } from '@/trench/records';
+import { joined } from '@/trench/wording';
 import { confirm, toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useAction } from './useAction';
@@ -18,7 +20,29 @@ export function describeLosses(losses: readonly Loss[], language: Language): str
 /** `name` completes "Delete …?". Gives true once the record is gone. */
 export type Deletion = (table: Table, id: string, name: string) => Promise<boolean>;
 
-/** Asks first, counting all that goes with the record. It needs no subscription. */
+/** Counts all that `after` lacks. `name` completes "Delete …?". */
+export function confirmDeletion(
+  records: TrenchRecords,
+  after: TrenchRecords,
+  name: string,
+  language: Language,
+): Promise<boolean> {
+  const t = controlTexts[language];
+  const losses = describeLosses(lossesBetween(records, after), language);
+  // A deletion changes a depth that it keeps only by cutting it loose from its pipe.
+  const cutLoose = difference(after.depths, records.depths).length;
+  const text = joined(
+    [
+      losses,
+      cutLoose > 0 && t.depthsLosePipe(cutLoose),
+      records.trench.status === 'closed' && t.reopensOnDelete,
+    ],
+    ' ',
+  );
+  return confirm({ title: t.deleteQuestion(name), text, confirmLabel: t.delete, danger: true });
+}
+
+/** Asks first. It needs no subscription. */
 export function useDeletion(records: TrenchRecords): Deletion {
   const core = useCore();
   const language = useLanguage();
@@ -27,10 +51,8 @@ export function useDeletion(records: TrenchRecords): Deletion {
 
   return async (table, id, name) => {
     const deleted = await run(async () => {
-      const losses = describeLosses(lossesBetween(records, without(records, table, id)), language);
-      const text = records.trench.status === 'closed' ? `${losses} ${t.reopensOnDelete}` : losses;
-      const title = t.deleteQuestion(name);
-      if (!(await confirm({ title, text, confirmLabel: t.delete, danger: true }))) return false;
+      if (!(await confirmDeletion(records, without(records, table, id), name, language)))
+        return false;
       await deleteRecord(core, records.trench.id, table, id);
       toast(t.deleted);
       return true;

@@ -41,7 +41,7 @@ export function useUndo({ records, undoSteps }: LoadedTrench): Undo {
     if (files.length > 0 && !(await confirm(question))) return;
     // There is no redo, so a bouncing thumb must not take two steps.
     holdTaps();
-    await record(() => undo(core, records.trench.id), { saved: t.undone(name) });
+    await record(() => undo(core, records.trench.id, last), { saved: t.undone(name) });
   }
 
   return {

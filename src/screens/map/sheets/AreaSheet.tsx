@@ -40,8 +40,7 @@ export function AreaSheet(props: { editor: Editor; area: Area; roomy: boolean })
               key={corner}
               grow
               label={cornerLetter(corner)}
-              spokenLabel={t.moveCorner(cornerLetter(corner))}
-              disabled={!editor.entitled}
+              spokenLabel={t.editCorner(cornerLetter(corner))}
               onPress={() => beginMove(editor, { areaId: area.id, corner })}
             />
           ))}

@@ -29,6 +29,8 @@ export interface CoordinatesTask {
 /** Lengths and angles are kept as typed. */
 export interface TapeTask {
   kind: 'tape';
+  /** The point to correct. Without it, points are added. */
+  pointId?: string;
   method: 'turn' | 'distances';
   length: string;
   turn: 'straight' | 'left' | 'right' | 'back';

@@ -24,6 +24,8 @@ export function isStillPossible(records: Tables, task: Task): boolean {
     case 'move':
     case 'figure':
       return !!anchorPosition(records, task.anchor);
+    case 'tape':
+      return !task.pointId || !!anchorPosition(records, { pointId: task.pointId });
     case 'rename':
       return !!laidLine(records, task.lineId);
     default:

@@ -6,10 +6,11 @@ import { tapeTexts } from '@/i18n/texts/tape';
 import type { Placement, Slot } from '@/trench/edits/points';
 import { anchorPosition } from '@/trench/layout';
 import { limits } from '@/trench/limits';
-import type { Tables } from '@/trench/records';
+import type { Tables, TrenchRecords } from '@/trench/records';
 import type { Anchor, Area, Position } from '@/trench/schema';
 import { placeByDistances, placeByTurn, rectangleCorners, tapeStart } from '@/trench/tape';
 import type { HouseTask, TapeTask } from '../state/EditorState';
+import { tapeSetting } from './correction';
 
 const lengthOf = (typed: string): number | undefined => parseDecimal(typed.replace(/m\s*$/i, ''));
 const angleOf = (typed: string): number | undefined => parseDecimal(typed.replace(/°\s*$/, ''));
@@ -67,10 +68,11 @@ function byDistances(records: Tables, task: TapeTask): Placement | undefined {
 
 /** Where the form puts the point, or why it cannot. Neither, while a field is blank or wrong. */
 export function readTape(
-  records: Tables,
-  slot: Slot,
+  trench: TrenchRecords,
+  nextSlot: Slot,
   task: TapeTask,
 ): { placement?: Placement; refusal?: Refusal } {
+  const { records, slot } = tapeSetting(trench, nextSlot, task);
   try {
     const { method } = task;
     return {

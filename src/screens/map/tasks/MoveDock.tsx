@@ -1,10 +1,10 @@
 import Move from 'lucide-react-native/icons/move';
 import type { ReactElement } from 'react';
 import { movePoint } from '@/actions/points';
-import { saveArea } from '@/actions/records';
+import { editCorner } from '@/actions/records';
 import { editorTexts } from '@/i18n/texts/editor';
-import { rowById } from '@/trench/edits/rows';
-import { anchorId } from '@/trench/layout';
+
+import { anchorId, layoutOf } from '@/trench/layout';
 import { anchorName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import { Text } from '@/ui/Text';
@@ -12,6 +12,7 @@ import { useLanguage, useTexts } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
 import { underCrosshair } from '../aim';
 import type { TaskProps } from '../useEditor';
+import { CornerCommands } from './CornerCommands';
 import { TaskDock } from './TaskDock';
 
 export function MoveDock({ editor, task: { anchor } }: TaskProps<'move'>): ReactElement {
@@ -19,14 +20,12 @@ export function MoveDock({ editor, task: { anchor } }: TaskProps<'move'>): React
   const core = useCore();
   const t = useTexts(editorTexts);
   const name = anchorName(records, anchor, useLanguage());
+  const taped = layoutOf(records).pointById.get(anchorId(anchor))?.measurements;
 
   async function save(): Promise<TrenchRecords> {
     const to = await underCrosshair(editor);
     if ('pointId' in anchor) return movePoint(core, records.trench.id, anchor.pointId, to);
-    const area = rowById(records, 'areas', anchor.areaId);
-    const corners = area.corners.map((corner, i) => (i === anchor.corner ? to : corner));
-    // With a corner moved, the taped lengths no longer describe it.
-    return saveArea(core, records.trench.id, { ...area, corners, taped: undefined });
+    return editCorner(core, records.trench.id, { ...anchor, kind: 'move', to });
   }
 
   async function move(): Promise<void> {
@@ -41,7 +40,13 @@ export function MoveDock({ editor, task: { anchor } }: TaskProps<'move'>): React
       title={t.moveToCrosshair}
       main={{ icon: Move, label: t.moveHere(name), onPress: move }}
     >
-      <Text tone="pencil">{t.moveHint(name)}</Text>
+      {'corner' in anchor ? (
+        <CornerCommands editor={editor} anchor={anchor} />
+      ) : (
+        <Text tone="pencil">
+          {taped ? `${t.moveHint(name)} ${t.moveLosesTape}` : t.moveHint(name)}
+        </Text>
+      )}
     </TaskDock>
   );
 }

@@ -60,7 +60,8 @@ export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
     return () => clearTimeout(timer);
   }, [selectedId, heightDp]);
 
-  const addsPoints = !task || task.kind === 'tape' || task.kind === 'coordinates';
+  const addsPoints =
+    !task || (task.kind === 'tape' && !task.pointId) || task.kind === 'coordinates';
   return (
     <View style={styles.map} onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height)}>
       <MapView
@@ -77,7 +78,7 @@ export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
       <Hint editor={editor} aimingFarOut={crosshair && !!camera && isFarOut(camera)} />
       <View style={styles.chips}>
         <View style={styles.undo}>
-          {(addsPoints || task.kind === 'area') && <UndoChip editor={editor} undo={undo} />}
+          {(addsPoints || task?.kind === 'area') && <UndoChip editor={editor} undo={undo} />}
         </View>
         {addsPoints && <LineChip editor={editor} compact={low || !!task} />}
       </View>

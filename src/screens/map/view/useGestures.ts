@@ -6,6 +6,7 @@ import type { MapViewProps } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
 import { layoutOf } from '@/trench/layout';
 import type { Area, Position } from '@/trench/schema';
+import { joined } from '@/trench/wording';
 import { confirm } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
@@ -39,7 +40,8 @@ export function useGestures(editor: Editor): Pick<MapViewProps, 'onTap' | 'onDra
   async function onDrag(pointId: string, to: Position): Promise<void> {
     const point = pointById.get(pointId)!;
     const title = t.moveQuestion(point.name, formatNumber(distanceM(point, to), language, 2));
-    if (!(await confirm({ title, text: t.moveConsequence, confirmLabel: t.move }))) return;
+    const text = joined([t.moveConsequence, point.measurements && t.moveLosesTape], ' ');
+    if (!(await confirm({ title, text, confirmLabel: t.move }))) return;
     const move = (): Promise<unknown> => movePoint(core, records.trench.id, pointId, to);
     await editor.record(move, { saved: t.saved(point.name) });
   }
