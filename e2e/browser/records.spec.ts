@@ -16,6 +16,7 @@ test('a depth is edited, moved to another point, deleted and brought back', asyn
   await driver.type('Depth', '1,2');
   await driver.tap('Save');
   await driver.sees('Type a whole number, without decimals.');
+  await driver.sees('Not saved. See: Depth');
   await driver.type('Depth', '125');
   await driver.tap('Previous point');
   await driver.tap('Save');
@@ -114,4 +115,32 @@ test('the language and the firm are kept, and the firm goes into a new trench', 
   await driver.tap('English', 'radio');
   await app.createTrench('With a firm');
   expect((await app.stored()).trenches[0].firm).toEqual({ name: 'Graving AS' });
+});
+
+test('a draft about an undone point goes, and Save on an untouched record is no edit', async ({
+  app,
+  driver,
+  page,
+}) => {
+  await app.createTrench('Drafts');
+  await app.map.addPoint('P1', { lat: 59.9075, lon: 10.7531 });
+  await app.map.addDepth('120');
+  await driver.tap('Open P1');
+  await driver.tap(/120 cm/);
+  await driver.tap('Save');
+  await driver.seesControl('Undo last: add depth');
+
+  await driver.tap('Add point here');
+  await driver.sees('P2 · Main line');
+  await driver.tap('Add depth');
+  await driver.control('Pipe invert', 'radio').press('Space');
+  await expect(page.getByRole('radio', { name: 'Pipe invert' })).toBeChecked();
+  await driver.tap('Back');
+  await driver.tap('Undo last: add P2');
+  await driver.sees('Undone: add P2');
+  await driver.launch('/');
+  await driver.tap('Continue');
+  await driver.tap('All trenches');
+  await driver.sees('Drafts');
+  await driver.seesNo(/^Not saved yet/);
 });

@@ -52,6 +52,16 @@ test('a drain 1 m outside a 10 × 12 m house, by tape alone, closes to a centime
   await driver.tap('Cancel');
 
   await driver.tap('Open P5');
+  await driver.tap('Previous point');
+  for (const [from, to] of [
+    ['12', '21'],
+    ['21', '12'],
+  ]) {
+    await driver.tap('Correct the tape to P4');
+    await driver.seesValue('Distance from P3', from);
+    await driver.type('Distance from P3', to);
+    await driver.tap('Save');
+  }
   await driver.tap('Slide or turn taped figure');
   await driver.tap('Turn 15° right');
   await driver.tap('Place figure here');

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Icon, type Glyph } from './Icon';
 import { Across } from './Stack';
 import { Text } from './Text';
-import { useTextScale } from './textScale';
 import { box, colour, space } from './tokens';
 import { Touch } from './Touch';
+import { useLargeText } from './useLargeText';
 
 export interface Choice<Value> {
   value: Value;
@@ -27,10 +27,20 @@ interface Props<Value> extends FieldProps {
   list?: boolean;
 }
 
+/** In a browser, only a button is pressed by the space bar. */
+function onSpace(choose: () => void): object | undefined {
+  function onKeyDown(event: { key: string; preventDefault(): void }): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    choose();
+  }
+  return Platform.select({ web: { onKeyDown } });
+}
+
 /** One of a few, all in sight and each one tap away. */
 export function Choices<Value extends string | number>(props: Props<Value>): ReactElement {
   // Large text needs the room more than an icon does.
-  const showIcons = useTextScale() < 1.5;
+  const showIcons = !useLargeText();
   return (
     <Field label={props.label} error={props.error}>
       <Across role="radiogroup" aria-label={props.label}>
@@ -43,6 +53,7 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
               aria-label={label}
               aria-checked={chosen}
               onPress={() => props.onChange(value)}
+              {...onSpace(() => props.onChange(value))}
               pressedColour={chosen ? colour.ink : undefined}
               style={[styles.choice, props.list && styles.listed, chosen && styles.chosen]}
             >

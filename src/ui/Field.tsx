@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { controlTexts } from '@/i18n/texts/controls';
 import { Stack } from './Stack';
 import { Text } from './Text';
@@ -12,10 +12,18 @@ export interface FieldProps {
   error?: string;
 }
 
+/** Tells a form that a field is wrong, until the returned function is called. */
+export const WrongFieldContext = createContext<((label: string) => () => void) | undefined>(
+  undefined,
+);
+
 /** A control with its label above and its error below. */
 export function Field(props: FieldProps & { children: ReactNode }): ReactElement {
   const t = useTexts(controlTexts);
   useAnnouncement(props.error && `${props.label}: ${props.error}`);
+  const markWrong = use(WrongFieldContext);
+  const wrongLabel = props.error && props.label;
+  useEffect(() => (wrongLabel ? markWrong?.(wrongLabel) : undefined), [markWrong, wrongLabel]);
   return (
     <Stack gap="xs">
       <Text variant="label" tone="pencil">

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, View } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
 import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
@@ -101,7 +101,11 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  note: { minHeight: size.touch * 1.5 },
+  // A phone's field grows with its text by itself.
+  note: {
+    minHeight: size.touch * 1.5,
+    ...Platform.select<object>({ web: { fieldSizing: 'content' } }),
+  },
   unit: { flexShrink: 0, paddingRight: space.m },
   suggestions: { paddingTop: space.xs },
   suggestion: { borderWidth: size.rule, borderColor: colour.pencil },

@@ -36,7 +36,7 @@ export const controlTexts = defineTexts(
       notWhole: 'Type a whole number, without decimals.',
       outOfRange: (min: string, max: string) => `Must be between ${min} and ${max}.`,
       tooLong: (max: number) => `At most ${max} characters.`,
-      seeAbove: 'Not saved. See the marked field.',
+      see: (fields: string) => `Not saved. See: ${fields}`,
     },
   },
   {
@@ -73,7 +73,7 @@ export const controlTexts = defineTexts(
       notWhole: 'Skriv et helt tall, uten desimaler.',
       outOfRange: (min, max) => `Må være mellom ${min} og ${max}.`,
       tooLong: (max) => `Høyst ${max} tegn.`,
-      seeAbove: 'Ikke lagret. Se feltet som er merket.',
+      see: (fields) => `Ikke lagret. Se: ${fields}`,
     },
   },
 );

@@ -17,7 +17,7 @@ import { FormScreen } from '../shared/FormScreen';
 import { PointPicker } from '../shared/PointPicker';
 import { trenchPath } from '../shared/routes';
 import { typedNumber, typedText } from '../shared/typed';
-import { useCore } from '../shared/useCore';
+import { useCore, useEntitled } from '../shared/useCore';
 import { draftOf, useDraftForm } from '../shared/useDraftForm';
 
 const { shape } = depthSchema;
@@ -41,6 +41,7 @@ export function DepthForm({ records, depth, pointId }: Props): ReactElement {
   const core = useCore();
   const language = useLanguage();
   const [t, { field, ...words }] = [formTexts[language], terms[language]];
+  const entitled = useEntitled();
   const camera = usePhotoCapture(records);
   // The way of measuring carries over from the last depth. The figure never does.
   const habit = depth ?? records.depths.findLast(({ reference }) => reference !== 'other');
@@ -86,7 +87,7 @@ export function DepthForm({ records, depth, pointId }: Props): ReactElement {
     >
       <TextField
         large
-        autoFocus={!depth}
+        autoFocus={entitled && !depth}
         keypad="whole"
         unit="cm"
         label={field.depth}

@@ -55,7 +55,7 @@ export function MapScreen({ params, ...trench }: TrenchScreenProps): ReactElemen
     >
       <Split beside={beside} busy={busy} controls={<Controls editor={editor} roomy={roomy} />}>
         <ScrollView style={styles.notices}>
-          <EntitlementNotice />
+          <EntitlementNotice pinned />
           {gpsMatters && <GpsNotice gps={editor.gps} />}
         </ScrollView>
         <EditorMap editor={editor} undo={undo} mapRef={setMap} />

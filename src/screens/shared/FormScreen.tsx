@@ -1,9 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { controlTexts } from '@/i18n/texts/controls';
 import type { Table, TrenchRecords } from '@/trench/records';
 import { Button, IconButton, type ButtonProps } from '@/ui/Button';
+import { WrongFieldContext } from '@/ui/Field';
 import { confirm } from '@/ui/messages';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
@@ -55,6 +56,12 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
   const t = useTexts(controlTexts);
   const { entitled, record } = useRecording(records);
   const finished = useRef(false);
+  // The field may be scrolled away or under the keyboard, so the footer names it.
+  const [wrongLabels, setWrongLabels] = useState<string[]>([]);
+  const markWrong = useCallback((label: string) => {
+    setWrongLabels((labels) => [...labels, label]);
+    return () => setWrongLabels((labels) => labels.filter((other) => other !== label));
+  }, []);
 
   function finish(leave = (): void => goBack(parentPath)): void {
     finished.current = true;
@@ -89,9 +96,9 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
       }
       footer={
         <>
-          {Object.keys(form.errors).length > 0 && (
-            <Text variant="label" tone="red">
-              {t.problem.seeAbove}
+          {wrongLabels.length > 0 && (
+            <Text variant="label" tone="red" numberOfLines={2}>
+              {t.problem.see(wrongLabels.join(', '))}
             </Text>
           )}
           {saveAnd && (
@@ -108,7 +115,7 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
       }
     >
       <EntitlementNotice />
-      {props.children}
+      <WrongFieldContext value={markWrong}>{props.children}</WrongFieldContext>
       <Button kind="quiet" label={t.cancel} onPress={cancel} />
     </Screen>
   );

@@ -40,7 +40,11 @@ export function PointPicker(props: Props): ReactElement {
   ];
 
   return (
-    <Field label={label} hint={props.hint} error={props.error}>
+    <Field
+      label={label}
+      hint={props.hint}
+      error={props.error && (name ? props.error : t.problem.choose)}
+    >
       <Across role="group" aria-label={label} style={styles.steps}>
         <IconButton
           icon={ChevronLeft}

@@ -18,7 +18,7 @@ export function SectionScreen({ trench, add, footer, ...pane }: Props): ReactEle
   const entitled = useEntitled();
   const adding = add && (
     <>
-      {!entitled && <EntitlementNotice />}
+      {!entitled && <EntitlementNotice pinned />}
       {footer}
       <Button kind="main" icon={Plus} disabled={!entitled} {...add} />
     </>

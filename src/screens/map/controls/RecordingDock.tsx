@@ -4,6 +4,7 @@ import { editorTexts } from '@/i18n/texts/editor';
 import { Text } from '@/ui/Text';
 import { box, colour, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
+import { useLargeText } from '@/ui/useLargeText';
 import { useTexts } from '@/ui/useTexts';
 import { LinesAndAreas } from '../sheets/LinesAndAreas';
 import type { Editor } from '../useEditor';
@@ -40,10 +41,13 @@ function LatestPoint({ editor }: { editor: Editor }): ReactElement {
 /** The controls while nothing is selected or under way. `roomy` also lists the lines and areas. */
 export function RecordingDock({ editor, roomy }: { editor: Editor; roomy: boolean }): ReactElement {
   const t = useTexts(editorTexts);
+  // In large text the rows scroll, and Depth and Photo are the ones to keep in sight.
+  const largeText = useLargeText();
   const tools = (
     <>
-      <Toolbar editor={editor} />
+      {!largeText && <Toolbar editor={editor} />}
       <LatestPoint editor={editor} />
+      {largeText && <Toolbar editor={editor} />}
     </>
   );
   return (

@@ -22,7 +22,10 @@ export function Toolbar({ editor }: { editor: Editor }): ReactElement {
           kind="quiet"
           icon={GitBranch}
           disabled={!entitled || !latest}
-          onPress={() => begin({ kind: 'branch', pointId: latest!.id })}
+          onPress={() => {
+            begin({ kind: 'branch', pointId: latest!.id });
+            editor.map?.reveal(latest!);
+          }}
         />
       )}
       <Tool
