@@ -3,12 +3,18 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { box, colour, size, space } from './tokens';
 
+interface Props {
+  /** A question lies over it, and has the screen reader to itself. */
+  covered?: boolean;
+  children: ReactNode;
+}
+
 /** The paper of a sheet or a question, over a shade that ignores taps: rain makes them too. */
-export function Panel({ children }: { children: ReactNode }): ReactElement {
+export function Panel({ covered, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
-      accessibilityViewIsModal
+      accessibilityViewIsModal={!covered}
       behavior="padding"
       style={[StyleSheet.absoluteFill, styles.shade, { paddingTop: insets.top + space.xl }]}
     >

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
 import { IconButton } from './Button';
 import { MessageHost } from './MessageHost';
+import { useMessages } from './messages';
 import { Overlay, SuddenOverlay } from './Overlay';
 import { Panel } from './Panel';
 import { Scroll } from './Scroll';
@@ -25,11 +26,12 @@ interface Props {
 /** A modal sheet from the bottom, open while it is mounted. */
 export function Sheet({ title, onClose, footer, list, sudden, children }: Props): ReactElement {
   const t = useTexts(controlTexts);
+  const covered = useMessages(({ questions }) => questions.length > 0);
   const Frame = sudden ? SuddenOverlay : Overlay;
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Frame label={title} onClose={onClose}>
-      <Panel>
+      <Panel covered={covered}>
         <View style={styles.header}>
           <Heading style={styles.title}>{title}</Heading>
           <IconButton kind="quiet" icon={X} label={t.close} onPress={onClose} />

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 
-/** Has VoiceOver say `text` when it appears. iOS has neither live regions nor an alert role. */
+/** Has a phone's screen reader say `text` when it appears. `aria-live` on a text does not. */
 export function useAnnouncement(text: string | undefined): void {
   useEffect(() => {
-    if (text && Platform.OS === 'ios') {
+    if (text && Platform.OS !== 'web') {
       AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true });
     }
   }, [text]);
