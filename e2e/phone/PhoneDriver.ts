@@ -133,6 +133,10 @@ export class PhoneDriver implements Driver {
     await this.look(() => expect(this.field(label).props.value).toBe(value));
   }
 
+  modalCount() {
+    return this.screen.container.queryAll(({ type }) => type === 'Modal').length;
+  }
+
   private nativeMap() {
     return last(this.screen.queryAllByTestId('native-map'), 'the map');
   }

@@ -51,6 +51,36 @@ test('a kill with the camera open keeps the depth, and the photo lands once or i
   expect([depths.length, photos.length]).toEqual([1, platform === 'android' ? 1 : 0]);
 });
 
+test('a photo with no point is asked about, and on iOS not in a modal', async () => {
+  await app.createTrench('Test');
+  await driver.back();
+  await driver.tap('Photos');
+  await driver.giving(await photoFromCamera(), () => driver.tap('Take photo'));
+  await driver.sees('Where is this photo from?');
+  // The picker answers before it has left, and until then iOS presents nothing else.
+  expect(driver.modalCount()).toBe(platform === 'ios' ? 0 : 1);
+  await driver.tap('Throw away');
+  await driver.sees(/^Throw away .*\?$/);
+});
+
+if (platform === 'android') {
+  test('the Back button closes a form, then the Point sheet, then the map', async () => {
+    await app.createTrench('Test');
+    await app.map.addPoint('P1', oslo);
+    await driver.tap('Open P1');
+    await driver.seesControl('Delete point');
+    await driver.tap('Add depth');
+    await driver.seesControl('Save');
+    await driver.back();
+    await driver.route(/\/map$/);
+    await driver.seesControl('Delete point');
+    await driver.back();
+    await driver.seesControl('Open P1');
+    await driver.back();
+    await driver.route(/^\/trench\/[^/]+$/);
+  });
+}
+
 test('every screen of the example opens, and all of it can be handed over', async () => {
   await driver.launch('/');
   await driver.tap('Open an example');
