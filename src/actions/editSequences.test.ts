@@ -8,7 +8,8 @@ import { findFault } from '@/trench/integrity';
 import { routeOf } from '@/trench/layout';
 import { filePathsOf, tables } from '@/trench/records';
 import { placeByTurn } from '@/trench/tape';
-import { movePoint, setRing } from './points';
+import { beforePoint, tapingOf } from '@/trench/taping';
+import { movePoint, retapePoint, setRing } from './points';
 import { deleteRecord, saveDepth, saveLayer, savePointInstallation } from './records';
 import { sweep } from './sweep';
 import { undo } from './undo';
@@ -24,6 +25,16 @@ const steps = {
   tape(j, a) {
     const slot = { at: 'after', pointId: a.id };
     return j.add(slot, placeByTurn(j.records(), slot, 3, 90));
+  },
+  async retape(j, a, _, n) {
+    const slot = tapingOf(j.records(), a)?.slot;
+    if (!slot) return;
+    await retapePoint(
+      j.core,
+      j.id,
+      a.id,
+      placeByTurn(beforePoint(j.records(), a.id), slot, n, -45),
+    );
   },
   move: (j, a, b) => movePoint(j.core, j.id, a.id, b),
   ring: (j, a, _, n) => setRing(j.core, j.id, a.lineId, n % 3 > 0),
