@@ -57,6 +57,22 @@ test('a closed trench reopens only when an edit is agreed to, and Cancel changes
   expect((await app.stored()).trenches).toMatchObject([{ name: 'Renamed', status: 'open' }]);
 });
 
+test('without a subscription a tie can be deleted, and not changed', async ({ app, driver }) => {
+  const seeded = seededTrench(1, { points: 1, bare: true });
+  const ties = ['Gate', 'Wall'].map((from) => ({ from, distanceM: 4.2 }));
+  Object.assign(seeded.records.points[0], { ties });
+  const id = await app.seed(seeded);
+  await driver.endSubscription();
+  await driver.launch(`/trench/${id}/ties`);
+  await driver.type('Distance 2', '5');
+  await driver.tap('Remove tie 1');
+  await driver.seesControl('Save', { disabled: true });
+  await driver.type('Distance 1', '4.2');
+  await driver.tap('Save');
+  await driver.route(/\/map$/);
+  expect((await app.stored()).points[0].ties).toEqual([ties[1]]);
+});
+
 test('the list leads back to a form that was cut off', async ({ app, driver, page }) => {
   const id = await app.createTrench('Cut off');
   await driver.launch(`/trench/${id}/checklist`);

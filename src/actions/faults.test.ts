@@ -1,12 +1,12 @@
 import fs from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { isStorageFull } from '@/storage/isStorageFull';
+import { addPhoto } from '~testing/addPhoto';
 import { everythingIn, exportZip, fileOf, importZip } from '~testing/backups';
 import { putFullTrench } from '~testing/putFullTrench';
 import { pickedFile } from '~testing/nodeFiles';
 import { seededJpeg } from '~testing/seededJpeg';
 import { scratchFolder, testCore, testDevices } from '~testing/testCore';
-import { addPhoto } from './photos';
 import { readTrench } from './readTrench';
 import { deleteRecord } from './records';
 import { sweep } from './sweep';

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 import { Undecodable } from '@/storage/Images';
 import { readFile, writeFile } from '@/storage/storeFile';
+import { addPhoto } from '~testing/addPhoto';
 import { pickedFile } from '~testing/nodeFiles';
 import {
   cameraJpeg,
@@ -15,7 +16,7 @@ import {
 import { setEntitled } from '~testing/testCore';
 import { trenchWithPoints } from '~testing/trenchWithPoints';
 import { photoCopy, prepareCopies } from './photoCopies';
-import { addPhoto, editPhoto } from './photos';
+import { editPhoto } from './photos';
 import { deleteTrench } from './trenches';
 
 async function setUp() {

@@ -45,15 +45,6 @@ export async function storePhoto(
   });
 }
 
-export async function addPhoto(
-  core: Core,
-  trenchId: string,
-  pointId: string,
-  picked: PickedFile,
-): Promise<Photo> {
-  return storePhoto(core, trenchId, pointId, await cleanPhoto(core, picked));
-}
-
 /** Changes the caption or the time, or moves the photo to another point. */
 export const editPhoto = saving(
   'photos',

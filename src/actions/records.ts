@@ -4,6 +4,7 @@ import { withArea, withCornerEdited, type CornerEdit } from '@/trench/edits/area
 import { withLayer, withLayerMoved, type LayerInput } from '@/trench/edits/backfill';
 import { without } from '@/trench/edits/deletion';
 import { withLinearInstallation } from '@/trench/edits/installations';
+import { withTies } from '@/trench/edits/points';
 import { existing, putRow, rowById, type Input, type Stamp } from '@/trench/edits/rows';
 import { pointName } from '@/trench/names';
 import { layersOf, type Table, type TrenchRecords } from '@/trench/records';
@@ -86,5 +87,31 @@ export function deleteRecord(
     apply: (records) => without(records, table, id),
     name: (_after, before): Words =>
       say(stepTexts, (t) => t.delete(table === 'points' ? pointName(before, id) : t.noun[table])),
+  });
+}
+
+/** Deletes some of a point's ties or of a pipe's changes, by their places in the list. */
+export function deleteEntries(
+  core: Core,
+  trenchId: string,
+  owner: { table: 'points' | 'linearInstallations'; id: string },
+  places: readonly number[],
+): Promise<TrenchRecords> {
+  const isKept = (_: unknown, place: number): boolean => !places.includes(place);
+  return editTrench(core, trenchId, {
+    isDeletion: true,
+    apply(records, stamp) {
+      const row = rowById(records, owner.table, owner.id);
+      return 'changes' in row
+        ? putRow(
+            records,
+            'linearInstallations',
+            { ...row, changes: row.changes.filter(isKept) },
+            stamp,
+          )
+        : withTies(records, row.id, (row.ties ?? []).filter(isKept), stamp);
+    },
+    name: () =>
+      say(stepTexts, (t) => t.delete(owner.table === 'points' ? t.noun.ties : t.noun.changes)),
   });
 }

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { job } from '~testing/job';
 import { setEntitled, testCore } from '~testing/testCore';
+import { saveTies } from './points';
 import { firmPreference, readPreference, savePreference } from './preferences';
 import { listTrenches } from './readTrench';
-import { deleteRecord } from './records';
+import { deleteEntries, deleteRecord } from './records';
 import { createTrench, deleteTrench, setStatus } from './trenches';
 import { undo } from './undo';
 
@@ -82,6 +83,19 @@ describe('without a subscription', () => {
       await expect(write()).rejects.toThrow('need a subscription');
     }
     expect(j.paths()).toEqual(['P1']);
+  });
+
+  it('deletes a tie and a change along the way', async () => {
+    const j = await job({ points: 2 });
+    const pointId = j.idOf('P1');
+    const ties = ['Gate', 'Wall'].map((from) => ({ from, distanceM: 4 }));
+    await saveTies(j.core, j.id, pointId, ties);
+    const pipe = await j.pipe('P1', 'P2', { changes: [{ pointId, note: 'Insulated' }] });
+    await setEntitled(j.core, false);
+    await deleteEntries(j.core, j.id, { table: 'points', id: pointId }, [0]);
+    await deleteEntries(j.core, j.id, { table: 'linearInstallations', id: pipe.id }, [0]);
+    const { points, linearInstallations } = await j.afterRestart();
+    expect([points[0].ties, linearInstallations[0].changes]).toEqual([[ties[1]], []]);
   });
 
   it('deletes, and takes a deletion back with its photo', async () => {

@@ -12,7 +12,7 @@ const recordTable = (name: string): string => `
   ) STRICT, WITHOUT ROWID;`;
 
 /** Script n takes the database from version n to n + 1. A released script never changes. */
-export const migrations: readonly string[] = [
+const migrations: readonly string[] = [
   `CREATE TABLE trenches (
     id TEXT PRIMARY KEY,
     updatedMs INTEGER NOT NULL,

@@ -53,12 +53,12 @@ export const lineSchema = z.object({
 export const tieSchema = z.object({ from: label.min(1), distanceM: tapeDistanceSchema });
 
 /** Something on the plan that a tape was held to. `corner` counts from 0. */
-export const anchorSchema = z.union([
+const anchorSchema = z.union([
   z.object({ pointId: id }),
   z.object({ areaId: id, corner: z.int().min(0) }),
 ]);
 
-export const measurementSchema = z.object({
+const measurementSchema = z.object({
   from: anchorSchema,
   distanceM: tapeDistanceSchema,
   /** The turn made before this distance; right is positive. */
@@ -152,7 +152,7 @@ export const depthSchema = z.object({
 });
 
 /** Size and checksums are taken as the file is stored, so a backup need not compute them. */
-export const storedFileSchema = z.object({
+const storedFileSchema = z.object({
   filePath: z.string().min(1),
   sizeBytes: z.int().min(0),
   crc32: z.int().min(0),

@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
-import { box, colour, size, space } from './tokens';
+import { box, size, space } from './tokens';
 
 interface Props {
   label: string;
-  marked?: boolean;
   /** The colour of the pipe that the code stands for. */
   stripe?: string;
 }
 
 /** A short code in a ruled box, as on a drawing: a point's name, a layer's number. */
-export function Tag({ label, marked, stripe }: Props): ReactElement {
+export function Tag({ label, stripe }: Props): ReactElement {
   const striped = !!stripe && { borderBottomWidth: space.s, borderBottomColor: stripe };
   return (
-    <View style={[styles.tag, marked && styles.marked, striped]}>
+    <View style={[styles.tag, striped]}>
       <Text variant="figure">{label}</Text>
     </View>
   );
@@ -28,5 +27,4 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     padding: space.xs,
   },
-  marked: { backgroundColor: colour.marker },
 });

@@ -26,7 +26,6 @@ export interface TextFieldProps extends FieldProps {
   onChange(value: string): void;
   keypad?: keyof typeof keypads;
   unit?: string;
-  placeholder?: string;
   /** One tap fills the field with one of these. */
   suggestions?: readonly string[];
   /** For the one figure that a form is about. */
@@ -55,8 +54,6 @@ export function TextField(props: TextFieldProps): ReactElement {
           onSubmitEditing={props.onSubmit}
           autoFocus={props.autoFocus}
           autoComplete="off"
-          placeholder={props.placeholder}
-          placeholderTextColor={colour.pencil}
           // With a label, iOS gives its number pads a key that closes them.
           inputAccessoryViewButtonLabel={t.done}
           maxFontSizeMultiplier={MAX_TEXT_SCALE}

@@ -29,7 +29,7 @@ export type GpsStatus =
   | { kind: 'fix'; fix: Fix; weak: boolean };
 
 export const FIX_LIFE_MS = 5000;
-export const WEAK_ABOVE_M = 10;
+const WEAK_ABOVE_M = 10;
 
 export function gpsStatus({ beganAtMs, latest, quietWhenStill }: Watch, nowMs: number): GpsStatus {
   if (typeof latest === 'string') return { kind: latest };

@@ -30,6 +30,8 @@ export function DetailsScreen({ records }: TrenchScreenProps): ReactElement {
       records={records}
       form={form}
       save={(details) => saveDetails(core, trench.id, details)}
+      // A trench without a firm is offered the one in Settings, which only Save puts into it.
+      edits={!!trench.firm || !Object.values(ownFirm).some(Boolean)}
       parentPath={trenchPath(trench.id)}
     >
       <DetailsFields form={form} />

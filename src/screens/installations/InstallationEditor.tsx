@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type * as z from 'zod';
-import { saveLinearInstallation, savePointInstallation } from '@/actions/records';
+import { deleteEntries, saveLinearInstallation, savePointInstallation } from '@/actions/records';
 import { formTexts } from '@/i18n/texts/forms';
 import { terms } from '@/i18n/texts/terms';
 import { installationName } from '@/trench/names';
@@ -10,6 +10,7 @@ import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { FormScreen } from '../shared/FormScreen';
+import { onlyRemoved } from '../shared/listIn';
 import { NeedsPoint } from '../shared/NeedsPoint';
 import { PointPicker } from '../shared/PointPicker';
 import { trenchPath, type PageParams } from '../shared/routes';
@@ -40,6 +41,7 @@ export function InstallationEditor({ records, params, edited, initial }: Props):
     pinned: edited ? [] : ['pointId', 'fromPointId', 'toPointId'],
   });
   const linear = form.values.shape === 'linear';
+  const removed = onlyRemoved(initial, form.values, 'changes');
   const product = linear ? form.values.type : form.values.kind;
   const usual = usualProducts(product, language);
   const sizes = useSuggestions(`size/${product}`, usual.sizesMm);
@@ -60,6 +62,12 @@ export function InstallationEditor({ records, params, edited, initial }: Props):
       records={records}
       form={form}
       save={save}
+      deletion={
+        edited &&
+        removed &&
+        (() =>
+          deleteEntries(core, trench.id, { table: 'linearInstallations', id: edited.id }, removed))
+      }
       deletable={
         edited && {
           table: linear ? 'linearInstallations' : 'pointInstallations',

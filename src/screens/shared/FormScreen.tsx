@@ -28,12 +28,16 @@ interface Props<Input, Saved> {
   records?: TrenchRecords;
   form: DraftForm<object, Input>;
   save(input: Input): Promise<Saved>;
+  /** Takes the place of `save` when the changes only delete, which needs no subscription. */
+  deletion?(): Promise<Saved>;
   saveLabel?: string;
   /** The words that confirm the save. */
   saved?: string | ((result: Saved) => string);
   /** A second way to save, that goes on to something else. */
   saveAnd?: Pick<ButtonProps, 'label' | 'icon'> & { next(input: NoInfer<Input>): void };
   deletable?: Deletable;
+  /** The form opens on what is stored, as one with `deletable` does. */
+  edits?: boolean;
   /** Where Back leads when nothing is behind. */
   parentPath: string;
   /** Where to go after saving, if not back. */
@@ -74,8 +78,10 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
     const input = finished.current ? undefined : form.read();
     if (input === undefined) return;
     // Looking at a record and tapping Save is no edit, and must not reopen a closed trench.
-    if (deletable && !form.changed) return finish();
-    const result = await record(() => props.save(input), { saved: props.saved });
+    if ((deletable || props.edits) && !form.changed) return finish();
+    const result = await record(props.deletion ?? (() => props.save(input)), {
+      saved: props.saved,
+    });
     if (result === undefined) return;
     finish(props.onSaved && (() => props.onSaved?.(result)));
     next?.(input);
@@ -108,7 +114,7 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
             kind="main"
             icon={Check}
             label={props.saveLabel ?? t.save}
-            disabled={!entitled}
+            disabled={!entitled && !props.deletion}
             onPress={submit}
           />
         </>

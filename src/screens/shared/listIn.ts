@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import type { DraftForm } from './useDraftForm';
 
 interface ListRow<Item> {
@@ -29,4 +30,18 @@ export function listIn<Name extends string, Values extends Record<Name, Record<s
     })),
     add: (item) => set([...items, item]),
   };
+}
+
+/** The places of the rows taken out of a list, when nothing else in the form has changed. */
+export function onlyRemoved<Name extends string, Values extends Record<Name, object[]>>(
+  initial: Values,
+  values: Values,
+  name: Name,
+): number[] | undefined {
+  const [all, kept] = [initial[name], values[name]];
+  const removed: number[] = [];
+  all.forEach((row, place) => isEqual(row, kept[place - removed.length]) || removed.push(place));
+  const isOnlyChange =
+    all.length - removed.length === kept.length && isEqual({ ...values, [name]: all }, initial);
+  return isOnlyChange && removed.length > 0 ? removed : undefined;
 }

@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 import { saveTies } from '@/actions/points';
+import { deleteEntries } from '@/actions/records';
 import { formatNumber } from '@/i18n/format';
 import { formTexts } from '@/i18n/texts/forms';
 import { terms } from '@/i18n/texts/terms';
@@ -15,7 +16,7 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { FormScreen } from '../shared/FormScreen';
-import { listIn } from '../shared/listIn';
+import { listIn, onlyRemoved } from '../shared/listIn';
 import { trenchPath } from '../shared/routes';
 import { typedNumber, typedText } from '../shared/typed';
 import { useCore } from '../shared/useCore';
@@ -56,12 +57,14 @@ export function TiesForm({
     from,
     distanceM: formatNumber(distanceM, language, 6),
   }));
+  const initial = { ties: saved ?? [blank, blank] };
   const form = useDraftForm({
     ...draftOf(trench, title, 'ties', { point: point.id }),
     schema,
-    initial: { ties: saved ?? [blank, blank] },
+    initial,
   });
   const ties = listIn(form, 'ties');
+  const removed = saved && onlyRemoved(initial, form.values, 'ties');
   const usedBefore = uniq(
     records.points.flatMap((each) => each.ties ?? []).map(({ from }) => from),
   );
@@ -72,6 +75,11 @@ export function TiesForm({
       records={records}
       form={form}
       save={(input) => saveTies(core, trench.id, point.id, input.ties)}
+      deletion={
+        removed &&
+        (() => deleteEntries(core, trench.id, { table: 'points', id: point.id }, removed))
+      }
+      edits
       parentPath={trenchPath(trench.id, 'map', { point: point.id })}
     >
       <Text tone="pencil">{t.hint}</Text>
