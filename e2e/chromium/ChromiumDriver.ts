@@ -2,8 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { expect as hastyExpect, type Locator, type Page } from '@playwright/test';
 import type { Driver, Fix, MapPicture, Name, NamedFile, Role, Xy } from '../Driver';
-import { databaseIdle } from './databaseIdle';
 import { mapPicture } from './mapPicture';
+import { atRest, settled } from './settled';
 
 // The bench uses this driver too, outside Playwright's runner and its settings.
 const expect = hastyExpect.configure({ timeout: 60_000 });
@@ -34,13 +34,13 @@ export class ChromiumDriver implements Driver {
   }
 
   async launch(route = '/') {
-    await databaseIdle(this.page);
+    await atRest(this.page);
     await this.page.goto(route);
   }
 
   async wipe() {
     const { origin } = new URL(this.page.url());
-    await this.page.goto('about:blank');
+    await this.launch('about:blank');
     const session = await this.page.context().newCDPSession(this.page);
     await session.send('Storage.clearDataForOrigin', { origin, storageTypes: 'all' });
   }
@@ -56,11 +56,13 @@ export class ChromiumDriver implements Driver {
 
   async tap(name: Name, role?: Role) {
     this.taps++;
+    await settled(this.page);
     await this.control(name, role).click();
   }
 
   async doubleTap(name: Name) {
     this.taps += 2;
+    await settled(this.page);
     await this.control(name).dblclick();
   }
 

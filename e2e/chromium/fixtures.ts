@@ -3,8 +3,8 @@ import { test as base, expect, type Page } from '@playwright/test';
 import { App } from '../pages/App';
 import { oslo } from '../../testing/seededTrench';
 import { ChromiumDriver } from './ChromiumDriver';
-import { countDatabaseCalls } from './databaseIdle';
 import { serveApp } from './serveApp';
+import { trackWork } from './settled';
 
 const OUTSIDE = /^(https?|wss?):\/\/(?!127\.0\.0\.1[:/])/;
 
@@ -37,7 +37,7 @@ export const test = base.extend<Fixtures, { appUrl: string }>({
   async driver({ page }, provide) {
     const uncaught: Error[] = [];
     page.on('pageerror', (error) => uncaught.push(error));
-    await countDatabaseCalls(page);
+    await trackWork(page);
     const driver = new ChromiumDriver(page);
     await driver.moveTo(oslo);
     await provide(driver);
