@@ -5,14 +5,14 @@ import { readFile } from '@/storage/storeFile';
 import { Cancelled } from '@/trench/Progress';
 import { pickedFile } from '~testing/nodeFiles';
 import { cameraJpeg, fileIn, metadataOf, pngClaiming } from '~testing/pictures';
-import { trenchWithPoints } from '~testing/trenchWithPoints';
+import { job } from '~testing/job';
 import { addAttachment, editAttachment, titleFrom } from './attachments';
 
 const details = { kind: 'excavation_plan', title: 'Plan' };
 const pdf = Buffer.concat([Buffer.from('\n%PDF-1.4\n'), Buffer.alloc(600_000, 7)]);
 
 async function setUp(bytes, name = 'plan') {
-  const { core, trenchId } = await trenchWithPoints(0);
+  const { core, id: trenchId } = await job();
   const file = fileIn(`${core.folder}/picked`, name, bytes);
   const add = (progress) => addAttachment(core, trenchId, pickedFile(file), details, progress);
   return { core, trenchId, file, add };

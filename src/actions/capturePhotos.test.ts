@@ -4,7 +4,7 @@ import { pointName } from '@/trench/names';
 import { fakeCamera } from '~testing/fakeCamera';
 import { cameraJpeg, metadataOf } from '~testing/pictures';
 import { setEntitled, testCore } from '~testing/testCore';
-import { trenchWithPoints } from '~testing/trenchWithPoints';
+import { job } from '~testing/job';
 import { capturePhotos, recoverCapture } from './capturePhotos';
 import { changeWaiting, readInbox } from './photoInbox';
 import { readTrench } from './readTrench';
@@ -17,13 +17,13 @@ const jpeg = await cameraJpeg();
 const FULL = new Error('ENOSPC: No space left on device');
 
 async function onSite() {
-  const { core, trenchId, pointIds } = await trenchWithPoints(7);
+  const { core, id: trenchId, idOf } = await job({ points: 7 });
   const camera = fakeCamera(`${core.folder}/picker`);
   const site = {
     core,
     trenchId,
     camera,
-    point: (number) => pointIds[number - 1],
+    point: (number) => idOf(`P${number}`),
     async openCamera(number) {
       const target = { trenchId, pointId: site.point(number) };
       const closed = capturePhotos(site.core, camera, 'camera', target);

@@ -14,16 +14,16 @@ import {
   UPRIGHT,
 } from '~testing/pictures';
 import { setEntitled } from '~testing/testCore';
-import { trenchWithPoints } from '~testing/trenchWithPoints';
+import { job } from '~testing/job';
 import { photoCopy, prepareCopies } from './photoCopies';
 import { editPhoto } from './photos';
 import { deleteTrench } from './trenches';
 
 async function setUp() {
-  const { core, trenchId, pointIds } = await trenchWithPoints(2);
-  const add = (bytes, name = 'IMG.jpg', pointId = pointIds[0]) =>
+  const { core, id: trenchId, idOf } = await job({ points: 2 });
+  const add = (bytes, name = 'IMG.jpg', pointId = idOf('P1')) =>
     addPhoto(core, trenchId, pointId, pickedFile(fileIn(`${core.folder}/picked`, name, bytes)));
-  return { core, trenchId, pointIds, add, read: (path) => readFile(core.files, path) };
+  return { core, trenchId, idOf, add, read: (path) => readFile(core.files, path) };
 }
 
 describe('adding a photo', () => {
@@ -84,9 +84,9 @@ describe('adding a photo', () => {
 });
 
 it('a photo gets a caption and another point, and keeps its file and date', async () => {
-  const { core, trenchId, pointIds, add } = await setUp();
+  const { core, trenchId, idOf, add } = await setUp();
   const photo = await add(await cameraJpeg());
-  const change = { id: photo.id, pointId: pointIds[1], caption: 'Stop valve' };
+  const change = { id: photo.id, pointId: idOf('P2'), caption: 'Stop valve' };
   expect((await editPhoto(core, trenchId, change)).photos).toEqual([{ ...photo, ...change }]);
 });
 

@@ -1,4 +1,4 @@
-import { formatNumber } from '@/i18n/format';
+import { formatNumber, joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
 import { formatFall } from '@/trench/fall';
@@ -7,24 +7,21 @@ import type { Tables } from '@/trench/records';
 import type { Depth, LinearInstallation } from '@/trench/schema';
 import type { Station } from './stations';
 
-export const listed = (...parts: (string | undefined)[]): string =>
-  parts.filter(Boolean).join(', ');
-
 /** "Sewer 110 mm PVC, 17 ‰". */
 export function linearCaption(installation: LinearInstallation, language: Language): string {
-  return listed(installationName(installation, language), formatFall(installation, language));
+  return joined([installationName(installation, language), formatFall(installation, language)]);
 }
 
 /** "Depth 120 cm, Top of pipe, Water 32 mm PE, Measured from: Ground now". */
 function depthCaption(records: Tables, depth: Depth, language: Language): string {
   const { field, depthReference, measuredFrom } = terms[language];
   const installation = records.linearInstallations.find(({ id }) => id === depth.installationId);
-  return listed(
+  return joined([
     `${field.depth} ${depth.depthCm} cm`,
     depthReference[depth.reference],
     installation && installationName(installation, language),
     depth.measuredFrom && `${field.measuredFrom}: ${measuredFrom[depth.measuredFrom]}`,
-  );
+  ]);
 }
 
 /** One thing recorded at a point, in words. `layer` is its untranslated kind. */

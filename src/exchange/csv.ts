@@ -1,5 +1,5 @@
 import Papa from 'papaparse';
-import { formatNumber } from '@/i18n/format';
+import { formatNumber, joined } from '@/i18n/format';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import { csvRowGroups } from './csvRows';
@@ -47,7 +47,7 @@ function noteOf(row: Facts): string {
     if (value !== undefined && value !== '' && !(name in columnKinds))
       extras.push(`${name}=${value}`);
   }
-  return [extras.join('; '), row.note].filter(Boolean).join(' | ');
+  return joined([extras.join('; '), row.note], ' | ');
 }
 
 /** One row for each record. */

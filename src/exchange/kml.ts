@@ -1,7 +1,7 @@
 import { foldersToKML, toKML } from '@placemarkio/tokml';
 import type { Feature, Geometry } from 'geojson';
 import escapeHtml from 'lodash/escape';
-import { formatNumber } from '@/i18n/format';
+import { formatNumber, joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
 import { layoutOf, routeOf } from '@/trench/layout';
@@ -9,14 +9,14 @@ import { areaName, lineName, pointName } from '@/trench/names';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { LinearInstallation } from '@/trench/schema';
-import { captionsAt, linearCaption, listed } from './captions';
+import { captionsAt, linearCaption } from './captions';
 import { lineThrough, pointAt, polygonOf } from './geometries';
 import { inBatches } from './inBatches';
 import { stationsOf, type Station } from './stations';
 
 /** Viewers show a description as HTML, so the user's text is escaped for that as well as for XML. */
 const asHtml = (lines: (string | undefined)[]): string =>
-  escapeHtml(lines.filter(Boolean).join('\n')).replace(/\r?\n/g, '<br>');
+  escapeHtml(joined(lines, '\n')).replace(/\r?\n/g, '<br>');
 
 function placemark(geometry: Geometry, name: string, lines: (string | undefined)[]): Feature {
   return { type: 'Feature', geometry, properties: { name, description: asHtml(lines) } };
@@ -32,8 +32,8 @@ function pointPlacemark(records: TrenchRecords, station: Station, language: Lang
   const { name, source, accuracyM } = station.point;
   const accuracy = accuracyM ? `±${formatNumber(accuracyM, language, 1)} m` : undefined;
   return placemark(pointAt(station.point), name, [
-    ...captionsAt(records, station, language).map(({ text, note }) => listed(text, note)),
-    listed(terms[language].source[source], accuracy),
+    ...captionsAt(records, station, language).map(({ text, note }) => joined([text, note])),
+    joined([terms[language].source[source], accuracy]),
   ]);
 }
 

@@ -1,5 +1,11 @@
 import type { Language } from './language';
 
+type Parts = readonly (string | number | boolean | undefined)[];
+
+/** Leaves out the parts that are empty. */
+export const joined = (parts: Parts, between = ', '): string => parts.filter(Boolean).join(between);
+export const lines = (parts: Parts): string => joined(parts, '\n');
+
 const withDecimalSign = (digits: string, language: Language): string =>
   language === 'nb' ? digits.replace('.', ',') : digits;
 

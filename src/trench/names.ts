@@ -1,3 +1,4 @@
+import { joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
 import { layoutOf } from './layout';
@@ -40,5 +41,5 @@ export function installationName(
   const { sizeMm, material } = installation;
   const what =
     'type' in installation ? linearType[installation.type] : pointKind[installation.kind];
-  return [what, sizeMm && `${sizeMm} mm`, material].filter(Boolean).join(' ');
+  return joined([what, sizeMm && `${sizeMm} mm`, material], ' ');
 }

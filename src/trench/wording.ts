@@ -1,15 +1,10 @@
-import { formatTaped, formatNumber } from '@/i18n/format';
+import { formatNumber, formatTaped, joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import type { Tables } from './records';
 import { anchorName, installationName } from './names';
 import type { Depth, Point, Position } from './schema';
-
-type Parts = readonly (string | undefined | false)[];
-
-export const joined = (parts: Parts, between = ', '): string => parts.filter(Boolean).join(between);
-export const lines = (parts: Parts): string => joined(parts, '\n');
 
 /** To 0.1 m. With decimal points in Norwegian too, so that a map's search box takes it. */
 export const positionText = ({ lat, lon }: Position): string =>

@@ -6,7 +6,7 @@ import { controlTexts } from '@/i18n/texts/controls';
 import { IconButton } from './Button';
 import { Scroll } from './Scroll';
 import { Heading, Text } from './Text';
-import { colour, size, space } from './tokens';
+import { colour, column, size, space } from './tokens';
 import { useTexts } from './useTexts';
 
 export interface PaneProps {
@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   titles: { flex: 1, paddingVertical: space.xs },
   indented: { paddingLeft: space.l },
   content: { flexGrow: 1, padding: space.l, gap: space.l },
-  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  column,
   footerRule: { borderTopWidth: size.rule, borderColor: colour.rule },
   footer: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
 });

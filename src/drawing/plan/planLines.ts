@@ -1,4 +1,5 @@
 import sum from 'lodash/sum';
+import { joined } from '@/i18n/format';
 import { terms } from '@/i18n/texts/terms';
 import { layoutOf } from '@/trench/layout';
 import type { LinearInstallation, Position } from '@/trench/schema';
@@ -50,7 +51,7 @@ export function linesOnPaper(
 
 /** "W 32 PE": the letter code, so that a line reads in black and white. */
 function tagOf({ type, sizeMm, material }: LinearInstallation, { language }: Sheet): string {
-  return [terms[language].linearCode[type], sizeMm, material].filter(Boolean).join(' ');
+  return joined([terms[language].linearCode[type], sizeMm, material], ' ');
 }
 
 const TAG_PLACES = 16;

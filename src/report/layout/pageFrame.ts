@@ -1,12 +1,11 @@
 import { inks, lettering } from '@/drawing/inks';
 import { rectangle, segment } from '@/drawing/paths';
 import { path, text, type Shape } from '@/drawing/shapes';
-import { formatDate } from '@/i18n/format';
+import { formatDate, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import type { Typefaces } from '../pdf/Typeface';
 import type { ReportContent } from '../Report';
-import { joined } from '@/trench/wording';
 import { firstLine } from './wrap';
 
 const border = { x: 28, y: 26, width: 539, height: 774 };

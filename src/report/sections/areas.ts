@@ -1,11 +1,11 @@
-import { formatTaped } from '@/i18n/format';
+import { formatTaped, lines } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { areaName, cornerLetter } from '@/trench/names';
 import type { Area } from '@/trench/schema';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';
-import { lines, positionText } from '@/trench/wording';
+import { positionText } from '@/trench/wording';
 
 export async function areas({ flow, records, language, pause }: Report): Promise<void> {
   if (records.areas.length === 0) return;

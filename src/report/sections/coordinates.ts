@@ -1,5 +1,5 @@
 import { utmProjection } from '@/exchange/utm';
-import { formatDate, formatFixed } from '@/i18n/format';
+import { formatDate, formatFixed, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { layoutOf } from '@/trench/layout';
@@ -7,7 +7,7 @@ import { lineName } from '@/trench/names';
 import type { Point } from '@/trench/schema';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';
-import { accuracyText, joined } from '@/trench/wording';
+import { accuracyText } from '@/trench/wording';
 
 function utmColumns({ utmZone, language }: Report): Column<Point>[] {
   const t = reportTexts[language];

@@ -5,6 +5,7 @@ import { linearPaint } from '@/drawing/installationStyle';
 import { segment } from '@/drawing/paths';
 import { SAMPLE_WIDTH } from '@/drawing/plan/legend';
 import { group, path, type Paint } from '@/drawing/shapes';
+import { joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { distanceM } from '@/trench/geometry';
@@ -15,7 +16,7 @@ import { body } from '../layout/Flow';
 import { legendBlocks } from '../layout/legendBlocks';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';
-import { depthBasis, joined, pipeMeasuredTo } from '@/trench/wording';
+import { depthBasis, pipeMeasuredTo } from '@/trench/wording';
 
 const plainDashes = [[], [1, 2], [4, 2], [6, 2, 1, 2]];
 

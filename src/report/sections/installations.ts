@@ -1,4 +1,5 @@
 import { pipeSample, SAMPLE_WIDTH } from '@/drawing/plan/legend';
+import { joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { formatFall } from '@/trench/fall';
@@ -7,7 +8,6 @@ import { installationName, lineName, pointName } from '@/trench/names';
 import type { LinearInstallation } from '@/trench/schema';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';
-import { joined } from '@/trench/wording';
 
 export async function installations({ flow, records, language, pause }: Report): Promise<void> {
   const pipes = records.linearInstallations;

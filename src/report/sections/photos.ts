@@ -5,7 +5,7 @@ import uniq from 'lodash/uniq';
 import { inks, lettering } from '@/drawing/inks';
 import { rectangle } from '@/drawing/paths';
 import { path, text, type Shape } from '@/drawing/shapes';
-import { formatDateTime } from '@/i18n/format';
+import { formatDateTime, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { inPointOrder } from '@/trench/layout';
@@ -15,7 +15,6 @@ import { body, LEADING, noteStyle, textLines, type Block } from '../layout/Flow'
 import { firstLine, wrap } from '../layout/wrap';
 import type { Picture } from '../pdf/PdfFile';
 import type { Report } from '../Report';
-import { joined } from '@/trench/wording';
 
 const GUTTER = 13;
 const WIDTH = (body.width - GUTTER) / 2;

@@ -8,6 +8,7 @@ import type { PlanView } from '@/drawing/plan/PlanView';
 import { closeViews, viewOfAll, withSurroundings } from '@/drawing/plan/planViews';
 import { text, type Shape } from '@/drawing/shapes';
 import { strandsOf } from '@/drawing/strands';
+import { lines } from '@/i18n/format';
 import { creditTexts } from '@/i18n/texts/credits';
 import { reportTexts } from '@/i18n/texts/report';
 import { boundsOf } from '@/trench/geometry';
@@ -17,7 +18,6 @@ import { legendBlocks } from '../layout/legendBlocks';
 import { basemapShapes, groundShape } from '../maps/basemapShapes';
 import type { Report } from '../Report';
 import type { PlanBackground } from '../ReportBackground';
-import { lines } from '@/trench/wording';
 
 /** With a street map, the first sheet shows at least this much round the trench. */
 const STREET_MARGIN_M = 20;

@@ -1,14 +1,14 @@
 import { inks, lettering } from '@/drawing/inks';
 import { rectangle } from '@/drawing/paths';
 import { path, text } from '@/drawing/shapes';
-import { formatDate } from '@/i18n/format';
+import { formatDate, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { layoutOf, trenchLengthM } from '@/trench/layout';
 import { body, LEADING, textLines, type Block, type Flow } from '../layout/Flow';
 import { wrap } from '../layout/wrap';
 import type { Report } from '../Report';
-import { joined, positionText } from '@/trench/wording';
+import { positionText } from '@/trench/wording';
 
 type Fact = [label: string, value: string | undefined];
 

@@ -1,6 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { symbolShape } from '@/drawing/installationStyle';
+import { joined, lines } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { inPointOrder, layoutOf } from '@/trench/layout';
@@ -11,8 +12,6 @@ import type { Report } from '../Report';
 import {
   accuracyText,
   depthBasis,
-  joined,
-  lines,
   pipeMeasuredTo,
   positionText,
   readingsOf,

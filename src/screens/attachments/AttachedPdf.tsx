@@ -5,7 +5,7 @@ import { attachmentTexts } from '@/i18n/texts/attachments';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { TextField } from '@/ui/TextField';
-import { size, space } from '@/ui/tokens';
+import { column, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 
 /** All three viewers say that a password is needed in the message alone. */
@@ -49,11 +49,5 @@ export function AttachedPdf({ path, label }: { path: string; label: string }): R
 }
 
 const styles = StyleSheet.create({
-  content: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    padding: space.l,
-    gap: space.l,
-  },
+  content: { ...column, padding: space.l, gap: space.l },
 });

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { joined } from '@/i18n/format';
 import { findTexts } from '@/i18n/texts/find';
 import { terms } from '@/i18n/texts/terms';
-import { accuracyText, joined, positionText, readingsOf } from '@/trench/wording';
+import { accuracyText, positionText, readingsOf } from '@/trench/wording';
 import { installationName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';

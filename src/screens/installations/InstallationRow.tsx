@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { linearStyles } from '@/drawing/installationStyle';
+import { joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { formTexts } from '@/i18n/texts/forms';
 import { terms } from '@/i18n/texts/terms';
@@ -29,7 +30,7 @@ function describePipe(
     `${field.warningTape}: ${warningTape[pipe.warningTape]}`,
   ];
   return [
-    facts.filter(Boolean).join(' · '),
+    joined(facts, ' · '),
     ...pipe.changes.map(({ pointId, note }) => `${pointName(records, pointId)}: ${note}`),
   ];
 }

@@ -1,6 +1,7 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
+import { joined } from '@/i18n/format';
 import { checklistTexts } from '@/i18n/texts/checklist';
 import { terms } from '@/i18n/texts/terms';
 import { trenchTexts } from '@/i18n/texts/trenches';
@@ -31,13 +32,14 @@ export function OverviewScreen(props: TrenchScreenProps): ReactElement {
   return (
     <Screen
       title={trench.name}
-      subtitle={[
-        trench.example && t.example,
-        t.status[trench.status],
-        t.count.points(records.points.length),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={joined(
+        [
+          trench.example && t.example,
+          t.status[trench.status],
+          t.count.points(records.points.length),
+        ],
+        ' · ',
+      )}
       onBack={goBack}
       beside={wide && <Pane {...list} />}
       actions={

@@ -8,7 +8,7 @@ import { reportScreenTexts } from '@/i18n/texts/reportScreen';
 import { Button, IconButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
-import { colour, size, space } from '@/ui/tokens';
+import { colour, column, size, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { JobProgress } from '../shared/JobProgress';
@@ -83,11 +83,5 @@ const styles = StyleSheet.create({
   hidden: { display: 'none' },
   under: { flex: 1, borderTopWidth: size.heavyRule, borderColor: colour.ink },
   beside: { width: size.sidePane, borderLeftWidth: size.heavyRule, borderColor: colour.ink },
-  content: {
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    padding: space.l,
-    gap: space.l,
-  },
+  content: { ...column, padding: space.l, gap: space.l },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatDate, formatNumber } from '@/i18n/format';
+import { formatDate, formatNumber, joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
 import type { TrenchSummary } from '@/storage/trenchList';
@@ -39,7 +39,7 @@ export function TrenchRow({ summary, from, ...row }: Props): ReactElement {
       {...row}
       leading={<Icon glyph={purposeIcons[trench.purpose]} size={28} />}
       title={trench.name}
-      details={[t.purpose[trench.purpose], trench.address, state.filter(Boolean).join(' · ')]}
+      details={[t.purpose[trench.purpose], trench.address, joined(state, ' · ')]}
       figure={from && position && formatDistance(distanceM(from, position), language)}
     />
   );

@@ -1,11 +1,11 @@
 import difference from 'lodash/difference';
 import { deleteRecord } from '@/actions/records';
+import { joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { controlTexts } from '@/i18n/texts/controls';
 import { terms } from '@/i18n/texts/terms';
 import { lossesBetween, without, type Loss } from '@/trench/edits/deletion';
 import type { Table, TrenchRecords } from '@/trench/records';
-import { joined } from '@/trench/wording';
 import { confirm, toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useAction } from './useAction';

@@ -1,6 +1,7 @@
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { joined } from '@/i18n/format';
 import { editorTexts } from '@/i18n/texts/editor';
 import { terms } from '@/i18n/texts/terms';
 import { layoutOf } from '@/trench/layout';
@@ -38,12 +39,13 @@ export function LinesAndAreas({ editor, onDone }: Props): ReactElement {
             inset
             title={lineName(line, language)}
             details={[
-              [
-                count.points(points.length),
-                line.parentPointId && t.from(pointName(records, line.parentPointId)),
-              ]
-                .filter(Boolean)
-                .join(' '),
+              joined(
+                [
+                  count.points(points.length),
+                  line.parentPointId && t.from(pointName(records, line.parentPointId)),
+                ],
+                ' ',
+              ),
             ]}
             selected={line === active?.line}
             onPress={leaving(() => editor.continueAt({ at: 'end', lineId: line.id }))}

@@ -1,12 +1,11 @@
 import booleanPointInPolygon from '@turf/boolean-point-in-polygon';
 import { movePoint } from '@/actions/points';
-import { formatNumber } from '@/i18n/format';
+import { formatNumber, joined } from '@/i18n/format';
 import { editorTexts } from '@/i18n/texts/editor';
 import type { MapViewProps } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
 import { layoutOf } from '@/trench/layout';
 import type { Area, Position } from '@/trench/schema';
-import { joined } from '@/trench/wording';
 import { confirm } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
