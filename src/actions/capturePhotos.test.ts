@@ -23,7 +23,7 @@ async function onSite() {
     core,
     trenchId,
     camera,
-    point: (number) => idOf(`P${number}`),
+    point: (number) => number && idOf(`P${number}`),
     async openCamera(number) {
       const target = { trenchId, pointId: site.point(number) };
       const closed = capturePhotos(site.core, camera, 'camera', target);

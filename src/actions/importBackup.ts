@@ -3,8 +3,7 @@ import { copyTrench } from '@/exchange/backup/copyTrench';
 import type { Backup } from '@/exchange/backup/readBackup';
 import { selectEditTimes } from '@/storage/backupRows';
 import { inTransaction } from '@/storage/Database';
-import type { Sql } from '@/storage/Sql';
-import { writeTrench } from '@/storage/trenchRows';
+import { writeTrenchInSlices } from '@/storage/writeTrench';
 import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
 import { filePathsOf, type TrenchRecords } from '@/trench/records';
@@ -28,11 +27,7 @@ function commitAll(core: Core, trenches: TrenchRecords[], progress: Progress): P
   return core.database(async (sql) => {
     await inTransaction(sql, async () => {
       for (const [index, records] of trenches.entries()) {
-        const run: Sql['run'] = async (statement, parameters) => {
-          await progress(index / trenches.length);
-          await sql.run(statement, parameters);
-        };
-        await writeTrench({ ...sql, run }, records);
+        await writeTrenchInSlices(sql, records, () => progress(index / trenches.length));
       }
     });
     core.state.setState(({ revision }) => ({ revision: revision + 1 }));

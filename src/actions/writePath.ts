@@ -2,9 +2,8 @@ import { countryOf } from '@/basemap/countryOf';
 import type { Words } from '@/i18n/language';
 import { refusal } from '@/i18n/Refusal';
 import { refusalTexts } from '@/i18n/texts/refusals';
-import { inTransaction } from '@/storage/Database';
 import type { Sql } from '@/storage/Sql';
-import { writeTrench } from '@/storage/trenchRows';
+import { writeTrench } from '@/storage/writeTrench';
 import { mayRecord } from '@/subscription/entitlement';
 import { withEndsFollowingLines } from '@/trench/edits/installations';
 import type { Stamp } from '@/trench/edits/rows';
@@ -23,14 +22,14 @@ export function requireEntitlement(core: Core): void {
   }
 }
 
-/** Writes the trench in one transaction, and only then shows it to the screens. */
+/** Writes the trench, and only then shows it to the screens. */
 export async function commit(
   core: Core,
   sql: Sql,
   after: LoadedTrench,
   before?: LoadedTrench,
 ): Promise<TrenchRecords> {
-  await inTransaction(sql, () => writeTrench(sql, after.records, before?.records));
+  await writeTrench(sql, after.records, before?.records);
   core.state.setState(({ trenches, revision }) => ({
     trenches: new Map(trenches).set(after.records.trench.id, after),
     revision: revision + 1,
@@ -72,7 +71,7 @@ export interface Edit {
   isDeletion?: boolean;
 }
 
-/** The way every edit takes: the gate, the rule, an undo step and one transaction. */
+/** The way every edit takes: the gate, the rule, an undo step and one write. */
 export function editTrench(core: Core, trenchId: string, edit: Edit): Promise<TrenchRecords> {
   const { isDeletion = false } = edit;
   return changeTrench(core, trenchId, ({ records: before, undoSteps }, stamp) => {
