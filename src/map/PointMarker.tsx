@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colour, font } from '@/ui/tokens';
@@ -51,9 +51,9 @@ export function PointMarker({ point }: Props): ReactElement {
   );
 }
 
-export function PhoneMarker(): ReactElement {
+export const PhoneMarker = memo(function PhoneMarker(): ReactElement {
   return <View testID="map-phone" collapsable={false} style={styles.phone} />;
-}
+});
 
 const disc = (sizeDp: number, borderWidth: number, borderColor: string) =>
   ({ width: sizeDp, height: sizeDp, borderRadius: sizeDp / 2, borderWidth, borderColor }) as const;

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './Icon';
@@ -33,7 +34,8 @@ export interface ButtonProps {
 
 export function Button(props: ButtonProps): ReactElement {
   const { label, icon, kind = 'plain', layout = 'row', selected, disabled } = props;
-  const look = looks[disabled ? 'disabled' : selected ? 'selected' : kind];
+  const lookName = disabled ? 'disabled' : selected ? 'selected' : kind;
+  const look = looks[lookName];
   const variant = layout === 'stacked' ? 'label' : kind === 'main' ? 'heading' : 'strong';
   return (
     <Touch
@@ -46,7 +48,7 @@ export function Button(props: ButtonProps): ReactElement {
       style={[
         styles.button,
         styles[layout],
-        { backgroundColor: colour[look.ground], borderColor: colour[look.rule] },
+        grounds[lookName],
         kind === 'main' && styles.main,
         props.grow && styles.grow,
         props.style,
@@ -65,6 +67,13 @@ export function Button(props: ButtonProps): ReactElement {
 export function IconButton(props: Omit<ButtonProps, 'layout'> & { icon: Glyph }): ReactElement {
   return <Button {...props} layout="icon" />;
 }
+
+const grounds = StyleSheet.create(
+  mapValues(looks, ({ ground, rule }) => ({
+    backgroundColor: colour[ground],
+    borderColor: colour[rule],
+  })),
+);
 
 const styles = StyleSheet.create({
   button: { ...box, alignItems: 'center', justifyContent: 'center', maxWidth: '100%' },

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
-import { space, wrappingRow } from './tokens';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from './tokens';
 
 export function Stack(props: ViewProps & { gap?: keyof typeof space }): ReactElement {
   const { gap = 's', style, ...rest } = props;
@@ -9,5 +9,9 @@ export function Stack(props: ViewProps & { gap?: keyof typeof space }): ReactEle
 
 /** Side by side, wrapping when the text is large. */
 export function Across({ style, ...rest }: ViewProps): ReactElement {
-  return <View style={[wrappingRow, style]} {...rest} />;
+  return <View style={[styles.across, style]} {...rest} />;
 }
+
+const styles = StyleSheet.create({
+  across: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
+});

@@ -1,5 +1,6 @@
+import mapValues from 'lodash/mapValues';
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { scaledType } from './textScale';
 import { colour, MAX_TEXT_SCALE, typeStyle } from './tokens';
 
@@ -9,11 +10,11 @@ interface Props extends TextProps {
 }
 
 export function Text({ variant = 'body', tone = 'ink', style, ...rest }: Props): ReactElement {
-  const type = scaledType(typeStyle[variant], rest.maxFontSizeMultiplier ?? undefined);
+  const type = scaledType(variants[variant], rest.maxFontSizeMultiplier ?? undefined);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_TEXT_SCALE}
-      style={[type, { color: colour[tone], flexShrink: 1, minWidth: 0 }, style]}
+      style={[type, tones[tone], style]}
       {...rest}
     />
   );
@@ -22,3 +23,8 @@ export function Text({ variant = 'body', tone = 'ink', style, ...rest }: Props):
 export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }): ReactElement {
   return <Text role="heading" aria-level={level} variant="heading" {...rest} />;
 }
+
+const variants = StyleSheet.create(mapValues(typeStyle, (type) => ({ ...type })));
+const tones = StyleSheet.create(
+  mapValues(colour, (color) => ({ color, flexShrink: 1, minWidth: 0 })),
+);

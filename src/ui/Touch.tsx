@@ -1,5 +1,11 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { create } from 'zustand';
 import { colour, size } from './tokens';
 
@@ -25,12 +31,10 @@ export function Touch(props: Props): ReactElement {
     <Pressable
       role="button"
       disabled={disabled || held}
-      style={({ pressed }) => [
-        { minHeight: size.touch, minWidth: size.touch },
-        style,
-        pressed && { backgroundColor: pressedColour },
-      ]}
+      style={({ pressed }) => [styles.touch, style, pressed && { backgroundColor: pressedColour }]}
       {...rest}
     />
   );
 }
+
+const styles = StyleSheet.create({ touch: { minHeight: size.touch, minWidth: size.touch } });

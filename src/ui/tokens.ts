@@ -47,8 +47,5 @@ export const box = {
   backgroundColor: colour.paper,
 } as const;
 
-/** Things side by side, that go onto the next line when the text is large. */
-export const wrappingRow = { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } as const;
-
 /** One column in the middle of whatever room there is. */
 export const column = { width: '100%', maxWidth: size.column, alignSelf: 'center' } as const;

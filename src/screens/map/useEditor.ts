@@ -1,16 +1,11 @@
-import { useMemo, useState } from 'react';
-import { readPreference, savePreference } from '@/actions/preferences';
+import { createContext, use } from 'react';
 import type { MapHandle } from '@/map/MapViewProps';
 import type { Slot } from '@/trench/edits/points';
-import { layoutOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
-import { holdTaps } from '@/ui/Touch';
-import { useCore, usePreference } from '../shared/useCore';
-import { useGps, type Gps } from '../shared/useGps';
-import { useRecording, type Recording } from '../shared/useRecording';
-import { editorPreference, type EditorState, type Task } from './state/EditorState';
-import { activeSlot } from './state/slots';
-import { isStillPossible } from './state/tasks';
+import type { Gps } from '../shared/useGps';
+import type { Recording } from '../shared/useRecording';
+import type { Undo } from '../shared/useUndo';
+import type { EditorState, Task } from './state/EditorState';
 
 /** What every part of the map editor works with. */
 export interface Editor extends Recording {
@@ -18,6 +13,7 @@ export interface Editor extends Recording {
   /** Absent until the map is mounted. */
   map: MapHandle | null;
   gps: Gps;
+  undo: Undo;
   /** Where the next point goes. */
   slot: Slot;
   task: Task | undefined;
@@ -37,49 +33,12 @@ export interface Editor extends Recording {
 }
 
 export interface TaskProps<Kind extends Task['kind']> {
-  editor: Editor;
   task: Extract<Task, { kind: Kind }>;
 }
 
-export function useEditor(records: TrenchRecords, map: MapHandle | null, pointId?: string): Editor {
-  const core = useCore();
-  const gps = useGps();
-  const preference = editorPreference(records.trench.id);
-  const state = usePreference(preference);
-  const slot = useMemo(() => activeSlot(records, state.slots), [records, state.slots]);
-  const [selection, setSelection] = useState({ id: pointId, linkedId: pointId });
-  const wantedId = selection.linkedId === pointId ? selection.id : pointId;
-  const exists =
-    layoutOf(records).pointById.has(wantedId ?? '') ||
-    records.areas.some(({ id }) => id === wantedId);
-  const gpsUsable = gps.status.kind === 'fix' || gps.status.kind === 'searching';
+export const EditorContext = createContext<Editor | undefined>(undefined);
 
-  const select = (id: string | undefined): void => setSelection({ id, linkedId: pointId });
-  const read = (): EditorState => readPreference(core, preference);
-  // What the disk refuses is still in memory, and the next save will name the cause.
-  const update = (changes: Partial<EditorState>): void =>
-    void savePreference(core, preference, { ...read(), ...changes }).catch(() => undefined);
-
-  function swapControls(changes: Partial<EditorState>): void {
-    holdTaps();
-    select(undefined);
-    update(changes);
-  }
-
-  return {
-    ...useRecording(records),
-    records,
-    map,
-    gps,
-    slot,
-    task: state.task && isStillPossible(records, state.task) ? state.task : undefined,
-    selectedId: exists ? wantedId : undefined,
-    byCrosshair: state.crosshair || !gpsUsable,
-    gpsUsable,
-    select,
-    read,
-    update,
-    begin: (task) => swapControls({ task }),
-    continueAt: (next) => swapControls({ slots: [next], task: undefined }),
-  };
+/** It changes with every point and position, so what only lays parts out does without it. */
+export function useEditor(): Editor {
+  return use(EditorContext)!;
 }

@@ -6,10 +6,11 @@ import { useTexts } from '@/ui/useTexts';
 import { aim, canAim } from '../aim';
 import { bringIntoView } from '../view/bringIntoView';
 import { useAddPoint } from '../useAddPoint';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { SteadyButton } from './steady';
 
-export function AddPointButton({ editor }: { editor: Editor }): ReactElement {
+export function AddPointButton(): ReactElement {
+  const editor = useEditor();
   const t = useTexts(editorTexts);
   const addPoint = useAddPoint(editor);
 

@@ -10,33 +10,33 @@ import { BranchDock } from '../tasks/BranchDock';
 import { CoordinatesDock } from '../tasks/CoordinatesDock';
 import { MoveDock } from '../tasks/MoveDock';
 import { RenameDock } from '../tasks/RenameDock';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { RecordingDock } from './RecordingDock';
 
 /** The controls of the task under way, else the open sheet, else those for recording. */
-export function Controls({ editor, roomy }: { editor: Editor; roomy: boolean }): ReactElement {
-  const { task, records, selectedId = '' } = editor;
+export function Controls({ roomy }: { roomy: boolean }): ReactElement {
+  const { task, records, selectedId = '' } = useEditor();
   switch (task?.kind) {
     case 'area':
-      return <AreaDock editor={editor} task={task} />;
+      return <AreaDock task={task} />;
     case 'branch':
-      return <BranchDock editor={editor} task={task} />;
+      return <BranchDock task={task} />;
     case 'coordinates':
-      return <CoordinatesDock editor={editor} task={task} />;
+      return <CoordinatesDock task={task} />;
     case 'figure':
-      return <FigureDock editor={editor} task={task} />;
+      return <FigureDock task={task} />;
     case 'house':
-      return <HouseDock editor={editor} task={task} />;
+      return <HouseDock task={task} />;
     case 'move':
-      return <MoveDock editor={editor} task={task} />;
+      return <MoveDock task={task} />;
     case 'rename':
-      return <RenameDock editor={editor} task={task} />;
+      return <RenameDock task={task} />;
     case 'tape':
-      return <TapeDock editor={editor} task={task} />;
+      return <TapeDock task={task} />;
   }
   const point = layoutOf(records).pointById.get(selectedId);
-  if (point) return <PointSheet editor={editor} point={point} roomy={roomy} />;
+  if (point) return <PointSheet point={point} roomy={roomy} />;
   const area = records.areas.find(({ id }) => id === selectedId);
-  if (area) return <AreaSheet editor={editor} area={area} roomy={roomy} />;
-  return <RecordingDock editor={editor} roomy={roomy} />;
+  if (area) return <AreaSheet area={area} roomy={roomy} />;
+  return <RecordingDock roomy={roomy} />;
 }

@@ -7,12 +7,12 @@ import { photoTexts } from '@/i18n/texts/photos';
 import { useTexts } from '@/ui/useTexts';
 import { usePhotoCapture } from '../../photos/usePhotoCapture';
 import { openPage } from '../../shared/routes';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { Tool } from './Tool';
 
 /** Depth, Photo and Installation for one point, each one tap away. */
-export function PointTools({ editor, pointId }: { editor: Editor; pointId: string }): ReactElement {
-  const { records, entitled } = editor;
+export function PointTools({ pointId }: { pointId: string }): ReactElement {
+  const { records, entitled } = useEditor();
   const t = useTexts(photoTexts);
   const { takePhoto, chooseFromLibrary, cameraAllowed } = usePhotoCapture(records);
   const open = (page: 'depth' | 'installation') => (): void =>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
 import { Text } from '@/ui/Text';
@@ -7,14 +7,15 @@ import { Touch } from '@/ui/Touch';
 import { useLargeText } from '@/ui/useLargeText';
 import { useTexts } from '@/ui/useTexts';
 import { LinesAndAreas } from '../sheets/LinesAndAreas';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { AddPointButton } from './AddPointButton';
 import { Dock } from './Dock';
 import { PointTools } from './PointTools';
 import { ToolRow } from './Tool';
 import { Toolbar } from './Toolbar';
 
-function LatestPoint({ editor }: { editor: Editor }): ReactElement {
+function LatestPoint(): ReactElement {
+  const editor = useEditor();
   const t = useTexts(editorTexts);
   const point = editor.records.points.at(-1);
   if (!point) {
@@ -33,21 +34,26 @@ function LatestPoint({ editor }: { editor: Editor }): ReactElement {
       >
         <Text variant="figure">{point.name}</Text>
       </Touch>
-      <PointTools editor={editor} pointId={point.id} />
+      <PointTools pointId={point.id} />
     </ToolRow>
   );
 }
 
-/** The controls while nothing is selected or under way. `roomy` also lists the lines and areas. */
-export function RecordingDock({ editor, roomy }: { editor: Editor; roomy: boolean }): ReactElement {
+interface Props {
+  /** Lists the lines and areas too. */
+  roomy: boolean;
+}
+
+/** The controls while nothing is selected or under way. */
+export const RecordingDock = memo(function RecordingDock({ roomy }: Props): ReactElement {
   const t = useTexts(editorTexts);
   // In large text the rows scroll, and Depth and Photo are the ones to keep in sight.
   const largeText = useLargeText();
   const tools = (
     <>
-      {!largeText && <Toolbar editor={editor} />}
-      <LatestPoint editor={editor} />
-      {largeText && <Toolbar editor={editor} />}
+      {!largeText && <Toolbar />}
+      <LatestPoint />
+      {largeText && <Toolbar />}
     </>
   );
   return (
@@ -56,14 +62,14 @@ export function RecordingDock({ editor, roomy }: { editor: Editor; roomy: boolea
       footer={
         <>
           {roomy && tools}
-          <AddPointButton editor={editor} />
+          <AddPointButton />
         </>
       }
     >
-      {roomy ? <LinesAndAreas editor={editor} /> : tools}
+      {roomy ? <LinesAndAreas /> : tools}
     </Dock>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hint: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.xs },

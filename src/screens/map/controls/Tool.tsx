@@ -6,7 +6,7 @@ import type { ButtonProps } from '@/ui/Button';
 import { Across } from '@/ui/Stack';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { SteadyButton } from './steady';
 
 interface Props extends Omit<ButtonProps, 'label'> {
@@ -23,11 +23,8 @@ export function ToolRow({ children }: { children: ReactNode }): ReactElement {
   return <Across style={styles.row}>{children}</Across>;
 }
 
-export function CrosshairTool({
-  editor,
-  kind,
-}: { editor: Editor } & Pick<ButtonProps, 'kind'>): ReactElement {
-  const { byCrosshair, gpsUsable, update } = editor;
+export function CrosshairTool({ kind }: Pick<ButtonProps, 'kind'>): ReactElement {
+  const { byCrosshair, gpsUsable, update } = useEditor();
   const toggle = (): void => update({ crosshair: !byCrosshair || !gpsUsable });
   return (
     <Tool name="crosshair" kind={kind} icon={Crosshair} selected={byCrosshair} onPress={toggle} />

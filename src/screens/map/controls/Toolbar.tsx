@@ -4,10 +4,11 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
 import { layoutOf } from '@/trench/layout';
 import { TapeMenu } from '../tape/TapeMenu';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { CrosshairTool, Tool, ToolRow } from './Tool';
 
-export function Toolbar({ editor }: { editor: Editor }): ReactElement {
+export function Toolbar(): ReactElement {
+  const editor = useEditor();
   const { records, entitled, begin } = editor;
   const [choosingTape, setChoosingTape] = useState(false);
   const latest = records.points.at(-1);
@@ -15,7 +16,7 @@ export function Toolbar({ editor }: { editor: Editor }): ReactElement {
   const pointOpen = layoutOf(records).pointById.has(editor.selectedId ?? '');
   return (
     <ToolRow>
-      <CrosshairTool editor={editor} kind="quiet" />
+      <CrosshairTool kind="quiet" />
       {!pointOpen && (
         <Tool
           name="branch"
@@ -42,7 +43,7 @@ export function Toolbar({ editor }: { editor: Editor }): ReactElement {
         disabled={!entitled}
         onPress={() => setChoosingTape(true)}
       />
-      {choosingTape && <TapeMenu editor={editor} onClose={() => setChoosingTape(false)} />}
+      {choosingTape && <TapeMenu onClose={() => setChoosingTape(false)} />}
     </ToolRow>
   );
 }

@@ -14,17 +14,17 @@ import { openPage } from '../../shared/routes';
 import { useDeletion } from '../../shared/useDeletion';
 import { FigureButton } from '../tape/FigureButton';
 import { beginMove } from '../tasks/beginMove';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { SheetDock } from './SheetDock';
 
-export function AreaSheet(props: { editor: Editor; area: Area; roomy: boolean }): ReactElement {
-  const { editor, area, roomy } = props;
+export function AreaSheet({ area, roomy }: { area: Area; roomy: boolean }): ReactElement {
+  const editor = useEditor();
   const t = useTexts(editorTexts);
   const remove = useDeletion(editor.records);
   const name = areaName(area, useLanguage());
   const taped = !!area.taped || figureOf(editor.records, area.id).size > 1;
   return (
-    <SheetDock editor={editor} roomy={roomy} title={name}>
+    <SheetDock roomy={roomy} title={name}>
       {!!area.note && <Text>{area.note}</Text>}
       <Button
         icon={Pencil}
@@ -32,7 +32,7 @@ export function AreaSheet(props: { editor: Editor; area: Area; roomy: boolean })
         disabled={!editor.entitled}
         onPress={() => openPage(area.trenchId, 'area', { record: area.id })}
       />
-      {taped && <FigureButton editor={editor} anchor={{ areaId: area.id, corner: 0 }} />}
+      {taped && <FigureButton anchor={{ areaId: area.id, corner: 0 }} />}
       <Field label={t.moveCorners}>
         <Across>
           {area.corners.map((_, corner) => (

@@ -11,16 +11,16 @@ import { Button } from '@/ui/Button';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
 import { useDeletion } from '../../shared/useDeletion';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 
 interface Props {
-  editor: Editor;
   laid: LaidLine;
   /** Makes a command close the list that it is in. */
   leaving(command: () => unknown): () => void;
 }
 
-export function LineCommands({ editor, laid, leaving }: Props): ReactElement {
+export function LineCommands({ laid, leaving }: Props): ReactElement {
+  const editor = useEditor();
   const { line, points, path } = laid;
   const core = useCore();
   const t = useTexts(editorTexts);

@@ -10,17 +10,17 @@ import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { lineOfSlot } from '../state/slots';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { LineCommands } from './LineCommands';
 
 interface Props {
-  editor: Editor;
   /** Called when the user has chosen something to do on the map. */
   onDone?(): void;
 }
 
 /** Chooses the line that gets the next point, and reaches every area without aiming at it. */
-export function LinesAndAreas({ editor, onDone }: Props): ReactElement {
+export function LinesAndAreas({ onDone }: Props): ReactElement {
+  const editor = useEditor();
   const { records, slot } = editor;
   const language = useLanguage();
   const t = useTexts(editorTexts);
@@ -64,7 +64,7 @@ export function LinesAndAreas({ editor, onDone }: Props): ReactElement {
           />
         ))}
       </View>
-      {active && <LineCommands editor={editor} laid={active} leaving={leaving} />}
+      {active && <LineCommands laid={active} leaving={leaving} />}
       <Button
         icon={Keyboard}
         label={t.typeCoordinates}

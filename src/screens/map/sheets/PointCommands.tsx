@@ -20,9 +20,10 @@ import { slotFollowing } from '../state/slots';
 import { correctionOf } from '../tape/correction';
 import { FigureButton } from '../tape/FigureButton';
 import { beginMove } from '../tasks/beginMove';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 
-export function PointCommands({ editor, point }: { editor: Editor; point: Point }): ReactElement {
+export function PointCommands({ point }: { point: Point }): ReactElement {
+  const editor = useEditor();
   const { records } = editor;
   const t = useTexts(editorTexts);
   const libraryLabel = useTexts(photoTexts).chooseFromLibrary;
@@ -58,7 +59,7 @@ export function PointCommands({ editor, point }: { editor: Editor; point: Point 
         disabled={disabled}
         onPress={() => beginMove(editor, anchor)}
       />
-      {figureOf(records, point.id).size > 1 && <FigureButton editor={editor} anchor={anchor} />}
+      {figureOf(records, point.id).size > 1 && <FigureButton anchor={anchor} />}
       <Button
         icon={BetweenHorizontalEnd}
         label={t.insertAfter}

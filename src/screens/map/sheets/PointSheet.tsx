@@ -10,19 +10,19 @@ import { IconButton } from '@/ui/Button';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { Tool, ToolRow } from '../controls/Tool';
 import { PointTools } from '../controls/PointTools';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { PointCommands } from './PointCommands';
 import { PointFacts } from './PointFacts';
 import { PointRecords } from './PointRecords';
 import { SheetDock } from './SheetDock';
 
 interface Props {
-  editor: Editor;
   point: Point;
   roomy: boolean;
 }
 
-export function PointSheet({ editor, point, roomy }: Props): ReactElement {
+export function PointSheet({ point, roomy }: Props): ReactElement {
+  const editor = useEditor();
   const { records } = editor;
   const language = useLanguage();
   const t = useTexts(controlTexts);
@@ -39,7 +39,6 @@ export function PointSheet({ editor, point, roomy }: Props): ReactElement {
   };
   return (
     <SheetDock
-      editor={editor}
       roomy={roomy}
       title={`${point.name} · ${lineName(laidLine(records, point.lineId)!.line, language)}`}
       actions={
@@ -50,7 +49,7 @@ export function PointSheet({ editor, point, roomy }: Props): ReactElement {
       }
     >
       <ToolRow>
-        <PointTools editor={editor} pointId={point.id} />
+        <PointTools pointId={point.id} />
         <Tool
           name="branch"
           icon={GitBranch}
@@ -60,7 +59,7 @@ export function PointSheet({ editor, point, roomy }: Props): ReactElement {
       </ToolRow>
       <PointFacts point={point} />
       <PointRecords records={records} point={point} />
-      <PointCommands editor={editor} point={point} />
+      <PointCommands point={point} />
     </SheetDock>
   );
 }

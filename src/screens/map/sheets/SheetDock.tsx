@@ -6,10 +6,9 @@ import { useTexts } from '@/ui/useTexts';
 import { AddPointButton } from '../controls/AddPointButton';
 import { Dock } from '../controls/Dock';
 import { Toolbar } from '../controls/Toolbar';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 
 interface Props {
-  editor: Editor;
   title: string;
   actions?: ReactNode;
   /** Keeps the toolbar in sight too. */
@@ -18,13 +17,14 @@ interface Props {
 }
 
 /** The sheet of a point or an area. The next point is still one tap away. */
-export function SheetDock({ editor, roomy, ...dock }: Props): ReactElement {
+export function SheetDock({ roomy, ...dock }: Props): ReactElement {
+  const editor = useEditor();
   const close = { label: useTexts(controlTexts).close, onPress: () => editor.select(undefined) };
   useBackButton(useIsFocused(), close.onPress);
   const footer = (
     <>
-      {roomy && <Toolbar editor={editor} />}
-      <AddPointButton editor={editor} />
+      {roomy && <Toolbar />}
+      <AddPointButton />
     </>
   );
   return <Dock {...dock} close={close} footer={footer} />;

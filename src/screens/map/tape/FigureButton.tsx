@@ -5,9 +5,10 @@ import { anchorPosition } from '@/trench/layout';
 import type { Anchor } from '@/trench/schema';
 import { Button } from '@/ui/Button';
 import { useTexts } from '@/ui/useTexts';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 
-export function FigureButton({ editor, anchor }: { editor: Editor; anchor: Anchor }): ReactElement {
+export function FigureButton({ anchor }: { anchor: Anchor }): ReactElement {
+  const editor = useEditor();
   const label = useTexts(tapeTexts).moveFigure;
 
   function begin(): void {

@@ -9,10 +9,11 @@ import { useLanguage, useTexts } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
 import { underCrosshair } from '../aim';
 import { TaskDock } from '../tasks/TaskDock';
-import type { TaskProps } from '../useEditor';
+import { useEditor, type TaskProps } from '../useEditor';
 import { TurnButtons } from './TurnButtons';
 
-export function FigureDock({ editor, task }: TaskProps<'figure'>): ReactElement {
+export function FigureDock({ task }: TaskProps<'figure'>): ReactElement {
+  const editor = useEditor();
   const { records } = editor;
   const { anchor, turnDeg } = task;
   const core = useCore();
@@ -29,7 +30,7 @@ export function FigureDock({ editor, task }: TaskProps<'figure'>): ReactElement 
   }
 
   return (
-    <TaskDock editor={editor} title={t.moveFigure} main={{ label: t.placeFigure, onPress: place }}>
+    <TaskDock title={t.moveFigure} main={{ label: t.placeFigure, onPress: place }}>
       <Text variant="small" tone="pencil">
         {t.figureHint(anchorName(records, anchor, language))}
       </Text>

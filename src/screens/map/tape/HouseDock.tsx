@@ -9,13 +9,14 @@ import { useCore } from '../../shared/useCore';
 import { underCrosshair } from '../aim';
 import type { HouseTask } from '../state/EditorState';
 import { TaskDock } from '../tasks/TaskDock';
-import type { TaskProps } from '../useEditor';
+import { useEditor, type TaskProps } from '../useEditor';
 import { Half } from './Half';
 import { LengthField } from './LengthField';
 import { readHouse } from './readTape';
 import { TurnButtons } from './TurnButtons';
 
-export function HouseDock({ editor, task }: TaskProps<'house'>): ReactElement {
+export function HouseDock({ task }: TaskProps<'house'>): ReactElement {
+  const editor = useEditor();
   const { records } = editor;
   const core = useCore();
   const t = useTexts(tapeTexts);
@@ -38,11 +39,7 @@ export function HouseDock({ editor, task }: TaskProps<'house'>): ReactElement {
   }
 
   return (
-    <TaskDock
-      editor={editor}
-      title={t.method.house}
-      main={{ icon: House, label: t.addHouse, onPress: add }}
-    >
+    <TaskDock title={t.method.house} main={{ icon: House, label: t.addHouse, onPress: add }}>
       <Across>
         <Half>
           <LengthField

@@ -12,14 +12,15 @@ import type { TapeTask } from '../state/EditorState';
 import { blankTape } from '../state/tasks';
 import { TaskDock } from '../tasks/TaskDock';
 import { useAddPoint } from '../useAddPoint';
-import type { TaskProps } from '../useEditor';
+import { useEditor, type TaskProps } from '../useEditor';
 import { tapeSetting } from './correction';
 import { DistanceFields } from './DistanceFields';
 import { readTape } from './readTape';
 import { TurnFields } from './TurnFields';
 
 /** Adds one taped point after another, or corrects one, previewed on the map before it is saved. */
-export function TapeDock({ editor, task }: TaskProps<'tape'>): ReactElement {
+export function TapeDock({ task }: TaskProps<'tape'>): ReactElement {
+  const editor = useEditor();
   const { records, slot } = editor;
   const { pointId } = task;
   const core = useCore();
@@ -60,7 +61,6 @@ export function TapeDock({ editor, task }: TaskProps<'tape'>): ReactElement {
   const Fields = task.method === 'turn' ? TurnFields : DistanceFields;
   return (
     <TaskDock
-      editor={editor}
       title={pointId ? t.correct(pointName(records, pointId)) : t.method[task.method]}
       notice={tried && refusal && <Notice tone="error" text={refusal.words[language]} />}
       main={main}

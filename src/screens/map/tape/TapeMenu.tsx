@@ -8,9 +8,10 @@ import { Sheet } from '@/ui/Sheet';
 import { useTexts } from '@/ui/useTexts';
 import type { Task } from '../state/EditorState';
 import { blankTape } from '../state/tasks';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 
-export function TapeMenu({ editor, onClose }: { editor: Editor; onClose(): void }): ReactElement {
+export function TapeMenu({ onClose }: { onClose(): void }): ReactElement {
+  const editor = useEditor();
   const t = useTexts(tapeTexts);
   const { records, slot } = editor;
   const ways: [keyof typeof t.method, Task, string | false][] = [

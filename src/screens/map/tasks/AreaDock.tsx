@@ -11,12 +11,13 @@ import { useAttempt } from '../../shared/useAction';
 import { useCore } from '../../shared/useCore';
 import { aim, canAim } from '../aim';
 import { CrosshairTool, ToolRow } from '../controls/Tool';
-import type { TaskProps } from '../useEditor';
+import { useEditor, type TaskProps } from '../useEditor';
 import { bringIntoView } from '../view/bringIntoView';
 import { addCorner } from './addCorner';
 import { TaskDock } from './TaskDock';
 
-export function AreaDock({ editor, task }: TaskProps<'area'>): ReactElement {
+export function AreaDock({ task }: TaskProps<'area'>): ReactElement {
+  const editor = useEditor();
   const { areaKind: kind, corners } = task;
   const core = useCore();
   const attempt = useAttempt();
@@ -43,13 +44,9 @@ export function AreaDock({ editor, task }: TaskProps<'area'>): ReactElement {
     onPress: () => attempt(addAimed),
   };
   return (
-    <TaskDock
-      editor={editor}
-      title={`${areaKind[kind]} · ${t.corners(corners.length)}`}
-      main={main}
-    >
+    <TaskDock title={`${areaKind[kind]} · ${t.corners(corners.length)}`} main={main}>
       <ToolRow>
-        <CrosshairTool editor={editor} />
+        <CrosshairTool />
         <Button
           grow
           layout="stacked"

@@ -5,10 +5,11 @@ import { anchorPosition } from '@/trench/layout';
 import { pointName } from '@/trench/names';
 import { useTexts } from '@/ui/useTexts';
 import { PointPicker } from '../../shared/PointPicker';
-import type { TaskProps } from '../useEditor';
+import { useEditor, type TaskProps } from '../useEditor';
 import { TaskDock } from './TaskDock';
 
-export function BranchDock({ editor, task }: TaskProps<'branch'>): ReactElement {
+export function BranchDock({ task }: TaskProps<'branch'>): ReactElement {
+  const editor = useEditor();
   const { records } = editor;
   const t = useTexts(editorTexts);
   const main = {
@@ -23,7 +24,7 @@ export function BranchDock({ editor, task }: TaskProps<'branch'>): ReactElement 
   }
 
   return (
-    <TaskDock editor={editor} title={t.tool.branch[1]} main={main}>
+    <TaskDock title={t.tool.branch[1]} main={main}>
       <PointPicker records={records} label={t.branchHint} value={task.pointId} onChange={choose} />
     </TaskDock>
   );

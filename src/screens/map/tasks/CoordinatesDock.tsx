@@ -5,11 +5,12 @@ import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { useTexts } from '@/ui/useTexts';
 import { useAddPoint } from '../useAddPoint';
-import type { TaskProps } from '../useEditor';
+import { useEditor, type TaskProps } from '../useEditor';
 import { bringIntoView } from '../view/bringIntoView';
 import { TaskDock } from './TaskDock';
 
-export function CoordinatesDock({ editor, task }: TaskProps<'coordinates'>): ReactElement {
+export function CoordinatesDock({ task }: TaskProps<'coordinates'>): ReactElement {
+  const editor = useEditor();
   const t = useTexts(editorTexts);
   const addPoint = useAddPoint(editor);
   const [tried, setTried] = useState(false);
@@ -29,7 +30,7 @@ export function CoordinatesDock({ editor, task }: TaskProps<'coordinates'>): Rea
 
   const error = tried && typeof read === 'string' ? t.coordinateFault[read] : undefined;
   return (
-    <TaskDock editor={editor} title={t.typeCoordinates} main={{ label: t.addPoint, onPress: add }}>
+    <TaskDock title={t.typeCoordinates} main={{ label: t.addPoint, onPress: add }}>
       <TextField
         autoFocus
         label={t.coordinates}

@@ -14,15 +14,15 @@ import { useCore } from '../../shared/useCore';
 import { confirmDeletion } from '../../shared/useDeletion';
 import { underCrosshair } from '../aim';
 import { ToolRow } from '../controls/Tool';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 
 interface Props {
-  editor: Editor;
   anchor: { areaId: string; corner: number };
 }
 
 /** What can be done at an area's corner, besides moving it. */
-export function CornerCommands({ editor, anchor }: Props): ReactElement {
+export function CornerCommands({ anchor }: Props): ReactElement {
+  const editor = useEditor();
   const { records } = editor;
   const core = useCore();
   const language = useLanguage();

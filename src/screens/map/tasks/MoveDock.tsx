@@ -11,11 +11,12 @@ import { Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
 import { underCrosshair } from '../aim';
-import type { TaskProps } from '../useEditor';
+import { useEditor, type TaskProps } from '../useEditor';
 import { CornerCommands } from './CornerCommands';
 import { TaskDock } from './TaskDock';
 
-export function MoveDock({ editor, task: { anchor } }: TaskProps<'move'>): ReactElement {
+export function MoveDock({ task: { anchor } }: TaskProps<'move'>): ReactElement {
+  const editor = useEditor();
   const { records } = editor;
   const core = useCore();
   const t = useTexts(editorTexts);
@@ -36,12 +37,11 @@ export function MoveDock({ editor, task: { anchor } }: TaskProps<'move'>): React
 
   return (
     <TaskDock
-      editor={editor}
       title={t.moveToCrosshair}
       main={{ icon: Move, label: t.moveHere(name), onPress: move }}
     >
       {'corner' in anchor ? (
-        <CornerCommands editor={editor} anchor={anchor} />
+        <CornerCommands anchor={anchor} />
       ) : (
         <Text tone="pencil">
           {taped ? `${t.moveHint(name)} ${t.moveLosesTape}` : t.moveHint(name)}

@@ -9,12 +9,13 @@ import { TextField } from '@/ui/TextField';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { describeIssue, typedText } from '../../shared/typed';
 import { useCore } from '../../shared/useCore';
-import type { TaskProps } from '../useEditor';
+import { useEditor, type TaskProps } from '../useEditor';
 import { TaskDock } from './TaskDock';
 
 const typedLabel = typedText(lineSchema.shape.label);
 
-export function RenameDock({ editor, task }: TaskProps<'rename'>): ReactElement {
+export function RenameDock({ task }: TaskProps<'rename'>): ReactElement {
+  const editor = useEditor();
   const core = useCore();
   const language = useLanguage();
   const t = useTexts(editorTexts);
@@ -29,11 +30,7 @@ export function RenameDock({ editor, task }: TaskProps<'rename'>): ReactElement 
   }
 
   return (
-    <TaskDock
-      editor={editor}
-      title={t.rename}
-      main={{ label: controlTexts[language].save, onPress: save }}
-    >
+    <TaskDock title={t.rename} main={{ label: controlTexts[language].save, onPress: save }}>
       <TextField
         autoFocus
         label={t.branchName}

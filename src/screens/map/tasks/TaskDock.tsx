@@ -7,10 +7,9 @@ import { confirm } from '@/ui/messages';
 import { useTexts } from '@/ui/useTexts';
 import { Dock } from '../controls/Dock';
 import { holdsWork } from '../state/tasks';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 
 interface Props {
-  editor: Editor;
   title: string;
   main: ButtonProps;
   /** Said right above the main action, where it cannot be scrolled away. */
@@ -19,7 +18,8 @@ interface Props {
 }
 
 /** The controls of a task. Cancel asks before it throws anything away. */
-export function TaskDock({ editor, title, main, notice, children }: Props): ReactElement {
+export function TaskDock({ title, main, notice, children }: Props): ReactElement {
+  const editor = useEditor();
   const t = useTexts(controlTexts);
   const { discardCorners } = useTexts(editorTexts);
 

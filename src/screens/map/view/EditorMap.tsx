@@ -1,30 +1,20 @@
 import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CREDIT_BOTTOM_DP } from '@/map/credit';
 import { MapView } from '@/map/MapView';
 import type { MapHandle } from '@/map/MapViewProps';
 import { layoutOf } from '@/trench/layout';
-import { space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { usePreference } from '../../shared/useCore';
-import type { Undo } from '../../shared/useUndo';
 import { usesCrosshair } from '../aim';
 import { editorShapes } from '../content/editorShapes';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { isFarOut } from './bringIntoView';
+import { Chips } from './Chips';
 import { Hint } from './Hint';
 import { layerPreference } from './LayerButton';
-import { LineChip } from './LineChip';
-import { UndoChip } from './UndoChip';
 import { useCamera } from './useCamera';
 import { useGestures } from './useGestures';
 import { ViewButtons } from './ViewButtons';
-
-interface Props {
-  editor: Editor;
-  undo: Undo;
-  mapRef: Ref<MapHandle>;
-}
 
 /** On a lower map than this, only the middle is clear of the chips. */
 const LOW_DP = 250;
@@ -34,7 +24,8 @@ const LOWEST_DP = 180;
 const RESIZE_MS = 100;
 
 /** The map with the trench on it, and the few controls that lie over it. */
-export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
+export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement {
+  const editor = useEditor();
   const { records, slot, task, selectedId, entitled, gps } = editor;
   const [heightDp, setHeightDp] = useState(0);
   const { start, camera, onCamera } = useCamera(editor);
@@ -75,35 +66,13 @@ export function EditorMap({ editor, undo, mapRef }: Props): ReactElement {
         phone={gps.status.kind === 'fix' ? gps.status.fix : undefined}
         crosshair={crosshair}
       />
-      <Hint editor={editor} aimingFarOut={crosshair && !!camera && isFarOut(camera)} />
-      <View style={styles.chips}>
-        <View style={styles.undo}>
-          {(addsPoints || task?.kind === 'area') && <UndoChip editor={editor} undo={undo} />}
-        </View>
-        {addsPoints && <LineChip editor={editor} compact={low || !!task} />}
-      </View>
-      <View style={styles.viewButtons}>
-        {camera && (!low || (crosshair && heightDp >= LOWEST_DP)) && (
-          <ViewButtons editor={editor} camera={camera} zoomOnly={low} />
-        )}
-      </View>
+      <Hint aimingFarOut={crosshair && !!camera && isFarOut(camera)} />
+      <Chips undo={addsPoints || task?.kind === 'area'} line={addsPoints} compact={low || !!task} />
+      {camera && (!low || (crosshair && heightDp >= LOWEST_DP)) && (
+        <ViewButtons camera={camera} zoomOnly={low} />
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  map: { flex: 1, overflow: 'hidden' },
-  chips: {
-    position: 'absolute',
-    top: space.s,
-    left: space.s,
-    right: space.s,
-    flexDirection: 'row-reverse',
-    justifyContent: 'space-between',
-    alignItems: 'flex-start',
-    gap: space.s,
-    pointerEvents: 'box-none',
-  },
-  undo: { maxWidth: '50%' },
-  viewButtons: { position: 'absolute', right: space.s, bottom: CREDIT_BOTTOM_DP + space.xl },
-});
+const styles = StyleSheet.create({ map: { flex: 1, overflow: 'hidden' } });

@@ -8,11 +8,11 @@ import { box, colour, size, space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { usesGps } from '../aim';
 import { needsCrosshair } from '../state/tasks';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 
 /** One line on the map about what to do next. Taps go through it. */
-export function Hint(props: { editor: Editor; aimingFarOut: boolean }): ReactElement | null {
-  const { editor, aimingFarOut } = props;
+export function Hint({ aimingFarOut }: { aimingFarOut: boolean }): ReactElement | null {
+  const editor = useEditor();
   const { task, gps } = editor;
   const language = useLanguage();
   const t = editorTexts[language];
@@ -38,7 +38,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: space.s,
     right: space.s,
-
     padding: space.s,
     borderWidth: size.rule,
     backgroundColor: colour.markerWash,

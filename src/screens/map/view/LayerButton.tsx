@@ -1,5 +1,5 @@
 import Layers from 'lucide-react-native/icons/layers';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { savePreference, type Preference } from '@/actions/preferences';
 import { editorTexts } from '@/i18n/texts/editor';
 import { LayerChoice } from '@/map/LayerChoice';
@@ -13,11 +13,7 @@ import { useCore, usePreference } from '../../shared/useCore';
 
 export const layerPreference: Preference<MapLayer> = { key: 'mapLayer', fallback: 'streets' };
 
-export const LayerButton = memo(function LayerButton({
-  map,
-}: {
-  map: MapHandle | null;
-}): ReactElement {
+export function LayerButton({ map }: { map: MapHandle | null }): ReactElement {
   const core = useCore();
   const attempt = useAttempt();
   const language = useLanguage();
@@ -42,4 +38,4 @@ export const LayerButton = memo(function LayerButton({
       )}
     </>
   );
-});
+}

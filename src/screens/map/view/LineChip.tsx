@@ -1,18 +1,16 @@
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import Route from 'lucide-react-native/icons/route';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Language } from '@/i18n/language';
 import { editorTexts } from '@/i18n/texts/editor';
 import { terms } from '@/i18n/texts/terms';
 import { lineName, pointName } from '@/trench/names';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
-import { space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { LinesAndAreas } from '../sheets/LinesAndAreas';
 import { isMainEnd, lineOfSlot } from '../state/slots';
-import type { Editor } from '../useEditor';
+import { useEditor, type Editor } from '../useEditor';
 import { Chip, OnMap } from './Chip';
 
 function slotName({ records, slot }: Editor, language: Language): string {
@@ -25,7 +23,8 @@ function slotName({ records, slot }: Editor, language: Language): string {
 }
 
 /** Says where the next point goes, and leads back to the main line in one tap. */
-export function LineChip({ editor, compact }: { editor: Editor; compact: boolean }): ReactElement {
+export function LineChip({ compact }: { compact: boolean }): ReactElement {
+  const editor = useEditor();
   const { records, slot } = editor;
   const language = useLanguage();
   const t = editorTexts[language];
@@ -33,7 +32,7 @@ export function LineChip({ editor, compact }: { editor: Editor; compact: boolean
   const close = (): void => setListing(false);
   const elsewhere = !isMainEnd(records, slot);
   return (
-    <View style={styles.chips}>
+    <>
       <Chip
         icon={Route}
         label={t.nextPoint}
@@ -54,13 +53,9 @@ export function LineChip({ editor, compact }: { editor: Editor; compact: boolean
       )}
       {listing && (
         <Sheet title={t.linesAndAreas} onClose={close}>
-          <LinesAndAreas editor={editor} onDone={close} />
+          <LinesAndAreas onDone={close} />
         </Sheet>
       )}
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  chips: { flexShrink: 1, alignItems: 'flex-start', gap: space.xs, pointerEvents: 'box-none' },
-});

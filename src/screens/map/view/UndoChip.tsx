@@ -3,13 +3,12 @@ import type { ReactElement } from 'react';
 import { editorTexts } from '@/i18n/texts/editor';
 import { cornerLetter } from '@/trench/names';
 import { useTexts } from '@/ui/useTexts';
-import type { Undo } from '../../shared/useUndo';
-import type { Editor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { Chip } from './Chip';
 
 /** While an area is being drawn it takes back corners, and nothing that is saved. */
-export function UndoChip({ editor, undo }: { editor: Editor; undo: Undo }): ReactElement {
-  const { task } = editor;
+export function UndoChip(): ReactElement {
+  const { task, undo, update } = useEditor();
   const t = useTexts(editorTexts);
   if (task?.kind !== 'area') {
     return <Chip icon={Undo2} label={t.undo} value={undo.step} onPress={undo.undo} />;
@@ -20,7 +19,7 @@ export function UndoChip({ editor, undo }: { editor: Editor; undo: Undo }): Reac
       icon={Undo2}
       label={t.undo}
       value={corners.length ? t.undoCorner(cornerLetter(corners.length - 1)) : undefined}
-      onPress={() => editor.update({ task: { ...task, corners: corners.slice(0, -1) } })}
+      onPress={() => update({ task: { ...task, corners: corners.slice(0, -1) } })}
     />
   );
 }
