@@ -16,7 +16,7 @@ function wholeLineStrands(records: Tables): Strand[] {
     const beside = pipes.filter(({ wholeLineId }) => wholeLineId === installation.wholeLineId);
     const points = routeOf(records, installation);
     const lane = beside.indexOf(installation) - (beside.length - 1) / 2;
-    return { installation, points, lanes: points.slice(1).map(() => lane) };
+    return { installation, points, lanes: Array(Math.max(0, points.length - 1)).fill(lane) };
   });
 }
 

@@ -51,12 +51,11 @@ function Toast(): ReactElement {
   const { top } = useSafeAreaInsets();
   return (
     <View role="status" style={[styles.toastPlace, { top: top + space.xs }]}>
-      {!!text && (
-        <View style={styles.toast}>
-          <Icon glyph={Check} tone="ink" />
-          <Text variant="heading">{text}</Text>
-        </View>
-      )}
+      {/* It stays mounted, so that showing it adds little to the frame that draws the save. */}
+      <View style={[styles.toast, !text && styles.gone]}>
+        <Icon glyph={Check} tone="ink" />
+        <Text variant="heading">{text}</Text>
+      </View>
     </View>
   );
 }
@@ -89,6 +88,7 @@ const styles = StyleSheet.create({
     right: space.xs,
     pointerEvents: 'none',
   },
+  gone: { display: 'none' },
   toast: {
     ...box,
     backgroundColor: colour.marker,

@@ -13,6 +13,9 @@ const SameMarker = memo(PointMarker, isEqual);
 
 const untouchable: CSSProperties = { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' };
 
+/** Contained, so that a new marker does not make the browser lay out the screen around it. */
+const overlay: CSSProperties = { ...untouchable, right: 0, bottom: 0, contain: 'strict' };
+
 const placedAt = ([x, y]: Xy): CSSProperties => ({
   ...untouchable,
   transform: `translate(-50%, -50%) translate(${x}px, ${y}px)`,
@@ -69,7 +72,7 @@ export function DomOverlay(props: SurfaceProps): ReactElement {
   const { toXy, toPosition } = useMemo(() => screenOf(camera, size), [camera, size]);
   const { grid, phone, trench } = props.sheets;
   return (
-    <>
+    <div style={overlay}>
       <svg {...size} data-testid="map-shapes" aria-hidden style={untouchable}>
         {[grid, phone, trench].map((sheet, place) => (
           <SvgSheet key={place} sheet={sheet} toXy={toXy} />
@@ -94,6 +97,6 @@ export function DomOverlay(props: SurfaceProps): ReactElement {
           <Fixed key={point.id} point={point} at={toXy(point.position)} />
         ),
       )}
-    </>
+    </div>
   );
 }

@@ -1,4 +1,3 @@
-import range from 'lodash/range';
 import { linearPaint, pointSymbols } from '@/drawing/installationStyle';
 import { strandsOf, type Strand } from '@/drawing/strands';
 import type { MapArea, MapLine, MapPoint, MapShapes } from '@/map/MapViewProps';
@@ -26,7 +25,8 @@ export function areaShape({ id, kind, corners }: Pick<Area, 'id' | 'kind' | 'cor
 /** A map line has one offset, so a strand is cut wherever it changes lane. */
 function strandLines({ installation, points, lanes }: Strand): MapLine[] {
   const { stroke, dash } = linearPaint(installation.type, PIPE_DP);
-  const starts = range(lanes.length).filter((i) => lanes[i] !== lanes[i - 1]);
+  const starts: number[] = [];
+  for (let i = 0; i < lanes.length; i++) if (i === 0 || lanes[i] !== lanes[i - 1]) starts.push(i);
   return starts.map((start, run) => ({
     id: `${installation.id}/${run}`,
     path: points.slice(start, (starts[run + 1] ?? lanes.length) + 1),
