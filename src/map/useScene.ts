@@ -23,7 +23,7 @@ interface Scene extends Pick<SurfaceProps, 'layer' | 'tileRound' | 'sheets' | 'm
 /** All that a surface draws. Each part stays the same object for as long as it looks the same. */
 export function useScene(props: MapViewProps, camera: Camera, size: Size): Scene {
   const { areas, lines, points, phone, language, layer: chosen } = props;
-  const extent = useSame(extentOf(camera, size));
+  const extent = useSame(useMemo(() => extentOf(camera, size), [camera, size]));
   const layer = useMemo(() => layerShown(chosen, centreOf(extent)), [chosen, extent]);
   const service = tileServices[layer];
   const { reach, round } = useTiles(service);

@@ -20,13 +20,24 @@ export function trenchRoute(Shown: ComponentType<TrenchScreenProps>): ComponentT
     (before, next) => before.covered && next.covered,
   );
   Resting.displayName = 'Resting';
-  return function TrenchRoute(): ReactElement | null {
-    const { id, ...params } = useLocalSearchParams<{ id: string } & PageParams>();
+
+  function Following({
+    id,
+    ...props
+  }: {
+    id: string;
+    params: PageParams;
+    covered: boolean;
+  }): ReactElement | null {
     const trench = useTrench(id);
-    const focused = useIsFocused();
     const t = useTexts(refusalTexts);
     if (trench === 'loading') return null;
     if (trench === 'missing') return <Gone message={t.trenchGone} />;
-    return <Resting key={id} {...trench} params={params} covered={!focused} />;
+    return <Resting {...trench} {...props} />;
+  }
+
+  return function TrenchRoute(): ReactElement {
+    const { id, ...params } = useLocalSearchParams<{ id: string } & PageParams>();
+    return <Following key={id} id={id} params={params} covered={!useIsFocused()} />;
   };
 }

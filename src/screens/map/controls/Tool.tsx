@@ -2,22 +2,22 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
-import type { ButtonProps } from '@/ui/Button';
+import { Button, type ButtonProps } from '@/ui/Button';
 import { Across } from '@/ui/Stack';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { useEditor } from '../useEditor';
-import { SteadyButton } from './steady';
+import { steady } from './steady';
 
 interface Props extends Omit<ButtonProps, 'label'> {
   name: keyof typeof editorTexts.en.tool;
 }
 
 /** An icon over one word. A screen reader hears the whole command. */
-export function Tool({ name, ...button }: Props): ReactElement {
+export const Tool = steady(function Tool({ name, ...button }: Props): ReactElement {
   const [label, spokenLabel] = useTexts(editorTexts).tool[name];
-  return <SteadyButton grow layout="stacked" label={label} spokenLabel={spokenLabel} {...button} />;
-}
+  return <Button grow layout="stacked" label={label} spokenLabel={spokenLabel} {...button} />;
+});
 
 export function ToolRow({ children }: { children: ReactNode }): ReactElement {
   return <Across style={styles.row}>{children}</Across>;
