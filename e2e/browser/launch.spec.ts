@@ -21,10 +21,10 @@ test('launch loads no PDF, ZIP or basemap code until it is needed', async ({
 
   await driver.launch('/');
   await driver.tap(/^Storgata 1/);
-  await driver.tap(/^Report/);
-  await driver.seesControl('Generate PDF');
+  await driver.seesControl(/^Report/);
   expect(await loaded()).toEqual([]);
 
+  await driver.tap(/^Report/);
   await app.report.share('everything');
   expect(await loaded()).toEqual(Object.keys(signs));
 });

@@ -3,6 +3,7 @@ import { createRequire, isBuiltin } from 'node:module';
 import path from 'node:path';
 import { build, transform } from 'esbuild';
 import { exports as exported } from 'resolve.exports';
+import lighterModules from '../../tools/lighterModules';
 
 /** Files that stand in for the phone's devices, or drive it. Only these may use Node. */
 const isHost = (file) =>
@@ -38,7 +39,8 @@ const nodeOnlyForHost = {
 const withoutBrowserCondition = {
   name: 'without-browser-condition',
   setup(bundler) {
-    bundler.onResolve({ filter: /^(@\w|[a-z])/ }, ({ path: name, resolveDir, kind }) => {
+    bundler.onResolve({ filter: /^(@\w|[a-z])/ }, ({ path: asked, resolveDir, kind }) => {
+      const name = lighterModules.get(asked) ?? asked;
       const packageName = /^(@[^/]+\/)?[^/]+/.exec(name)[0];
       const folder = createRequire(path.join(resolveDir, 'any.js'))
         .resolve.paths(`${packageName}/`)

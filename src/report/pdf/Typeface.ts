@@ -1,6 +1,9 @@
-import { create } from 'fontkit';
+import { create, registerFormat } from 'fontkit/core';
+import { TTFFont } from 'fontkit/formats/TTFFont';
 import type { Face } from '@/drawing/shapes';
 import type { Assets } from '@/storage/Assets';
+
+registerFormat(TTFFont);
 
 interface Glyph {
   advanceWidth: number;

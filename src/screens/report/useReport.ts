@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { csvDialectOf, utmZoneOf } from '@/actions/exportChoices';
 import type { MadeReport } from '@/actions/report';
 import type { Progress } from '@/trench/Progress';
@@ -14,6 +14,8 @@ export interface ReportState {
   make(progress: Progress): Promise<MadeReport>;
 }
 
+const reportCode = () => import('@/actions/report');
+
 export function useReport(records: TrenchRecords): ReportState {
   const core = useCore();
   const language = useLanguage();
@@ -22,10 +24,12 @@ export function useReport(records: TrenchRecords): ReportState {
   );
   const [last, setLast] = useState<{ pdf: MadeReport; records: TrenchRecords; choices: string }>();
   const current = last?.records === records && last.choices === choices ? last.pdf : undefined;
+  // It loads while the user reads the screen. If that fails, `make` tries again and says why.
+  useEffect(() => void reportCode().catch(() => undefined), []);
 
   async function make(progress: Progress): Promise<MadeReport> {
     if (current) return current;
-    const { makeReport } = await import('@/actions/report');
+    const { makeReport } = await reportCode();
     const pdf = await makeReport(core, records, language, progress);
     setLast({ pdf, records, choices });
     // If this fails, the sweep at the next start takes the file.
