@@ -32,6 +32,7 @@ export interface ExportedBackup {
 }
 
 function troublesIn({ trenches, fileRecords }: WrittenData, manifest: Manifest): FileTrouble[] {
+  if (manifest.missingFiles!.length + manifest.damagedFiles!.length === 0) return [];
   const ownerOf = new Map(fileRecords.map((record) => [record.filePath, record.trenchId]));
   const troubles = new Map(
     trenches.map(({ id, name }) => [id, { trenchName: name, missing: 0, damaged: 0 }]),
