@@ -105,7 +105,7 @@ test('a stale fix is passed over, and a refusal midway is survived', async ({
       return watch(onFix, ...rest);
     };
   });
-  await page.context().setGeolocation(null);
+  await driver.switchLocationOff();
   await app.createTrench('Quay');
   await driver.seesControl('Add point here', { disabled: true });
   await driver.sees(/^Location is switched off/);

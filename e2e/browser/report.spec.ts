@@ -30,7 +30,7 @@ test('previews the PDF, and never shares one made before a change', async ({
 });
 
 test('a long report shows progress and can be cancelled', async ({ app, driver, page }) => {
-  const id = await app.seed(seededTrench(1, { points: 3000 }));
+  const id = await app.seed(seededTrench(1, { points: 10_000 }));
   await driver.launch(`/trench/${id}/report`);
   await driver.seesControl('Generate PDF');
   const throttle = await page.context().newCDPSession(page);

@@ -1,6 +1,11 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { expect as hastyExpect, type Locator, type Page } from '@playwright/test';
+import {
+  expect as hastyExpect,
+  type BrowserContext,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 import type { Driver, Fix, MapPicture, Name, NamedFile, Role, Xy } from '../Driver';
 import { mapPicture } from './mapPicture';
 import { atRest, settled } from './settled';
@@ -17,6 +22,7 @@ const mimeTypes = {
 
 export class ChromiumDriver implements Driver {
   taps = 0;
+  private position: Parameters<BrowserContext['setGeolocation']>[0] = null;
 
   constructor(readonly page: Page) {}
 
@@ -35,6 +41,8 @@ export class ChromiumDriver implements Driver {
 
   async launch(route = '/') {
     await atRest(this.page);
+    // An emulated position keeps the time it was set at, and the app passes over an old one.
+    await this.page.context().setGeolocation(this.position);
     await this.page.goto(route);
   }
 
@@ -113,8 +121,13 @@ export class ChromiumDriver implements Driver {
 
   async moveTo({ lat, lon, accuracyM = 3 }: Fix) {
     const context = this.page.context();
-    await context.setGeolocation({ latitude: lat, longitude: lon, accuracy: accuracyM });
+    this.position = { latitude: lat, longitude: lon, accuracy: accuracyM };
+    await context.setGeolocation(this.position);
     await context.grantPermissions(['geolocation', 'camera']);
+  }
+
+  async switchLocationOff() {
+    await this.page.context().setGeolocation((this.position = null));
   }
 
   async denyLocation() {
