@@ -36,8 +36,6 @@ function open(container: HTMLElement, { camera, language }: SurfaceProps): MapLi
     doubleClickZoom: false,
     attributionControl: false,
     fadeDuration: 0,
-    // It would also redraw itself at no size beneath each form, and again on the way back.
-    trackResize: false,
     validateStyle: false,
     locale: { 'Map.Title': mapTexts[language].background },
   });

@@ -14,8 +14,6 @@ export interface ReportState {
   make(progress: Progress): Promise<MadeReport>;
 }
 
-const reportCode = () => import('@/actions/report');
-
 export function useReport(records: TrenchRecords): ReportState {
   const core = useCore();
   const language = useLanguage();
@@ -25,11 +23,11 @@ export function useReport(records: TrenchRecords): ReportState {
   const [last, setLast] = useState<{ pdf: MadeReport; records: TrenchRecords; choices: string }>();
   const current = last?.records === records && last.choices === choices ? last.pdf : undefined;
   // It loads while the user reads the screen. If that fails, `make` tries again and says why.
-  useEffect(() => void reportCode().catch(() => undefined), []);
+  useEffect(() => void import('@/actions/report').catch(() => undefined), []);
 
   async function make(progress: Progress): Promise<MadeReport> {
     if (current) return current;
-    const { makeReport } = await reportCode();
+    const { makeReport } = await import('@/actions/report');
     const pdf = await makeReport(core, records, language, progress);
     setLast({ pdf, records, choices });
     // If this fails, the sweep at the next start takes the file.

@@ -12,6 +12,12 @@ export interface TrenchScreenProps extends LoadedTrench {
   params: PageParams;
 }
 
+interface Place {
+  id: string;
+  params: PageParams;
+  covered: boolean;
+}
+
 /** Makes a route of a screen that shows one trench. */
 export function trenchRoute(Shown: ComponentType<TrenchScreenProps>): ComponentType {
   // A screen that lies beneath another catches up when it is next in front.
@@ -21,14 +27,8 @@ export function trenchRoute(Shown: ComponentType<TrenchScreenProps>): ComponentT
   );
   Resting.displayName = 'Resting';
 
-  function Following({
-    id,
-    ...props
-  }: {
-    id: string;
-    params: PageParams;
-    covered: boolean;
-  }): ReactElement | null {
+  // Apart from the route, so that a commit does not read the address again.
+  function Following({ id, ...props }: Place): ReactElement | null {
     const trench = useTrench(id);
     const t = useTexts(refusalTexts);
     if (trench === 'loading') return null;
