@@ -80,7 +80,7 @@ describe.each(
     'deleting a trench': (core) => deleteTrench(core, trenchId),
     importing: (core) => importZip(core, archive, 'copy'),
   }),
-)('%s', (_, action) => {
+)('%s', (name, action) => {
   const stops = [];
   let after;
 
@@ -89,7 +89,9 @@ describe.each(
     await action(core);
     after = await afterRestart(core.folder);
     expect(after).not.toEqual(before);
-    expect(stops).not.toEqual([]);
+    // An edit that touches no file is a single statement.
+    if (name === 'deleting a point') expect(stops).toHaveLength(1);
+    else expect(stops.length).toBeGreaterThan(3);
   });
 
   test('is all or nothing when the app stops at any write', async () => {
