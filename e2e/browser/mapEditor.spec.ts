@@ -172,6 +172,26 @@ test('a line is mended by a drag, an insert, a prepend and a ring, and Undo name
   expect(distanceM(stored.points[1], points[1])).toBeGreaterThan(1);
 });
 
+test('a corner is deleted and another added, and each leads back to the area', async ({
+  app,
+  driver,
+}) => {
+  await driver.launch('/');
+  await driver.tap('Open an example');
+  await driver.tap('Map');
+  await driver.tap('Next point: Main line');
+  await driver.tap(/^House/);
+  await driver.tap('Edit corner D');
+  await driver.tap('Delete corner D');
+  await driver.tap('Cancel');
+  await driver.tap('Delete corner D');
+  await driver.tap('Delete');
+  await driver.tap('Edit corner A');
+  await driver.tap('New corner after A');
+  await driver.seesControl('Edit corner D');
+  expect((await app.stored()).areas[0].corners).toHaveLength(4);
+});
+
 test('a closed trench asks before it records, and a lapsed user can still delete', async ({
   app,
   driver,

@@ -47,9 +47,10 @@ async function open(): Promise<Sql> {
   void navigator.storage.persist();
   const sql = sqlOn(await openWhenFree(Date.now() + HANDOVER_MS));
   // A commit then flushes one file once. With no shared memory, the lock must come before any read.
-  await sql.exec('PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL');
-  // As on a phone.
-  await sql.exec('PRAGMA temp_store = MEMORY');
+  // Temporary tables are in memory, as on a phone.
+  await sql.exec(
+    'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA temp_store = MEMORY',
+  );
   return {
     ...sql,
     exec: (script) => sql.exec(script).catch(nameShortWrite),

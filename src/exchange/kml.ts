@@ -1,7 +1,7 @@
 import { foldersToKML, toKML } from '@placemarkio/tokml';
 import type { Feature, Geometry } from 'geojson';
 import escapeHtml from 'lodash/escape';
-import { formatNumber, joined } from '@/i18n/format';
+import { formatNumber, joined, lines } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
 import { layoutOf, routeOf } from '@/trench/layout';
@@ -15,11 +15,11 @@ import { inBatches } from './inBatches';
 import { stationsOf, type Station } from './stations';
 
 /** Viewers show a description as HTML, so the user's text is escaped for that as well as for XML. */
-const asHtml = (lines: (string | undefined)[]): string =>
-  escapeHtml(joined(lines, '\n')).replace(/\r?\n/g, '<br>');
+const asHtml = (parts: (string | undefined)[]): string =>
+  escapeHtml(lines(parts)).replace(/\r?\n/g, '<br>');
 
-function placemark(geometry: Geometry, name: string, lines: (string | undefined)[]): Feature {
-  return { type: 'Feature', geometry, properties: { name, description: asHtml(lines) } };
+function placemark(geometry: Geometry, name: string, parts: (string | undefined)[]): Feature {
+  return { type: 'Feature', geometry, properties: { name, description: asHtml(parts) } };
 }
 
 /** The library writes only whole documents, and one of 10,000 points would freeze the screen. */

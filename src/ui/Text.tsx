@@ -24,7 +24,7 @@ export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 }): Reac
   return <Text role="heading" aria-level={level} variant="heading" {...rest} />;
 }
 
-const variants = StyleSheet.create(mapValues(typeStyle, (type) => ({ ...type })));
+const variants = StyleSheet.create(typeStyle);
 const tones = StyleSheet.create(
   mapValues(colour, (color) => ({ color, flexShrink: 1, minWidth: 0 })),
 );

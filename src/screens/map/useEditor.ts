@@ -28,6 +28,8 @@ export interface Editor extends Recording {
   update(changes: Partial<EditorState>): void;
   /** Hands the controls to a task, or with none takes them back. */
   begin(task: Task | undefined): void;
+  /** Ends the task, and opens the sheet of the point or area that it was about. */
+  returnTo(id: string): void;
   /** Sends the next points to this place, and clears the way for adding them. */
   continueAt(slot: Slot): void;
 }

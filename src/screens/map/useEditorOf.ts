@@ -33,9 +33,9 @@ export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId
   const update = (changes: Partial<EditorState>): void =>
     void savePreference(core, preference, { ...read(), ...changes }).catch(() => undefined);
 
-  function swapControls(changes: Partial<EditorState>): void {
+  function swapControls(changes: Partial<EditorState>, selectedId?: string): void {
     holdTaps();
-    select(undefined);
+    select(selectedId);
     update(changes);
   }
 
@@ -54,6 +54,7 @@ export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId
     read,
     update,
     begin: (task) => swapControls({ task }),
+    returnTo: (id) => swapControls({ task: undefined }, id),
     continueAt: (next) => swapControls({ slots: [next], task: undefined }),
   };
 }

@@ -21,7 +21,7 @@ export function describeLosses(losses: readonly Loss[], language: Language): str
 export type Deletion = (table: Table, id: string, name: string) => Promise<boolean>;
 
 /** Counts all that `after` lacks. `name` completes "Delete …?". */
-export function confirmDeletion(
+function confirmDeletion(
   records: TrenchRecords,
   after: TrenchRecords,
   name: string,
@@ -42,21 +42,37 @@ export function confirmDeletion(
   return confirm({ title: t.deleteQuestion(name), text, confirmLabel: t.delete, danger: true });
 }
 
+/** `preview` gives the trench as `remove` would leave it. */
+type Removal = (
+  name: string,
+  preview: () => TrenchRecords,
+  remove: () => Promise<unknown>,
+) => Promise<boolean>;
+
 /** Asks first. It needs no subscription. */
-export function useDeletion(records: TrenchRecords): Deletion {
-  const core = useCore();
+export function useRemoval(records: TrenchRecords): Removal {
   const language = useLanguage();
   const { run } = useAction();
-  const t = controlTexts[language];
 
-  return async (table, id, name) => {
+  return async (name, preview, remove) => {
     const deleted = await run(async () => {
-      if (!(await confirmDeletion(records, without(records, table, id), name, language)))
-        return false;
-      await deleteRecord(core, records.trench.id, table, id);
-      toast(t.deleted);
+      if (!(await confirmDeletion(records, preview(), name, language))) return false;
+      await remove();
+      toast(controlTexts[language].deleted);
       return true;
     });
     return deleted === true;
   };
+}
+
+/** The removal of a whole record. */
+export function useDeletion(records: TrenchRecords): Deletion {
+  const core = useCore();
+  const removal = useRemoval(records);
+  return (table, id, name) =>
+    removal(
+      name,
+      () => without(records, table, id),
+      () => deleteRecord(core, records.trench.id, table, id),
+    );
 }

@@ -50,9 +50,7 @@ export function TapeDock({ task }: TaskProps<'tape'>): ReactElement {
     if (!placement) return;
     const saved = editorTexts[language].saved(pointName(records, id));
     const save = (): Promise<unknown> => retapePoint(core, records.trench.id, id, placement);
-    if (!(await editor.record(save, { saved }))) return;
-    editor.begin(undefined);
-    editor.select(id);
+    if (await editor.record(save, { saved })) editor.returnTo(id);
   }
 
   const main = pointId

@@ -2,16 +2,13 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { editCorner } from '@/actions/records';
-import { controlTexts } from '@/i18n/texts/controls';
 import { editorTexts } from '@/i18n/texts/editor';
 import { withCornerEdited } from '@/trench/edits/areas';
 import { anchorName, cornerLetter } from '@/trench/names';
 import { Button } from '@/ui/Button';
-import { toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
-import { useAction } from '../../shared/useAction';
 import { useCore } from '../../shared/useCore';
-import { confirmDeletion } from '../../shared/useDeletion';
+import { useRemoval } from '../../shared/useDeletion';
 import { underCrosshair } from '../aim';
 import { ToolRow } from '../controls/Tool';
 import { useEditor } from '../useEditor';
@@ -26,28 +23,24 @@ export function CornerCommands({ anchor }: Props): ReactElement {
   const { records } = editor;
   const core = useCore();
   const language = useLanguage();
-  const { run } = useAction();
+  const removal = useRemoval(records);
   const [t, letter] = [editorTexts[language], cornerLetter(anchor.corner)];
-
-  function backToArea(): void {
-    editor.begin(undefined);
-    editor.select(anchor.areaId);
-  }
 
   async function addAfter(): Promise<void> {
     const to = await underCrosshair(editor);
     const add = (): Promise<unknown> =>
       editCorner(core, records.trench.id, { ...anchor, kind: 'addAfter', to });
-    if (await editor.record(add)) backToArea();
+    if (await editor.record(add)) editor.returnTo(anchor.areaId);
   }
 
   async function remove(): Promise<void> {
     const edit = { ...anchor, kind: 'remove' } as const;
-    const name = anchorName(records, anchor, language);
-    if (!(await confirmDeletion(records, withCornerEdited(records, edit), name, language))) return;
-    await editCorner(core, records.trench.id, edit);
-    toast(controlTexts[language].deleted);
-    backToArea();
+    const removed = await removal(
+      anchorName(records, anchor, language),
+      () => withCornerEdited(records, edit),
+      () => editCorner(core, records.trench.id, edit),
+    );
+    if (removed) editor.returnTo(anchor.areaId);
   }
 
   return (
@@ -66,7 +59,7 @@ export function CornerCommands({ anchor }: Props): ReactElement {
         kind="danger"
         icon={Trash}
         label={t.deleteCorner(letter)}
-        onPress={() => run(remove)}
+        onPress={remove}
       />
     </ToolRow>
   );

@@ -2,6 +2,7 @@ import Move from 'lucide-react-native/icons/move';
 import type { ReactElement } from 'react';
 import { movePoint } from '@/actions/points';
 import { editCorner } from '@/actions/records';
+import { joined } from '@/i18n/format';
 import { editorTexts } from '@/i18n/texts/editor';
 
 import { anchorId, layoutOf } from '@/trench/layout';
@@ -30,9 +31,7 @@ export function MoveDock({ task: { anchor } }: TaskProps<'move'>): ReactElement 
   }
 
   async function move(): Promise<void> {
-    if (!(await editor.record(save, { saved: t.saved(name) }))) return;
-    editor.begin(undefined);
-    editor.select(anchorId(anchor));
+    if (await editor.record(save, { saved: t.saved(name) })) editor.returnTo(anchorId(anchor));
   }
 
   return (
@@ -43,9 +42,7 @@ export function MoveDock({ task: { anchor } }: TaskProps<'move'>): ReactElement 
       {'corner' in anchor ? (
         <CornerCommands anchor={anchor} />
       ) : (
-        <Text tone="pencil">
-          {taped ? `${t.moveHint(name)} ${t.moveLosesTape}` : t.moveHint(name)}
-        </Text>
+        <Text tone="pencil">{joined([t.moveHint(name), taped && t.moveLosesTape], ' ')}</Text>
       )}
     </TaskDock>
   );
