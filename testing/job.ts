@@ -1,7 +1,7 @@
 import { addPoint } from '@/actions/points';
 import { storePhoto } from '@/actions/photos';
 import { readTrench } from '@/actions/readTrench';
-import { saveLinearInstallation } from '@/actions/records';
+import { saveLinearInstallation } from '@/actions/contents';
 import { createTrench } from '@/actions/trenches';
 import { planeAt } from '@/trench/geometry';
 import { layoutOf, routeOf } from '@/trench/layout';

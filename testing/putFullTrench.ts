@@ -1,4 +1,5 @@
 import { storeFile } from '@/storage/storeFile';
+import { emptyTables } from '@/trench/records';
 import { putTrench } from './putTrench';
 import { seededJpeg } from './seededJpeg';
 
@@ -31,6 +32,7 @@ export async function putFullTrench(core, options = {}) {
     storeFile(core.files, `${folder}/${core.newId()}.${extension}`, bytes);
   const pipeFacts = { sizeMm: 110, material: text, fallPct: 1.7, fallUnit: 'permille', note: text };
   const records = {
+    ...emptyTables,
     trench: {
       id: trenchId,
       name: `Åsveien ${text}`,

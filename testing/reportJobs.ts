@@ -1,12 +1,12 @@
 import { addPoint, saveTies, setRing } from '@/actions/points';
 import { readTrench } from '@/actions/readTrench';
+import { saveArea } from '@/actions/areas';
 import {
-  saveArea,
   saveDepth,
   saveLayer,
   saveLinearInstallation,
   savePointInstallation,
-} from '@/actions/records';
+} from '@/actions/contents';
 import { createTrench } from '@/actions/trenches';
 import { mainLineEnd } from '@/trench/edits/points';
 import { planeAt } from '@/trench/geometry';

@@ -3,7 +3,6 @@ import type { Words } from '@/i18n/language';
 import { queued, type Database } from '@/storage/Database';
 import type { Assets } from '@/storage/Assets';
 import type { Images } from '@/storage/Images';
-import { prepareWrites } from '@/storage/writeTrench';
 import type { EntitlementProvider } from '@/subscription/EntitlementProvider';
 import type { Files } from '@/storage/Files';
 import { migrate } from '@/storage/migrate';
@@ -54,7 +53,6 @@ export interface Core extends Omit<Devices, 'sql'> {
 
 export async function openCore({ sql, ...devices }: Devices): Promise<Core> {
   await migrate(sql);
-  await prepareWrites(sql);
   const preferences = await selectPreferences(sql);
   const state = createStore<CoreState>(() => ({ trenches: new Map(), revision: 0, preferences }));
   return { ...devices, database: queued(sql), state };

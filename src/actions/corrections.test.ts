@@ -8,7 +8,7 @@ import { anchorPosition } from '@/trench/layout';
 import { placeByDistances, placeByTurn, rectangleCorners } from '@/trench/tape';
 import { beforePoint, tapingOf } from '@/trench/taping';
 import { retapePoint } from './points';
-import { editCorner, saveArea } from './records';
+import { editCorner, saveArea } from './areas';
 import { undo } from './undo';
 
 const offsetOf = (position) =>

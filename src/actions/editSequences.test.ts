@@ -6,14 +6,16 @@ import { Refusal } from '@/i18n/Refusal';
 import { checklistOf } from '@/trench/checklist';
 import { findFault } from '@/trench/integrity';
 import { routeOf } from '@/trench/layout';
-import { filePathsOf, tables } from '@/trench/records';
+import { filePathsOf, tables as allTables } from '@/trench/records';
 import { placeByTurn } from '@/trench/tape';
 import { beforePoint, tapingOf } from '@/trench/taping';
 import { movePoint, retapePoint, setRing } from './points';
-import { deleteRecord, saveDepth, saveLayer, savePointInstallation } from './records';
+import { saveDepth, saveLayer, savePointInstallation } from './contents';
+import { deleteRecord } from './records';
 import { sweep } from './sweep';
 import { undo } from './undo';
 
+const tables = allTables.filter((table) => table !== 'deletions');
 const pick = (rows, n) => rows[n % rows.length];
 
 /** Each takes the job, two of its points and a number to choose by. */

@@ -3,7 +3,7 @@ import { copyTrench } from '@/exchange/backup/copyTrench';
 import type { Backup } from '@/exchange/backup/readBackup';
 import { selectEditTimes } from '@/storage/backupRows';
 import { inTransaction } from '@/storage/Database';
-import { writeTrenchInSlices } from '@/storage/writeTrench';
+import { writeTrench } from '@/storage/writeTrench';
 import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
 import { filePathsOf, type TrenchRecords } from '@/trench/records';
@@ -27,7 +27,7 @@ function commitAll(core: Core, trenches: TrenchRecords[], progress: Progress): P
   return core.database(async (sql) => {
     await inTransaction(sql, async () => {
       for (const [index, records] of trenches.entries()) {
-        await writeTrenchInSlices(sql, records, () => progress(index / trenches.length));
+        await writeTrench(sql, records, undefined, () => progress(index / trenches.length));
       }
     });
     core.state.setState(({ revision }) => ({ revision: revision + 1 }));

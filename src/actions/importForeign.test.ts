@@ -4,7 +4,7 @@ import mapKeys from 'lodash/mapKeys';
 import sharp from 'sharp';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { layoutOf } from '@/trench/layout';
-import { tables, tableSchemas } from '@/trench/records';
+import { kinds, tables } from '@/trench/records';
 import { everythingIn, exportZip, importZip, unzipped, zipOf } from '~testing/backups';
 import { putFullTrench } from '~testing/putFullTrench';
 import { seededJpeg } from '~testing/seededJpeg';
@@ -85,7 +85,7 @@ describe('an archive with only the required fields', () => {
     expect(layoutOf(trenches[0]).points.map(({ name }) => name)).toEqual(['P2', 'P3', 'P1']);
     expect(trenches[1].lines).toMatchObject([{ kind: 'main' }]);
     for (const table of tables) {
-      for (const row of trenches[0][table]) expect(tableSchemas[table].parse(row)).toEqual(row);
+      for (const row of trenches[0][table]) expect(kinds[table].schema.parse(row)).toEqual(row);
     }
     const bytes = jpeg.toString('base64');
     expect(trenches[0].photos.map(({ filePath }) => files[filePath])).toEqual([bytes, bytes]);

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { job } from '~testing/job';
 import { lossesBetween, without } from '@/trench/edits/deletion';
-import { layersOf } from '@/trench/records';
-import { copyBackfill, deleteRecord, moveLayer, saveDepth, saveLayer } from './records';
+import { layersOf } from '@/trench/backfill';
+import { copyBackfill, moveLayer, saveDepth, saveLayer } from './contents';
+import { deleteRecord } from './records';
 
 const removePoint = (j, name) => deleteRecord(j.core, j.id, 'points', j.idOf(name));
 const depthAt = (j, name, fields = {}) =>

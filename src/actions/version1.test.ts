@@ -12,7 +12,7 @@ const [archive, installed] = ['backup.zip', 'app'].map((name) => `testing/versio
 async function expectVersion1Trench(core) {
   const { 'data.json': data, 'manifest.json': manifest, ...files } = await unzipped(archive);
   const { trenches, files: stored } = await everythingIn(core);
-  const rows = Object.fromEntries(tables.map((table) => [table, data[table]]));
+  const rows = Object.fromEntries(tables.map((table) => [table, data[table] ?? []]));
   expect(manifest.formatVersion).toBe(1);
   expect(trenches).toMatchObject([{ trench: data.trenches[0], ...rows }]);
   for (const name in files) expect(stored[name]).toBe(files[name].toString('base64'));

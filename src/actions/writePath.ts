@@ -2,11 +2,14 @@ import { countryOf } from '@/basemap/countryOf';
 import type { Words } from '@/i18n/language';
 import { refusal } from '@/i18n/Refusal';
 import { refusalTexts } from '@/i18n/texts/refusals';
+import { inTransaction } from '@/storage/Database';
 import type { Sql } from '@/storage/Sql';
 import { writeTrench } from '@/storage/writeTrench';
 import { mayRecord } from '@/subscription/entitlement';
-import { withEndsFollowingLines } from '@/trench/edits/installations';
+import { withDeletionsNoted } from '@/trench/edits/deletion';
 import type { Stamp } from '@/trench/edits/rows';
+import { settled } from '@/trench/edits/settled';
+import { requireSound } from '@/trench/integrity';
 import { layoutOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
 import type { Core, LoadedTrench } from './Core';
@@ -22,14 +25,15 @@ export function requireEntitlement(core: Core): void {
   }
 }
 
-/** Writes the trench, and only then shows it to the screens. */
+/** Checks the trench and writes it, and only then shows it to the screens. */
 export async function commit(
   core: Core,
   sql: Sql,
   after: LoadedTrench,
   before?: LoadedTrench,
 ): Promise<TrenchRecords> {
-  await writeTrench(sql, after.records, before?.records);
+  requireSound(after.records, before?.records);
+  await inTransaction(sql, () => writeTrench(sql, after.records, before?.records));
   core.state.setState(({ trenches, revision }) => ({
     trenches: new Map(trenches).set(after.records.trench.id, after),
     revision: revision + 1,
@@ -48,7 +52,9 @@ export function changeTrench(
     const before = await loadTrench(core, sql, trenchId);
     if (!before) throw refusal(refusalTexts, (t) => t.trenchGone);
     const after = change(before, { now: core.now(), newId: core.newId });
-    return after === before ? before.records : commit(core, sql, after, before);
+    if (after === before) return before.records;
+    const records = withDeletionsNoted(after.records, before.records);
+    return commit(core, sql, { ...after, records }, before);
   });
 }
 
@@ -76,7 +82,7 @@ export function editTrench(core: Core, trenchId: string, edit: Edit): Promise<Tr
   const { isDeletion = false } = edit;
   return changeTrench(core, trenchId, ({ records: before, undoSteps }, stamp) => {
     if (!isDeletion) requireEntitlement(core);
-    const after = withCountry(withEndsFollowingLines(edit.apply(before, stamp)), before);
+    const after = withCountry(settled(edit.apply(before, stamp), before), before);
     const step = { name: edit.name(after, before), before, isDeletion };
     return {
       records: touched(after, stamp.now),

@@ -1,7 +1,8 @@
 import uniqBy from 'lodash/uniqBy';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
-import { layersOf, type Tables } from '@/trench/records';
+import { layersOf } from '@/trench/backfill';
+import { type Tables } from '@/trench/records';
 import type { BackfillLayer, LinearInstallation } from '@/trench/schema';
 import { hatching } from './hatching';
 import { inks, lettering } from './inks';

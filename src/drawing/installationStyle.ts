@@ -45,6 +45,7 @@ const triangle = 'M0 -10L10 8L-10 8Z';
 export const pointSymbols: Record<PointInstallation['kind'], PointSymbol> = {
   stop_valve: { outline: ring, mark: 'M-6 -4.5L6 4.5L6 -4.5L-6 4.5Z' },
   connection: { outline: ring, mark: circle([0, 0], 4) },
+  tapping: { outline: ring, mark: 'M-5 4L5 4M0 4L0 -5' },
   chamber: { outline: ring + circle([0, 0], 5.5), mark: '' },
   joint: { outline: square, mark: 'M-2.5 -8L-2.5 8M2.5 -8L2.5 8' },
   bend: { outline: ring, mark: 'M-3 -5L-3 3M-3 3L5 3' },

@@ -1,5 +1,6 @@
 import { cornerLetter, installationName, lineName } from '@/trench/names';
-import { layersOf, type TrenchRecords } from '@/trench/records';
+import { layersOf } from '@/trench/backfill';
+import { type TrenchRecords } from '@/trench/records';
 import type { Area, LinearInstallation, Position } from '@/trench/schema';
 import * as facts from './facts';
 import type { Facts } from './facts';

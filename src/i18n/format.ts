@@ -34,6 +34,17 @@ export function formatDate(isoTime: string, language: Language): string {
     : `${date.getDate()} ${months[date.getMonth()]} ${date.getFullYear()}`;
 }
 
+/** The day that a moment falls on in the device's time zone, as 2027-01-06. */
+export function dayOf(isoTime: string): string {
+  const date = new Date(isoTime);
+  const year = String(date.getFullYear()).padStart(4, '0');
+  return `${year}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
+}
+
+/** A day such as 2027-01-06, which no time zone moves. */
+export const formatDay = (day: string, language: Language): string =>
+  formatDate(`${day}T12:00:00`, language);
+
 export function formatDateTime(isoTime: string, language: Language): string {
   const date = new Date(isoTime);
   const time = `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;

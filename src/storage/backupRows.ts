@@ -13,18 +13,18 @@ export async function selectBodies(
   trenchId: string | undefined,
   each: (bodies: string[]) => Promise<void>,
 ): Promise<void> {
-  const owner = table === 'trenches' ? 'id' : 'trenchId';
-  const rest = trenchId === undefined ? `(${owner}, id) > (?, ?)` : `${owner} = ? AND id > ?`;
-  let last = { owner: trenchId ?? '', id: '' };
-  for (;;) {
-    const rows = await sql.all<typeof last & { body: string }>(
-      `SELECT ${owner} AS owner, id, body FROM ${table} WHERE ${rest}
-        ORDER BY ${owner}, id LIMIT ${PAGE_ROWS}`,
-      [last.owner, last.id],
+  const from =
+    table === 'trenches'
+      ? 'id AS owner, body FROM trenches WHERE true'
+      : `trenchId AS owner, body FROM records WHERE kind = '${table}'`;
+  for (let last = 0; ;) {
+    const rows = await sql.all<{ at: number; body: string }>(
+      `SELECT rowid AS at, ${from} AND owner = coalesce(?, owner) AND at > ? ORDER BY at LIMIT ${PAGE_ROWS}`,
+      [trenchId ?? null, last],
     );
     if (rows.length === 0) return;
     await each(rows.map((row) => row.body));
-    last = rows.at(-1)!;
+    last = rows.at(-1)!.at;
   }
 }
 

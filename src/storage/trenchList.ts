@@ -1,4 +1,6 @@
 import type { Position, Trench } from '@/trench/schema';
+import type { Sketch } from '@/trench/sketch';
+import { parseChecked } from './rowChecksum';
 import type { Sql, SqlValue } from './Sql';
 
 export interface TrenchSummary {
@@ -6,6 +8,7 @@ export interface TrenchSummary {
   pointCount: number;
   /** Where its first point is. */
   position: Position | undefined;
+  sketch: Sketch;
 }
 
 export interface TrenchQuery {
@@ -16,27 +19,46 @@ export interface TrenchQuery {
   limit: number;
 }
 
-/** Done here, because SQLite's `lower` knows only ASCII. */
+/** Letters of Sámi and Polish whose stroke Unicode does not count as an accent. */
+const stroked: Record<string, string> = { đ: 'd', ŋ: 'n', ŧ: 't', ł: 'l' };
+
+/** Without case and accents. Æ, Ø and Å stay letters of their own. */
 export function foldForSearch(text: string): string {
-  return text.normalize('NFC').toLowerCase();
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(/a\u030a/g, 'å')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[đŋŧł]/g, (letter) => stroked[letter]!);
 }
 
 export async function selectSummaries(sql: Sql, query: TrenchQuery): Promise<TrenchSummary[]> {
   const { search = '', near, withBackfill, limit } = query;
   const words = foldForSearch(search).split(/\s+/).filter(Boolean).slice(0, 20);
   const conditions = ['true', ...words.map(() => 'instr(searchText, ?)')];
-  if (withBackfill) conditions.push('id IN (SELECT trenchId FROM backfillLayers)');
+  if (withBackfill)
+    conditions.push(
+      `EXISTS (SELECT 1 FROM records WHERE trenchId = trenches.id AND kind = 'backfillLayers')`,
+    );
   const nearestFirst = 'lat IS NULL, (lat - ?) * (lat - ?) + (lon - ?) * (lon - ?) * ?,';
   const nearValues: SqlValue[] = near
     ? [near.lat, near.lat, near.lon, near.lon, Math.cos((near.lat * Math.PI) / 180) ** 2]
     : [];
-  const rows = await sql.all<{ body: string; pointCount: number; lat: number | null; lon: number }>(
-    `SELECT body, pointCount, lat, lon FROM trenches WHERE ${conditions.join(' AND ')}
+  const rows = await sql.all<{
+    body: string;
+    checksum: number;
+    sketch: string;
+    pointCount: number;
+    lat: number | null;
+    lon: number;
+  }>(
+    `SELECT * FROM trenches WHERE ${conditions.join(' AND ')}
       ORDER BY ${near ? nearestFirst : ''} updatedMs DESC, id DESC LIMIT ?`,
     [...words, ...nearValues, limit],
   );
-  return rows.map(({ body, pointCount, lat, lon }) => ({
-    trench: JSON.parse(body) as Trench,
+  return rows.map(({ body, checksum, sketch, pointCount, lat, lon }) => ({
+    trench: parseChecked<Trench>('trenches', body, checksum),
+    sketch: JSON.parse(sketch) as Sketch,
     pointCount,
     position: lat === null ? undefined : { lat, lon },
   }));

@@ -1,33 +1,74 @@
-import { tables, type TrenchRecords } from '@/trench/records';
+import { mapTables, type AnyRow, type Table, type TrenchRecords } from '@/trench/records';
+import type { Trench } from '@/trench/schema';
+import { Damaged, parseChecked } from './rowChecksum';
 import type { Sql } from './Sql';
 
-const selectTables = tables
-  .map(
-    (table) => `(SELECT '[' || coalesce(group_concat(body), '') || ']'
-      FROM (SELECT body FROM ${table} WHERE trenchId = trenches.id ORDER BY id)) AS ${table}`,
-  )
-  .join();
+/** A phone's engine checks and parses this many rows in about 20 ms. */
+const ROWS_PER_SLICE = 500;
 
-/** Each table comes in the order of its ids, which is the order the records were made in. */
-export async function selectTrench(sql: Sql, trenchId: string): Promise<TrenchRecords | undefined> {
-  const [row] = await sql.all<Record<keyof TrenchRecords, string>>(
-    `SELECT body AS trench, ${selectTables} FROM trenches WHERE id = ?`,
+/** Every row is held to its checksum, and their sum shows that none is missing or out of date. */
+export async function selectTrench(
+  sql: Sql,
+  trenchId: string,
+  pause?: () => Promise<void>,
+): Promise<TrenchRecords | undefined> {
+  // One text crosses from SQLite's thread far faster than a row at a time.
+  const [found] = await sql.all<{ body: string; checksum: number; rowSum: number; rows: string }>(
+    `SELECT body, checksum, rowSum, (SELECT coalesce(group_concat(line, char(10)), '') FROM (
+        SELECT kind || ' ' || checksum || ' ' || body AS line FROM records
+        WHERE trenchId = trenches.id ORDER BY place)) AS rows
+      FROM trenches WHERE id = ?`,
     [trenchId],
   );
-  if (!row) return undefined;
-  const parsed = Object.entries(row).map(([key, json]) => [key, JSON.parse(json)]);
-  return Object.fromEntries(parsed) as TrenchRecords;
+  if (!found) return undefined;
+  const trench = parseChecked<Trench>('trenches', found.body, found.checksum);
+  const rows = mapTables(() => []);
+  let rowSum = 0;
+  for (const [index, line] of (found.rows ? found.rows.split('\n') : []).entries()) {
+    if (pause && index % ROWS_PER_SLICE === 0) await pause();
+    const start = line.indexOf('{');
+    const [table = '', checksum] = line.slice(0, start).split(' ');
+    const row = parseChecked<AnyRow>(table, line.slice(start), Number(checksum));
+    (rows[table as Table] as AnyRow[]).push(row);
+    rowSum += Number(checksum);
+  }
+  if (rowSum !== found.rowSum || trench.id !== trenchId) throw new Damaged('A row is missing');
+  return { ...rows, trench };
 }
 
-export function deleteTrenchRows(sql: Sql, trenchId: string): Promise<void> {
-  return sql.run('DELETE FROM trenches WHERE id = ?', [trenchId]);
+export interface TrenchState {
+  /** Another whenever anything in the trench is, whatever the clock does. */
+  fingerprint: string;
+  /** The example trench, as it was made. It is nobody's work. */
+  isExample: boolean;
+}
+
+/** Every stored trench by its id, the last edited last. */
+export async function selectTrenchStates(sql: Sql): Promise<Map<string, TrenchState>> {
+  const rows = await sql.all<{ id: string; fingerprint: string; isExample: number }>(
+    `SELECT id, printf('%x', checksum + rowSum) AS fingerprint,
+        iif(json_valid(body), body ->> 'example' AND body ->> 'createdAt' = body ->> 'updatedAt', 0)
+          AS isExample
+      FROM trenches ORDER BY updatedMs, id`,
+    [],
+  );
+  return new Map(
+    rows.map(({ id, fingerprint, isExample }) => [id, { fingerprint, isExample: !!isExample }]),
+  );
+}
+
+/** Call it inside a transaction. */
+export async function deleteTrenchRows(sql: Sql, trenchId: string): Promise<void> {
+  await sql.run('DELETE FROM records WHERE trenchId = ?', [trenchId]);
+  await sql.run('DELETE FROM trenches WHERE id = ?', [trenchId]);
 }
 
 export async function selectFilePaths(sql: Sql): Promise<string[]> {
-  const rows = await sql.all<{ path: string }>(
-    `SELECT body ->> 'filePath' AS path FROM photos
-      UNION ALL SELECT body ->> 'filePath' FROM attachments`,
+  const rows = await sql.all<{ kind: string; body: string; checksum: number }>(
+    `SELECT kind, body, checksum FROM records WHERE kind IN ('photos', 'attachments')`,
     [],
   );
-  return rows.map((row) => row.path);
+  return rows.map(
+    (row) => parseChecked<{ filePath: string }>(row.kind, row.body, row.checksum).filePath,
+  );
 }

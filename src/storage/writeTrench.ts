@@ -1,91 +1,105 @@
+import sumBy from 'lodash/sumBy';
 import { layoutOf } from '@/trench/layout';
-import { emptyTables, tables, type Table, type Tables, type TrenchRecords } from '@/trench/records';
+import {
+  difference,
+  emptyTables,
+  tables,
+  type AnyRow,
+  type Table,
+  type TrenchRecords,
+} from '@/trench/records';
+import { sketchOf } from '@/trench/sketch';
+import { checksumOf } from './rowChecksum';
 import type { Sql } from './Sql';
 import { foldForSearch } from './trenchList';
 
-/** A phone's engine turns this many rows of each table into text in a few milliseconds. */
+/** A phone's engine turns this many rows into text in a few milliseconds. */
 const ROWS_PER_SLICE = 500;
 
-const summary = ['updatedMs', 'searchText', 'pointCount', 'lat', 'lon', 'body'];
-const columns = ['id', ...summary, ...tables];
-const newSummary = summary.map((column) => `NEW.${column}`);
+type StoredRow = [table: Table, id: string, checksum: number, body: string];
 
-const applyChanges = (table: Table): string => `
-  DELETE FROM ${table} WHERE trenchId = NEW.id
-    AND id IN (SELECT value FROM json_each(NEW.${table}) WHERE type = 'text');
-  INSERT OR REPLACE INTO ${table}
-    SELECT NEW.id, value ->> 'id', value FROM json_each(NEW.${table}) WHERE type = 'object';`;
+function stored(table: Table, row: AnyRow): StoredRow {
+  const body = JSON.stringify(row);
+  return [table, row.id, checksumOf(table, body), body];
+}
 
 /**
- * Makes a whole edit one statement: all or nothing by itself, and one trip to SQLite's thread. The
- * view lasts as long as the connection, and is no part of the stored format.
+ * A row's place is the order it was inserted in. So where a record is put back between others, as
+ * by an undo, those after it are inserted again.
  */
-export function prepareWrites(sql: Sql): Promise<void> {
-  return sql.exec(`
-    CREATE TEMP VIEW edits (${columns}) AS VALUES (${columns.map(() => 'NULL')});
-    CREATE TEMP TRIGGER applyEdit INSTEAD OF INSERT ON edits BEGIN
-      INSERT INTO trenches VALUES (NEW.id, ${newSummary})
-        ON CONFLICT DO UPDATE SET (${summary}) = (${newSummary});
-      ${tables.map(applyChanges).join('')}
-    END`);
+function rowChanges(
+  before: readonly AnyRow[],
+  after: readonly AnyRow[],
+): ReturnType<typeof difference> {
+  const changes = difference(before, after);
+  if (changes.put.length === 0 && changes.old.length === 0) return changes;
+  const gone = new Set(changes.goneIds);
+  const kept = gone.size ? before.filter(({ id }) => !gone.has(id)) : before;
+  const from = kept.findIndex(({ id }, index) => id !== after[index]!.id);
+  if (from < 0) return changes;
+  const inPlace = difference(kept.slice(0, from), after.slice(0, from));
+  const moved = kept.slice(from).concat(changes.old.filter(({ id }) => gone.has(id)));
+  return {
+    put: inPlace.put.concat(after.slice(from)),
+    old: inPlace.old.concat(moved),
+    goneIds: moved.map(({ id }) => id),
+  };
 }
 
-type Rows = readonly { id: string }[];
-/** A row to store, or the id of one to delete. */
-type Change = Rows[number] | string;
-
-const insertEdit = `INSERT INTO edits VALUES (${columns.map(() => '?')})`;
-
-function write(
-  sql: Sql,
-  records: TrenchRecords,
-  changesIn: (table: Table) => readonly Change[],
-): Promise<void> {
+function writeSummary(sql: Sql, records: TrenchRecords, rowSumChange: number): Promise<void> {
   const { trench } = records;
   const [first] = layoutOf(records).points;
-  return sql.run(insertEdit, [
-    trench.id,
-    Date.parse(trench.updatedAt),
-    foldForSearch([trench.name, trench.address, trench.jobRef, trench.propertyNo].join(' ')),
-    records.points.length,
-    first?.lat ?? null,
-    first?.lon ?? null,
-    JSON.stringify(trench),
-    ...tables.map((table) => JSON.stringify(changesIn(table))),
-  ]);
+  const body = JSON.stringify(trench);
+  const words = [trench.name, trench.address, trench.jobRef, trench.propertyNo, trench.caseNo];
+  return sql.run(
+    `INSERT OR REPLACE INTO trenches VALUES
+      (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10 + coalesce((SELECT rowSum FROM trenches WHERE id = ?1), 0))`,
+    [
+      trench.id,
+      Date.parse(trench.updatedAt),
+      foldForSearch(words.join(' ')),
+      records.points.length,
+      first?.lat ?? null,
+      first?.lon ?? null,
+      JSON.stringify(sketchOf(records)),
+      body,
+      checksumOf('trenches', body),
+      rowSumChange,
+    ],
+  );
 }
 
-/** Records are never changed in place, so an unchanged one is the same object. */
-function difference(before: Rows, after: Rows): Change[] {
-  if (before === after) return [];
-  let same = 0;
-  while (same < before.length && before[same] === after[same]) same++;
-  const [old, current] = [before.slice(same), after.slice(same)];
-  const [oldRows, currentIds] = [new Set(old), new Set(current.map((row) => row.id))];
-  return [
-    ...current.filter((row) => !oldRows.has(row)),
-    ...old.map((row) => row.id).filter((id) => !currentIds.has(id)),
-  ];
-}
-
-/** Writes what differs from `before`, all of it or none. */
-export function writeTrench(
+/** Writes what differs from `before`, and pauses between the slices of a large change. Call it inside a transaction. */
+export async function writeTrench(
   sql: Sql,
   after: TrenchRecords,
-  before: Tables = emptyTables,
+  before = emptyTables,
+  pause?: () => Promise<void>,
 ): Promise<void> {
-  return write(sql, after, (table) => difference(before[table], after[table]));
-}
-
-/** Writes a new trench of any size, with pauses. Call it inside a transaction. */
-export async function writeTrenchInSlices(
-  sql: Sql,
-  records: TrenchRecords,
-  pause: () => Promise<void>,
-): Promise<void> {
-  const mostRows = Math.max(1, ...tables.map((table) => records[table].length));
-  for (let at = 0; at < mostRows; at += ROWS_PER_SLICE) {
-    await pause();
-    await write(sql, records, (table) => records[table].slice(at, at + ROWS_PER_SLICE));
+  const trenchId = after.trench.id;
+  const changes = tables.map((table) => ({ table, ...rowChanges(before[table], after[table]) }));
+  const gone = changes.flatMap(({ table, goneIds }) => goneIds.map((id) => [table, id]));
+  if (gone.length > 0) {
+    await sql.run(
+      `DELETE FROM records WHERE trenchId = ?
+        AND (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+      [trenchId, JSON.stringify(gone)],
+    );
   }
+  let rowSumChange = -sumBy(changes, ({ table, old }) =>
+    sumBy(old, (row) => stored(table, row)[2]),
+  );
+  const put = changes.flatMap(({ table, put: rows }) => rows.map((row) => ({ table, row })));
+  for (let at = 0; at < put.length; at += ROWS_PER_SLICE) {
+    await pause?.();
+    const slice = put.slice(at, at + ROWS_PER_SLICE).map(({ table, row }) => stored(table, row));
+    rowSumChange += sumBy(slice, (row) => row[2]);
+    await sql.run(
+      `INSERT INTO records SELECT NULL, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3
+        FROM json_each(?) WHERE true
+        ON CONFLICT DO UPDATE SET checksum = excluded.checksum, body = excluded.body`,
+      [trenchId, JSON.stringify(slice)],
+    );
+  }
+  await writeSummary(sql, after, rowSumChange);
 }

@@ -1,12 +1,46 @@
-import { anchorPosition, layoutOf } from './layout';
-import { tables, type Table, type TrenchRecords } from './records';
-import type { Line } from './schema';
+import { refusal, type Refusal } from '@/i18n/Refusal';
+import { refusalTexts } from '@/i18n/texts/refusals';
+import { anchorsIn } from './Kind';
+import { layoutOf } from './layout';
+import {
+  difference,
+  emptyTables,
+  kindOf,
+  tables,
+  type AnyRow,
+  type Table,
+  type Tables,
+  type TrenchRecords,
+} from './records';
+import { trenchSchema, type Anchor, type Line } from './schema';
 
 export interface Fault {
-  table: Table;
+  table: Table | 'trenches';
   id: string;
-  /** The field that points at nothing, or whose value must be unique and is not. */
   field: string;
+  cause: 'invalid' | 'dangling' | 'repeated' | 'tooMany';
+}
+
+const indexes = new WeakMap<readonly AnyRow[], ReadonlyMap<string, AnyRow>>();
+
+function byId(records: Tables, table: Table): ReadonlyMap<string, AnyRow> {
+  if (table === 'points') return layoutOf(records).pointById;
+  const rows: readonly AnyRow[] = records[table];
+  if (!indexes.has(rows)) indexes.set(rows, new Map(rows.map((row) => [row.id, row])));
+  return indexes.get(rows)!;
+}
+
+/** The first of the row's references that leads to nothing. */
+function danglingField(records: Tables, table: Table, row: AnyRow): string | undefined {
+  const holds = (anchor: Anchor): boolean =>
+    'pointId' in anchor
+      ? byId(records, 'points').has(anchor.pointId)
+      : anchor.corner < ((byId(records, 'areas').get(anchor.areaId)?.corners as [])?.length ?? 0);
+  return Object.entries(kindOf(table).references).find(([field, { to }]) => {
+    const value = row[field];
+    if (value === undefined) return false;
+    return to === 'anchors' ? !anchorsIn(value).every(holds) : !byId(records, to).has(`${value}`);
+  })?.[0];
 }
 
 function firstRepeated<R>(rows: readonly R[], key: (row: R) => string): R | undefined {
@@ -14,64 +48,83 @@ function firstRepeated<R>(rows: readonly R[], key: (row: R) => string): R | unde
   return rows.find((row) => seen.size === seen.add(key(row)).size);
 }
 
-/** The first broken reference or repeated identity in a trench, if it has one. */
-export function findFault(records: TrenchRecords): Fault | undefined {
-  const { pointById } = layoutOf(records);
-  const lineById = new Map(records.lines.map((line) => [line.id, line]));
-  const pipeIds = new Set(records.linearInstallations.map(({ id }) => id));
-  const isPoint = (id: string | undefined): boolean => pointById.has(id ?? '');
-
-  function reachesMain(start: Line): boolean {
+/** There is one main line, and every branch leads back to it. */
+function lineFault(records: Tables): Fault | undefined {
+  const [, second] = records.lines.filter((line) => line.kind === 'main');
+  if (second) return { table: 'lines', id: second.id, field: 'kind', cause: 'repeated' };
+  const [lineById, { pointById }] = [byId(records, 'lines'), layoutOf(records)];
+  const joined = new Set<Line | undefined>(
+    records.lines.filter((line) => line.kind === 'main' && !line.parentPointId),
+  );
+  const loose = records.lines.find((start) => {
+    const way = new Set<Line>();
     let line: Line | undefined = start;
-    for (let steps = 0; line?.kind === 'branch' && steps < lineById.size; steps++) {
-      line = lineById.get(pointById.get(line.parentPointId ?? '')?.lineId ?? '');
+    while (line?.kind === 'branch' && !joined.has(line) && !way.has(line)) {
+      way.add(line);
+      line = lineById.get(pointById.get(line.parentPointId ?? '')?.lineId ?? '') as Line;
     }
-    return line?.kind === 'main' && line.parentPointId === undefined;
-  }
+    if (!joined.has(line)) return true;
+    way.forEach((each) => joined.add(each));
+  });
+  return loose && { table: 'lines', id: loose.id, field: 'parentPointId', cause: 'dangling' };
+}
 
-  const [, secondMain] = records.lines.filter((line) => line.kind === 'main');
-  const { lines, points, linearInstallations: pipes, depths } = records;
-  const suspects: [Table, string, { id: string } | undefined][] = [
-    ...tables.map((table): [Table, string, { id: string } | undefined] => [
-      table,
-      'id',
-      firstRepeated<{ id: string }>(records[table], (row) => row.id),
-    ]),
-    ['lines', 'kind', secondMain],
-    ['points', 'lineId', points.find((point) => !lineById.has(point.lineId))],
-    ['lines', 'parentPointId', lines.find((line) => !reachesMain(line))],
-    ['points', 'name', firstRepeated(points, (point) => point.name)],
-    [
-      'points',
-      'measurements',
-      points.find((point) => point.measurements?.some((m) => !anchorPosition(records, m.from))),
-    ],
-    [
-      'linearInstallations',
-      'wholeLineId',
-      pipes.find(({ wholeLineId }) => wholeLineId && !lineById.has(wholeLineId)),
-    ],
-    ...(['fromPointId', 'toPointId'] as const).map(
-      (end): [Table, string, { id: string } | undefined] => [
-        'linearInstallations',
-        end,
-        pipes.find((pipe) => (pipe[end] || !pipe.wholeLineId) && !isPoint(pipe[end])),
-      ],
-    ),
-    [
-      'linearInstallations',
-      'changes',
-      pipes.find((pipe) => pipe.changes.some((change) => !isPoint(change.pointId))),
-    ],
-    ['pointInstallations', 'pointId', records.pointInstallations.find((p) => !isPoint(p.pointId))],
-    ['depths', 'pointId', depths.find((depth) => !isPoint(depth.pointId))],
-    [
-      'depths',
-      'installationId',
-      depths.find(({ installationId }) => installationId && !pipeIds.has(installationId)),
-    ],
-    ['photos', 'pointId', records.photos.find((photo) => !isPoint(photo.pointId))],
-  ];
-  for (const [table, field, row] of suspects) if (row) return { table, id: row.id, field };
-  return undefined;
+/** The field of a record that its kind does not allow, if it has one. */
+export function invalidField(table: Table, row: AnyRow): string | undefined {
+  const kind = kindOf(table);
+  return kind.schema.safeParse(row).error?.issues[0]!.path.join('.') ?? kind.invalidField?.(row);
+}
+
+/** The first broken reference, repeated identity or passed limit in what differs from `before`. */
+export function findFault(records: TrenchRecords, before: Tables = emptyTables): Fault | undefined {
+  const changes = tables.map((table) => ({ table, ...difference(before[table], records[table]) }));
+  // Then a record that is itself unchanged may have lost what it refers to.
+  const anyGone = records.areas !== before.areas || changes.some(({ goneIds }) => goneIds.length);
+  for (const { table, put } of changes) {
+    const rows: readonly AnyRow[] = records[table];
+    if (rows.length > (kindOf(table).most ?? Infinity)) {
+      return { table, id: rows.at(-1)!.id, field: 'id', cause: 'tooMany' };
+    }
+    if (put.length > 0 && byId(records, table).size < rows.length) {
+      return { table, id: firstRepeated(rows, ({ id }) => id)!.id, field: 'id', cause: 'repeated' };
+    }
+    for (const row of anyGone ? rows : put) {
+      const field =
+        row.trenchId === records.trench.id ? danglingField(records, table, row) : 'trenchId';
+      if (field) return { table, id: row.id, field, cause: 'dangling' };
+    }
+  }
+  const twin = records.points !== before.points && firstRepeated(records.points, (p) => p.name);
+  if (twin) return { table: 'points', id: twin.id, field: 'name', cause: 'repeated' };
+  return lineFault(records);
+}
+
+/** As `findFault`, and holds each changed record to its schema too. What passes can be imported. */
+export function checkChanges(
+  records: TrenchRecords,
+  before: Tables = emptyTables,
+): Fault | undefined {
+  const { trench } = records;
+  const wrong = trenchSchema.safeParse(trench).error?.issues[0]!.path.join('.');
+  if (wrong) return { table: 'trenches', id: trench.id, field: wrong, cause: 'invalid' };
+  for (const table of tables) {
+    for (const row of difference(before[table], records[table]).put) {
+      const field = invalidField(table, row);
+      if (field !== undefined) return { table, id: row.id, field, cause: 'invalid' };
+    }
+  }
+  return findFault(records, before);
+}
+
+export function faultRefusal({ table, field, cause }: Fault): Refusal {
+  // A form can outlive the point or the pipe that it is about.
+  return refusal(refusalTexts, (t) =>
+    cause === 'dangling' ? t.recordGone : t.cannotStore(`${table}.${field}`),
+  );
+}
+
+/** Refuses whatever a backup could not hold and give back. */
+export function requireSound(records: TrenchRecords, before?: Tables): void {
+  const fault = checkChanges(records, before);
+  if (fault) throw faultRefusal(fault);
 }

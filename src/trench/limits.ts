@@ -2,6 +2,9 @@ export const limits = {
   nameChars: 80,
   labelChars: 200,
   noteChars: 2000,
+  pointNameChars: 40,
+  /** Of a list inside one record, such as a photo's marks. */
+  listEntries: 100,
   depthCm: 2000,
   tapeM: 1000,
   points: 10_000,
@@ -10,5 +13,6 @@ export const limits = {
   pictureMegapixels: 200,
   attachmentMegapixels: 25,
   attachmentBytes: 200_000_000,
+  logoBytes: 40_000,
   dataJsonBytes: 200_000_000,
 } as const;

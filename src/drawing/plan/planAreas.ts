@@ -10,6 +10,7 @@ import { cutLine, cutRing, type Sheet } from './Sheet';
 export const areaPaints: Record<Area['kind'], Paint> = {
   dug_out: { fill: '#F6EBCB', stroke: '#7A6420', strokeWidth: 0.7, dash: [4, 2] },
   outline: { stroke: inks.ink, strokeWidth: 1.4 },
+  existing: { stroke: '#6B7280', strokeWidth: 1.2 },
 };
 
 export function middleOf(corners: readonly Xy[]): Xy {

@@ -26,6 +26,6 @@ export function completeTrench(records: ReadTrench, newId: () => string): Trench
   const fault = findFault(records);
   if (!fault) return records;
   const { table, id, field } = fault;
-  const cause = ['id', 'name', 'kind'].includes(field) ? 'repeatedValue' : 'danglingReference';
+  const cause = fault.cause === 'repeated' ? 'repeatedValue' : 'danglingReference';
   throw refusal(importTexts, (t) => t[cause](trench.name, `${table}.${field}`, id));
 }

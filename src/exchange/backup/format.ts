@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import * as z from 'zod';
-import { tableSchemas, type Row, type Table } from '@/trench/records';
+import { kinds, type Row, type Table } from '@/trench/records';
 import { changeSchema, trenchSchema, type StoredFile, type Trench } from '@/trench/schema';
 
 export const FORMAT_VERSION = 1;
@@ -21,6 +21,7 @@ export type Manifest = z.infer<typeof manifestSchema>;
 
 export type FileTable = 'photos' | 'attachments';
 
+const tableSchemas = mapValues(kinds, 'schema') as { [T in Table]: (typeof kinds)[T]['schema'] };
 const { lines, points, areas, linearInstallations, photos, attachments } = tableSchemas;
 const checksums = { sizeBytes: true, crc32: true } as const;
 const label = lines.shape.label.default('');
@@ -41,11 +42,8 @@ const lenientSchemas = {
 export type ArrayName = keyof typeof lenientSchemas;
 export const arrayNames = Object.keys(lenientSchemas) as ArrayName[];
 
-/** An id ends up in links and in the names of files. */
-const id = z.string().regex(/^[\w-]{1,64}$/);
-
 export const rowSchemas = mapValues(lenientSchemas, (schema) =>
-  z.compile((schema as z.ZodObject).extend({ id })),
+  z.compile(schema as z.ZodType),
 ) as unknown as Record<ArrayName, z.ZodType<{ id: string; trenchId?: string }>>;
 
 /** A trench as it is read. Points may lack their names, and files their sizes and checksums. */

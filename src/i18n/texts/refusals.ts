@@ -9,6 +9,7 @@ export const refusalTexts = defineTexts(
       'Your trenches were saved by a newer version of the app. Update the app to open them. Nothing has been changed.',
     trenchGone: 'This trench has been deleted.',
     recordGone: 'This has been deleted or undone.',
+    cannotStore: (field: string) => `This value cannot be stored, so nothing was saved. (${field})`,
     tooManyPoints: (limit: number) =>
       `A trench holds at most ${limit} points. Go on in a new trench.`,
     tooManyPhotos: (limit: number) =>
@@ -33,6 +34,7 @@ export const refusalTexts = defineTexts(
       'Grøftene dine er lagret med en nyere versjon av appen. Oppdater appen for å åpne dem. Ingenting er endret.',
     trenchGone: 'Denne grøfta er slettet.',
     recordGone: 'Dette er slettet eller angret.',
+    cannotStore: (field) => `Denne verdien kan ikke lagres, så ingenting ble lagret. (${field})`,
     tooManyPoints: (limit) => `En grøft kan ha høyst ${limit} punkter. Fortsett i en ny grøft.`,
     tooManyPhotos: (limit) => `En grøft kan ha høyst ${limit} bilder. Fortsett i en ny grøft.`,
     ringNeedsThree: 'En ring må ha minst tre punkter.',

@@ -24,6 +24,9 @@ export const stepTexts = defineTexts(
       attachments: 'attachment',
       backfillLayers: 'layer',
       backfill: 'backfill',
+      readings: 'tape reading',
+      backfillStretches: 'stretch',
+      logos: 'logo',
     },
   },
   {
@@ -48,6 +51,9 @@ export const stepTexts = defineTexts(
       attachments: 'vedlegg',
       backfillLayers: 'lag',
       backfill: 'gjenfylling',
+      readings: 'mål',
+      backfillStretches: 'strekning',
+      logos: 'logo',
     },
   },
 );

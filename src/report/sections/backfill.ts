@@ -2,7 +2,7 @@ import { crossSection } from '@/drawing/crossSection';
 import { group } from '@/drawing/shapes';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
-import { layersOf } from '@/trench/records';
+import { layersOf } from '@/trench/backfill';
 import { body } from '../layout/Flow';
 import { table, type Column } from '../layout/table';
 import type { Report } from '../Report';

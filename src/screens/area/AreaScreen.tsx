@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod';
-import { saveArea } from '@/actions/records';
+import { saveArea } from '@/actions/areas';
 import { formatNumber } from '@/i18n/format';
 import { editorTexts } from '@/i18n/texts/editor';
 import { tapeTexts } from '@/i18n/texts/tape';

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
-import { copyBackfill } from '@/actions/records';
+import { copyBackfill } from '@/actions/contents';
 import { formTexts } from '@/i18n/texts/forms';
 import type { TrenchRecords } from '@/trench/records';
 import { Empty } from '@/ui/Empty';

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod';
-import { saveLayer } from '@/actions/records';
+import { saveLayer } from '@/actions/contents';
 import { formTexts } from '@/i18n/texts/forms';
 
 import { terms } from '@/i18n/texts/terms';
-import { layersOf, type TrenchRecords } from '@/trench/records';
+import { layersOf } from '@/trench/backfill';
+import { type TrenchRecords } from '@/trench/records';
 import { backfillLayerSchema } from '@/trench/schema';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';

@@ -1,7 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import type { ReactElement } from 'react';
 import * as z from 'zod';
-import { saveDepth } from '@/actions/records';
+import { saveDepth } from '@/actions/contents';
 import { formTexts } from '@/i18n/texts/forms';
 import { terms } from '@/i18n/texts/terms';
 import { routeOf } from '@/trench/layout';

@@ -17,10 +17,11 @@ export const detailsForm = z
     firmName: typedText(firm.name),
     orgNo: typedText(firm.orgNo),
     phone: typedText(firm.phone),
+    email: typedText(firm.email),
     recordedBy: typedText(firm.recordedBy),
   })
-  .transform(({ firmName, orgNo, phone, recordedBy, ...details }): TrenchDetails => {
-    const given = omitBy({ name: firmName, orgNo, phone, recordedBy }, (value) => !value);
+  .transform(({ firmName, orgNo, phone, email, recordedBy, ...details }): TrenchDetails => {
+    const given = omitBy({ name: firmName, orgNo, phone, email, recordedBy }, (value) => !value);
     return { ...details, firm: Object.keys(given).length ? given : undefined };
   });
 
@@ -35,6 +36,18 @@ export function detailsValues(details: Partial<Trench>, given: Firm = {}): Detai
     jobRef = '',
     note = '',
   } = details;
-  const { name: firmName = '', orgNo = '', phone = '', recordedBy = '' } = given;
-  return { name, purpose, address, propertyNo, jobRef, note, firmName, orgNo, phone, recordedBy };
+  const { name: firmName = '', orgNo = '', phone = '', email = '', recordedBy = '' } = given;
+  return {
+    name,
+    purpose,
+    address,
+    propertyNo,
+    jobRef,
+    note,
+    firmName,
+    orgNo,
+    phone,
+    email,
+    recordedBy,
+  };
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type * as z from 'zod';
-import { deleteEntries, saveLinearInstallation, savePointInstallation } from '@/actions/records';
+import { saveLinearInstallation, savePointInstallation } from '@/actions/contents';
+import { deleteEntries } from '@/actions/records';
 import { formTexts } from '@/i18n/texts/forms';
 import { terms } from '@/i18n/texts/terms';
 import { installationName } from '@/trench/names';

@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { DeletableTable } from '@/actions/records';
 import { controlTexts } from '@/i18n/texts/controls';
-import type { Table, TrenchRecords } from '@/trench/records';
+import type { TrenchRecords } from '@/trench/records';
 import { Button, IconButton, type ButtonProps } from '@/ui/Button';
 import { WrongFieldContext } from '@/ui/Field';
 import { confirm } from '@/ui/messages';
@@ -18,7 +19,7 @@ import { useRecording } from './useRecording';
 
 /** The record that a form edits. `name` completes "Delete …?". */
 interface Deletable {
-  table: Table;
+  table: DeletableTable;
   id: string;
   name: string;
 }

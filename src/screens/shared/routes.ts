@@ -17,9 +17,18 @@ export type TrenchPage =
   | 'details'
   | 'report'
   | 'find'
-  | 'area';
+  | 'area'
+  | 'lengths'
+  | 'pipes'
+  | 'stretch'
+  | 'marks'
+  | 'pin'
+  | 'import'
+  | 'join';
 
-export type PageParams = Partial<Record<'point' | 'record' | 'type' | 'kind', string>>;
+export type PageParams = Partial<
+  Record<'point' | 'record' | 'type' | 'kind' | 'line' | 'stretch' | 'like', string>
+>;
 
 export function trenchPath(trenchId: string, page?: TrenchPage, params: PageParams = {}): string {
   const query = Object.entries(params)

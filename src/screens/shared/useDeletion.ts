@@ -1,24 +1,24 @@
 import difference from 'lodash/difference';
-import { deleteRecord } from '@/actions/records';
+import { deleteRecord, type DeletableTable } from '@/actions/records';
 import { joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { controlTexts } from '@/i18n/texts/controls';
 import { terms } from '@/i18n/texts/terms';
-import { lossesBetween, without, type Loss } from '@/trench/edits/deletion';
-import type { Table, TrenchRecords } from '@/trench/records';
+import { lossesBetween, without, type Tally } from '@/trench/edits/deletion';
+import type { TrenchRecords } from '@/trench/records';
 import { confirm, toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useAction } from './useAction';
 import { useCore } from './useCore';
 
 /** "This deletes 3 points, 1 branch, 2 photos." */
-export function describeLosses(losses: readonly Loss[], language: Language): string {
+export function describeLosses(losses: readonly Tally[], language: Language): string {
   const counts = losses.map(({ what, count }) => terms[language].count[what](count));
   return counts.length ? controlTexts[language].thisDeletes(counts.join(', ')) : '';
 }
 
 /** `name` completes "Delete …?". Gives true once the record is gone. */
-export type Deletion = (table: Table, id: string, name: string) => Promise<boolean>;
+export type Deletion = (table: DeletableTable, id: string, name: string) => Promise<boolean>;
 
 /** Counts all that `after` lacks. `name` completes "Delete …?". */
 function confirmDeletion(

@@ -1,4 +1,5 @@
-import { layersOf, type TrenchRecords } from '../records';
+import { layersOf } from '../backfill';
+import { type TrenchRecords } from '../records';
 import type { BackfillLayer } from '../schema';
 import { putRow, revise, rowById, type Input, type Stamp } from './rows';
 

@@ -1,115 +1,131 @@
 import sumBy from 'lodash/sumBy';
-import { anchorPosition, layoutOf, routeOf } from '../layout';
-import type { Table, Tables, TrenchRecords } from '../records';
-import type { LinearInstallation } from '../schema';
+import { anchorsIn, type Loss } from '../Kind';
+import {
+  difference,
+  kindOf,
+  mapTables,
+  tables,
+  type AnyRow,
+  type Table,
+  type Tables,
+  type TrenchRecords,
+} from '../records';
+import type { Anchor } from '../schema';
 import { revise, rowById } from './rows';
 
-/** The points, and those of every branch that hangs from them, however far out. */
-function withBranchPoints(records: Tables, pointIds: readonly string[]): Set<string> {
-  const doomed = new Set(pointIds);
-  for (let known = 0; known < doomed.size;) {
-    known = doomed.size;
-    for (const { line, points } of layoutOf(records).lines) {
-      if (doomed.has(line.parentPointId ?? '')) points.forEach(({ id }) => doomed.add(id));
-    }
+function mended(table: Table, original: AnyRow, loss: Loss): AnyRow | undefined {
+  const { references, afterLoss } = kindOf(table);
+  let row: AnyRow | undefined = original;
+  for (const [field, { to, whenGone }] of Object.entries(references)) {
+    const value: unknown = row[field];
+    const isLost =
+      to === 'anchors' ? !anchorsIn(value).every(loss.holds) : loss.isGone(to, value as string);
+    if (!isLost) continue;
+    if (whenGone === 'delete') return undefined;
+    row = whenGone === 'clear' ? { ...row, [field]: undefined } : whenGone(row, loss);
+    if (!row) return undefined;
   }
-  return doomed;
+  return afterLoss ? afterLoss(row, loss) : row;
 }
 
-function shortened(
-  records: Tables,
-  pipe: LinearInstallation,
-  doomed: ReadonlySet<string>,
-): LinearInstallation | undefined {
-  const route = [...new Set(routeOf(records, pipe))];
-  const left = route.filter(({ id }) => !doomed.has(id));
-  const changes = pipe.changes.filter(({ pointId }) => !doomed.has(pointId));
-  if (left.length === route.length && changes.length === pipe.changes.length) return pipe;
-  // One that was saved before its line had any length goes on waiting for it.
-  const waiting = pipe.wholeLineId !== undefined && route.length < 2;
-  if (left.length < 2 && !waiting) return undefined;
-  return { ...pipe, changes, fromPointId: left[0]?.id, toPointId: left.at(-1)?.id };
-}
+/** Takes out the records and corners named, and does to the rest what their kinds say. */
+export function withLoss(
+  before: TrenchRecords,
+  isLost: (table: Table, id: string) => boolean,
+  isCornerLost: (areaId: string, corner: number) => boolean = () => false,
+): TrenchRecords {
+  const followers = new Map(tables.map((table) => [table, new Set<string>()]));
+  const isGone = (table: Table, id: string): boolean =>
+    id !== undefined && (followers.get(table)!.has(id) || isLost(table, id));
+  const holds = (anchor: Anchor): boolean =>
+    'pointId' in anchor
+      ? !isGone('points', anchor.pointId)
+      : !isGone('areas', anchor.areaId) && !isCornerLost(anchor.areaId, anchor.corner);
+  const loss = { before, isGone, holds };
 
-function withoutPoints(records: TrenchRecords, pointIds: readonly string[]): TrenchRecords {
-  const doomed = withBranchPoints(records, pointIds);
-  const elsewhere = <R extends { pointId: string }>(rows: readonly R[]): readonly R[] =>
-    revise(rows, (row) => (doomed.has(row.pointId) ? undefined : row));
-  const points = revise(records.points, (point) => (doomed.has(point.id) ? undefined : point));
-  const laid = new Map(layoutOf({ ...records, points }).lines.map((each) => [each.line, each]));
-  const lines = revise(records.lines, (line) => {
-    const { points: own, path } = laid.get(line)!;
-    if (line.kind === 'branch' && own.length === 0) return undefined;
-    return line.ring && new Set(path).size < 3 ? { ...line, ring: undefined } : line;
-  });
-  return {
-    ...records,
-    points,
-    lines,
-    linearInstallations: revise(records.linearInstallations, (pipe) =>
-      pipe.wholeLineId && !lines.some(({ id }) => id === pipe.wholeLineId)
-        ? undefined
-        : shortened(records, pipe, doomed),
-    ),
-    pointInstallations: elsewhere(records.pointInstallations),
-    depths: elsewhere(records.depths),
-    photos: elsewhere(records.photos),
-  };
-}
-
-/** A depth outlives the pipe it was measured to, and a taped point the place it was taped from. */
-function withLooseEndsCut(records: TrenchRecords): TrenchRecords {
-  const pipeIds = new Set(records.linearInstallations.map(({ id }) => id));
-  return {
-    ...records,
-    depths: revise(records.depths, (depth) =>
-      depth.installationId && !pipeIds.has(depth.installationId)
-        ? { ...depth, installationId: undefined }
-        : depth,
-    ),
-    points: revise(records.points, (point) => {
-      const held = point.measurements?.filter(({ from }) => anchorPosition(records, from));
-      if (held?.length === point.measurements?.length) return point;
-      return { ...point, measurements: held?.length ? held : undefined };
-    }),
-  };
+  for (;;) {
+    let isSettled = true;
+    const after = mapTables((table) =>
+      revise<AnyRow>(before[table], (row) => {
+        if (isGone(table, row.id)) return undefined;
+        const kept = mended(table, row, loss);
+        if (kept) return kept;
+        followers.get(table)!.add(row.id);
+        isSettled = false;
+      }),
+    );
+    if (isSettled) return { ...before, ...after };
+  }
 }
 
 /** Deletes a record and whatever cannot exist without it. The main line is only emptied. */
 export function without(records: TrenchRecords, table: Table, id: string): TrenchRecords {
-  const row = rowById(records, table, id);
-  if (table !== 'points' && table !== 'lines') {
-    const rows: readonly unknown[] = records[table];
-    return withLooseEndsCut({ ...records, [table]: rows.filter((other) => other !== row) });
+  rowById(records, table, id);
+  if (table !== 'lines' || rowById(records, table, id).kind === 'branch') {
+    return withLoss(records, (other, otherId) => other === table && otherId === id);
   }
-  const points = records.points.filter((point) => point === row || point.lineId === id);
-  const pointIds = points.map((point) => point.id);
-  return withLooseEndsCut(withoutPoints(records, pointIds));
+  const own = new Set(records.points.filter((point) => point.lineId === id).map((p) => p.id));
+  return withLoss(records, (other, otherId) => other === 'points' && own.has(otherId));
 }
 
-const counters = {
-  points: (records) => records.points.length,
-  branches: (records) => records.lines.filter((line) => line.kind === 'branch').length,
-  areas: (records) => records.areas.length,
-  installations: (records) =>
-    records.linearInstallations.length + records.pointInstallations.length,
-  changes: (records) => sumBy(records.linearInstallations, (pipe) => pipe.changes.length),
-  depths: (records) => records.depths.length,
-  ties: (records) =>
-    sumBy(records.points, (point) => (point.ties?.length ?? 0) + (point.measurements?.length ?? 0)),
-  photos: (records) => records.photos.length,
-  attachments: (records) => records.attachments.length,
-  layers: (records) => records.backfillLayers.length,
-} satisfies Record<string, (records: Tables) => number>;
+/** Notes the id of each record that has gone, and forgets that of each that is back. */
+export function withDeletionsNoted(after: TrenchRecords, before: Tables): TrenchRecords {
+  const changes = tables
+    .filter((table) => table !== 'deletions')
+    .map((table) => difference(before[table], after[table]));
+  const present = new Set(changes.flatMap(({ put }) => put.map(({ id }) => id)));
+  const gone = changes.flatMap(({ goneIds }) => goneIds);
+  const kept = revise(before.deletions, (row) => (present.has(row.id) ? undefined : row));
+  const own = after.deletions === before.deletions ? [] : after.deletions.map(({ id }) => id);
+  if (gone.length + own.length === 0) return { ...after, deletions: kept };
+  const known = new Set([...kept.map(({ id }) => id), ...present]);
+  const added = [...new Set([...own, ...gone])].filter((id) => !known.has(id));
+  return {
+    ...after,
+    deletions: kept.concat(added.map((id) => ({ id, trenchId: after.trench.id }))),
+  };
+}
 
-export interface Loss {
-  what: keyof typeof counters;
+/** What a confirmation counts for each kind of record. */
+const counters = {
+  points: {
+    points: (records) => records.points.length,
+    ties: (records) =>
+      sumBy(
+        records.points,
+        (point) => (point.ties?.length ?? 0) + (point.measurements?.length ?? 0),
+      ),
+  },
+  lines: { branches: (records) => records.lines.filter((line) => line.kind === 'branch').length },
+  areas: { areas: (records) => records.areas.length },
+  readings: { readings: (records) => records.readings.length },
+  linearInstallations: {
+    installations: (records) =>
+      records.linearInstallations.length + records.pointInstallations.length,
+    changes: (records) => sumBy(records.linearInstallations, (pipe) => pipe.changes.length),
+  },
+  // Counted with the pipes.
+  pointInstallations: {},
+  depths: { depths: (records) => records.depths.length },
+  photos: { photos: (records) => records.photos.length },
+  attachments: { attachments: (records) => records.attachments.length },
+  backfillStretches: { stretches: (records) => records.backfillStretches.length },
+  backfillLayers: { layers: (records) => records.backfillLayers.length },
+  logos: {},
+  deletions: {},
+} satisfies Record<Table, Record<string, Counter>>;
+
+type Counter = (records: Tables) => number;
+
+export interface Tally {
+  what: { [T in Table]: keyof (typeof counters)[T] }[Table];
   count: number;
 }
 
 /** Everything that `before` has and `after` has not, for a confirmation to count. */
-export function lossesBetween(before: Tables, after: Tables): Loss[] {
-  return (Object.keys(counters) as Loss['what'][])
-    .map((what) => ({ what, count: counters[what](before) - counters[what](after) }))
+export function lossesBetween(before: Tables, after: Tables): Tally[] {
+  return Object.values<Record<string, Counter>>(counters)
+    .flatMap((group) => Object.entries(group))
+    .map(([what, count]) => ({ what, count: count(before) - count(after) }) as Tally)
     .filter(({ count }) => count > 0);
 }

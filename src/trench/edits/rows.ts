@@ -1,7 +1,7 @@
 import { refusal } from '@/i18n/Refusal';
 import { refusalTexts } from '@/i18n/texts/refusals';
-import { layoutOf } from '../layout';
-import { tableSchemas, type Row, type Table, type TrenchRecords } from '../records';
+import { faultRefusal } from '../integrity';
+import { kindOf, type AnyRow, type Row, type Table, type TrenchRecords } from '../records';
 
 /** What an edit needs from outside: the time it is made, and new ids. */
 export interface Stamp {
@@ -10,7 +10,8 @@ export interface Stamp {
 }
 
 /** A record as a form gives it: with an id to change that record, without one to add. */
-export type Input<T extends Table> = Omit<Row<T>, 'id' | 'trenchId'> & { id?: string };
+export type Input<T extends Table> = WithoutIds<Row<T>> & { id?: string };
+type WithoutIds<R> = R extends unknown ? Omit<R, 'id' | 'trenchId'> : never;
 
 /** Refuses when the record has gone, as it can while its form is open. */
 export function existing<R>(row: R | undefined): R {
@@ -22,7 +23,7 @@ export function rowById<T extends Table>(records: TrenchRecords, table: T, id: s
   return existing((records[table] as readonly Row<T>[]).find((row) => row.id === id));
 }
 
-/** Adds or replaces a record. Whatever passes here also passes the import, which has the same schema. */
+/** Adds a record last, or replaces it in its place. Fields that its kind lacks are dropped. */
 export function putRow<T extends Table>(
   records: TrenchRecords,
   table: T,
@@ -30,9 +31,17 @@ export function putRow<T extends Table>(
   stamp: Stamp,
 ): TrenchRecords {
   const fields = { ...input, id: input.id ?? stamp.newId(), trenchId: records.trench.id };
-  const row = tableSchemas[table].parse(fields);
-  if ('pointId' in row) existing(layoutOf(records).pointById.get(row.pointId));
-  const rows: readonly Row<Table>[] = records[table];
+  const { data: row, error } = kindOf(table).schema.safeParse(fields);
+  if (!row) {
+    const field = error.issues[0]!.path.join('.');
+    throw faultRefusal({
+      table,
+      id: fields.id,
+      field,
+      cause: field.endsWith('Id') ? 'dangling' : 'invalid',
+    });
+  }
+  const rows: readonly AnyRow[] = records[table];
   if (input.id === undefined) return { ...records, [table]: rows.concat(row) };
   const old = rowById(records, table, row.id);
   return { ...records, [table]: rows.map((other) => (other === old ? row : other)) };

@@ -5,7 +5,7 @@ import { anchorId, anchorPosition } from '@/trench/layout';
 import { cornerLetter } from '@/trench/names';
 import { parseCoordinates } from '@/trench/parseCoordinates';
 import type { TrenchRecords } from '@/trench/records';
-import type { Position } from '@/trench/schema';
+import type { Area, Position } from '@/trench/schema';
 import { colour } from '@/ui/tokens';
 import type { Task } from '../state/EditorState';
 import { lineOfSlot } from '../state/slots';
@@ -37,7 +37,7 @@ function cornerMarks(id: string, corners: readonly Position[]): MapPoint[] {
   }));
 }
 
-function draftArea(kind: 'dug_out' | 'outline', corners: Position[]): Partial<MapShapes> {
+function draftArea(kind: Area['kind'], corners: Position[]): Partial<MapShapes> {
   return {
     areas: corners.length > 2 ? [areaShape({ id: 'draft', kind, corners })] : [],
     lines: corners.length === 2 ? [guide('draft', corners)] : [],

@@ -1,6 +1,6 @@
 import House from 'lucide-react-native/icons/house';
 import { useState, type ReactElement } from 'react';
-import { saveArea } from '@/actions/records';
+import { saveArea } from '@/actions/areas';
 import { editorTexts } from '@/i18n/texts/editor';
 import { tapeTexts } from '@/i18n/texts/tape';
 import { Across } from '@/ui/Stack';

@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import House from 'lucide-react-native/icons/house';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { saveArea } from '@/actions/records';
+import { saveArea } from '@/actions/areas';
 import { editorTexts } from '@/i18n/texts/editor';
 import { terms } from '@/i18n/texts/terms';
 import { Button } from '@/ui/Button';

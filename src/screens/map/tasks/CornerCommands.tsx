@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { editCorner } from '@/actions/records';
+import { editCorner } from '@/actions/areas';
 import { editorTexts } from '@/i18n/texts/editor';
 import { withCornerEdited } from '@/trench/edits/areas';
 import { anchorName, cornerLetter } from '@/trench/names';

@@ -1,7 +1,7 @@
 import Move from 'lucide-react-native/icons/move';
 import type { ReactElement } from 'react';
 import { movePoint } from '@/actions/points';
-import { editCorner } from '@/actions/records';
+import { editCorner } from '@/actions/areas';
 import { joined } from '@/i18n/format';
 import { editorTexts } from '@/i18n/texts/editor';
 
