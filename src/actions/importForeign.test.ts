@@ -122,7 +122,7 @@ describe.skipIf(!fs.existsSync(shared))('outside files', () => {
   test('an archive with only the specification’s fields imports whole', async () => {
     const file = `${shared}/backups/spec-only.zip`;
     const [{ trenches, files }, theirs] = [await imported(file), await unzipped(file)];
-    const byId = (rows) => Object.fromEntries(rows.map((row) => [row.id, row]));
+    const byId = (rows = []) => Object.fromEntries(rows.map((row) => [row.id, row]));
     for (const table of tables) {
       const rows = trenches.flatMap((records) => records[table]);
       expect(byId(rows)).toMatchObject(byId(theirs['data.json'][table]));
