@@ -1,12 +1,14 @@
 import { describe, expect, it } from 'vitest';
+import { linearInstallationSchema } from '@/trench/schema';
 import { seededTrench } from '~testing/seededTrench';
 import { offsetLine } from './offsetLine';
 import { strandsOf } from './strands';
 
 function lanesOf(...extents) {
   const { records } = seededTrench(1, { points: 4 });
-  const linearInstallations = extents.map(([from, to]) => ({
+  const linearInstallations = extents.map(([from, to, type = 'water']) => ({
     ...records.linearInstallations[0],
+    type,
     wholeLineId: undefined,
     fromPointId: records.points[from].id,
     toPointId: records.points[to].id,
@@ -23,6 +25,17 @@ describe('installations in one trench', () => {
 
   it('keep to their own sides when recorded in opposite directions', () => {
     expect(lanesOf([0, 1], [1, 0])).toEqual([[-0.5], [-0.5]]);
+  });
+
+  it('keep to a band of six lanes, where one line stands for each type', () => {
+    expect(lanesOf(...Array(32).fill([0, 1, 'duct']), [0, 1, 'cable'])).toEqual([[-0.5], [0.5]]);
+    const types = linearInstallationSchema.shape.type.options;
+    const lanes = lanesOf(...types.map((type) => [0, 1, type])).flat();
+    expect([lanes.length, lanes[0], lanes.at(-1)]).toEqual([9, -2.5, 2.5]);
+  });
+
+  it('are drawn again from where they leave the crowd', () => {
+    expect(lanesOf(...Array(6).fill([0, 1]), [0, 3])).toEqual([[0], [0, 0]]);
   });
 
   it('stay parallel round a corner, and past two points on one spot', () => {

@@ -1,22 +1,39 @@
+import uniqBy from 'lodash/uniqBy';
 import { layoutOf, routeOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
 import type { LinearInstallation, Point } from '@/trench/schema';
 
-/** A linear installation's way along the trench, beside the others that share it. */
+/** A piece of a linear installation's way along the trench, beside the others that share it. */
 export interface Strand {
+  id: string;
   installation: LinearInstallation;
   points: Point[];
   /** For each stretch, how many lanes to the right of the trench's centre: -0.5 and 0.5 for two. */
   lanes: number[];
 }
 
+/** The band is never wider. Where more pipes share a stretch, one line stands for each type. */
+export const MOST_LANES = 6;
+
+/** Nothing for a pipe that another of its type stands for. */
+function laneOf(pipe: LinearInstallation, drawn: LinearInstallation[]): number | undefined {
+  const place = drawn.indexOf(pipe);
+  const squeeze = Math.min(1, (MOST_LANES - 1) / (drawn.length - 1));
+  return place < 0 ? undefined : (place - (drawn.length - 1) / 2) * squeeze;
+}
+
+const drawnOf = (sharing: LinearInstallation[]): LinearInstallation[] =>
+  sharing.length > MOST_LANES ? uniqBy(sharing, 'type') : sharing;
+
 /** The usual case, and a quick one: pipes that run whole lines never change lane. */
 function wholeLineStrands(records: Tables): Strand[] {
-  return records.linearInstallations.map((installation, _, pipes) => {
+  return records.linearInstallations.flatMap((installation, _, pipes) => {
     const beside = pipes.filter(({ wholeLineId }) => wholeLineId === installation.wholeLineId);
+    const lane = laneOf(installation, drawnOf(beside));
+    if (lane === undefined) return [];
     const points = routeOf(records, installation);
-    const lane = beside.indexOf(installation) - (beside.length - 1) / 2;
-    return { installation, points, lanes: Array(Math.max(0, points.length - 1)).fill(lane) };
+    const lanes = Array(Math.max(0, points.length - 1)).fill(lane);
+    return { id: installation.id, installation, points, lanes };
   });
 }
 
@@ -28,23 +45,36 @@ export function strandsOf(records: Tables): Strand[] {
     const end = line.ring ? path.length - 1 : path.length;
     for (let i = 1; i < end; i++) before.set(path[i]!, path[i - 1]);
   }
-  const sharing = new Map<Point | string, number>();
+  /** A stretch goes by the point that it leads to, and a ring's closing one by its line. */
+  const keyOf = (from: Point, to: Point): Point | string =>
+    before.get(from) === to ? from : before.get(to) === from ? to : from.lineId;
+
+  const sharing = new Map<Point | string, LinearInstallation[]>();
   const routes = records.linearInstallations.map((installation) => {
-    const points = routeOf(records, installation);
-    const stretches = points.slice(1).map((to, i) => {
-      const from = points[i]!;
-      const backwards = before.get(from) === to;
-      // A stretch goes by the point that it leads to, and a ring's closing one by its line.
-      const key = backwards ? from : before.get(to) === from ? to : from.lineId;
-      const place = sharing.get(key) ?? 0;
-      sharing.set(key, place + 1);
-      return { key, place, side: backwards ? -1 : 1 };
-    });
-    return { installation, points, stretches };
+    const route = routeOf(records, installation);
+    for (let i = 1; i < route.length; i++) {
+      const key = keyOf(route[i - 1]!, route[i]!);
+      if (!sharing.get(key)?.push(installation)) sharing.set(key, [installation]);
+    }
+    return { installation, route };
   });
-  return routes.map(({ installation, points, stretches }) => ({
-    installation,
-    points,
-    lanes: stretches.map(({ key, place, side }) => side * (place - (sharing.get(key)! - 1) / 2)),
-  }));
+  for (const [key, pipes] of sharing) sharing.set(key, drawnOf(pipes));
+
+  const strands: Strand[] = [];
+  for (const { installation, route } of routes) {
+    let strand: Strand | undefined;
+    for (let i = 1; i < route.length; i++) {
+      const from = route[i - 1]!;
+      const to = route[i]!;
+      const lane = laneOf(installation, sharing.get(keyOf(from, to))!);
+      if (lane === undefined) strand = undefined;
+      else {
+        const id = `${installation.id}/${i}`;
+        if (!strand) strands.push((strand = { id, installation, points: [from], lanes: [] }));
+        strand.points.push(to);
+        strand.lanes.push(before.get(from) === to ? -lane : lane);
+      }
+    }
+  }
+  return strands;
 }
