@@ -3,18 +3,20 @@ import {
   useEffect,
   useEffectEvent,
   useImperativeHandle,
+  useLayoutEffect,
   useState,
   type ReactElement,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { landColour } from '@/basemap/basemapStyle';
+import { assets } from '@/device/assets';
 import type { Position } from '@/trench/schema';
 import type { Size } from './camera';
 import { cameraControl, type CameraControl } from './cameraControl';
 import { squareM } from './gridSheet';
 import { Crosshair, ScaleAndCredit } from './MapFurniture';
-import type { Camera, MapViewProps } from './MapViewProps';
+import type { Camera, MapHandle, MapViewProps } from './MapViewProps';
 import { pointAt } from './pointAt';
 import { Surface } from './Surface';
 import { useScene } from './useScene';
@@ -22,12 +24,16 @@ import { useSteady } from './useSteady';
 
 const SameSurface = memo(Surface);
 
+const buildingAt: MapHandle['buildingAt'] = async (position) =>
+  (await import('./bundledSheet')).buildingAt(assets, position);
+
 export function MapView({ ref, ...props }: MapViewProps): ReactElement {
   const [control] = useState(() => cameraControl(props.start));
   const { camera, size } = useStore(control.viewport);
   const tellCamera = useEffectEvent((moved: Camera) => props.onCamera?.(moved));
 
-  useImperativeHandle(ref, () => control.handle, [control]);
+  useImperativeHandle(ref, () => ({ ...control.handle, buildingAt }), [control]);
+  useLayoutEffect(() => control.setInsets(props.insetsDp), [control, props.insetsDp]);
   useEffect(() => control.detach, [control]);
   useEffect(() => void tellCamera(camera), [camera]);
 

@@ -4,10 +4,12 @@ import type { Language } from '@/i18n/language';
 import type { Position } from '@/trench/schema';
 
 /** The map is always north up and seen from straight above. */
-export interface Camera {
+export interface MapCamera {
   centre: Position;
   metresPerDp: number;
 }
+
+export type Camera = MapCamera;
 
 export interface MapLine {
   id: string;
@@ -18,6 +20,8 @@ export interface MapLine {
   dashDp?: readonly number[];
   /** Drawn this far to the right of the path, at every scale. */
   offsetDp?: number;
+  /** Written on the middle of what is in view of the line, where it covers no other name. */
+  label?: string;
 }
 
 export interface MapArea {
@@ -36,7 +40,9 @@ export interface MapPoint {
   symbol?: PointSymbol;
   /** Highlighted, and never left out or unnamed in a crowd. */
   selected?: boolean;
-  /** A phone drags after a long press, a browser at once. */
+  /** The radius of a faint circle round the point. */
+  accuracyM?: number;
+  /** A finger drags after a long press, a mouse at once. */
   draggable?: boolean;
 }
 
@@ -48,6 +54,20 @@ export interface MapShapes {
   areas: readonly MapArea[];
   lines: readonly MapLine[];
   points: readonly MapPoint[];
+}
+
+/** A stored picture that lies on the ground, over the background and under the trench. */
+export interface MapUnderlay {
+  filePath: string;
+  /** Where the picture's top left, top right, bottom right and bottom left corners lie. */
+  corners: readonly [Position, Position, Position, Position];
+}
+
+export interface Insets {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
 }
 
 export interface PhonePosition extends Position {
@@ -67,6 +87,8 @@ export interface MapHandle {
   reveal(position: Position): void;
   /** Each step doubles the scale; a negative one zooms out. */
   zoomBy(steps: number): void;
+  /** The corners of the bundled street map's building at this spot, if it has one there. */
+  buildingAt(position: Position): Promise<Position[] | undefined>;
 }
 
 export interface MapViewProps extends MapShapes {
@@ -76,6 +98,9 @@ export interface MapViewProps extends MapShapes {
   layer: MapLayer;
   language: Language;
   phone?: PhonePosition;
+  underlay?: MapUnderlay;
+  /** What controls cover along each edge. `start`, `fit` and `reveal` keep positions clear of it. */
+  insetsDp?: Partial<Insets>;
   /** Drawn at the middle of the view, which is always the camera's centre. */
   crosshair?: boolean;
   /** `pointId` is the nearest point within a thumb's reach, if there is one. */

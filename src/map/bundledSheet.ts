@@ -15,6 +15,8 @@ import type { Extent } from './extent';
 import { metresPerDpAt } from './mercator';
 import { emptySheet, type Sheet } from './Sheet';
 
+export { buildingAt } from '@/basemap/buildingAt';
+
 /** Further out, a town's streets take seconds to read and cannot be told apart. */
 const STREETS_UP_TO_METRES_PER_DP = 2;
 /** Closer in, the overview's errors of some hundred metres would mislead. */

@@ -1,7 +1,8 @@
 import clamp from 'lodash/clamp';
+import type { Xy } from '@/drawing/shapes';
 import { boundsOf } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
-import type { Camera } from './MapViewProps';
+import type { Camera, Insets } from './MapViewProps';
 import { mercatorAt, metresPerDpAt, zoomAt, type Mercator } from './mercator';
 
 export interface Size {
@@ -15,8 +16,10 @@ export const MIN_ZOOM = 2;
 /** Half a metre is then 54 dp at the equator, and over 100 dp in Norway. */
 export const MAX_ZOOM = 23;
 
-/** Room for a marker and its name, and for the controls along the map's top and bottom. */
-const EDGE_DP = { width: 56, height: 104 };
+/** Room for a marker and its name. */
+const MARGIN_DP = 40;
+/** What is kept clear unless the screen says what its controls cover. */
+const CONTROLS_DP: Insets = { top: 64, right: 16, bottom: 64, left: 16 };
 /** A fitted trench is shown no larger than this, so that its surroundings show too. */
 const CLOSEST_FIT_METRES_PER_DP = 0.04;
 const norway: Position[] = [
@@ -47,29 +50,57 @@ export function screenOf(camera: Camera, { width, height }: Size): Mercator {
   };
 }
 
-const innerDp = (size: Size, side: keyof Size): number =>
-  Math.max(size[side] - 2 * EDGE_DP[side], size[side] * 0.45);
+/** The part of the view where a point and its name can be seen. It is never less than a third. */
+function clearPart(size: Size, insets: Partial<Insets> = CONTROLS_DP): Size & { middle: Xy } {
+  const span = (lengthDp: number, fromDp = 0, toDp = 0): [middle: number, length: number] => {
+    const [before, after] = [fromDp + MARGIN_DP, toDp + MARGIN_DP];
+    const share = Math.min(1, (lengthDp * (2 / 3)) / (before + after));
+    return [(lengthDp + (before - after) * share) / 2, lengthDp - (before + after) * share];
+  };
+  const [x, width] = span(size.width, insets.left, insets.right);
+  const [y, height] = span(size.height, insets.top, insets.bottom);
+  return { middle: [x, y], width, height };
+}
 
-export function cameraFitting(positions: readonly Position[], size: Size): Camera {
+/** Puts the position in the middle of the clear part. */
+export function cameraShowing(
+  position: Position,
+  zoom: number,
+  size: Size,
+  insets?: Partial<Insets>,
+): Camera {
+  const [x, y] = clearPart(size, insets).middle;
+  const { toPosition } = screenOf(cameraAt(position, zoom), size);
+  const isCentred = 2 * x === size.width && 2 * y === size.height;
+  return cameraAt(isCentred ? position : toPosition([size.width - x, size.height - y]), zoom);
+}
+
+export function cameraFitting(
+  positions: readonly Position[],
+  size: Size,
+  insets?: Partial<Insets>,
+): Camera {
   const { west, south, east, north } = boundsOf(positions) ?? boundsOf(norway)!;
   const world = mercatorAt(0);
   const [left, top] = world.toXy({ lat: north, lon: west });
   const [right, bottom] = world.toXy({ lat: south, lon: east });
   const centre = world.toPosition([(left + right) / 2, (top + bottom) / 2]);
-  const scale = Math.min(
-    innerDp(size, 'width') / (right - left),
-    innerDp(size, 'height') / (bottom - top),
-  );
+  const clear = clearPart(size, insets);
+  const scale = Math.min(clear.width / (right - left), clear.height / (bottom - top));
   const closest = scale === Infinity ? WORKING_METRES_PER_DP : CLOSEST_FIT_METRES_PER_DP;
-  return cameraAt(centre, Math.min(Math.log2(scale), zoomAt(centre.lat, closest)));
+  const zoom = Math.min(Math.log2(scale), zoomAt(centre.lat, closest));
+  return cameraShowing(centre, zoom, size, insets);
 }
 
-export function isWellInView(position: Position, camera: Camera, size: Size): boolean {
+export function isWellInView(
+  position: Position,
+  camera: Camera,
+  size: Size,
+  insets?: Partial<Insets>,
+): boolean {
   const [x, y] = screenOf(camera, size).toXy(position);
-  return (
-    Math.abs(2 * x - size.width) <= innerDp(size, 'width') &&
-    Math.abs(2 * y - size.height) <= innerDp(size, 'height')
-  );
+  const { middle, width, height } = clearPart(size, insets);
+  return Math.abs(x - middle[0]) <= width / 2 && Math.abs(y - middle[1]) <= height / 2;
 }
 
 /** The least of 1, 2, 5, 10, 20 … m (or tenths of them) that takes at least `minDp` on screen. */

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import throttle from 'lodash/throttle';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { cameraAt, cameraFitting, isWellInView, zoomOf, type Size } from './camera';
+import { cameraAt, cameraFitting, cameraShowing, isWellInView, zoomOf, type Size } from './camera';
 import type { Camera, MapHandle, MapViewProps } from './MapViewProps';
 import type { SurfaceHandle } from './SurfaceProps';
 
@@ -16,8 +16,9 @@ export interface Viewport {
 
 export interface CameraControl {
   viewport: StoreApi<Viewport>;
-  handle: MapHandle;
+  handle: Omit<MapHandle, 'buildingAt'>;
   resize(size: Size): void;
+  setInsets(insets: MapViewProps['insetsDp']): void;
   /** From here on the surface has the true camera. Until then it is the last one asked for. */
   attach(surface: SurfaceHandle): void;
   detach(): void;
@@ -26,7 +27,9 @@ export interface CameraControl {
 }
 
 export function cameraControl(start: MapViewProps['start']): CameraControl {
-  const first = (size: Size): Camera => ('centre' in start ? start : cameraFitting(start, size));
+  let insets: MapViewProps['insetsDp'];
+  const first = (size: Size): Camera =>
+    'centre' in start ? start : cameraFitting(start, size, insets);
   const viewport = createStore<Viewport>(() => ({ camera: first(PHONE) }));
   const now = (): Required<Viewport> => ({ size: PHONE, ...viewport.getState() });
   let surface: SurfaceHandle | undefined;
@@ -56,12 +59,15 @@ export function cameraControl(start: MapViewProps['start']): CameraControl {
     handle: {
       readCamera,
       centreOn,
-      fit: (positions) => jumpTo(cameraFitting(positions, now().size)),
+      fit: (positions) => jumpTo(cameraFitting(positions, now().size, insets)),
       reveal(position) {
-        if (!isWellInView(position, now().camera, now().size)) centreOn(position);
+        const { camera, size } = now();
+        if (!isWellInView(position, camera, size, insets))
+          jumpTo(cameraShowing(position, zoomOf(camera), size, insets));
       },
       zoomBy: (steps) => centreOn(now().camera.centre, now().camera.metresPerDp / 2 ** steps),
     },
+    setInsets: (given) => void (insets = given),
     resize(size) {
       // A screen beneath another has no size in a browser.
       if (size.width === 0 || size.height === 0) return;
