@@ -8,7 +8,7 @@ import {
   type ImagePickerOptions,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import type { Camera, Original } from '@/actions/Camera';
+import type { Camera, Original } from '@/actions/photos/Camera';
 import { openUri } from './nativeFile';
 
 /** At quality 1 the picker copies the file as it is, with its date, and decodes nothing. */

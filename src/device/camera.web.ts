@@ -1,4 +1,4 @@
-import type { Camera, PhotoSource } from '@/actions/Camera';
+import type { Camera, PhotoSource } from '@/actions/photos/Camera';
 import { openBlob } from './browserFile';
 
 /** A browser lends a file to the page until it is closed, and keeps no copy. */

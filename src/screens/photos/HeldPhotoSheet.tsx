@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { inboxPath, removeWaiting, type WaitingPhoto } from '@/actions/photoInbox';
+import { inboxPath, removeWaiting, type WaitingPhoto } from '@/actions/photos/inbox';
 import { camera } from '@/device/camera';
 import { controlTexts } from '@/i18n/texts/controls';
 import { photoTexts } from '@/i18n/texts/photos';

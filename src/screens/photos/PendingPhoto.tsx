@@ -1,9 +1,9 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
-import { recoverCapture } from '@/actions/capturePhotos';
-import { inboxPreference, readInbox } from '@/actions/photoInbox';
+import { recoverCapture } from '@/actions/photos/capture';
+import { inboxPreference, readInbox } from '@/actions/photos/inbox';
 import { readTrench } from '@/actions/readTrench';
-import { takeAgain } from '@/actions/saveWaitingPhoto';
+import { takeAgain } from '@/actions/photos/saveWaiting';
 import { camera } from '@/device/camera';
 import { photoTexts } from '@/i18n/texts/photos';
 import { Button } from '@/ui/Button';

@@ -30,20 +30,15 @@ import { FileViewer } from './FileViewer';
 import { StoredPicture } from './StoredPicture';
 import { ZoomablePicture } from './ZoomablePicture';
 
-const EXAMPLE_TIME = '2027-05-14T13:30';
-
 const schema = z.object({
   pointId: photoSchema.shape.pointId,
   caption: typedText(photoSchema.shape.caption),
-  takenAt: z
-    .string()
-    .transform(
-      (text, context) =>
-        parseDateTime(text) ??
-        reject(context, (_, language) =>
-          photoTexts[language].notATime(formatDateTime(EXAMPLE_TIME, language)),
-        ),
-    ),
+  takenAt: z.string().transform((text, context) => {
+    const parsed = parseDateTime(text, new Date().toISOString());
+    return parsed.problem
+      ? reject(context, (_, language) => parsed.problem[language])
+      : parsed.value;
+  }),
 });
 
 function PhotoForm({ records, photo }: { records: TrenchRecords; photo: Photo }): ReactElement {
@@ -71,7 +66,7 @@ function PhotoForm({ records, photo }: { records: TrenchRecords; photo: Photo })
         editPhoto(core, trenchId, {
           id,
           ...input,
-          ...(takenAt !== parseDateTime(taken) && { takenAt }),
+          ...(formatDateTime(takenAt, language) !== taken && { takenAt }),
         })
       }
       deletable={{ table: 'photos', id, name: t.deletedPhoto(point) }}

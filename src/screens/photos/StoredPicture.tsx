@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { photoCopy } from '@/actions/photoCopies';
+import { photoCopy } from '@/actions/photos/copies';
 import { fileUri, releaseUri } from '@/device/files';
 import { photoTexts } from '@/i18n/texts/photos';
 import { Icon } from '@/ui/Icon';

@@ -1,6 +1,6 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { inboxPreference } from '@/actions/photoInbox';
+import { inboxPreference } from '@/actions/photos/inbox';
 import { photoTexts } from '@/i18n/texts/photos';
 import { Notice } from '@/ui/Notice';
 import { useLanguage } from '@/ui/useTexts';

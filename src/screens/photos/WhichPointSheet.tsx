@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState, type ReactElement } from 'react';
-import { changeWaiting, type WaitingPhoto } from '@/actions/photoInbox';
+import { changeWaiting, type WaitingPhoto } from '@/actions/photos/inbox';
 import { controlTexts } from '@/i18n/texts/controls';
 import { photoTexts } from '@/i18n/texts/photos';
 import { terms } from '@/i18n/texts/terms';

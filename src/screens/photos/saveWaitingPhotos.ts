@@ -1,9 +1,9 @@
 import uniq from 'lodash/uniq';
 import { create } from 'zustand';
 import type { Core } from '@/actions/Core';
-import { prepareCopies } from '@/actions/photoCopies';
-import { readInbox } from '@/actions/photoInbox';
-import { saveWaitingPhoto, type Outcome } from '@/actions/saveWaitingPhoto';
+import { prepareCopies } from '@/actions/photos/copies';
+import { readInbox } from '@/actions/photos/inbox';
+import { saveWaitingPhoto, type Outcome } from '@/actions/photos/saveWaiting';
 import { camera } from '@/device/camera';
 import { buzz } from '@/device/haptics';
 import type { Language } from '@/i18n/language';

@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import type { PhotoSource } from '@/actions/Camera';
-import { capturePhotos } from '@/actions/capturePhotos';
+import type { PhotoSource } from '@/actions/photos/Camera';
+import { capturePhotos } from '@/actions/photos/capture';
 import { camera } from '@/device/camera';
 import { refusal } from '@/i18n/Refusal';
 import { photoTexts } from '@/i18n/texts/photos';

@@ -1,6 +1,6 @@
 import type { Camera, Original, PhotoSource } from './Camera';
-import type { Core } from './Core';
-import { readPreference, savePreference, type Preference } from './preferences';
+import type { Core } from '../Core';
+import { readPreference, savePreference, type Preference } from '../preferences';
 
 /** Where a photo is to go. Without a point, the user is asked for one. */
 export interface PhotoTarget {

@@ -7,10 +7,10 @@ import { storeFile } from '@/storage/storeFile';
 import { putRow, rowById } from '@/trench/edits/rows';
 import { limits } from '@/trench/limits';
 import type { Photo } from '@/trench/schema';
-import { addFileRecord } from './addFileRecord';
-import type { Core } from './Core';
-import { saving } from './records';
-import { requireEntitlement } from './writePath';
+import { addFileRecord } from '../addFileRecord';
+import type { Core } from '../Core';
+import { saving } from '../records';
+import { requireEntitlement } from '../writePath';
 
 const PHOTO_OPTIONS = { maxEdgePx: limits.photoEdgePx, quality: 0.82 };
 

@@ -6,16 +6,16 @@ import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Photo } from '@/trench/schema';
 import type { Camera } from './Camera';
-import type { Core } from './Core';
+import type { Core } from '../Core';
 import {
   changeWaiting,
   inboxPath,
   removeWaiting,
   type PhotoTarget,
   type WaitingPhoto,
-} from './photoInbox';
-import { cleanPhoto, photoPath, storePhoto, type CleanPhoto } from './photos';
-import { readTrench } from './readTrench';
+} from './inbox';
+import { cleanPhoto, photoPath, storePhoto, type CleanPhoto } from '.';
+import { readTrench } from '../readTrench';
 
 export type Outcome =
   | { kind: 'saved'; photo: Photo; pointName: string }

@@ -15,9 +15,9 @@ import {
 } from '~testing/pictures';
 import { setEntitled } from '~testing/testCore';
 import { job } from '~testing/job';
-import { photoCopy, prepareCopies } from './photoCopies';
-import { editPhoto } from './photos';
-import { deleteTrench } from './trenches';
+import { photoCopy, prepareCopies } from './copies';
+import { editPhoto } from '.';
+import { deleteTrench } from '../trenches';
 
 async function setUp() {
   const { core, id: trenchId, idOf } = await job({ points: 2 });

@@ -1,5 +1,5 @@
 import type { Camera, Original, PhotoSource } from './Camera';
-import type { Core } from './Core';
+import type { Core } from '../Core';
 import {
   changeInbox,
   INBOX_FOLDER,
@@ -7,7 +7,7 @@ import {
   readInbox,
   type Capture,
   type PhotoTarget,
-} from './photoInbox';
+} from './inbox';
 
 async function receive(core: Core, capture: Capture, originals: Original[]): Promise<string[]> {
   const place = { trenchId: capture.trenchId, pointId: capture.pointId, takenAt: core.now() };

@@ -1,0 +1,18 @@
+import { formatDate, formatDateTime, joined } from '@/i18n/format';
+import type { Language } from '@/i18n/language';
+import { photoTexts } from '@/i18n/texts/photos';
+import { terms } from '@/i18n/texts/terms';
+import type { Photo } from './schema';
+
+/** "14 May 2026 13:30", or "Added 6 Jan 2027" for a picture that had no date of its own. */
+export function describePhotoDate({ takenAt, undated }: Photo, language: Language): string {
+  return undated
+    ? photoTexts[language].addedOn(formatDate(takenAt, language))
+    : formatDateTime(takenAt, language);
+}
+
+/** "Covered · 14 May 2026 13:30". */
+export function describePhoto(photo: Photo, language: Language): string {
+  const stage = photo.stage && terms[language].stage[photo.stage];
+  return joined([stage, describePhotoDate(photo, language)], ' · ');
+}
