@@ -35,6 +35,8 @@ export interface LoadedTrench {
   records: TrenchRecords;
   /** Oldest first. Kept until the app stops. */
   undoSteps: readonly UndoStep[];
+  /** The steps that were undone, until the next edit. */
+  redoSteps?: readonly UndoStep[];
 }
 
 /** What screens follow. A trench changes here only once its change is committed. */

@@ -1,7 +1,7 @@
-import type { Language } from '@/i18n/language';
-import { writePreference } from '@/storage/preferenceRows';
+import * as z from 'zod';
+import { languages, type Language } from '@/i18n/language';
+import { Unchecked, writePreference } from '@/storage/preferenceRows';
 import type { Entitlement } from '@/subscription/entitlement';
-import type { Firm } from '@/trench/schema';
 import type { Core, CoreState } from './Core';
 
 /**
@@ -12,22 +12,29 @@ import type { Core, CoreState } from './Core';
 export interface Preference<Value> {
   key: string;
   fallback: Value;
+  /** What an earlier run stored is held to this, and gives way to the fallback if it does not fit. */
+  schema?: z.ZodType<Value>;
 }
 
 export const languagePreference: Preference<Language | 'system'> = {
   key: 'language',
   fallback: 'system',
+  schema: z.enum([...languages, 'system']),
 };
-
-export const firmPreference: Preference<Firm> = { key: 'firm', fallback: {} };
 
 export const entitlementPreference: Preference<Entitlement | undefined> = {
   key: 'entitlement',
   fallback: undefined,
 };
 
-export function preferenceIn<Value>(state: CoreState, { key, fallback }: Preference<Value>): Value {
-  return (state.preferences[key] as Value | undefined) ?? fallback;
+export function preferenceIn<Value>(
+  state: CoreState,
+  { key, fallback, schema }: Preference<Value>,
+): Value {
+  const value = state.preferences[key];
+  return (
+    (value instanceof Unchecked ? value.read(schema) : (value as Value | undefined)) ?? fallback
+  );
 }
 
 export function readPreference<Value>(core: Core, preference: Preference<Value>): Value {
@@ -40,6 +47,8 @@ export function savePreference<Value>(
   { key }: Pick<Preference<Value>, 'key'> & { fallback?: Value },
   value: NoInfer<Value> | undefined,
 ): Promise<void> {
-  core.state.setState(({ preferences }) => ({ preferences: { ...preferences, [key]: value } }));
+  core.state.setState(({ preferences: { [key]: _old, ...others } }) => ({
+    preferences: value === undefined ? others : { ...others, [key]: value },
+  }));
   return core.database((sql) => writePreference(sql, key, value));
 }

@@ -1,10 +1,16 @@
+import { markLoose } from '@/storage/looseFiles';
 import { copyPath, copySizes } from '@/storage/picture/copyPath';
 import { filePathsOf } from '@/trench/records';
 import type { Core, LoadedTrench } from './Core';
 
-/** The files that the trench has now, or would have again after an undo. */
-export function filesHeldBy({ records, undoSteps }: LoadedTrench): Set<string> {
-  const states = [records, ...undoSteps.map((step) => step.before)];
+/** Call it before storing files for new records. If the records never come, the sweep takes them. */
+export function announceFiles(core: Core, paths: readonly string[]): Promise<void> {
+  return core.database((sql) => markLoose(sql, paths));
+}
+
+/** The files that the trench has now, or would have again after an undo or a redo. */
+export function filesHeldBy({ records, undoSteps, redoSteps = [] }: LoadedTrench): Set<string> {
+  const states = [records, ...[...undoSteps, ...redoSteps].map((step) => step.before)];
   const distinct = states.filter(
     ({ photos, attachments }, i) =>
       photos !== states[i - 1]?.photos || attachments !== states[i - 1]?.attachments,

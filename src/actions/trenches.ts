@@ -1,29 +1,30 @@
+import { dayOf } from '@/i18n/format';
 import { say } from '@/i18n/language';
 import { stepTexts } from '@/i18n/texts/steps';
 import { inTransaction } from '@/storage/Database';
 import { writePreference } from '@/storage/preferenceRows';
 import { deleteTrenchRows } from '@/storage/trenchRows';
-import { limits } from '@/trench/limits';
 import { emptyTables, type TrenchRecords } from '@/trench/records';
-import { trenchSchema, type Firm, type Trench } from '@/trench/schema';
+import { trenchSchema, type Trench } from '@/trench/schema';
 import type { Core } from './Core';
-import { firmPreference, readPreference } from './preferences';
+import { withOwnFirm } from './firm';
 import { loadTrench } from './readTrench';
 import { releaseFiles } from './releaseFiles';
 import { changeTrench, commit, editTrench, requireEntitlement } from './writePath';
 
 export type TrenchDetails = Pick<
   Trench,
-  'name' | 'purpose' | 'note' | 'jobRef' | 'address' | 'propertyNo' | 'firm'
+  | 'name'
+  | 'purpose'
+  | 'note'
+  | 'jobRef'
+  | 'address'
+  | 'propertyNo'
+  | 'caseNo'
+  | 'filledOn'
+  | 'revisionNote'
+  | 'firm'
 >;
-
-/** Settings keeps the firm as it was typed. A line that it marks as too long is left out. */
-function firmFromSettings(core: Core): Firm | undefined {
-  const lines = Object.entries(readPreference(core, firmPreference))
-    .map(([name, text = '']) => [name, text.trim()] as const)
-    .filter(([, text]) => text && text.length <= limits.labelChars);
-  return lines.length ? Object.fromEntries(lines) : undefined;
-}
 
 export function createTrench(core: Core, details: TrenchDetails): Promise<TrenchRecords> {
   return core.database(async (sql) => {
@@ -31,14 +32,15 @@ export function createTrench(core: Core, details: TrenchDetails): Promise<Trench
     const now = core.now();
     const trench = trenchSchema.parse({
       ...details,
-      firm: details.firm ?? firmFromSettings(core),
       id: core.newId(),
       status: 'open',
       createdAt: now,
       updatedAt: now,
     });
     const main = { id: core.newId(), trenchId: trench.id, kind: 'main', label: 'Main' } as const;
-    return commit(core, sql, { records: { ...emptyTables, trench, lines: [main] }, undoSteps: [] });
+    const bare = { ...emptyTables, trench, lines: [main] };
+    const records = withOwnFirm(bare, core.state.getState(), { now, newId: core.newId });
+    return commit(core, sql, { records, undoSteps: [] });
   });
 }
 
@@ -66,8 +68,16 @@ export function setStatus(
     const { records } = loaded;
     if (records.trench.status === status) return loaded;
     const closedAt = status === 'closed' ? now : undefined;
+    // Closing is no step of its own, so the steps before it must not take its date away.
+    const dated = (state: TrenchRecords): TrenchRecords =>
+      closedAt && !state.trench.filledOn
+        ? { ...state, trench: { ...state.trench, filledOn: dayOf(closedAt) } }
+        : state;
     const trench = { ...records.trench, status, closedAt, updatedAt: now };
-    return { ...loaded, records: { ...records, trench } };
+    return {
+      records: dated({ ...records, trench }),
+      undoSteps: loaded.undoSteps.map((step) => ({ ...step, before: dated(step.before) })),
+    };
   });
 }
 

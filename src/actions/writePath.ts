@@ -59,7 +59,7 @@ export function changeTrench(
 }
 
 /** Any edit moves `updatedAt` and reopens a closed trench. */
-export function touched(records: TrenchRecords, now: string): TrenchRecords {
+function touched(records: TrenchRecords, now: string): TrenchRecords {
   const trench = { ...records.trench, updatedAt: now, closedAt: undefined };
   return { ...records, trench: { ...trench, status: 'open' } };
 }

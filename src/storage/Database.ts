@@ -1,3 +1,4 @@
+import { queue } from './queue';
 import type { Sql } from './Sql';
 
 export type Work<Result> = (sql: Sql) => Promise<Result>;
@@ -6,12 +7,8 @@ export type Work<Result> = (sql: Sql) => Promise<Result>;
 export type Database = <Result>(work: Work<Result>) => Promise<Result>;
 
 export function queued(sql: Sql): Database {
-  let last: Promise<unknown> = Promise.resolve();
-  return (work) => {
-    const result = last.then(() => work(sql));
-    last = result.catch(() => undefined);
-    return result;
-  };
+  const turn = queue();
+  return (work) => turn(() => work(sql));
 }
 
 export async function inTransaction(sql: Sql, work: () => Promise<void>): Promise<void> {

@@ -32,6 +32,7 @@ const schema = `
     body TEXT NOT NULL,
     UNIQUE (trenchId, kind, id)
   ) STRICT;
+  CREATE TABLE looseFiles (path TEXT PRIMARY KEY) STRICT, WITHOUT ROWID;
   CREATE TABLE IF NOT EXISTS preferences (
     key TEXT PRIMARY KEY,
     body TEXT NOT NULL

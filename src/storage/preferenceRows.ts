@@ -1,8 +1,27 @@
+import attempt from 'lodash/attempt';
+import type * as z from 'zod';
 import type { Sql } from './Sql';
 
-export async function selectPreferences(sql: Sql): Promise<Record<string, unknown>> {
+/** A value as an earlier run stored it, which may have been an older version of the app. */
+export class Unchecked {
+  private checked?: { value: unknown };
+
+  constructor(readonly json: string) {}
+
+  /** Nothing when it does not fit. The same object each time. */
+  read<Value>(schema: z.ZodType<Value> | undefined): Value | undefined {
+    if (!this.checked) {
+      const stored: unknown = attempt(JSON.parse, this.json);
+      const value = schema ? schema.safeParse(stored).data : stored;
+      this.checked = { value: value instanceof Error ? undefined : value };
+    }
+    return this.checked.value as Value | undefined;
+  }
+}
+
+export async function selectPreferences(sql: Sql): Promise<Record<string, Unchecked>> {
   const rows = await sql.all<{ key: string; body: string }>('SELECT * FROM preferences', []);
-  return Object.fromEntries(rows.map(({ key, body }) => [key, JSON.parse(body)]));
+  return Object.fromEntries(rows.map(({ key, body }) => [key, new Unchecked(body)]));
 }
 
 export function writePreference(sql: Sql, key: string, value: unknown): Promise<void> {

@@ -1,14 +1,17 @@
+import notIn from 'lodash/difference';
 import sumBy from 'lodash/sumBy';
 import { layoutOf } from '@/trench/layout';
 import {
   difference,
   emptyTables,
+  filePathsOf,
   tables,
   type AnyRow,
   type Table,
   type TrenchRecords,
 } from '@/trench/records';
 import { sketchOf } from '@/trench/sketch';
+import { markLoose, unmarkLoose } from './looseFiles';
 import { checksumOf } from './rowChecksum';
 import type { Sql } from './Sql';
 import { foldForSearch } from './trenchList';
@@ -102,4 +105,8 @@ export async function writeTrench(
     );
   }
   await writeSummary(sql, after, rowSumChange);
+  if (after.photos === before.photos && after.attachments === before.attachments) return;
+  const [had, has] = [filePathsOf(before), filePathsOf(after)];
+  await markLoose(sql, notIn(had, has));
+  await unmarkLoose(sql, notIn(has, had));
 }

@@ -8,7 +8,9 @@ import { Touch } from './Touch';
 
 const looks = {
   main: { ground: 'blue', rule: 'blue', text: 'paper', icon: 'paper' },
-  plain: { ground: 'paper', rule: 'ink', text: 'ink', icon: 'blue' },
+  plain: { ground: 'tint', rule: 'blue', text: 'blue', icon: 'blue' },
+  /** A value to pick, which does nothing else. */
+  choice: { ground: 'paper', rule: 'pencil', text: 'ink', icon: 'blue' },
   quiet: { ground: 'paper', rule: 'paper', text: 'blue', icon: 'blue' },
   danger: { ground: 'paper', rule: 'red', text: 'red', icon: 'red' },
   selected: { ground: 'marker', rule: 'ink', text: 'ink', icon: 'ink' },
@@ -21,12 +23,14 @@ export interface ButtonProps {
   /** What a screen reader says, where the label leans on what is around it. */
   spokenLabel?: string;
   icon?: Glyph;
-  kind?: 'main' | 'plain' | 'quiet' | 'danger';
+  kind?: 'main' | 'plain' | 'choice' | 'quiet' | 'danger';
   /** `stacked` puts a small label under the icon, for toolbars. `icon` only speaks the label. */
   layout?: 'row' | 'stacked' | 'icon';
   /** Given for a button that switches something on and off. */
   selected?: boolean;
   disabled?: boolean;
+  /** Quick taps each count, as on a stepper. */
+  repeats?: boolean;
   /** Shares a row's width with its neighbours. */
   grow?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -43,6 +47,7 @@ export function Button(props: ButtonProps): ReactElement {
       aria-pressed={selected}
       accessibilityState={{ selected }}
       disabled={disabled}
+      repeats={props.repeats}
       onPress={() => props.onPress()}
       pressedColour={kind === 'main' ? colour.ink : undefined}
       style={[
@@ -76,7 +81,13 @@ const grounds = StyleSheet.create(
 );
 
 const styles = StyleSheet.create({
-  button: { ...box, alignItems: 'center', justifyContent: 'center', maxWidth: '100%' },
+  button: {
+    ...box,
+    borderWidth: size.rule,
+    alignItems: 'center',
+    justifyContent: 'center',
+    maxWidth: '100%',
+  },
   row: { flexDirection: 'row', gap: space.s, paddingHorizontal: space.m, paddingVertical: space.s },
   stacked: { padding: space.xs },
   icon: {},

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Icon, type Glyph } from './Icon';
 import { Across } from './Stack';
 import { Text } from './Text';
-import { box, colour, space } from './tokens';
+import { box, colour, size, space } from './tokens';
 import { Touch } from './Touch';
 import { useLargeText } from './useLargeText';
 
@@ -12,6 +12,8 @@ export interface Choice<Value> {
   value: Value;
   label: string;
   icon?: Glyph;
+  /** In place of an icon, such as a pipe's colour. */
+  leading?: ReactNode;
 }
 
 /** From a table of words, such as `terms.depthReference`, in the table's order. */
@@ -44,7 +46,7 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
   return (
     <Field label={props.label} error={props.error}>
       <Across role="radiogroup" aria-label={props.label}>
-        {props.choices.map(({ value, label, icon }) => {
+        {props.choices.map(({ value, label, icon, leading }) => {
           const chosen = value === props.value;
           return (
             <Touch
@@ -54,13 +56,11 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
               aria-checked={chosen}
               onPress={() => props.onChange(value)}
               {...onSpace(() => props.onChange(value))}
-              pressedColour={chosen ? colour.ink : undefined}
               style={[styles.choice, props.list && styles.listed, chosen && styles.chosen]}
             >
-              {icon && showIcons && <Icon glyph={icon} tone={chosen ? 'paper' : 'blue'} />}
-              <Text variant="strong" tone={chosen ? 'paper' : 'ink'}>
-                {label}
-              </Text>
+              {leading}
+              {icon && showIcons && <Icon glyph={icon} tone={chosen ? 'ink' : 'pencil'} />}
+              <Text variant="strong">{label}</Text>
             </Touch>
           );
         })}
@@ -72,6 +72,8 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
 const styles = StyleSheet.create({
   choice: {
     ...box,
+    borderWidth: size.rule,
+    borderColor: colour.pencil,
     flexGrow: 1,
     maxWidth: '100%',
     flexDirection: 'row',
@@ -82,5 +84,12 @@ const styles = StyleSheet.create({
     paddingVertical: space.s,
   },
   listed: { width: '100%', justifyContent: 'flex-start' },
-  chosen: { backgroundColor: colour.blue, borderColor: colour.blue },
+  // An outline takes no room, so choosing moves nothing.
+  chosen: {
+    backgroundColor: colour.marker,
+    outlineColor: colour.ink,
+    outlineStyle: 'solid',
+    outlineWidth: size.heavyRule,
+    outlineOffset: -size.heavyRule,
+  },
 });

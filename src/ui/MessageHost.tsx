@@ -12,7 +12,6 @@ import { Panel } from './Panel';
 import { Scroll } from './Scroll';
 import { Heading, Text } from './Text';
 import { box, colour, size, space } from './tokens';
-import { holdTaps } from './Touch';
 import { useTexts } from './useTexts';
 
 function QuestionPanel(): ReactElement | null {
@@ -20,10 +19,7 @@ function QuestionPanel(): ReactElement | null {
   const t = useTexts(controlTexts);
   if (!question) return null;
   const { title, text, confirmLabel, cancelLabel = confirmLabel ? t.cancel : t.close } = question;
-  const answer = (agreed: boolean) => (): void => {
-    holdTaps();
-    question.answer(agreed);
-  };
+  const answer = (agreed: boolean) => (): void => question.answer(agreed);
   return (
     <SuddenOverlay label={title} onClose={answer(false)}>
       <Panel>

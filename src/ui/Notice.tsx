@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     gap: space.s,
     padding: space.s,
   },
-  note: { backgroundColor: colour.markerWash },
+  note: { backgroundColor: colour.markerWash, borderColor: colour.marker },
   quiet: { backgroundColor: colour.wash, borderColor: colour.rule },
   error: { borderColor: colour.red, borderWidth: size.heavyRule },
   words: { flexGrow: 1, flexBasis: 170, flexDirection: 'row', alignItems: 'center', gap: space.s },

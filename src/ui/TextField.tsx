@@ -14,6 +14,7 @@ const keypads = {
   note: { multiline: true, textAlignVertical: 'top' },
   search: { inputMode: 'search', autoCorrect: false },
   password: { secureTextEntry: true, autoCapitalize: 'none', autoCorrect: false },
+  email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },
   whole: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
@@ -75,7 +76,7 @@ export function TextField(props: TextFieldProps): ReactElement {
               label={suggestion}
               selected={suggestion === value.trim()}
               onPress={() => onChange(suggestion)}
-              style={styles.suggestion}
+              kind="choice"
             />
           ))}
         </Across>
@@ -85,7 +86,14 @@ export function TextField(props: TextFieldProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  box: { ...box, flexDirection: 'row', alignItems: 'center' },
+  box: {
+    ...box,
+    borderWidth: size.rule,
+    borderBottomWidth: size.heavyRule + size.rule,
+    borderColor: colour.pencil,
+    flexDirection: 'row',
+    alignItems: 'center',
+  },
   focused: { borderColor: colour.blue, backgroundColor: colour.markerWash },
   wrong: { borderColor: colour.red },
   input: {
@@ -105,5 +113,4 @@ const styles = StyleSheet.create({
   },
   unit: { flexShrink: 0, paddingRight: space.m },
   suggestions: { paddingTop: space.xs },
-  suggestion: { borderWidth: size.rule, borderColor: colour.pencil },
 });

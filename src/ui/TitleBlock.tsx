@@ -31,10 +31,12 @@ export function TitleBlock({ facts }: { facts: readonly Fact[] }): ReactElement 
 const styles = StyleSheet.create({
   block: {
     ...box,
+    borderWidth: size.rule,
+    borderColor: colour.rule,
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: size.rule,
-    backgroundColor: colour.ink,
+    backgroundColor: colour.rule,
   },
   cell: {
     flexGrow: 1,

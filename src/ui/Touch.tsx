@@ -6,31 +6,25 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { create } from 'zustand';
+import { admitTap } from './admitTap';
 import { colour, size } from './tokens';
 
-const DOUBLE_TAP_MS = 350;
-const useTapsHeld = create(() => false);
-
-/** Call it as a tap takes its own button away, so a double tap does not press the one beneath. */
-export function holdTaps(): void {
-  useTapsHeld.setState(true);
-  setTimeout(() => useTapsHeld.setState(false), DOUBLE_TAP_MS);
-}
+export function holdTaps(): void {}
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   pressedColour?: string;
+  /** Quick taps each count, as on a stepper. Only for a control that stays in place and loses nothing. */
+  repeats?: boolean;
 }
 
-/** What every control is made of: large enough for a glove, and visibly pressed. */
+/** What every control is made of: large enough for a glove, visibly pressed, and deaf to a double tap. */
 export function Touch(props: Props): ReactElement {
-  const { style, pressedColour = colour.rule, disabled, ...rest } = props;
-  const held = useTapsHeld();
+  const { style, pressedColour = colour.rule, repeats, onPress, ...rest } = props;
   return (
     <Pressable
       role="button"
-      disabled={disabled || held}
+      onPress={(event) => (repeats || admitTap(event)) && onPress?.(event)}
       style={({ pressed }) => [styles.touch, style, pressed && { backgroundColor: pressedColour }]}
       {...rest}
     />

@@ -10,7 +10,7 @@ function luminance(hex) {
 
 const pairs = [
   ...['ink', 'pencil', 'blue', 'red'].flatMap((text) =>
-    ['paper', 'wash', 'markerWash'].map((ground) => [text, ground]),
+    ['paper', 'wash', 'tint', 'markerWash'].map((ground) => [text, ground]),
   ),
   ['ink', 'marker'],
   ['blue', 'marker'],

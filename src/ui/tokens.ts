@@ -2,6 +2,8 @@ import { inks } from '@/drawing/inks';
 
 export const colour = {
   ...inks,
+  /** The ground of whatever does something, but is not the main action. */
+  tint: '#E0E8FA',
   markerWash: '#FFF4C7',
   red: '#96130F',
   shade: '#0B1633B3',
@@ -22,6 +24,9 @@ export const size = {
   wide: 720,
   sidePane: 340,
 } as const;
+
+/** A second tap this soon and this near is a bouncing thumb. */
+export const doubleTap = { withinMs: 350, withinDp: 24 } as const;
 
 export const font = { regular: 'PlexSans', bold: 'PlexSansBold', mono: 'PlexMono' } as const;
 

@@ -27,6 +27,7 @@ export const stepTexts = defineTexts(
       readings: 'tape reading',
       backfillStretches: 'stretch',
       logos: 'logo',
+      firm: 'firm',
     },
   },
   {
@@ -54,6 +55,7 @@ export const stepTexts = defineTexts(
       readings: 'mål',
       backfillStretches: 'strekning',
       logos: 'logo',
+      firm: 'firma',
     },
   },
 );

@@ -171,7 +171,7 @@ export const terms = defineTexts(
       cable: 'Kabelgrøft',
       other: 'Annet',
     },
-    status: { open: 'Åpen', closed: 'Lukket' },
+    status: { open: 'Åpen', closed: 'Gjenfylt' },
     lineKind: { main: 'Hovedgrøft', branch: 'Sidegrøft' },
     source: { gps: 'GPS', crosshair: 'Trådkors', tape: 'Målebånd', survey: 'Innmålt' },
     areaKind: { dug_out: 'Utgravd område', outline: 'Omriss', existing: 'Eksisterende' },

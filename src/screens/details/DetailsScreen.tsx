@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { firmPreference } from '@/actions/preferences';
+import { firmPreference } from '@/actions/firm';
 import { saveDetails } from '@/actions/trenches';
 import { settingsTexts } from '@/i18n/texts/settings';
 import { trenchTexts } from '@/i18n/texts/trenches';

@@ -15,7 +15,6 @@ import { emptyTables } from '@/trench/records';
 import { Button } from '@/ui/Button';
 import { confirm, toast } from '@/ui/messages';
 import { Across } from '@/ui/Stack';
-import { holdTaps } from '@/ui/Touch';
 import { useLanguage } from '@/ui/useTexts';
 import { useAction } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
@@ -35,7 +34,6 @@ export function TrenchActions(trench: LoadedTrench): ReactElement {
   const open = status === 'open';
 
   function toggleStatus(): void {
-    holdTaps();
     void record(() => setStatus(core, id, open ? 'closed' : 'open'), {
       saved: open ? t.closed : t.reopened,
     });

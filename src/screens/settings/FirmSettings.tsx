@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { firmPreference, savePreference } from '@/actions/preferences';
+import { firmPreference } from '@/actions/firm';
+import { savePreference } from '@/actions/preferences';
 import { controlTexts } from '@/i18n/texts/controls';
 import { settingsTexts } from '@/i18n/texts/settings';
 import { limits } from '@/trench/limits';

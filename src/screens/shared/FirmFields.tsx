@@ -15,7 +15,7 @@ export function FirmFields({ field }: Props): ReactElement {
       <TextField label={t.firm} {...field('name')} />
       <TextField label={t.orgNo} {...field('orgNo')} />
       <TextField keypad="phone" label={t.phone} {...field('phone')} />
-      <TextField label={t.email} {...field('email')} />
+      <TextField keypad="email" label={t.email} {...field('email')} />
       <TextField label={t.recordedBy} {...field('recordedBy')} />
     </>
   );

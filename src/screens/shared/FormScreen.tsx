@@ -1,15 +1,17 @@
 import Check from 'lucide-react-native/icons/check';
+import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import type { DeletableTable } from '@/actions/records';
+import { joined } from '@/i18n/format';
 import { controlTexts } from '@/i18n/texts/controls';
 import type { TrenchRecords } from '@/trench/records';
 import { Button, IconButton, type ButtonProps } from '@/ui/Button';
 import { WrongFieldContext } from '@/ui/Field';
 import { confirm } from '@/ui/messages';
+import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { holdTaps } from '@/ui/Touch';
 import { useTexts } from '@/ui/useTexts';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
 import { goBack } from './routes';
@@ -70,7 +72,6 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
 
   function finish(leave = (): void => goBack(parentPath)): void {
     finished.current = true;
-    holdTaps();
     leave();
     form.discard();
   }
@@ -96,7 +97,7 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
   return (
     <Screen
       title={props.title}
-      subtitle={records?.trench.name}
+      subtitle={joined([form.changed && t.notSavedYet, records?.trench.name], ' · ')}
       onBack={() => goBack(parentPath)}
       actions={
         records && deletable && <DeleteButton {...deletable} records={records} onGone={finish} />
@@ -122,6 +123,7 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
       }
     >
       <EntitlementNotice />
+      {form.resumed && <Notice icon={PencilLine} text={t.resumed} />}
       <WrongFieldContext value={markWrong}>{props.children}</WrongFieldContext>
       <Button kind="quiet" label={t.cancel} onPress={cancel} />
     </Screen>

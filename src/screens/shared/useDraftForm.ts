@@ -1,33 +1,24 @@
+import get from 'lodash/get';
 import isEqual from 'lodash/isEqual';
 import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import type * as z from 'zod';
-import { readPreference, savePreference, type Preference } from '@/actions/preferences';
+import { draftPreference, type Draft, type DraftPlace } from '@/actions/drafts';
+import { readPreference, savePreference } from '@/actions/preferences';
 import type { Trench } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { trenchPath, type PageParams, type TrenchPage } from './routes';
 import { describeIssue } from './typed';
 import { useCore, usePreference } from './useCore';
 
-/** Where an unfinished form is, so that the trench list can lead back to it. */
-export interface DraftPlace {
-  path: string;
-  title: string;
-}
-
-export interface Draft<Values> {
-  /** Only what differs from the start, so an old draft never overwrites a newer edit. */
-  typed: Partial<Values>;
-  place?: DraftPlace;
-}
-
-export const DRAFT_MARK = '/draft/';
-
 export interface DraftForm<Values, Result> {
   values: Values;
   /** By the path of the field, such as `depthCm` or `ties.0.from`. Shown after a first `read`. */
   errors: Record<string, string>;
   changed: boolean;
+  /** It opened on what was typed earlier and never saved. */
+  resumed: boolean;
   set(changes: Partial<Values>): void;
   /** The props that tie a `TextField` or `Choices` to one value. */
   field<Name extends keyof Values & string>(
@@ -58,7 +49,34 @@ export function draftOf(
   params?: PageParams,
 ): { owner: string; name: string; place: DraftPlace } {
   const path = trenchPath(trench.id, page, params);
-  return { owner: trench.id, name: path, place: { path, title: `${title}, ${trench.name}` } };
+  return { owner: trench.id, name: path, place: { path, title } };
+}
+
+const usable = new WeakMap<Draft, Draft['typed']>();
+
+/** An older app's draft may have fields that this form lacks, or values that it cannot show. */
+function typedIn(draft: Draft | undefined, initial: object, schema: z.ZodType): Draft['typed'] {
+  if (!draft) return {};
+  if (!usable.has(draft)) {
+    const fitting = pickBy(draft.typed, (value, field) => {
+      const start: unknown = get(initial, [field]);
+      const isAlike =
+        typeof value === typeof start && Array.isArray(value) === Array.isArray(start);
+      return field in initial && value !== null && (start === undefined || isAlike);
+    });
+    const values = { ...initial, ...fitting };
+    const unshowable = (schema.safeParse(values).error?.issues ?? []).filter(({ code, path }) => {
+      const value: unknown = get(values, path);
+      return code === 'invalid_value'
+        ? value !== ''
+        : code === 'invalid_type' && typeof value !== 'string';
+    });
+    usable.set(
+      draft,
+      pickBy(fitting, (_, field) => !unshowable.some(({ path }) => path[0] === field)),
+    );
+  }
+  return usable.get(draft)!;
 }
 
 /** A form whose every keystroke is stored, so that Back, a kill or a dead battery loses nothing. */
@@ -68,17 +86,19 @@ export function useDraftForm<Values extends object, Result>(
   const { owner = '', name, place, initial, pinned = [], schema } = options;
   const core = useCore();
   const language = useLanguage();
-  const preference: Preference<Draft<Values> | undefined> = {
-    key: `${owner}${DRAFT_MARK}${name}`,
-    fallback: undefined,
-  };
+  const preference = draftPreference(owner, name);
   const draft = usePreference(preference);
   const [tried, setTried] = useState(false);
-  const values = { ...initial, ...draft?.typed };
-  const latest = (): Values => ({ ...initial, ...readPreference(core, preference)?.typed });
+  const [openedOn] = useState(draft && preference.key);
+  const valuesIn = (stored?: Draft): Values => ({
+    ...initial,
+    ...typedIn(stored, initial, schema),
+  });
+  const values = valuesIn(draft);
+  const latest = (): Values => valuesIn(readPreference(core, preference));
 
   // A draft that the disk refuses is still in memory, and Save will name the cause.
-  const store = (next?: Draft<Values>): void =>
+  const store = (next?: Draft): void =>
     void savePreference(core, preference, next).catch(() => undefined);
 
   function set(changes: Partial<Values>): void {
@@ -86,8 +106,10 @@ export function useDraftForm<Values extends object, Result>(
     const differing = Object.entries(next).filter(
       ([field, value]) => !isEqual(value, initial[field as keyof Values]),
     );
-    const typed = { ...pick(next, pinned), ...Object.fromEntries(differing) } as Partial<Values>;
-    store(differing.length ? { typed, place } : undefined);
+    const typed = { ...pick(next, pinned), ...Object.fromEntries(differing) };
+    const stored = { typed, place };
+    usable.set(stored, typed);
+    store(differing.length ? stored : undefined);
   }
 
   const issues = (tried && schema.safeParse(values).error?.issues) || [];
@@ -99,6 +121,7 @@ export function useDraftForm<Values extends object, Result>(
     values,
     errors,
     changed: draft !== undefined,
+    resumed: draft !== undefined && openedOn === preference.key,
     set,
     field: (field) => ({
       value: values[field],

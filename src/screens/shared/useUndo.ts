@@ -1,10 +1,9 @@
-import type { LoadedTrench } from '@/actions/Core';
-import { undo } from '@/actions/undo';
+import type { LoadedTrench, UndoStep } from '@/actions/Core';
+import { redo, undo } from '@/actions/undo';
 import { controlTexts } from '@/i18n/texts/controls';
 import { editorTexts } from '@/i18n/texts/editor';
 import { lossesBetween } from '@/trench/edits/deletion';
 import { confirm } from '@/ui/messages';
-import { holdTaps } from '@/ui/Touch';
 import { useLanguage } from '@/ui/useTexts';
 import { useAction } from './useAction';
 import { useCore } from './useCore';
@@ -15,10 +14,13 @@ export interface Undo {
   /** What would be taken back, such as "add P7". Absent when nothing can be. */
   step: string | undefined;
   undo(): void;
+  /** The step that was last undone, until the next edit. */
+  redoStep: string | undefined;
+  redo(): void;
 }
 
-/** Asks first when a photo or an attachment would go, since nothing brings those back. */
-export function useUndo({ records, undoSteps }: LoadedTrench): Undo {
+/** Asks first when a photo or an attachment would go, or with `asks`, where the step is not in sight. */
+export function useUndo({ records, undoSteps, redoSteps }: LoadedTrench, asks = false): Undo {
   const core = useCore();
   const language = useLanguage();
   const { run } = useAction();
@@ -36,16 +38,20 @@ export function useUndo({ records, undoSteps }: LoadedTrench): Undo {
       title: t.undoQuestion(name),
       text: describeLosses(files, language),
       confirmLabel: controlTexts[language].undo,
-      danger: true,
+      danger: files.length > 0,
     };
-    if (files.length > 0 && !(await confirm(question))) return;
-    // There is no redo, so a bouncing thumb must not take two steps.
-    holdTaps();
+    if ((asks || files.length > 0) && !(await confirm(question))) return;
     await record(() => undo(core, records.trench.id, last), { saved: t.undone(name) });
   }
 
+  const undone = redoSteps?.at(-1);
+  const nameOf = (step?: UndoStep): string | undefined =>
+    step && (entitled || step.isDeletion) ? step.name[language] : undefined;
+  const saved = controlTexts[language].redone(nameOf(undone) ?? '');
   return {
-    step: last && (entitled || last.isDeletion) ? last.name[language] : undefined,
+    step: nameOf(last),
     undo: () => void run(takeBack),
+    redoStep: nameOf(undone),
+    redo: () => void record(() => redo(core, records.trench.id, undone), { saved }),
   };
 }

@@ -49,7 +49,7 @@ export function TrenchList({ selectedId, onOpen }: Props): ReactElement | null {
   const notices = (
     <>
       <EntitlementNotice />
-      <Unfinished />
+      <Unfinished besideId={selectedId} />
     </>
   );
   if (summaries.length === 0 && search === undefined) {

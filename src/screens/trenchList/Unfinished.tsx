@@ -1,22 +1,39 @@
-import { router } from 'expo-router';
-import PencilLine from 'lucide-react-native/icons/pencil-line';
+import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
-import { trenchTexts } from '@/i18n/texts/trenches';
-import { Notice } from '@/ui/Notice';
-import { useTexts } from '@/ui/useTexts';
+import { useShallow } from 'zustand/shallow';
+import { draftPlaces } from '@/actions/drafts';
+import type { TrenchRecords } from '@/trench/records';
 import { useCoreState } from '../shared/useCore';
-import { DRAFT_MARK, type Draft } from '../shared/useDraftForm';
+import { useTrench } from '../shared/useTrench';
+import { Resume, useUnfinished } from '../unfinished/UnfinishedNotice';
 
-/** Leads back to a form that was left, or cut off, with something typed in it. */
-export function Unfinished(): ReactElement | null {
-  const t = useTexts(trenchTexts);
-  const place = useCoreState(({ preferences }) =>
-    Object.keys(preferences)
-      .filter((key) => key.includes(DRAFT_MARK))
-      .map((key) => (preferences[key] as Draft<object> | undefined)?.place)
-      .findLast(Boolean),
+function InTrench({ records }: { records: TrenchRecords }): ReactElement[] {
+  return useUnfinished(records).map(({ path, title }) => (
+    <Resume key={path} path={path} title={`${title}, ${records.trench.name}`} />
+  ));
+}
+
+function InStoredTrench({ id }: { id: string }): ReactElement | null {
+  const trench = useTrench(id);
+  return typeof trench === 'string' ? null : <InTrench records={trench.records} />;
+}
+
+/** Leads back to all that was left, or cut off, in any trench but the one whose overview is beside. */
+export function Unfinished({ besideId }: { besideId?: string }): ReactElement {
+  const beforeTrench = useCoreState(useShallow((state) => draftPlaces(state, '')));
+  const trenchIds = useCoreState(
+    useShallow((state) =>
+      uniq(
+        Object.keys(state.preferences).flatMap((key) => /^([^/]+)\/draft\//.exec(key)?.[1] ?? []),
+      ),
+    ),
   );
-  if (!place) return null;
-  const action = { label: t.resume, onPress: () => router.navigate(place.path) };
-  return <Notice icon={PencilLine} text={t.unfinished(place.title)} action={action} />;
+  return (
+    <>
+      {beforeTrench.map((place) => (
+        <Resume key={place.path} {...place} />
+      ))}
+      {trenchIds.map((id) => id !== besideId && <InStoredTrench key={id} id={id} />)}
+    </>
+  );
 }
