@@ -1,7 +1,6 @@
-import uniqBy from 'lodash/uniqBy';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
-import { layersOf } from '@/trench/backfill';
+import { pipesIn, stretchesOf, type Stretch } from '@/trench/backfill';
 import { type Tables } from '@/trench/records';
 import type { BackfillLayer, LinearInstallation } from '@/trench/schema';
 import { hatching } from './hatching';
@@ -31,12 +30,12 @@ interface Band {
 }
 
 /** Bottom first. Nobody records which layer the pipes lie in, so they rest on the lowest fill. */
-function bandsOf(records: Tables): Band[] {
-  const recorded = layersOf(records);
+function bandsOf(records: Tables, stretch: Stretch): Band[] {
+  const recorded = stretch.layers;
   const layers: Band['layer'][] = recorded.length > 0 ? recorded : [undefined];
   const fills = layers.filter((layer) => layer?.thicknessCm !== 0);
   const pipeIndex = Math.max(0, layers.indexOf(fills[1] ?? fills[0]));
-  const allPipes = uniqBy(records.linearInstallations, ({ type, sizeMm }) => `${type} ${sizeMm}`);
+  const allPipes = pipesIn(records, stretch);
   const tapeOverPipes =
     !recorded.some((layer) => layer.warningTape) &&
     records.linearInstallations.some((pipe) => pipe.warningTape === 'yes');
@@ -114,8 +113,12 @@ function labelShapes({ layer, number, top, bottom }: Band, wallX: number): Shape
 }
 
 /** The backfill, the pipes and the warning tape, as a schematic section. */
-export function crossSection(records: Tables, language: Language): Drawing {
-  const bands = bandsOf(records);
+export function crossSection(
+  records: Tables,
+  language: Language,
+  stretch: Stretch = stretchesOf(records)[0]!,
+): Drawing {
+  const bands = bandsOf(records, stretch);
   const floorY = bands[0]!.bottom;
   const walls: Xy[] = [
     [CENTRE_X - TOP_HALF, GROUND_Y],

@@ -1,3 +1,4 @@
+import groupBy from 'lodash/groupBy';
 import { joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
@@ -32,14 +33,50 @@ export function anchorName(records: Tables, anchor: Anchor, language: Language):
   return area ? terms[language].corner(areaName(area, language), cornerLetter(anchor.corner)) : '';
 }
 
-/** "Water 32 mm PE", "Stop valve". */
-export function installationName(
-  installation: LinearInstallation | PointInstallation,
-  language: Language,
-): string {
+export type Installation = LinearInstallation | PointInstallation;
+
+/** "Water 32 mm PE", "Duct 40 mm PE, red", "Crossing, Telenor". In a trench, use `nameInTrench`. */
+export function installationName(installation: Installation, language: Language): string {
   const { linearType, pointKind } = terms[language];
   const { sizeMm, material } = installation;
-  const what =
-    'type' in installation ? linearType[installation.type] : pointKind[installation.kind];
-  return joined([what, sizeMm && `${sizeMm} mm`, material], ' ');
+  const [what, mark] =
+    'type' in installation
+      ? [linearType[installation.type], installation.marking]
+      : [pointKind[installation.kind], installation.owner];
+  return joined([joined([what, sizeMm && `${sizeMm} mm`, material], ' '), mark]);
+}
+
+const likeness = (each: Installation): string =>
+  'type' in each
+    ? `${each.type} ${each.sizeMm} ${each.marking || ''}`
+    : `${each.pointId} ${installationName(each, 'en')}`;
+
+const numberings = new WeakMap<readonly Installation[], Map<string, string>>();
+
+/** " (2)" for the second recorded of those that look alike, and nothing for one that has no like. */
+function numberAmongLike(records: Tables, installation: Installation): string {
+  const all: readonly Installation[] =
+    'type' in installation ? records.linearInstallations : records.pointInstallations;
+  if (!numberings.has(all)) {
+    const numbered = Object.values(groupBy(all, likeness))
+      .filter((like) => like.length > 1)
+      .flatMap((like) => like.map(({ id }, index) => [id, ` (${index + 1})`] as const));
+    numberings.set(all, new Map(numbered));
+  }
+  return numberings.get(all)!.get(installation.id) ?? '';
+}
+
+/** A name that no other pipe in the trench has, or no other part at its point. */
+export function nameInTrench(
+  records: Tables,
+  installation: Installation,
+  language: Language,
+): string {
+  return installationName(installation, language) + numberAmongLike(records, installation);
+}
+
+/** As `nameInTrench`, for a drawing or a column: "W 32", "DU 40 red", "DU 40 (2)". */
+export function pipeCode(records: Tables, pipe: LinearInstallation, language: Language): string {
+  const code = joined([terms[language].linearCode[pipe.type], pipe.sizeMm, pipe.marking], ' ');
+  return code + numberAmongLike(records, pipe);
 }

@@ -1,10 +1,12 @@
 import { formatNumber, formatTaped, joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
+import { contentTexts } from '@/i18n/texts/contents';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
+import { subjectOf, type DepthWay } from './depths';
 import type { Tables } from './records';
-import { anchorName, installationName } from './names';
-import type { Depth, Point, Position } from './schema';
+import { anchorName, nameInTrench } from './names';
+import type { Point, PointInstallation, Position } from './schema';
 
 /** To 0.1 m. With decimal points in Norwegian too, so that a map's search box takes it. */
 export const positionText = ({ lat, lon }: Position): string =>
@@ -37,24 +39,31 @@ export function readingsOf(records: Tables, point: Point, language: Language): R
   ];
 }
 
-/** How a depth was measured. */
-type Way = Pick<Depth, 'reference' | 'installationId' | 'measuredFrom'>;
-
-export function pipeMeasuredTo(records: Tables, depth: Way, language: Language): string {
-  const pipe = records.linearInstallations.find(({ id }) => id === depth.installationId);
-  return pipe ? installationName(pipe, language) : '';
+/** The name of the pipe or part that a depth was measured to, if it names one. */
+export function pipeMeasuredTo(records: Tables, depth: DepthWay, language: Language): string {
+  const subject = subjectOf(records, depth);
+  return subject ? nameInTrench(records, subject, language) : '';
 }
 
-/** "Top of pipe, from finished ground". */
-export function depthBasis(depth: Way, language: Language): string {
+/** "Top of pipe, from finished ground". A part has only a "Top". */
+export function depthBasis(depth: DepthWay, language: Language): string {
   const { depthReference, measuredFrom } = terms[language];
+  const t = contentTexts[language];
+  const references = depth.partId ? { ...depthReference, ...t.partReference } : depthReference;
   return joined([
-    depthReference[depth.reference],
-    depth.measuredFrom && reportTexts[language].measuredFrom(measuredFrom[depth.measuredFrom]),
+    references[depth.reference],
+    depth.measuredFrom && t.measuredFrom(measuredFrom[depth.measuredFrom]),
   ]);
 }
 
-/** "Water 32 mm PE · Top of pipe, from ground now". */
-export function describeDepth(records: Tables, depth: Way, language: Language): string {
+/** "Water 32 mm PE · Top of pipe, from finished ground". */
+export function describeDepth(records: Tables, depth: DepthWay, language: Language): string {
   return joined([pipeMeasuredTo(records, depth, language), depthBasis(depth, language)], ' · ');
+}
+
+/** "Square across" or "45° to the line". Nothing when no direction was recorded. */
+export function crossingText({ crossingDeg }: PointInstallation, language: Language): string {
+  if (crossingDeg === undefined) return '';
+  const t = contentTexts[language];
+  return crossingDeg === 90 ? t.squareAcross : t.angleToLine(formatNumber(crossingDeg, language));
 }

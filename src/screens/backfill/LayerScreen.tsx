@@ -23,7 +23,7 @@ import { useSuggestions } from '../shared/useSuggestions';
 const { shape } = backfillLayerSchema;
 const schema = z.object({
   material: typedText(shape.material),
-  thicknessCm: typedNumber(shape.thicknessCm),
+  thicknessCm: typedNumber(shape.thicknessCm, 'cm'),
   compaction: typedText(shape.compaction),
   warningTape: z.string().transform((answer) => answer === 'yes'),
 });

@@ -23,7 +23,7 @@ import { draftOf, useDraftForm } from '../shared/useDraftForm';
 const { shape } = depthSchema;
 const schema = z.object({
   pointId: shape.pointId,
-  depthCm: typedNumber(shape.depthCm),
+  depthCm: typedNumber(shape.depthCm, 'cm'),
   reference: shape.reference,
   installationId: typedText(shape.installationId),
   measuredFrom: typedText(shape.measuredFrom),

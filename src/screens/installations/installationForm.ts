@@ -19,7 +19,7 @@ const [linear, atPoint] = [linearInstallationSchema.shape, pointInstallationSche
 export const BETWEEN = '';
 
 const shared = {
-  sizeMm: typedNumber(linear.sizeMm),
+  sizeMm: typedNumber(linear.sizeMm, 'mm'),
   material: typedText(linear.material),
   note: typedText(linear.note),
 };
@@ -41,7 +41,7 @@ const linearForm = z
     ...shared,
     shape: z.literal('linear'),
     type: typedText(linear.type),
-    fall: typedNumber(z.number().min(-100_000).max(100_000).optional()),
+    fall: typedNumber(z.number().min(-100_000).max(100_000).optional(), '%'),
     fallUnit: linear.fallUnit.unwrap(),
     warningTape: linear.warningTape,
     extent: z.string(),

@@ -1,8 +1,9 @@
 import * as z from 'zod';
 import { formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { parseDecimal } from '@/i18n/parseDecimal';
+import { parseMeasure, type Unit } from '@/i18n/parseDecimal';
 import { controlTexts } from '@/i18n/texts/controls';
+import { numberTexts } from '@/i18n/texts/numbers';
 
 type NumberRule = z.ZodNumber | z.ZodOptional<z.ZodNumber>;
 type Problems = (typeof controlTexts.en)['problem'];
@@ -14,17 +15,22 @@ export function reject(context: z.RefinementCtx, problem: Problem, path?: string
   return z.NEVER;
 }
 
-/** A record's rule for a number, applied to what was typed. Blank is no value, never 0. */
+/** A record's rule for a number in `unit`, applied to what was typed. Blank is no value, never 0. */
 export function typedNumber<Rule extends NumberRule>(
   rule: Rule,
+  unit: Unit = 'm',
 ): z.ZodType<z.output<Rule>, string> {
-  const { minValue, maxValue, format } = rule instanceof z.ZodOptional ? rule.unwrap() : rule;
+  const { minValue, maxValue } = rule instanceof z.ZodOptional ? rule.unwrap() : rule;
   return z.string().transform((text, context) => {
-    const value = parseDecimal(text);
-    if (value === undefined && text.trim()) return reject(context, (t) => t.notANumber);
-    // "1.000" could be one or a thousand.
-    const hasDecimals = (value ?? 0) % 1 !== 0 || /[.,]\d{3}/.test(text);
-    if (format === 'safeint' && hasDecimals) return reject(context, (t) => t.notWhole);
+    const { value, hasUnit } = parseMeasure(text, unit) ?? {};
+    if (value === undefined && text.trim()) {
+      return reject(context, (_, language) => numberTexts[language].notANumber(unit));
+    }
+    // Whoever types "2,00" without a unit is thinking of metres.
+    const hasDecimals = hasUnit ? value! % 1 !== 0 : /[.,]/.test(text.normalize('NFKC'));
+    if ((unit === 'cm' || unit === 'mm') && hasDecimals) {
+      return reject(context, (_, language) => numberTexts[language].notWhole[unit]);
+    }
     if (rule.safeParse(value).success) return value as z.output<Rule>;
     if (value === undefined) return reject(context, (t) => t.required);
     return reject(context, (t, language) =>
