@@ -2,8 +2,9 @@ import { say } from '@/i18n/language';
 import { stepTexts } from '@/i18n/texts/steps';
 import { layersOf } from '@/trench/backfill';
 import { withLayer, withLayerMoved, type LayerInput } from '@/trench/edits/backfill';
+import { withDepth } from '@/trench/edits/depths';
 import { withLinearInstallation } from '@/trench/edits/installations';
-import { existing } from '@/trench/edits/rows';
+import { existing, type Input } from '@/trench/edits/rows';
 import type { TrenchRecords } from '@/trench/records';
 import type { Core } from './Core';
 import { readTrench } from './readTrench';
@@ -14,7 +15,19 @@ export const savePointInstallation = saving('pointInstallations');
 export const saveLinearInstallation = saving('linearInstallations', withLinearInstallation);
 export const saveLayer = saving<'backfillLayers', LayerInput>('backfillLayers', withLayer);
 
-export const saveDepth = saving('depths');
+export const saveDepth = saving('depths', withDepth);
+
+/** Several new depths, which one Undo takes back. */
+export function addDepths(
+  core: Core,
+  trenchId: string,
+  depths: readonly Input<'depths'>[],
+): Promise<TrenchRecords> {
+  return editTrench(core, trenchId, {
+    apply: (records, stamp) => depths.reduce((sum, depth) => withDepth(sum, depth, stamp), records),
+    name: () => say(stepTexts, (t) => t.add(t.noun.depths)),
+  });
+}
 
 export function moveLayer(
   core: Core,

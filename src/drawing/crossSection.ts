@@ -23,7 +23,7 @@ const TAPE_HEIGHT = 20;
 interface Band {
   layer: BackfillLayer | undefined;
   number: number;
-  pipes: LinearInstallation[];
+  pipes: readonly LinearInstallation[];
   tape: boolean;
   top: number;
   bottom: number;

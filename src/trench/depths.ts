@@ -62,3 +62,25 @@ export function depthTable(records: Tables): { columns: DepthColumn[]; rows: Dep
   });
   return { columns, rows };
 }
+
+/**
+ * The last depth, as it would be if it were measured again at this point: for every pipe that got
+ * that figure in one go and passes here. Nothing when the point has it already.
+ */
+export function lastDepthAgain(records: Tables, pointId: string): Omit<Depth, 'id' | 'trenchId'>[] {
+  const own = records.depths.filter(({ partId, reference }) => !partId && reference !== 'other');
+  const last = own.at(-1);
+  if (!last || own.some((depth) => depth.pointId === pointId)) return [];
+  const together = own.filter((depth) => depth.pointId === last.pointId);
+  if (together.some(({ depthCm }) => depthCm !== last.depthCm)) return [];
+  const passing = new Set(pipesAt(records, pointId).map(({ id }) => id));
+  return uniqBy(together, columnKey)
+    .filter(({ installationId }) => !installationId || passing.has(installationId))
+    .map(({ depthCm, reference, installationId, measuredFrom }) => ({
+      pointId,
+      depthCm,
+      reference,
+      installationId,
+      measuredFrom,
+    }));
+}

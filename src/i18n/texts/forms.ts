@@ -14,6 +14,7 @@ export const formTexts = defineTexts(
       none: 'No depths yet',
       noneHint: 'Record each depth at the point where you measured it.',
       this: 'this depth',
+      again: (depth: string, point: string) => `${depth} again at ${point}`,
     },
     installation: {
       add: 'Add installation',
@@ -76,6 +77,7 @@ export const formTexts = defineTexts(
       none: 'Ingen dybder ennå',
       noneHint: 'Registrer hver dybde i punktet der du målte den.',
       this: 'denne dybden',
+      again: (depth, point) => `${depth} også i ${point}`,
     },
     installation: {
       add: 'Legg til ledning eller del',
