@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import JSZip from 'jszip';
-import { exportBackup } from '@/actions/exportBackup';
-import { importBackup } from '@/actions/importBackup';
-import { previewBackup } from '@/actions/previewBackup';
+import { exportBackup } from '@/actions/backup/exportBackup';
+import { importBackup } from '@/actions/backup/importBackup';
+import { previewBackup } from '@/actions/backup/previewBackup';
 import { selectEditTimes } from '@/storage/backupRows';
 import { selectTrench } from '@/storage/trenchRows';
 import { pickedFile } from './nodeFiles';

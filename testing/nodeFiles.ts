@@ -35,6 +35,11 @@ export function nodeFiles(root) {
         close: async () => fs.closeSync(handle),
       };
     },
+    async flush(file) {
+      const handle = fs.openSync(at(file), 'r+');
+      fs.fdatasyncSync(handle);
+      fs.closeSync(handle);
+    },
     open: async (file) => (fs.existsSync(at(file)) ? openNodeFile(at(file)) : undefined),
     list: async (folder) =>
       fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)).map((n) => `${folder}/${n}`) : [],

@@ -10,6 +10,23 @@ function unlessMissing(error: unknown): undefined {
   return undefined;
 }
 
+/** Only a worker may flush a file. */
+const FLUSH_SCRIPT = `onmessage = ({ data: file, ports: [port] }) => file.createSyncAccessHandle()
+  .then((access) => { try { access.flush(); } finally { access.close(); } })
+  .then(() => port.postMessage(undefined), (error) => port.postMessage(error));`;
+let flusher: Worker | undefined;
+
+async function flush(path: string): Promise<void> {
+  flusher ??= new Worker(
+    URL.createObjectURL(new Blob([FLUSH_SCRIPT], { type: 'text/javascript' })),
+  );
+  const { port1, port2 } = new MessageChannel();
+  flusher.postMessage(await handleAt(path), [port2]);
+  const { data: error } = await new Promise<MessageEvent>((resolve) => (port1.onmessage = resolve));
+  port1.close();
+  if (error) throw error;
+}
+
 export const files: Files = trackingNewFiles({
   async create(path) {
     const stream = await (await handleAt(path, true)).createWritable();
@@ -18,6 +35,7 @@ export const files: Files = trackingNewFiles({
       close: () => stream.close(),
     };
   },
+  flush,
   open: (path) => blobAt(path).then(openBlob, unlessMissing),
   async list(path) {
     const paths: string[] = [];

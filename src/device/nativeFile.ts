@@ -5,7 +5,7 @@ export const appFolder = (): Directory => new Directory(Paths.document, 'trenche
 
 export const fileAt = (path: string): File => new File(appFolder(), path);
 
-/** Takes `file://` addresses, and Android's `content://` ones, which it reads in place. */
+/** Takes `file://` addresses, and Android's `content://` ones for files on the device. */
 export function openUri(uri: string): ByteSource {
   const handle = new File(uri).open(FileMode.ReadOnly);
   return {

@@ -1,7 +1,9 @@
+import type { Progress } from '@/trench/Progress';
+
 /** Bytes that can be read by range, without holding them all. */
 export interface ByteSource {
   size: number;
-  /** The bytes are the caller's own, to keep or to release. */
+  /** The bytes are the caller's own, to keep or to change. */
   read(offset: number, length: number): Promise<Uint8Array>;
   close(): Promise<void>;
 }
@@ -17,7 +19,8 @@ export interface PickedFile {
   name: string;
   /** For the platform's own decoders. */
   uri: string;
-  open(): Promise<ByteSource>;
+  /** A file on a cloud drive is fetched first, which is what `progress` follows. */
+  open(progress?: Progress): Promise<ByteSource>;
   /** Frees the copy that the platform made for the app, if it made one. */
   release?(): void;
 }
@@ -31,6 +34,11 @@ export interface PickedFile {
 export interface Files {
   /** Makes the folders on the way, and replaces a file that is there. */
   create(path: string): Promise<ByteSink>;
+  /**
+   * Returns once a power cut can no longer take a file that was just closed. Android's libraries
+   * have no such call: there the system writes a file out by itself within about 35 seconds.
+   */
+  flush?(path: string): Promise<void>;
   /** Nothing when the file is missing. */
   open(path: string): Promise<ByteSource | undefined>;
   /** The paths of the files in a folder. None when it is missing. */

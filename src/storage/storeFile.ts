@@ -19,12 +19,16 @@ export async function fillFile<Result>(
   files: Files,
   path: string,
   write: (sink: ByteSink) => Promise<Result>,
+  { flush = false } = {},
 ): Promise<Result> {
   let sink: ByteSink | undefined;
   try {
     sink = await files.create(path);
     const result = await write(sink);
-    await sink.close();
+    const filled = sink;
+    sink = undefined;
+    await filled.close();
+    if (flush) await files.flush?.(path);
     return result;
   } catch (error) {
     await sink?.close().catch(() => undefined);
@@ -63,7 +67,7 @@ export async function checksum(
   return crc32 >>> 0;
 }
 
-/** Stores a record's file, or nothing at all. The caller closes a source that it passes. */
+/** Stores and flushes a record's file, or nothing at all. The caller closes a source that it passes. */
 export async function storeFile(
   files: Files,
   filePath: string,
@@ -71,12 +75,12 @@ export async function storeFile(
   progress?: Progress,
 ): Promise<StoredFile> {
   const source = 'read' in bytes ? bytes : sourceOf(bytes);
-  const crc32 = await fillFile(files, filePath, (sink) =>
+  const fill = (sink: ByteSink): Promise<number> =>
     checksum(source, async (chunk, fraction) => {
       await sink.write(chunk);
       await progress?.(fraction);
-    }),
-  );
+    });
+  const crc32 = await fillFile(files, filePath, fill, { flush: true });
   // The digest only makes an import faster, so a file is never lost for the want of one.
   const sha256 = await files.sha256(filePath).catch(() => undefined);
   return { filePath, sizeBytes: source.size, crc32, sha256 };

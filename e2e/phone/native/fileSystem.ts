@@ -3,6 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { emitting, nativeError, type AppProcess } from '../AppProcess';
+import { platform } from '../World';
 import { pathOf } from './addresses';
 
 const folderUri = (folder: string): string => `${pathToFileURL(folder).href}/`;
@@ -29,9 +30,18 @@ function openHandle(app: AppProcess, file: string, mode: 'r' | 'w') {
   return handle;
 }
 
+function freeBytes({ world }: AppProcess): number {
+  const { bavail, bsize } = fs.statfsSync(world.root);
+  return bavail * bsize;
+}
+
 /** expo-file-system's FileSystemModule, on real files. */
 export function fileSystem(app: AppProcess) {
   const { world } = app;
+  // FileSystemLegacyModule, which on iOS counts purgeable space as free.
+  jest.doMock('expo-file-system/legacy', () => ({
+    getFreeDiskStorageAsync: app.async(() => freeBytes(app)),
+  }));
 
   class FileSystemPath {
     constructor(public uri: string) {}
@@ -73,6 +83,10 @@ export function fileSystem(app: AppProcess) {
 
     bytes = app.async(() => new Uint8Array(fs.readFileSync(this.path)));
 
+    write = app.async((bytes: Uint8Array | ArrayBuffer) =>
+      fs.writeFileSync(this.writablePath, new Uint8Array(bytes)),
+    );
+
     digest = app.async((algorithm: string) =>
       createHash(algorithm).update(fs.readFileSync(this.path)).digest('hex'),
     );
@@ -104,13 +118,13 @@ export function fileSystem(app: AppProcess) {
     }
   }
 
-  const { bavail, bsize } = fs.statfsSync(world.root);
   return emitting({
     FileSystemFile,
     FileSystemDirectory,
     documentDirectory: folderUri(world.folder('Documents')),
     cacheDirectory: folderUri(world.folder('Caches')),
-    availableDiskSpace: bavail * bsize,
+    // iOS keeps a well-used disk full of caches that it purges on demand, and leaves them out here.
+    availableDiskSpace: platform === 'ios' ? 1000 : freeBytes(app),
     info(uri: string) {
       const stat = statOf(pathOf(world, uri));
       return { exists: !!stat, isDirectory: stat?.isDirectory() ?? null };

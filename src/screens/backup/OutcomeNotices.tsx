@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import type { ExportedBackup } from '@/actions/exportBackup';
+import type { ExportedBackup } from '@/actions/backup/exportBackup';
 import { backupTexts } from '@/i18n/texts/backup';
 import { Notice } from '@/ui/Notice';
 import { useTexts } from '@/ui/useTexts';

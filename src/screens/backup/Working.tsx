@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { backupTexts } from '@/i18n/texts/backup';
 import { Screen } from '@/ui/Screen';
@@ -8,8 +7,6 @@ import type { Job } from '../shared/useJob';
 
 /** Cancel lies away from where the main action was, so a double tap does not undo itself. */
 export function Working({ job, label }: { job: Job; label: string }): ReactElement {
-  // A locked phone would suspend the job.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Screen title={useTexts(backupTexts).title}>
       <JobProgress job={job} label={label} />

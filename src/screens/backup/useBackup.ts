@@ -1,9 +1,9 @@
 import { useEffect, useState } from 'react';
-import type { ExportedBackup } from '@/actions/exportBackup';
-import type { ImportOutcome, OnDuplicate } from '@/actions/importBackup';
-import { lastBackupPreference } from '@/actions/lastBackup';
+import type { ExportedBackup } from '@/actions/backup/exportBackup';
+import type { ImportOutcome, OnDuplicate } from '@/actions/backup/importBackup';
+import { lastBackupPreference } from '@/actions/backup/lastBackup';
 import { savePreference } from '@/actions/preferences';
-import type { BackupPreview } from '@/actions/previewBackup';
+import type { BackupPreview } from '@/actions/backup/previewBackup';
 import { buzz } from '@/device/haptics';
 import { pickFile } from '@/device/pickFile';
 import { shareFile } from '@/device/share';
@@ -31,7 +31,7 @@ export interface BackupFlow {
 }
 
 /** One chunk of the bundle, so that launch loads no ZIP code. */
-const loadActions = (): Promise<typeof import('./backupActions')> => import('./backupActions');
+const loadActions = (): Promise<typeof import('@/actions/backup')> => import('@/actions/backup');
 
 export function useBackup(): BackupFlow {
   const [core, job, { run }] = [useCore(), useJob(), useAction()];
@@ -42,7 +42,7 @@ export function useBackup(): BackupFlow {
 
   function start<Result>(
     name: Task,
-    work: (actions: typeof import('./backupActions'), progress: Progress) => Promise<Result>,
+    work: (actions: typeof import('@/actions/backup'), progress: Progress) => Promise<Result>,
   ): Promise<Result | undefined> {
     setTask(name);
     setOutcome(undefined);

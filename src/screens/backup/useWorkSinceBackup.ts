@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { hasWorkSinceBackup, lastBackupPreference } from '@/actions/lastBackup';
+import { hasWorkSinceBackup, lastBackupPreference } from '@/actions/backup/lastBackup';
 import { useCore, useCoreState, usePreference } from '../shared/useCore';
 
 export function useWorkSinceBackup(): { lastBackupAt: string | undefined; hasWork: boolean } {

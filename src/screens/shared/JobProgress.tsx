@@ -1,4 +1,6 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
+import { backupTexts } from '@/i18n/texts/backup';
 import { controlTexts } from '@/i18n/texts/controls';
 import { Button } from '@/ui/Button';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -8,12 +10,18 @@ import { useTexts } from '@/ui/useTexts';
 import type { Job } from './useJob';
 
 export function JobProgress({ job, label }: { job: Job; label: string }): ReactElement | null {
-  const t = useTexts(controlTexts);
-  if (job.fraction === undefined) return null;
+  return job.fraction === undefined ? null : <Running {...{ job, label }} />;
+}
+
+function Running({ job, label }: { job: Job; label: string }): ReactElement {
+  const [t, backup] = [useTexts(controlTexts), useTexts(backupTexts)];
+  // iOS suspends the app when the screen locks or it is left, and Android stops its timers.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <Stack>
       <Text variant="strong">{label}</Text>
-      <ProgressBar label={label} fraction={job.fraction} />
+      <ProgressBar label={label} fraction={job.fraction ?? 0} />
+      <Text variant="small">{backup.keepOpen}</Text>
       <Button label={t.cancel} onPress={job.cancel} />
     </Stack>
   );

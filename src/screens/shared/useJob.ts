@@ -28,12 +28,12 @@ export function useJob(): Job {
         cancelled.current = false;
         setFraction(0);
         await letScreenDraw();
-        let drawnAtMs = Date.now();
+        let drawnAtMs = performance.now();
         return work(async (done) => {
-          if (Date.now() - drawnAtMs > SLICE_MS) {
+          if (performance.now() - drawnAtMs > SLICE_MS) {
             setFraction(done);
             await letScreenDraw();
-            drawnAtMs = Date.now();
+            drawnAtMs = performance.now();
           }
           if (cancelled.current) throw new Cancelled();
         });

@@ -7,7 +7,7 @@ import { writeTrench } from '@/storage/writeTrench';
 import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
 import { filePathsOf, type TrenchRecords } from '@/trench/records';
-import type { Core } from './Core';
+import type { Core } from '../Core';
 import { importFiles } from './importFiles';
 import { requireSpace } from './requireSpace';
 

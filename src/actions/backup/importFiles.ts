@@ -6,8 +6,8 @@ import { storeFile } from '@/storage/storeFile';
 import { limits } from '@/trench/limits';
 import type { TrenchRecords } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';
-import type { Core } from './Core';
-import { heldPaths } from './heldPaths';
+import type { Core } from '../Core';
+import { heldPaths } from '../heldPaths';
 
 /** Lower case only, as some file systems tell no difference. */
 const PLAIN_PATH = /^(photos|attachments)\/[a-z\d][a-z\d_-]{0,63}\.[a-z\d]{1,5}$/;

@@ -9,7 +9,7 @@ import { refusalTexts } from '@/i18n/texts/refusals';
 import { fillFile, sourceOf } from '@/storage/storeFile';
 import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
-import type { Core } from './Core';
+import type { Core } from '../Core';
 import { requireSpace } from './requireSpace';
 
 const FOLDER = 'outbox/backup';

@@ -1,6 +1,6 @@
 import { isEditedAfter } from '@/storage/backupRows';
-import type { Core } from './Core';
-import { readPreference, type Preference } from './preferences';
+import type { Core } from '../Core';
+import { readPreference, type Preference } from '../preferences';
 
 /** When the records in the last backup of everything were read. */
 export const lastBackupPreference: Preference<string | undefined> = {

@@ -1,7 +1,7 @@
 import { refusal } from '@/i18n/Refusal';
 import { backupTexts } from '@/i18n/texts/backup';
 import { refusalTexts } from '@/i18n/texts/refusals';
-import type { Core } from './Core';
+import type { Core } from '../Core';
 
 /** Refuses at once, and not minutes into the work. */
 export async function requireSpace(core: Core, bytes: number): Promise<void> {

@@ -13,10 +13,10 @@ import { seededTrench } from '~testing/seededTrench';
 import { setEntitled, testCore } from '~testing/testCore';
 import { exportBackup } from './exportBackup';
 import { hasWorkSinceBackup, lastBackupPreference } from './lastBackup';
-import { savePreference } from './preferences';
+import { savePreference } from '../preferences';
 import { previewBackup } from './previewBackup';
-import { readTrench } from './readTrench';
-import { deleteTrench, setStatus } from './trenches';
+import { readTrench } from '../readTrench';
+import { deleteTrench, setStatus } from '../trenches';
 
 async function coreWithTrench(options?) {
   const core = await testCore();

@@ -2,7 +2,7 @@ import { readBackup, type Backup } from '@/exchange/backup/readBackup';
 import { selectEditTimes } from '@/storage/backupRows';
 import type { PickedFile } from '@/storage/Files';
 import type { Progress } from '@/trench/Progress';
-import type { Core } from './Core';
+import type { Core } from '../Core';
 
 export interface BackupPreview {
   backup: Backup;

@@ -1,0 +1,3 @@
+export { exportBackup } from './exportBackup';
+export { importBackup } from './importBackup';
+export { previewBackup } from './previewBackup';
