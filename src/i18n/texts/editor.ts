@@ -76,6 +76,13 @@ export const editorTexts = defineTexts(
     editArea: 'Edit area',
     editCorner: (letter: string) => `Edit corner ${letter}`,
     deleteArea: 'Delete area',
+    unfinished: {
+      area: (corners: string) => `Drawing on the map, ${corners}`,
+      house: 'House on the map',
+      coordinates: 'Typed coordinates',
+      rename: 'Branch name',
+      tape: 'Tape readings on the map',
+    },
   },
   {
     addHere: 'Legg til punkt her',
@@ -151,5 +158,12 @@ export const editorTexts = defineTexts(
     editArea: 'Endre område',
     editCorner: (letter) => `Endre hjørne ${letter}`,
     deleteArea: 'Slett område',
+    unfinished: {
+      area: (corners) => `Tegning i kartet, ${corners}`,
+      house: 'Hus i kartet',
+      coordinates: 'Koordinater du har skrevet',
+      rename: 'Navn på sidegrøft',
+      tape: 'Mål i kartet',
+    },
   },
 );

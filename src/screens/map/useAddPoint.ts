@@ -5,7 +5,7 @@ import type { Placement } from '@/trench/edits/points';
 import type { Point } from '@/trench/schema';
 import { useTexts } from '@/ui/useTexts';
 import { useCore } from '../shared/useCore';
-import { activeSlot, slotsAfter } from './state/slots';
+import { addNextPoint } from '@/actions/nextPoint';
 import type { Editor } from './useEditor';
 
 /** `repeatable` makes a point of each tap; otherwise a double tap makes one. */
@@ -23,12 +23,10 @@ export function useAddPoint(editor: Editor): AddPoint {
   // Where a point goes depends on the one before it, which may still be on its way to the disk.
   async function addAfter(before: unknown, placed: Promise<Placement> | Placement): Promise<Point> {
     const [placement] = await Promise.all([placed, before]);
-    const { slots } = editor.read();
-    const slot = activeSlot(core.state.getState().trenches.get(trenchId)!.records, slots);
-    const point = await addPoint(core, trenchId, slot, placement);
-    const next = slotsAfter(slots, slot, point);
-    if (next !== slots) editor.update({ slots: next });
-    return point;
+    const slot = editor.insertion();
+    return slot
+      ? addPoint(core, trenchId, slot, placement)
+      : addNextPoint(core, trenchId, placement);
   }
 
   return (place, options) =>

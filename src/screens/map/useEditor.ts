@@ -5,7 +5,7 @@ import type { TrenchRecords } from '@/trench/records';
 import type { Gps } from '../shared/useGps';
 import type { Recording } from '../shared/useRecording';
 import type { Undo } from '../shared/useUndo';
-import type { EditorState, Task } from './state/EditorState';
+import type { EditorState, Task, TaskOf } from '@/actions/editorState';
 
 /** What every part of the map editor works with. */
 export interface Editor extends Recording {
@@ -32,10 +32,14 @@ export interface Editor extends Recording {
   returnTo(id: string): void;
   /** Sends the next points to this place, and clears the way for adding them. */
   continueAt(slot: Slot): void;
+  /** Sends one point to this place. Those after it go where they were going. */
+  insertAt(slot: Slot): void;
+  /** The place between two points that waits for its one point. */
+  insertion(): Slot | undefined;
 }
 
 export interface TaskProps<Kind extends Task['kind']> {
-  task: Extract<Task, { kind: Kind }>;
+  task: TaskOf<Kind>;
 }
 
 export const EditorContext = createContext<Editor | undefined>(undefined);

@@ -1,25 +1,47 @@
 import { useMemo, useState } from 'react';
 import type { LoadedTrench } from '@/actions/Core';
-import { readPreference, savePreference } from '@/actions/preferences';
+import {
+  editorPreference,
+  isStillPossible,
+  updateEditor,
+  type EditorState,
+} from '@/actions/editorState';
+import { activeSlot, lineOfSlot } from '@/actions/nextPoint';
+import { readPreference } from '@/actions/preferences';
 import type { MapHandle } from '@/map/MapViewProps';
+import type { Slot } from '@/trench/edits/points';
 import { layoutOf } from '@/trench/layout';
-import { holdTaps } from '@/ui/Touch';
+import type { TrenchRecords } from '@/trench/records';
 import { useCore, usePreference } from '../shared/useCore';
 import { useGps } from '../shared/useGps';
 import { useRecording } from '../shared/useRecording';
 import { useUndo } from '../shared/useUndo';
-import { editorPreference, type EditorState } from './state/EditorState';
-import { activeSlot } from './state/slots';
-import { isStillPossible } from './state/tasks';
 import type { Editor } from './useEditor';
+
+/** It is not stored, so it ends with the visit to the map. */
+interface Insertion {
+  slot: Slot;
+  /** It waits for as long as no point has been named since. So Undo brings it back. */
+  lastPointNo: number | undefined;
+}
+
+function waiting(insertion: Insertion | undefined, records: TrenchRecords): Slot | undefined {
+  if (!insertion || insertion.lastPointNo !== records.trench.lastPointNo) return undefined;
+  return lineOfSlot(records, insertion.slot) && insertion.slot;
+}
 
 export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId?: string): Editor {
   const { records } = trench;
+  const trenchId = records.trench.id;
   const core = useCore();
   const gps = useGps();
-  const preference = editorPreference(records.trench.id);
+  const preference = editorPreference(trenchId);
   const state = usePreference(preference);
-  const slot = useMemo(() => activeSlot(records, state.slots), [records, state.slots]);
+  const [insertion, setInsertion] = useState<Insertion>();
+  const slot = useMemo(
+    () => waiting(insertion, records) ?? activeSlot(records, state.slots),
+    [insertion, records, state.slots],
+  );
   const [selection, setSelection] = useState({ id: pointId, linkedId: pointId });
   const wantedId = selection.linkedId === pointId ? selection.id : pointId;
   const exists =
@@ -28,13 +50,9 @@ export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId
   const gpsUsable = gps.status.kind === 'fix' || gps.status.kind === 'searching';
 
   const select = (id: string | undefined): void => setSelection({ id, linkedId: pointId });
-  const read = (): EditorState => readPreference(core, preference);
-  // What the disk refuses is still in memory, and the next save will name the cause.
-  const update = (changes: Partial<EditorState>): void =>
-    void savePreference(core, preference, { ...read(), ...changes }).catch(() => undefined);
+  const update = (changes: Partial<EditorState>): void => updateEditor(core, trenchId, changes);
 
   function swapControls(changes: Partial<EditorState>, selectedId?: string): void {
-    holdTaps();
     select(selectedId);
     update(changes);
   }
@@ -51,10 +69,18 @@ export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId
     byCrosshair: state.crosshair || !gpsUsable,
     gpsUsable,
     select,
-    read,
+    read: () => readPreference(core, preference),
     update,
     begin: (task) => swapControls({ task }),
     returnTo: (id) => swapControls({ task: undefined }, id),
-    continueAt: (next) => swapControls({ slots: [next], task: undefined }),
+    continueAt(next) {
+      setInsertion(undefined);
+      swapControls({ slots: [next], task: undefined });
+    },
+    insertAt(between) {
+      setInsertion({ slot: between, lastPointNo: records.trench.lastPointNo });
+      select(undefined);
+    },
+    insertion: () => waiting(insertion, core.state.getState().trenches.get(trenchId)!.records),
   };
 }

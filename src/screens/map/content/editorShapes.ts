@@ -7,8 +7,8 @@ import { parseCoordinates } from '@/trench/parseCoordinates';
 import type { TrenchRecords } from '@/trench/records';
 import type { Area, Position } from '@/trench/schema';
 import { colour } from '@/ui/tokens';
-import type { Task } from '../state/EditorState';
-import { lineOfSlot } from '../state/slots';
+import type { Task } from '@/actions/editorState';
+import { lineOfSlot } from '@/actions/nextPoint';
 import { readHouse, readTape } from '../tape/readTape';
 import { areaShape, trenchShapes } from './trenchShapes';
 

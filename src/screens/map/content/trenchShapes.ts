@@ -23,12 +23,12 @@ export function areaShape({ id, kind, corners }: Pick<Area, 'id' | 'kind' | 'cor
 }
 
 /** A map line has one offset, so a strand is cut wherever it changes lane. */
-function strandLines({ installation, points, lanes }: Strand): MapLine[] {
+function strandLines({ id, installation, points, lanes }: Strand): MapLine[] {
   const { stroke, dash } = linearPaint(installation.type, PIPE_DP);
   const starts: number[] = [];
   for (let i = 0; i < lanes.length; i++) if (i === 0 || lanes[i] !== lanes[i - 1]) starts.push(i);
   return starts.map((start, run) => ({
-    id: `${installation.id}/${run}`,
+    id: `${id}/${run}`,
     path: points.slice(start, (starts[run + 1] ?? lanes.length) + 1),
     colour: stroke!,
     widthDp: PIPE_DP,

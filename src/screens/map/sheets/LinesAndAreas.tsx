@@ -9,7 +9,7 @@ import { areaName, lineName, pointName } from '@/trench/names';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { lineOfSlot } from '../state/slots';
+import { lineOfSlot } from '@/actions/nextPoint';
 import { useEditor } from '../useEditor';
 import { LineCommands } from './LineCommands';
 

@@ -16,7 +16,6 @@ import { useLanguage, useTexts } from '@/ui/useTexts';
 import { usePhotoCapture } from '../../photos/usePhotoCapture';
 import { openPage } from '../../shared/routes';
 import { useDeletion } from '../../shared/useDeletion';
-import { slotFollowing } from '../state/slots';
 import { correctionOf } from '../tape/correction';
 import { FigureButton } from '../tape/FigureButton';
 import { beginMove } from '../tasks/beginMove';
@@ -64,7 +63,7 @@ export function PointCommands({ point }: { point: Point }): ReactElement {
         icon={BetweenHorizontalEnd}
         label={t.insertAfter}
         disabled={disabled}
-        onPress={() => editor.continueAt(slotFollowing(records, point))}
+        onPress={() => editor.insertAt({ at: 'after', pointId: point.id })}
       />
       <Button icon={Navigation} label={t.find} onPress={open('find')} />
       <Button

@@ -7,7 +7,7 @@ import { Across } from '@/ui/Stack';
 import { useTexts } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
 import { underCrosshair } from '../aim';
-import type { HouseTask } from '../state/EditorState';
+import type { HouseTask } from '../state/tasks';
 import { TaskDock } from '../tasks/TaskDock';
 import { useEditor, type TaskProps } from '../useEditor';
 import { Half } from './Half';

@@ -8,7 +8,7 @@ import { pointName } from '@/trench/names';
 import { Notice } from '@/ui/Notice';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
-import type { TapeTask } from '../state/EditorState';
+import type { TapeTask } from '../state/tasks';
 import { blankTape } from '../state/tasks';
 import { TaskDock } from '../tasks/TaskDock';
 import { useAddPoint } from '../useAddPoint';

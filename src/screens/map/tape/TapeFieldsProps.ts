@@ -1,4 +1,4 @@
-import type { TapeTask } from '../state/EditorState';
+import type { TapeTask } from '../state/tasks';
 import type { Editor, TaskProps } from '../useEditor';
 
 export interface TapeFieldsProps extends TaskProps<'tape'> {

@@ -6,7 +6,7 @@ import { tapeStart } from '@/trench/tape';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { useTexts } from '@/ui/useTexts';
-import type { Task } from '../state/EditorState';
+import type { Task } from '@/actions/editorState';
 import { blankTape } from '../state/tasks';
 import { useEditor } from '../useEditor';
 

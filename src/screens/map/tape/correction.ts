@@ -5,7 +5,7 @@ import { layoutOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
 import type { Measurement, Point } from '@/trench/schema';
 import { beforePoint, tapingOf } from '@/trench/taping';
-import type { TapeTask } from '../state/EditorState';
+import type { TapeTask } from '../state/tasks';
 import { blankTape } from '../state/tasks';
 
 /** The tape form, filled in as it was for this point. */

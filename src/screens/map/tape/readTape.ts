@@ -9,7 +9,7 @@ import { limits } from '@/trench/limits';
 import type { Tables, TrenchRecords } from '@/trench/records';
 import type { Anchor, Area, Position } from '@/trench/schema';
 import { placeByDistances, placeByTurn, rectangleCorners, tapeStart } from '@/trench/tape';
-import type { HouseTask, TapeTask } from '../state/EditorState';
+import type { HouseTask, TapeTask } from '../state/tasks';
 import { tapeSetting } from './correction';
 
 const lengthOf = (typed: string): number | undefined => parseDecimal(typed.replace(/m\s*$/i, ''));

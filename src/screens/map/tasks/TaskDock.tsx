@@ -6,7 +6,7 @@ import { Button, type ButtonProps } from '@/ui/Button';
 import { confirm } from '@/ui/messages';
 import { useTexts } from '@/ui/useTexts';
 import { Dock } from '../controls/Dock';
-import { holdsWork } from '../state/tasks';
+import { holdsWork } from '@/actions/editorState';
 import { useEditor } from '../useEditor';
 
 interface Props {

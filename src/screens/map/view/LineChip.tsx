@@ -4,12 +4,13 @@ import { useState, type ReactElement } from 'react';
 import type { Language } from '@/i18n/language';
 import { editorTexts } from '@/i18n/texts/editor';
 import { terms } from '@/i18n/texts/terms';
+import { mainLineEnd } from '@/trench/edits/points';
 import { lineName, pointName } from '@/trench/names';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { useLanguage } from '@/ui/useTexts';
 import { LinesAndAreas } from '../sheets/LinesAndAreas';
-import { isMainEnd, lineOfSlot } from '../state/slots';
+import { lineOfSlot } from '@/actions/nextPoint';
 import { useEditor, type Editor } from '../useEditor';
 import { Chip, OnMap } from './Chip';
 
@@ -30,7 +31,7 @@ export function LineChip({ compact }: { compact: boolean }): ReactElement {
   const t = editorTexts[language];
   const [listing, setListing] = useState(false);
   const close = (): void => setListing(false);
-  const elsewhere = !isMainEnd(records, slot);
+  const elsewhere = slot.at !== 'end' || lineOfSlot(records, slot)?.line.kind !== 'main';
   return (
     <>
       <Chip
@@ -47,7 +48,7 @@ export function LineChip({ compact }: { compact: boolean }): ReactElement {
             layout="stacked"
             label={terms[language].lineKind.main}
             spokenLabel={t.toMain}
-            onPress={() => editor.update({ slots: [] })}
+            onPress={() => editor.continueAt(mainLineEnd(records))}
           />
         </OnMap>
       )}

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
 import { WORKING_METRES_PER_DP } from '@/map/camera';
 import { CREDIT_BOTTOM_DP } from '@/map/credit';
-import type { Camera } from '@/map/MapViewProps';
+import type { MapCamera } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
 import { positionsOf } from '@/trench/layout';
 import { size, space } from '@/ui/tokens';
@@ -25,7 +25,7 @@ function ZoomButton({ steps }: { steps: 1 | -1 }): ReactElement {
 }
 
 /** Goes to the phone, and from there to the whole trench. */
-function ShowButton({ camera }: { camera: Camera }): ReactElement {
+function ShowButton({ camera }: { camera: MapCamera }): ReactElement {
   const { map, gps, records } = useEditor();
   const t = useTexts(editorTexts);
   const fix = gps.status.kind === 'fix' ? gps.status.fix : undefined;
@@ -45,7 +45,7 @@ function ShowButton({ camera }: { camera: Camera }): ReactElement {
 }
 
 interface Props {
-  camera: Camera;
+  camera: MapCamera;
   zoomOnly: boolean;
 }
 

@@ -1,5 +1,5 @@
 import { WORKING_METRES_PER_DP } from '@/map/camera';
-import type { Camera, MapViewProps } from '@/map/MapViewProps';
+import type { MapCamera, MapViewProps } from '@/map/MapViewProps';
 import { layoutOf, positionsOf } from '@/trench/layout';
 import type { Position } from '@/trench/schema';
 import { needsCrosshair } from '../state/tasks';
@@ -11,10 +11,10 @@ export interface OpeningView {
   awaitsPosition: boolean;
 }
 
-const at = (centre: Position): Camera => ({ centre, metresPerDp: WORKING_METRES_PER_DP });
+const at = (centre: Position): MapCamera => ({ centre, metresPerDp: WORKING_METRES_PER_DP });
 
 /** The point asked for, else the trench, else the phone's position, the last view or Norway. */
-export function openingView(editor: Editor, lastView: Camera | undefined): OpeningView {
+export function openingView(editor: Editor, lastView: MapCamera | undefined): OpeningView {
   const { records, task, selectedId = '' } = editor;
   const point = layoutOf(records).pointById.get(selectedId);
   const positions = positionsOf(records).concat(task?.kind === 'area' ? task.corners : []);

@@ -2,17 +2,20 @@ import debounce from 'lodash/debounce';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { readPreference, savePreference, type Preference } from '@/actions/preferences';
 import { WORKING_METRES_PER_DP } from '@/map/camera';
-import type { Camera, MapViewProps } from '@/map/MapViewProps';
+import type { MapCamera, MapViewProps } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
 import { useCore } from '../../shared/useCore';
 import type { Editor } from '../useEditor';
 import { openingView } from './openingView';
 
-const lastViewPreference: Preference<Camera | undefined> = { key: 'lastView', fallback: undefined };
+const lastViewPreference: Preference<MapCamera | undefined> = {
+  key: 'lastView',
+  fallback: undefined,
+};
 const REST_MS = 500;
 
 interface FollowedCamera extends Required<Pick<MapViewProps, 'start' | 'onCamera'>> {
-  camera: Camera | undefined;
+  camera: MapCamera | undefined;
 }
 
 /** Opens the map in the right place, follows it, and remembers where it was left. */
@@ -20,12 +23,12 @@ export function useCamera(editor: Editor): FollowedCamera {
   const { map, gps } = editor;
   const core = useCore();
   const [opening] = useState(() => openingView(editor, readPreference(core, lastViewPreference)));
-  const [camera, setCamera] = useState<Camera>();
-  const untouched = useRef<Camera | 'left'>(undefined);
+  const [camera, setCamera] = useState<MapCamera>();
+  const untouched = useRef<MapCamera | 'left'>(undefined);
 
   const remember = useMemo(() => {
     // The view is a convenience, and no reason to interrupt when the disk is full.
-    const save = (view: Camera): unknown =>
+    const save = (view: MapCamera): unknown =>
       savePreference(core, lastViewPreference, view).catch(() => undefined);
     return debounce(save, REST_MS);
   }, [core]);
@@ -40,7 +43,7 @@ export function useCamera(editor: Editor): FollowedCamera {
     if (movedDp <= 2 && fix) map?.centreOn(fix, WORKING_METRES_PER_DP);
   }, [opening, camera, fix, map]);
 
-  function onCamera(view: Camera): void {
+  function onCamera(view: MapCamera): void {
     setCamera(view);
     remember(view);
   }

@@ -1,0 +1,122 @@
+import * as z from 'zod';
+import type { Language } from '@/i18n/language';
+import { editorTexts } from '@/i18n/texts/editor';
+import type { Slot } from '@/trench/edits/points';
+import { anchorPosition, laidLine } from '@/trench/layout';
+import type { Tables, TrenchRecords } from '@/trench/records';
+import { anchorSchema, areaSchema, cornerSchema } from '@/trench/schema';
+import type { Core, CoreState } from './Core';
+import { preferenceIn, readPreference, savePreference, type Preference } from './preferences';
+
+/** Lengths and angles are kept as typed. */
+const typed = z.string();
+const distance = z.object({ from: anchorSchema.optional(), length: typed });
+
+/** Something begun on the map, which has the controls until it is finished or cancelled. */
+const taskSchema = z.discriminatedUnion('kind', [
+  z.object({ kind: z.literal('branch'), pointId: z.string() }),
+  z.object({
+    kind: z.literal('area'),
+    areaKind: areaSchema.shape.kind,
+    label: typed.optional(),
+    corners: z.array(cornerSchema),
+  }),
+  /** Moves a point, or an area's corner, to the crosshair. */
+  z.object({ kind: z.literal('move'), anchor: anchorSchema }),
+  /** Adds a point at typed coordinates. */
+  z.object({
+    kind: z.literal('coordinates'),
+    text: typed,
+    height: typed.optional(),
+    zone: z.int().optional(),
+  }),
+  z.object({
+    kind: z.literal('tape'),
+    /** The point to correct. Without it, points are added. */
+    pointId: z.string().optional(),
+    method: z.enum(['turn', 'distances']),
+    length: typed,
+    turn: z.enum(['straight', 'left', 'right', 'back']),
+    angle: typed,
+    first: distance,
+    second: distance,
+    side: z.enum(['left', 'right']),
+  }),
+  z.object({ kind: z.literal('house'), wall: typed, depth: typed, headingDeg: z.number() }),
+  /** Slides a figure until `anchor` is under the crosshair, and turns it about there. */
+  z.object({ kind: z.literal('figure'), anchor: anchorSchema, turnDeg: z.number() }),
+  z.object({ kind: z.literal('rename'), lineId: z.string(), text: typed.optional() }),
+]);
+
+export type Task = z.infer<typeof taskSchema>;
+export type TaskOf<Kind extends Task['kind']> = Extract<Task, { kind: Kind }>;
+
+const slotSchema: z.ZodType<Slot> = z.union([
+  z.object({ at: z.enum(['end', 'start']), lineId: z.string() }),
+  z.object({ at: z.enum(['after', 'branch']), pointId: z.string() }),
+]);
+
+/** A part that cannot be read gives way alone. */
+const editorSchema = z.object({
+  /** Where points have been going, the latest last. Undo falls back along it. */
+  slots: z.array(slotSchema).catch([]),
+  crosshair: z.boolean().catch(false),
+  task: taskSchema.optional().catch(undefined),
+});
+
+export type EditorState = z.infer<typeof editorSchema>;
+
+const fresh: EditorState = { slots: [], crosshair: false };
+
+export function editorPreference(trenchId: string): Preference<EditorState> {
+  return { key: `${trenchId}/editor`, fallback: fresh, schema: editorSchema };
+}
+
+/** What the disk refuses is still in memory, and the next save will name the cause. */
+export function updateEditor(core: Core, trenchId: string, changes: Partial<EditorState>): void {
+  const preference = editorPreference(trenchId);
+  const state = { ...readPreference(core, preference), ...changes };
+  savePreference(core, preference, state).catch(() => undefined);
+}
+
+/** A task ends by itself when the point, area or line that it is about is deleted or undone. */
+export function isStillPossible(records: Tables, task: Task): boolean {
+  if ('anchor' in task) return !!anchorPosition(records, task.anchor);
+  if ('lineId' in task) return !!laidLine(records, task.lineId);
+  const pointId = 'pointId' in task && task.pointId;
+  return !pointId || !!anchorPosition(records, { pointId });
+}
+
+/** Whether cancelling would lose something measured or typed. */
+export function holdsWork(task: Task): boolean {
+  switch (task.kind) {
+    case 'area':
+      return task.corners.length > 0;
+    case 'coordinates':
+      return !!(task.text || task.height);
+    case 'rename':
+      return !!task.text;
+    case 'tape':
+      return task.length + task.first.length + task.second.length !== '';
+    case 'house':
+      return task.wall + task.depth !== '';
+    default:
+      return false;
+  }
+}
+
+/** What to call the work that waits on a trench's map, if any does. */
+export function unfinishedTask(
+  state: CoreState,
+  records: TrenchRecords,
+  language: Language,
+): string | undefined {
+  const { task } = preferenceIn(state, editorPreference(records.trench.id));
+  if (!task || !holdsWork(task) || !isStillPossible(records, task)) return undefined;
+  const { unfinished, corners } = editorTexts[language];
+  if (task.kind === 'area') return unfinished.area(corners(task.corners.length));
+  const { kind } = task;
+  return kind === 'house' || kind === 'coordinates' || kind === 'rename'
+    ? unfinished[kind]
+    : unfinished.tape;
+}
