@@ -4,7 +4,7 @@ import { editorTexts } from '@/i18n/texts/editor';
 import type { Slot } from '@/trench/edits/points';
 import { anchorPosition, laidLine } from '@/trench/layout';
 import type { Tables, TrenchRecords } from '@/trench/records';
-import { anchorSchema, areaSchema, cornerSchema } from '@/trench/schema';
+import { anchorSchema, areaSchema, cornerSchema, positionSchema } from '@/trench/schema';
 import type { Core, CoreState } from './Core';
 import { preferenceIn, readPreference, savePreference, type Preference } from './preferences';
 
@@ -28,7 +28,10 @@ const taskSchema = z.discriminatedUnion('kind', [
     kind: z.literal('coordinates'),
     text: typed,
     height: typed.optional(),
+    /** An EPSG code. */
     zone: z.int().optional(),
+    /** What the text was read as. */
+    position: positionSchema.optional(),
   }),
   z.object({
     kind: z.literal('tape'),

@@ -3,7 +3,6 @@ import { withFigureMoved } from '@/trench/edits/figure';
 import type { Slot } from '@/trench/edits/points';
 import { anchorId, anchorPosition } from '@/trench/layout';
 import { cornerLetter } from '@/trench/names';
-import { parseCoordinates } from '@/trench/parseCoordinates';
 import type { TrenchRecords } from '@/trench/records';
 import type { Area, Position } from '@/trench/schema';
 import { colour } from '@/ui/tokens';
@@ -58,10 +57,7 @@ function preview({ records, slot, task, centre }: Scene): Partial<MapShapes> {
   if (task?.kind === 'house' && centre) {
     return draftArea('outline', readHouse(task, centre)?.corners ?? []);
   }
-  if (task?.kind === 'coordinates') {
-    const position = parseCoordinates(task.text);
-    return typeof position === 'string' ? {} : { points: [draftPoint(position)] };
-  }
+  if (task?.kind === 'coordinates') return { points: task.position && [draftPoint(task.position)] };
   const placement = task?.kind === 'tape' && readTape(records, slot, task).placement;
   if (!placement) return {};
   return {
