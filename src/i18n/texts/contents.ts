@@ -10,7 +10,6 @@ export const contentTexts = defineTexts(
     wholeTrench: 'Whole trench',
     restOfTrench: 'Rest of the trench',
     layerNotRecorded: 'Layer not recorded',
-    tapeOver: (pipes: string) => `Warning tape over ${pipes}`,
     pipeMissesPoint: (pipe: string, point: string) => `${pipe} does not reach ${point}.`,
     depthLeftBehind: (point: string) =>
       `It has a depth at ${point}, which it would no longer reach. Change or delete that depth first.`,
@@ -26,7 +25,6 @@ export const contentTexts = defineTexts(
     wholeTrench: 'Hele grøfta',
     restOfTrench: 'Resten av grøfta',
     layerNotRecorded: 'Lag ikke registrert',
-    tapeOver: (pipes) => `Varselbånd over ${pipes}`,
     pipeMissesPoint: (pipe, point) => `${pipe} går ikke gjennom ${point}.`,
     depthLeftBehind: (point) =>
       `Ledningen har en dybde i ${point}, og ville ikke lenger gått dit. Endre eller slett dybden først.`,
