@@ -1,12 +1,17 @@
+import mapValues from 'lodash/mapValues';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Words } from '@/i18n/language';
+import { Damaged } from '@/storage/damage';
 import { queued, type Database } from '@/storage/Database';
 import type { Assets } from '@/storage/Assets';
 import type { Images } from '@/storage/Images';
+import { rebuild, RECOVERIES_KEY } from '@/storage/recovery/rebuild';
+import { listCopies, PREFERENCES } from '@/storage/recovery/secondCopy';
+import { selectEditNos } from '@/storage/trenchRows';
 import type { EntitlementProvider } from '@/subscription/EntitlementProvider';
 import type { Files } from '@/storage/Files';
 import { migrate } from '@/storage/migrate';
-import { selectPreferences } from '@/storage/preferenceRows';
+import { selectPreferenceBodies, Unchecked } from '@/storage/preferenceRows';
 import type { Sql } from '@/storage/Sql';
 import type { TrenchRecords } from '@/trench/records';
 
@@ -45,6 +50,8 @@ export interface CoreState {
   /** Goes up with each commit to any trench. */
   revision: number;
   preferences: Readonly<Record<string, unknown>>;
+  /** Stored files that no record names, as the sweep found them. */
+  strayPaths: readonly string[];
 }
 
 /** The first argument of every action. */
@@ -53,9 +60,39 @@ export interface Core extends Omit<Devices, 'sql'> {
   state: StoreApi<CoreState>;
 }
 
+/** A database that was emptied, removed or put back in time shows no damage, but its copies are ahead of it. */
+async function requireAbreastOfCopies(sql: Sql, files: Files): Promise<void> {
+  const [copies, editNos] = await Promise.all([listCopies(files), selectEditNos(sql)]);
+  for (const [name, [newest]] of copies) {
+    const isBehind = newest!.number > (editNos.get(name)?.editNo ?? 0);
+    if (isBehind && name !== PREFERENCES) throw new Damaged('A trench is older than its copy');
+  }
+}
+
 export async function openCore({ sql, ...devices }: Devices): Promise<Core> {
-  await migrate(sql);
-  const preferences = await selectPreferences(sql);
-  const state = createStore<CoreState>(() => ({ trenches: new Map(), revision: 0, preferences }));
-  return { ...devices, database: queued(sql), state };
+  const { files } = devices;
+  const state = createStore<CoreState>(() => ({
+    trenches: new Map(),
+    revision: 0,
+    preferences: {},
+    strayPaths: [],
+  }));
+  const database = queued(sql, async (damaged) => {
+    const recoveries = await rebuild(
+      { sql: damaged, files },
+      state.getState().trenches,
+      devices.now(),
+    );
+    state.setState(({ preferences, revision }) => ({
+      preferences: { ...preferences, [RECOVERIES_KEY]: recoveries },
+      revision: revision + 1,
+    }));
+  });
+  const bodies = await database(async () => {
+    await migrate(sql);
+    await requireAbreastOfCopies(sql, files);
+    return selectPreferenceBodies(sql);
+  });
+  state.setState({ preferences: mapValues(bodies, (body) => new Unchecked(body)) });
+  return { ...devices, database, state };
 }

@@ -25,6 +25,12 @@ export const languagePreference: Preference<Language | 'system'> = {
 export const entitlementPreference: Preference<Entitlement | undefined> = {
   key: 'entitlement',
   fallback: undefined,
+  schema: z.object({
+    active: z.boolean(),
+    kind: z.enum(['trial', 'monthly', 'yearly', 'none']),
+    expiresAt: z.string().optional(),
+    checkedAt: z.string(),
+  }),
 };
 
 export function preferenceIn<Value>(

@@ -1,22 +1,38 @@
+import { selectLoose, unmarkLoose } from '@/storage/looseFiles';
 import { stemOf } from '@/storage/stemOf';
 import type { Core } from './Core';
 import { heldPaths } from './heldPaths';
 
 /**
- * Removes what earlier runs left behind: exports, files that no record holds, and their cached
- * copies. It is safe beside any other work, as it leaves all that this run has made.
+ * Removes what earlier runs gave up: exports, the files of deleted records, and cached copies. A
+ * file that no record names and nothing gave up is kept, and offered to the user as a stray. It is
+ * safe beside any other work, as it leaves all that this run has made.
  */
 export async function sweep(core: Core): Promise<void> {
   const { files } = core;
-  async function clear(folder: string, isWanted: (path: string) => boolean): Promise<void> {
-    for (const path of await files.list(folder)) {
-      if (!isWanted(path) && !files.isNew(path)) await files.remove(path).catch(() => undefined);
-    }
+  const earlierIn = async (folder: string): Promise<string[]> =>
+    (await files.list(folder)).filter((path) => !files.isNew(path));
+  async function remove(paths: readonly string[]): Promise<void> {
+    for (const path of paths) if (!files.isNew(path)) await files.remove(path);
   }
-  await clear('outbox', () => false);
+
+  await remove(await earlierIn('outbox')).catch(() => undefined);
+  const stored = [...(await earlierIn('photos')), ...(await earlierIn('attachments'))];
+  const loose = await core.database(selectLoose);
   const held = await heldPaths(core);
-  await clear('photos', (path) => held.has(path));
-  await clear('attachments', (path) => held.has(path));
-  const stems = new Set([...held].map(stemOf));
-  await clear('cache', (path) => stems.has(stemOf(path)));
+  const givenUp = new Set(loose.filter((path) => !held.has(path) && !files.isNew(path)));
+  const strayPaths = stored.filter(
+    (path) => !held.has(path) && !givenUp.has(path) && !files.isNew(path),
+  );
+  core.state.setState({ strayPaths });
+
+  await remove([...givenUp]);
+  const stems = new Set([...held, ...strayPaths].map(stemOf));
+  await remove((await earlierIn('cache')).filter((path) => !stems.has(stemOf(path))));
+  await core.database((sql) =>
+    unmarkLoose(
+      sql,
+      [...givenUp].filter((path) => !files.isNew(path)),
+    ),
+  );
 }

@@ -1,14 +1,18 @@
+import pickBy from 'lodash/pickBy';
 import { dayOf } from '@/i18n/format';
 import { say } from '@/i18n/language';
 import { stepTexts } from '@/i18n/texts/steps';
 import { inTransaction } from '@/storage/Database';
+import { markLoose } from '@/storage/looseFiles';
 import { writePreference } from '@/storage/preferenceRows';
+import { listCopies, removeCopies } from '@/storage/recovery/secondCopy';
 import { deleteTrenchRows } from '@/storage/trenchRows';
-import { emptyTables, type TrenchRecords } from '@/trench/records';
+import { emptyTables, filePathsOf, type TrenchRecords } from '@/trench/records';
 import { trenchSchema, type Trench } from '@/trench/schema';
 import type { Core } from './Core';
 import { withOwnFirm } from './firm';
 import { loadTrench } from './readTrench';
+import { makingRoom } from './recovery';
 import { releaseFiles } from './releaseFiles';
 import { changeTrench, commit, editTrench, requireEntitlement } from './writePath';
 
@@ -87,14 +91,20 @@ export function deleteTrench(core: Core, trenchId: string): Promise<void> {
     if (!loaded) return;
     const keys = Object.keys(core.state.getState().preferences);
     const ownKeys = keys.filter((key) => key.startsWith(`${trenchId}/`));
-    await inTransaction(sql, async () => {
-      await deleteTrenchRows(sql, trenchId);
-      for (const key of ownKeys) await writePreference(sql, key, undefined);
-    });
+    const paths = filePathsOf(loaded.records);
+    const deleteRows = (): Promise<void> =>
+      inTransaction(sql, async () => {
+        await deleteTrenchRows(sql, trenchId);
+        await markLoose(sql, paths);
+        for (const key of ownKeys) await writePreference(sql, key, undefined);
+      });
+    // A copy left behind would bring the trench back.
+    await removeCopies(core.files, (await listCopies(core.files)).get(trenchId));
+    await makingRoom(core, deleteRows, paths);
     core.state.setState(({ trenches, revision, preferences }) => ({
       trenches: new Map([...trenches].filter(([id]) => id !== trenchId)),
       revision: revision + 1,
-      preferences: { ...preferences, ...Object.fromEntries(ownKeys.map((k) => [k, undefined])) },
+      preferences: pickBy(preferences, (_, key) => !ownKeys.includes(key)),
     }));
     await releaseFiles(core, loaded);
   });

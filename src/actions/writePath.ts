@@ -15,6 +15,7 @@ import type { TrenchRecords } from '@/trench/records';
 import type { Core, LoadedTrench } from './Core';
 import { entitlementPreference, readPreference } from './preferences';
 import { loadTrench } from './readTrench';
+import { makingRoom } from './recovery';
 import { releaseFiles } from './releaseFiles';
 
 const UNDO_DEPTH = 30;
@@ -80,13 +81,15 @@ export interface Edit {
 /** The way every edit takes: the gate, the rule, an undo step and one write. */
 export function editTrench(core: Core, trenchId: string, edit: Edit): Promise<TrenchRecords> {
   const { isDeletion = false } = edit;
-  return changeTrench(core, trenchId, ({ records: before, undoSteps }, stamp) => {
-    if (!isDeletion) requireEntitlement(core);
-    const after = withCountry(settled(edit.apply(before, stamp), before), before);
-    const step = { name: edit.name(after, before), before, isDeletion };
-    return {
-      records: touched(after, stamp.now),
-      undoSteps: [...undoSteps, step].slice(-UNDO_DEPTH),
-    };
-  });
+  const write = (): Promise<TrenchRecords> =>
+    changeTrench(core, trenchId, ({ records: before, undoSteps }, stamp) => {
+      if (!isDeletion) requireEntitlement(core);
+      const after = withCountry(settled(edit.apply(before, stamp), before), before);
+      const step = { name: edit.name(after, before), before, isDeletion };
+      return {
+        records: touched(after, stamp.now),
+        undoSteps: [...undoSteps, step].slice(-UNDO_DEPTH),
+      };
+    });
+  return isDeletion ? makingRoom(core, write) : write();
 }

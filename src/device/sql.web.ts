@@ -1,4 +1,4 @@
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { refusal } from '@/i18n/Refusal';
 import { storageTexts } from '@/i18n/texts/storage';
 import type { Sql } from '@/storage/Sql';
@@ -8,7 +8,7 @@ import { DATABASE_NAME, sqlOn } from './sqlOn';
 const HANDOVER_MS = 2000;
 const RETRY_MS = 100;
 
-let opened: Promise<Sql> | undefined;
+let isOnlyTab = false;
 
 /** Holds a lock for as long as the page lives: only one tab can have the database open. */
 function becomeOnlyTab(): Promise<void> {
@@ -36,32 +36,27 @@ function nameShortWrite(error: Error): never {
   throw isShort ? new DOMException(error.message, 'QuotaExceededError') : error;
 }
 
-async function open(): Promise<Sql> {
+export async function openSql(): Promise<Sql> {
   try {
     await navigator.storage.getDirectory();
   } catch {
     throw refusal(storageTexts, (t) => t.noStorage);
   }
-  await becomeOnlyTab();
+  if (!isOnlyTab) await becomeOnlyTab();
+  isOnlyTab = true;
   // Without this the browser may clear the trenches to make room. Firefox asks the user: don't wait.
   void navigator.storage.persist();
-  const sql = sqlOn(await openWhenFree(Date.now() + HANDOVER_MS));
-  // A commit then flushes one file once. With no shared memory, the lock must come before any read.
-  // Temporary tables are in memory, as on a phone.
-  await sql.exec(
-    'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = WAL; PRAGMA temp_store = MEMORY',
-  );
+  const sql = await sqlOn({
+    open: () => openWhenFree(Date.now() + HANDOVER_MS),
+    // The browser's SQLite keeps its files in a pool of its own, where none can be renamed.
+    async setAside() {
+      for (const suffix of ['', '-wal', '-journal'])
+        await deleteDatabaseAsync(DATABASE_NAME + suffix);
+    },
+  });
   return {
     ...sql,
     exec: (script) => sql.exec(script).catch(nameShortWrite),
     run: (statement, parameters) => sql.run(statement, parameters).catch(nameShortWrite),
   };
-}
-
-export function openSql(): Promise<Sql> {
-  opened ??= open().catch((error: unknown) => {
-    opened = undefined;
-    throw error;
-  });
-  return opened;
 }

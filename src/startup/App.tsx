@@ -1,17 +1,18 @@
 import { useFonts } from 'expo-font';
-import { SplashScreen, Stack } from 'expo-router';
+import { SplashScreen, Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import type { Core } from '@/actions/Core';
 import { languagePreference } from '@/actions/preferences';
 import { PendingPhoto } from '@/screens/photos/PendingPhoto';
-import { CoreContext, usePreference } from '@/screens/shared/useCore';
+import { CoreContext, useCore, usePreference } from '@/screens/shared/useCore';
 import { CannotStart } from '@/screens/trouble/CannotStart';
 import { Crashed } from '@/screens/trouble/Crashed';
 import { fontFiles } from '@/ui/fonts';
 import { MessageHost } from '@/ui/MessageHost';
 import { colour } from '@/ui/tokens';
-import { Speaking } from './Speaking';
-import { useStart } from './useStart';
+import { LanguageProvider } from './LanguageProvider';
+import { keepCopies, startCore } from './startCore';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -22,15 +23,42 @@ const screenOptions = {
   fullScreenGestureEnabled: false,
 };
 
+/** Renews a trench's second copy as the user leaves it. */
+function CopyOnLeaving(): null {
+  const core = useCore();
+  const trenchId = /^\/trench\/([^/]+)/.exec(usePathname())?.[1];
+  useEffect(() => (trenchId ? () => keepCopies(core) : undefined), [core, trenchId]);
+  return null;
+}
+
 function Screens(): ReactElement {
   return (
-    <Speaking chosen={usePreference(languagePreference)}>
+    <LanguageProvider chosen={usePreference(languagePreference)}>
       <StatusBar style="dark" />
       <Stack screenOptions={screenOptions} unstable_screenErrorBoundary={Crashed} />
       <PendingPhoto />
+      <CopyOnLeaving />
       <MessageHost />
-    </Speaking>
+    </LanguageProvider>
   );
+}
+
+type Start =
+  | { state: 'starting' }
+  | { state: 'ready'; core: Core }
+  | { state: 'failed'; error: unknown; retry(): void };
+
+function useStart(): Start {
+  const [start, setStart] = useState<Start>({ state: 'starting' });
+  useEffect(() => {
+    const attempt = (): void =>
+      void startCore().then(
+        (core) => setStart({ state: 'ready', core }),
+        (error: unknown) => setStart({ state: 'failed', error, retry: attempt }),
+      );
+    attempt();
+  }, []);
+  return start;
 }
 
 export function App(): ReactElement | null {
@@ -44,9 +72,9 @@ export function App(): ReactElement | null {
   if (waiting) return null;
   if (start.state === 'failed') {
     return (
-      <Speaking chosen="system">
+      <LanguageProvider chosen="system">
         <CannotStart error={start.error} retry={start.retry} />
-      </Speaking>
+      </LanguageProvider>
     );
   }
   return (

@@ -1,16 +1,33 @@
 import Constants from 'expo-constants';
+import { AppState } from 'react-native';
 import { openCore, type Core } from '@/actions/Core';
+import { holdReserve, renewCopies } from '@/actions/recovery';
 import { followEntitlement } from '@/actions/subscription';
+import { sweep } from '@/actions/sweep';
 import { assets } from '@/device/assets';
 import { files } from '@/device/files';
 import { images } from '@/device/images';
 import { newId } from '@/device/newId';
 import { openSql } from '@/device/sql';
 import { store } from '@/device/store';
+import type { Sql } from '@/storage/Sql';
 
-export async function startCore(): Promise<{ core: Core; stop(): void }> {
+/** The list is drawn before the files are looked through. */
+const TIDYING_DELAY_MS = 3000;
+
+let sql: Sql | undefined;
+let started: Promise<Core> | undefined;
+
+/** A copy that cannot be made now is tried again at the next occasion. */
+export const keepCopies = (core: Core): void => void renewCopies(core).catch(() => undefined);
+
+async function tidy(core: Core): Promise<void> {
+  for (const chore of [sweep, renewCopies, holdReserve]) await chore(core).catch(() => undefined);
+}
+
+async function start(): Promise<Core> {
   const core = await openCore({
-    sql: await openSql(),
+    sql: (sql ??= await openSql()),
     files,
     images,
     assets,
@@ -19,5 +36,17 @@ export async function startCore(): Promise<{ core: Core; stop(): void }> {
     now: () => new Date().toISOString(),
     newId,
   });
-  return { core, stop: followEntitlement(core) };
+  followEntitlement(core);
+  AppState.addEventListener('change', (state) => state !== 'active' && keepCopies(core));
+  setTimeout(() => void tidy(core), TIDYING_DELAY_MS);
+  return core;
+}
+
+/** Once for each process: Android mounts the app again when its text or display size changes. */
+export function startCore(): Promise<Core> {
+  started ??= start().catch((error: unknown) => {
+    started = undefined;
+    throw error;
+  });
+  return started;
 }

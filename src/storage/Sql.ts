@@ -6,4 +6,6 @@ export interface Sql {
   exec(script: string): Promise<void>;
   run(statement: string, parameters: SqlValue[]): Promise<void>;
   all<Result>(query: string, parameters: SqlValue[]): Promise<Result[]>;
+  /** Sets the file aside, and goes on with an empty one. */
+  startOver(): Promise<void>;
 }

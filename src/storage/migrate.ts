@@ -1,14 +1,23 @@
 import { refusal } from '@/i18n/Refusal';
 import { refusalTexts } from '@/i18n/texts/refusals';
+import { checkChanges } from '@/trench/integrity';
 import { emptyTables } from '@/trench/records';
+import type { Trench } from '@/trench/schema';
 import { fromVersion1 } from '@/trench/version1';
+import { Damaged, parseStored } from './damage';
 import { inTransaction } from './Database';
 import type { Sql } from './Sql';
+import { selectVersion1Bodies, version1Tables } from './version1Rows';
 import { writeTrench } from './writeTrench';
 
 const VERSION = 2;
+/** A number past this is no later app's, but a changed bit. */
+const LAST_LIKELY_VERSION = 100;
 
-/** `place` is the order of recording. `rowSum` adds up the checksums of the trench's records. */
+/**
+ * `place` is the order of recording. `rowSum` adds up the checksums of the trench's records.
+ * `editNo` counts its writes, and `copiedNo` is the one that its second copy holds.
+ */
 const schema = `
   CREATE TABLE trenches (
     id TEXT PRIMARY KEY,
@@ -20,7 +29,9 @@ const schema = `
     sketch TEXT NOT NULL,
     body TEXT NOT NULL,
     checksum INTEGER NOT NULL,
-    rowSum INTEGER NOT NULL
+    rowSum INTEGER NOT NULL,
+    editNo INTEGER NOT NULL DEFAULT 1,
+    copiedNo INTEGER
   ) STRICT;
   CREATE INDEX trenchesByEdit ON trenches (updatedMs DESC, id DESC, searchText);
   CREATE TABLE records (
@@ -39,34 +50,19 @@ const schema = `
   ) STRICT, WITHOUT ROWID;
   PRAGMA user_version = ${VERSION};`;
 
-/** Version 1 had a table for each of these, in the order of their ids. */
-const version1Tables = [
-  'lines',
-  'points',
-  'areas',
-  'linearInstallations',
-  'pointInstallations',
-  'depths',
-  'photos',
-  'attachments',
-  'backfillLayers',
-];
-
 async function upgradeVersion1(sql: Sql): Promise<void> {
+  const trenches = await sql.all<{ id: string; body: string }>('SELECT id, body FROM trenches', []);
   await sql.exec(`ALTER TABLE trenches RENAME TO oldTrenches; ${schema}`);
-  for (const { id, body } of await sql.all<{ id: string; body: string }>(
-    'SELECT * FROM oldTrenches',
-    [],
-  )) {
-    const records = { ...emptyTables, trench: JSON.parse(body) };
+  for (const { id, body } of trenches) {
+    const old = { ...emptyTables, trench: parseStored<Trench>(body) };
     for (const table of version1Tables) {
-      const rows = await sql.all<{ body: string }>(
-        `SELECT body FROM ${table} WHERE trenchId = ? ORDER BY id`,
-        [id],
-      );
-      Object.assign(records, { [table]: rows.map((row) => JSON.parse(row.body)) });
+      Object.assign(old, {
+        [table]: (await selectVersion1Bodies(sql, table, id)).map(parseStored),
+      });
     }
-    await writeTrench(sql, fromVersion1(records));
+    const records = checkChanges(old) ? undefined : fromVersion1(old);
+    if (!records || checkChanges(records)) throw new Damaged('A version 1 record has changed');
+    await writeTrench(sql, records);
   }
   await sql.exec(
     [...version1Tables, 'oldTrenches'].map((table) => `DROP TABLE ${table};`).join(''),
@@ -77,6 +73,7 @@ async function upgradeVersion1(sql: Sql): Promise<void> {
 export async function migrate(sql: Sql): Promise<void> {
   const [row] = await sql.all<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
+  if (version < 0 || version > LAST_LIKELY_VERSION) throw new Damaged('The version has changed');
   if (version > VERSION) throw refusal(refusalTexts, (t) => t.newerDatabase);
   // FULL: a commit must survive a dead battery, not only a killed app.
   await sql.exec('PRAGMA synchronous = FULL');

@@ -19,13 +19,21 @@ export class Unchecked {
   }
 }
 
-export async function selectPreferences(sql: Sql): Promise<Record<string, Unchecked>> {
-  const rows = await sql.all<{ key: string; body: string }>('SELECT * FROM preferences', []);
-  return Object.fromEntries(rows.map(({ key, body }) => [key, new Unchecked(body)]));
+/** Each preference's JSON, by its key. */
+export async function selectPreferenceBodies(sql: Sql): Promise<Record<string, string>> {
+  const rows = await sql.all<{ key: string; body: string }>(
+    'SELECT key, body FROM preferences',
+    [],
+  );
+  return Object.fromEntries(rows.map(({ key, body }) => [key, String(body)]));
+}
+
+export function writePreferenceBody(sql: Sql, key: string, body: string): Promise<void> {
+  return sql.run('INSERT OR REPLACE INTO preferences VALUES (?, ?)', [key, body]);
 }
 
 export function writePreference(sql: Sql, key: string, value: unknown): Promise<void> {
   return value === undefined
     ? sql.run('DELETE FROM preferences WHERE key = ?', [key])
-    : sql.run('INSERT OR REPLACE INTO preferences VALUES (?, ?)', [key, JSON.stringify(value)]);
+    : writePreferenceBody(sql, key, JSON.stringify(value));
 }

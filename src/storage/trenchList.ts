@@ -1,6 +1,8 @@
+import compact from 'lodash/compact';
+import type { Table } from '@/trench/records';
 import type { Position, Trench } from '@/trench/schema';
 import type { Sketch } from '@/trench/sketch';
-import { parseChecked } from './rowChecksum';
+import { parseChecked, parseStored } from './damage';
 import type { Sql, SqlValue } from './Sql';
 
 export interface TrenchSummary {
@@ -15,6 +17,9 @@ export interface TrenchQuery {
   search?: string;
   /** Nearest to this first. Without it, last edited first. */
   near?: Position;
+  /** Only those with a record in this table. */
+  having?: Table;
+  purpose?: Trench['purpose'];
   withBackfill?: boolean;
   limit: number;
 }
@@ -33,13 +38,19 @@ export function foldForSearch(text: string): string {
 }
 
 export async function selectSummaries(sql: Sql, query: TrenchQuery): Promise<TrenchSummary[]> {
-  const { search = '', near, withBackfill, limit } = query;
+  const {
+    search = '',
+    near,
+    withBackfill,
+    having = withBackfill ? 'backfillLayers' : undefined,
+    purpose,
+    limit,
+  } = query;
   const words = foldForSearch(search).split(/\s+/).filter(Boolean).slice(0, 20);
   const conditions = ['true', ...words.map(() => 'instr(searchText, ?)')];
-  if (withBackfill)
-    conditions.push(
-      `EXISTS (SELECT 1 FROM records WHERE trenchId = trenches.id AND kind = 'backfillLayers')`,
-    );
+  if (having)
+    conditions.push('EXISTS (SELECT 1 FROM records WHERE trenchId = trenches.id AND kind = ?)');
+  if (purpose) conditions.push(`body ->> 'purpose' = ?`);
   const nearestFirst = 'lat IS NULL, (lat - ?) * (lat - ?) + (lon - ?) * (lon - ?) * ?,';
   const nearValues: SqlValue[] = near
     ? [near.lat, near.lat, near.lon, near.lon, Math.cos((near.lat * Math.PI) / 180) ** 2]
@@ -54,11 +65,11 @@ export async function selectSummaries(sql: Sql, query: TrenchQuery): Promise<Tre
   }>(
     `SELECT * FROM trenches WHERE ${conditions.join(' AND ')}
       ORDER BY ${near ? nearestFirst : ''} updatedMs DESC, id DESC LIMIT ?`,
-    [...words, ...nearValues, limit],
+    [...words, ...compact([having, purpose]), ...nearValues, limit],
   );
   return rows.map(({ body, checksum, sketch, pointCount, lat, lon }) => ({
     trench: parseChecked<Trench>('trenches', body, checksum),
-    sketch: JSON.parse(sketch) as Sketch,
+    sketch: parseStored<Sketch>(sketch),
     pointCount,
     position: lat === null ? undefined : { lat, lon },
   }));

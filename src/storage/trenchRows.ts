@@ -1,6 +1,6 @@
 import { mapTables, type AnyRow, type Table, type TrenchRecords } from '@/trench/records';
 import type { Trench } from '@/trench/schema';
-import { Damaged, parseChecked } from './rowChecksum';
+import { Damaged, parseChecked } from './damage';
 import type { Sql } from './Sql';
 
 /** A phone's engine checks and parses this many rows in about 20 ms. */
@@ -20,7 +20,11 @@ export async function selectTrench(
       FROM trenches WHERE id = ?`,
     [trenchId],
   );
-  if (!found) return undefined;
+  if (!found) {
+    // The index may have lost a trench that the table still has.
+    if ((await selectEditNos(sql)).has(trenchId)) throw new Damaged('An index has changed');
+    return undefined;
+  }
   const trench = parseChecked<Trench>('trenches', found.body, found.checksum);
   const rows = mapTables(() => []);
   let rowSum = 0;
@@ -55,6 +59,26 @@ export async function selectTrenchStates(sql: Sql): Promise<Map<string, TrenchSt
   return new Map(
     rows.map(({ id, fingerprint, isExample }) => [id, { fingerprint, isExample: !!isExample }]),
   );
+}
+
+/** Of every trench, or of the one named. */
+export async function selectEditNos(
+  sql: Sql,
+  trenchId?: string,
+): Promise<Map<string, { editNo: number; copiedNo: number | null }>> {
+  const rows = await sql.all<{ id: string; editNo: number; copiedNo: number | null }>(
+    `SELECT id, editNo, copiedNo FROM trenches ${trenchId ? 'WHERE id = ?' : 'NOT INDEXED'}`,
+    trenchId ? [trenchId] : [],
+  );
+  return new Map(rows.map(({ id, ...numbers }) => [id, numbers]));
+}
+
+export function markCopied(sql: Sql, trenchId: string, editNo: number): Promise<void> {
+  return sql.run('UPDATE trenches SET editNo = ?, copiedNo = ? WHERE id = ?', [
+    editNo,
+    editNo,
+    trenchId,
+  ]);
 }
 
 /** Call it inside a transaction. */

@@ -12,7 +12,7 @@ import {
 } from '@/trench/records';
 import { sketchOf } from '@/trench/sketch';
 import { markLoose, unmarkLoose } from './looseFiles';
-import { checksumOf } from './rowChecksum';
+import { checksumOf } from './damage';
 import type { Sql } from './Sql';
 import { foldForSearch } from './trenchList';
 
@@ -49,27 +49,37 @@ function rowChanges(
   };
 }
 
+const summary = [
+  'updatedMs',
+  'searchText',
+  'pointCount',
+  'lat',
+  'lon',
+  'sketch',
+  'body',
+  'checksum',
+];
+const upsertSummary = `INSERT INTO trenches (id, ${summary}, rowSum) VALUES (?, ${summary.map(() => '?')}, ?)
+  ON CONFLICT DO UPDATE SET (${summary}) = (${summary.map((column) => `excluded.${column}`)}),
+    rowSum = rowSum + excluded.rowSum, editNo = editNo + 1`;
+
 function writeSummary(sql: Sql, records: TrenchRecords, rowSumChange: number): Promise<void> {
   const { trench } = records;
   const [first] = layoutOf(records).points;
   const body = JSON.stringify(trench);
   const words = [trench.name, trench.address, trench.jobRef, trench.propertyNo, trench.caseNo];
-  return sql.run(
-    `INSERT OR REPLACE INTO trenches VALUES
-      (?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8, ?9, ?10 + coalesce((SELECT rowSum FROM trenches WHERE id = ?1), 0))`,
-    [
-      trench.id,
-      Date.parse(trench.updatedAt),
-      foldForSearch(words.join(' ')),
-      records.points.length,
-      first?.lat ?? null,
-      first?.lon ?? null,
-      JSON.stringify(sketchOf(records)),
-      body,
-      checksumOf('trenches', body),
-      rowSumChange,
-    ],
-  );
+  return sql.run(upsertSummary, [
+    trench.id,
+    Date.parse(trench.updatedAt),
+    foldForSearch(words.join(' ')),
+    records.points.length,
+    first?.lat ?? null,
+    first?.lon ?? null,
+    JSON.stringify(sketchOf(records)),
+    body,
+    checksumOf('trenches', body),
+    rowSumChange,
+  ]);
 }
 
 /** Writes what differs from `before`, and pauses between the slices of a large change. Call it inside a transaction. */

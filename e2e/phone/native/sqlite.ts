@@ -19,17 +19,27 @@ export function sqlite(app: AppProcess) {
     finalizeAsync = app.async(() => undefined);
   }
 
+  /** The module hands out the connection that it already has to a path. */
+  const connections = new Map<string, DatabaseSync>();
+  app.onKill(() => connections.forEach((connection) => connection.close()));
+
   class NativeDatabase {
     private readonly database: DatabaseSync;
 
-    constructor(uri: string) {
+    constructor(private readonly uri: string) {
       // Unlike Node, the phone's SQLite starts with foreign keys off.
-      this.database = new DatabaseSync(fileURLToPath(uri), { enableForeignKeyConstraints: false });
-      app.onKill(() => this.database.close());
+      const options = { enableForeignKeyConstraints: false };
+      this.database = connections.get(uri) ?? new DatabaseSync(fileURLToPath(uri), options);
+      connections.set(uri, this.database);
     }
 
     initAsync = app.async(() => undefined);
     execAsync = app.async((script: string) => this.database.exec(script));
+
+    closeAsync = app.async(() => {
+      this.database.close();
+      connections.delete(this.uri);
+    });
 
     prepareAsync = app.async((statement: NativeStatement, source: string) => {
       statement.prepared = this.database.prepare(source);

@@ -12,7 +12,7 @@ export function DetailsFields({ form }: { form: DraftForm<DetailsValues, unknown
   const purposes = choicesOf(purpose).map((each) => ({ ...each, icon: purposeIcons[each.value] }));
   return (
     <>
-      <TextField label={field.name} {...form.field('name')} />
+      <TextField autoFocus={!form.values.name} label={field.name} {...form.field('name')} />
       <Choices<string> list label={field.purpose} choices={purposes} {...form.field('purpose')} />
       <TextField optional label={field.address} {...form.field('address')} />
       <TextField optional label={field.propertyNo} {...form.field('propertyNo')} />

@@ -22,6 +22,7 @@ export type TrenchPage =
   | 'pipes'
   | 'stretch'
   | 'marks'
+  | 'view'
   | 'pin'
   | 'import'
   | 'join';

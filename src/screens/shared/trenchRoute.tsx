@@ -21,11 +21,11 @@ interface Place {
 /** Makes a route of a screen that shows one trench. */
 export function trenchRoute(Shown: ComponentType<TrenchScreenProps>): ComponentType {
   // A screen that lies beneath another catches up when it is next in front.
-  const Resting = memo(
+  const RedrawnInFront = memo(
     (props: TrenchScreenProps & { covered: boolean }) => <Shown {...props} />,
     (before, next) => before.covered && next.covered,
   );
-  Resting.displayName = 'Resting';
+  RedrawnInFront.displayName = 'RedrawnInFront';
 
   // Apart from the route, so that a commit does not read the address again.
   function Following({ id, ...props }: Place): ReactElement | null {
@@ -33,7 +33,7 @@ export function trenchRoute(Shown: ComponentType<TrenchScreenProps>): ComponentT
     const t = useTexts(refusalTexts);
     if (trench === 'loading') return null;
     if (trench === 'missing') return <Gone message={t.trenchGone} />;
-    return <Resting {...trench} {...props} />;
+    return <RedrawnInFront {...trench} {...props} />;
   }
 
   return function TrenchRoute(): ReactElement {

@@ -13,7 +13,7 @@ import {
 import type { Anchor } from '../schema';
 import { revise, rowById } from './rows';
 
-function mended(table: Table, original: AnyRow, loss: Loss): AnyRow | undefined {
+export function mended(table: Table, original: AnyRow, loss: Loss): AnyRow | undefined {
   const { references, afterLoss } = kindOf(table);
   let row: AnyRow | undefined = original;
   for (const [field, { to, whenGone }] of Object.entries(references)) {

@@ -10,7 +10,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Speaking({ chosen, children }: Props): ReactElement {
+export function LanguageProvider({ chosen, children }: Props): ReactElement {
   const languageTags = useLocales().map((locale) => locale.languageTag);
   const language = chosen === 'system' ? languageFor(languageTags) : chosen;
   useEffect(() => setDocumentLanguage(language, terms[language].appName), [language]);

@@ -1,0 +1,89 @@
+import isEqual from 'lodash/isEqual';
+import { isStorageFull } from '@/storage/isStorageFull';
+import { selectPreferenceBodies } from '@/storage/preferenceRows';
+import { RECOVERIES_KEY, recoveriesSchema, type Recovery } from '@/storage/recovery/rebuild';
+import {
+  listCopies,
+  PREFERENCES,
+  readCopy,
+  writeCopy,
+  type TrenchCopy,
+} from '@/storage/recovery/secondCopy';
+import { writeFile } from '@/storage/storeFile';
+import { markCopied, selectEditNos, selectTrench } from '@/storage/trenchRows';
+import type { Core } from './Core';
+import { inboxPreference } from './photos/inbox';
+import type { Preference } from './preferences';
+
+/** Kept until the user has read it. */
+export const recoveriesPreference: Preference<Recovery[]> = {
+  key: RECOVERIES_KEY,
+  fallback: [],
+  schema: recoveriesSchema,
+};
+
+/** Renews the second copy of each trench that has changed, and of the preferences. */
+export async function renewCopies(core: Core): Promise<void> {
+  const { files } = core;
+  const [listed, editNos] = [await listCopies(files), await core.database(selectEditNos)];
+  for (const [name, { editNo: seen, copiedNo }] of editNos) {
+    if (copiedNo === seen && listed.get(name)?.some(({ number }) => number === seen)) continue;
+    // A turn each, so that recording never waits for more than one.
+    await core.database(async (sql) => {
+      const state = (await selectEditNos(sql, name)).get(name);
+      const records =
+        core.state.getState().trenches.get(name)?.records ?? (await selectTrench(sql, name));
+      if (!state || !records) return;
+      const { editNo } = state;
+      const earlier = (await listCopies(files)).get(name);
+      // Two callers may have seen it out of date, and a whole copy is never written over.
+      if (state.copiedNo === editNo && earlier?.[0]?.number === editNo) return;
+      const copy: TrenchCopy = { savedAt: core.now(), editNo, records };
+      await writeCopy(files, { name, number: editNo }, copy, earlier);
+      await markCopied(sql, name, editNo);
+    });
+  }
+  await core.database(async (sql) => {
+    const [bodies, earlier] = [
+      await selectPreferenceBodies(sql),
+      (await listCopies(files)).get(PREFERENCES),
+    ];
+    // An old list of waiting photos would mislead. Their files are offered as strays.
+    delete bodies[inboxPreference.key];
+    if (isEqual(bodies, await readCopy(files, earlier))) return;
+    await writeCopy(
+      files,
+      { name: PREFERENCES, number: (earlier?.[0]?.number ?? 0) + 1 },
+      bodies,
+      earlier,
+    );
+  });
+}
+
+const RESERVE_PATH = 'reserve/space';
+const RESERVE_BYTES = 1 << 20;
+
+/** SQLite needs room even to delete, so some is held back for that. */
+export async function holdReserve({ files }: Core): Promise<void> {
+  const held = await files.open(RESERVE_PATH);
+  await held?.close();
+  if (held?.size !== RESERVE_BYTES)
+    await writeFile(files, RESERVE_PATH, new Uint8Array(RESERVE_BYTES));
+}
+
+/** Runs a deletion. On a full disk it tries again after freeing the reserve, the cache and then `more`. */
+export async function makingRoom<Result>(
+  { files }: Core,
+  deletion: () => Promise<Result>,
+  more: readonly string[] = [],
+): Promise<Result> {
+  for (const spare of [[RESERVE_PATH], ['cache'], more]) {
+    try {
+      return await deletion();
+    } catch (error) {
+      if (!isStorageFull(error)) throw error;
+      for (const path of spare) await files.remove(path);
+    }
+  }
+  return deletion();
+}
