@@ -1,10 +1,11 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { countryOf } from '@/basemap/countryOf';
 import type { Position } from '@/trench/schema';
+import { eurefUtm, gridName, worldUtm, type Grid } from './coordinates/grids';
 
 export interface UtmZone {
   number: number;
-  south: boolean;
+  grid: Grid;
   inNorway: boolean;
   /** "EUREF89 UTM 32" in Norway, and "WGS 84 UTM 33N" elsewhere. */
   name: string;
@@ -29,7 +30,8 @@ const southOfNordland = [
 ];
 
 export function norwegianZone(number: number): UtmZone {
-  return { number, south: false, inNorway: true, name: `EUREF89 UTM ${number}` };
+  const grid = eurefUtm(number);
+  return { number, grid, inNorway: true, name: gridName(grid) };
 }
 
 /** Norway's zones follow its counties. Elsewhere the longitude decides. */
@@ -37,12 +39,8 @@ export function utmZoneAt(position: Position): UtmZone {
   const { lat, lon } = position;
   if (countryOf(position) !== 'NO') {
     const number = (Math.floor((lon + 180) / 6) % 60) + 1;
-    return {
-      number,
-      south: lat < 0,
-      inNorway: false,
-      name: `WGS 84 UTM ${number}${lat < 0 ? 'S' : 'N'}`,
-    };
+    const grid = worldUtm(number, lat < 0);
+    return { number, grid, inNorway: false, name: gridName(grid) };
   }
   const isIn = (ring: number[][]): boolean =>
     booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates: [ring] });
