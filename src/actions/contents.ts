@@ -1,33 +1,50 @@
 import { say } from '@/i18n/language';
 import { stepTexts } from '@/i18n/texts/steps';
-import { layersOf } from '@/trench/backfill';
-import { withLayer, withLayerMoved, type LayerInput } from '@/trench/edits/backfill';
+import { layersIn } from '@/trench/backfill';
+import {
+  withLayer,
+  withLayerMoved,
+  withLayersCopied,
+  withStretch,
+  type CopyTarget,
+  type LayerInput,
+  type StretchInput,
+} from '@/trench/edits/backfill';
 import { withDepth } from '@/trench/edits/depths';
-import { withLinearInstallation } from '@/trench/edits/installations';
-import { existing, type Input } from '@/trench/edits/rows';
+import { withLinearInstallation, withPart, type PartInput } from '@/trench/edits/installations';
+import { existing, type Input, type Stamp } from '@/trench/edits/rows';
 import type { TrenchRecords } from '@/trench/records';
 import type { Core } from './Core';
 import { readTrench } from './readTrench';
 import { saving } from './records';
 import { editTrench } from './writePath';
 
-export const savePointInstallation = saving('pointInstallations');
+export const savePointInstallation = saving<'pointInstallations', PartInput>(
+  'pointInstallations',
+  withPart,
+);
 export const saveLinearInstallation = saving('linearInstallations', withLinearInstallation);
 export const saveLayer = saving<'backfillLayers', LayerInput>('backfillLayers', withLayer);
-
+export const saveStretch = saving<'backfillStretches', StretchInput>(
+  'backfillStretches',
+  withStretch,
+);
 export const saveDepth = saving('depths', withDepth);
 
-/** Several new depths, which one Undo takes back. */
-export function addDepths(
-  core: Core,
-  trenchId: string,
-  depths: readonly Input<'depths'>[],
-): Promise<TrenchRecords> {
-  return editTrench(core, trenchId, {
-    apply: (records, stamp) => depths.reduce((sum, depth) => withDepth(sum, depth, stamp), records),
-    name: () => say(stepTexts, (t) => t.add(t.noun.depths)),
-  });
+/** The action that adds several records, which one Undo takes back. */
+function addingAll<T extends 'depths' | 'linearInstallations'>(
+  table: T,
+  rule: (records: TrenchRecords, input: Input<T>, stamp: Stamp) => TrenchRecords,
+): (core: Core, trenchId: string, inputs: readonly Input<T>[]) => Promise<TrenchRecords> {
+  return (core, trenchId, inputs) =>
+    editTrench(core, trenchId, {
+      apply: (records, stamp) => inputs.reduce((sum, input) => rule(sum, input, stamp), records),
+      name: () => say(stepTexts, (t) => t.add(t.noun[table])),
+    });
 }
+
+export const addDepths = addingAll('depths', withDepth);
+export const addPipes = addingAll('linearInstallations', withLinearInstallation);
 
 export function moveLayer(
   core: Core,
@@ -41,16 +58,16 @@ export function moveLayer(
   });
 }
 
-/** Lays the other trench's layers on top of this one's. */
+/** Copies the layers of a stretch, in this trench or another. */
 export async function copyBackfill(
   core: Core,
   trenchId: string,
   fromTrenchId: string,
+  { fromStretchId, ...target }: CopyTarget & { fromStretchId?: string } = {},
 ): Promise<TrenchRecords> {
-  const layers = layersOf(existing(await readTrench(core, fromTrenchId)));
+  const layers = layersIn(existing(await readTrench(core, fromTrenchId)), fromStretchId);
   return editTrench(core, trenchId, {
-    apply: (records, stamp) =>
-      layers.reduce((sum, layer) => withLayer(sum, { ...layer, id: undefined }, stamp), records),
-    name: () => say(stepTexts, (t) => t.add(t.noun.backfill)),
+    apply: (records, stamp) => withLayersCopied(records, layers, target, stamp),
+    name: () => say(stepTexts, (t) => (target.replace ? t.edit : t.add)(t.noun.backfill)),
   });
 }

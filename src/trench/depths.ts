@@ -22,6 +22,24 @@ export function pipesAt(records: Tables, pointId: string): LinearInstallation[] 
   );
 }
 
+/** What depths in this trench were last measured from. */
+export const usualSurface = ({ depths }: Tables): NonNullable<Depth['measuredFrom']> =>
+  depths.findLast(({ reference }) => reference !== 'other')?.measuredFrom ?? 'ground';
+
+/** What this same pipe or part was last measured to. Another's says nothing about it. */
+export function usualReference(
+  { depths }: Tables,
+  subjectId: string | undefined,
+): Depth['reference'] {
+  const last = depths.findLast(
+    ({ installationId, partId, reference }) =>
+      (partId ?? installationId) === subjectId &&
+      (subjectId ? reference !== 'trench_bottom' : true) &&
+      reference !== 'other',
+  );
+  return last?.reference ?? 'top_of_pipe';
+}
+
 /** Depths measured alike. A pipe that was measured in two ways has two columns. */
 export interface DepthColumn {
   key: string;

@@ -140,7 +140,11 @@ export const depthKind: Kind<typeof depthSchema> = {
   references: {
     pointId: atPoint,
     installationId: { to: 'linearInstallations', whenGone: 'clear' },
-    partId: { to: 'pointInstallations', whenGone: 'clear' },
+    partId: {
+      to: 'pointInstallations',
+      // A bare "top of pipe" would be read as the depth of the pipes that were laid.
+      whenGone: (depth) => ({ ...depth, partId: undefined, reference: 'other' }),
+    },
   },
   facts: {
     pointId: 'point',
