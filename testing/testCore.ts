@@ -45,3 +45,39 @@ export async function testCore(folder = scratchFolder(), devices = {}) {
   await setEntitled(core, true);
   return Object.assign(core, { folder });
 }
+
+/** The app's folder as a kill at this moment would leave it. */
+export function copyOfApp(folder) {
+  const copy = scratchFolder();
+  fs.cpSync(folder, copy, { recursive: true });
+  return copy;
+}
+
+export const ENOSPC = new Error('write failed: ENOSPC (No space left on device)');
+
+/** A copy of the installed app that calls `onWrite` before each write to a file or the database. */
+export async function watchedApp(installed, onWrite) {
+  const folder = copyOfApp(installed);
+  const { sql, files } = testDevices(folder);
+  let [watching, made] = [false, 0];
+  const watched =
+    (write) =>
+    async (...args) => {
+      if (watching && args[0] !== 'ROLLBACK') onWrite(folder);
+      return write(...args);
+    };
+  const create = async (file) => {
+    const sink = await files.create(file);
+    return { write: watched(sink.write), close: watched(sink.close) };
+  };
+  const core = await testCore(folder, {
+    sql: { ...sql, exec: watched(sql.exec), run: watched(sql.run) },
+    files: { ...files, create: watched(create), remove: watched(files.remove) },
+    newId: () => `new-${String(++made).padStart(4, '0')}`,
+    now: () => '2027-01-06T09:00:00.000Z',
+  });
+  // With no cache, a half-done transaction is in the file, and only the journal can take it back.
+  await sql.exec('PRAGMA cache_size = 0');
+  watching = true;
+  return core;
+}

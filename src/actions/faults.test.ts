@@ -1,4 +1,3 @@
-import fs from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { isStorageFull } from '@/storage/isStorageFull';
 import { addPhoto } from '~testing/addPhoto';
@@ -6,7 +5,7 @@ import { everythingIn, exportZip, fileOf, importZip } from '~testing/backups';
 import { putFullTrench } from '~testing/putFullTrench';
 import { pickedFile } from '~testing/nodeFiles';
 import { seededJpeg } from '~testing/seededJpeg';
-import { scratchFolder, testCore, testDevices } from '~testing/testCore';
+import { copyOfApp, ENOSPC, testCore, watchedApp } from '~testing/testCore';
 import { readTrench } from './readTrench';
 import { deleteRecord } from './records';
 import { sweep } from './sweep';
@@ -27,42 +26,11 @@ beforeAll(async () => {
   await core.files.remove('outbox');
 });
 
-function copyOf(folder) {
-  const copy = scratchFolder();
-  fs.cpSync(folder, copy, { recursive: true });
-  return copy;
-}
-
-/** A copy of the installed app that calls `onWrite` before each write to a file or the database. */
-async function watchedApp(onWrite) {
-  const folder = copyOf(installed);
-  const { sql, files } = testDevices(folder);
-  let [watching, made] = [false, 0];
-  const watched =
-    (write) =>
-    async (...args) => {
-      if (watching && args[0] !== 'ROLLBACK') onWrite(folder);
-      return write(...args);
-    };
-  const create = async (path) => {
-    const sink = await files.create(path);
-    return { write: watched(sink.write), close: watched(sink.close) };
-  };
-  const core = await testCore(folder, {
-    sql: { ...sql, exec: watched(sql.exec), run: watched(sql.run) },
-    files: { ...files, create: watched(create), remove: watched(files.remove) },
-    newId: () => `new-${String(++made).padStart(4, '0')}`,
-  });
-  // With no cache, a half-done transaction is in the file, and only the journal can take it back.
-  await sql.exec('PRAGMA cache_size = 0');
-  watching = true;
-  return core;
-}
-
-function fullAtWrite(index) {
+/** The disk is full from that write on, for `writes` of them. */
+function fullAtWrite(index, writes = 1) {
   let count = 0;
-  return watchedApp(() => {
-    if (count++ === index) throw new Error('write failed: ENOSPC (No space left on device)');
+  return watchedApp(installed, () => {
+    if (count++ >= index && count <= index + writes) throw ENOSPC;
   });
 }
 
@@ -85,7 +53,7 @@ describe.each(
   let after;
 
   beforeAll(async () => {
-    const core = await watchedApp((folder) => stops.push(copyOf(folder)));
+    const core = await watchedApp(installed, (folder) => stops.push(copyOfApp(folder)));
     await action(core);
     after = await afterRestart(core.folder);
     expect(after).not.toEqual(before);
@@ -108,10 +76,18 @@ describe.each(
       expect(await afterRestart(core.folder)).toEqual(error ? before : after);
     }
   });
+
+  test('loses no record when the disk fills at any write and the app is then killed', async () => {
+    for (let failing = 0; failing < stops.length; failing++) {
+      const core = await fullAtWrite(failing, Infinity);
+      const error = await action(core).then(() => undefined, Object);
+      expect(await afterRestart(copyOfApp(core.folder))).toEqual(error ? before : after);
+    }
+  });
 });
 
 test('a database that really is full refuses an import, and takes it once there is room', async () => {
-  const core = await testCore(copyOf(installed));
+  const core = await testCore(copyOfApp(installed));
   const other = await testCore();
   for (let i = 0; i < 10; i++) await putFullTrench(other);
   const file = await exportZip(other);
@@ -123,7 +99,7 @@ test('a database that really is full refuses an import, and takes it once there 
 });
 
 test('an edit that fills the database halfway through is taken back whole', async () => {
-  const core = await testCore(copyOf(installed));
+  const core = await testCore(copyOfApp(installed));
   const save = () =>
     editTrench(core, trenchId, {
       apply: (records) => ({

@@ -6,6 +6,7 @@ import { putFullTrench } from '~testing/putFullTrench';
 import { testCore } from '~testing/testCore';
 import { readTrench } from './readTrench';
 import { deleteRecord } from './records';
+import { announceFiles } from './releaseFiles';
 import { sweep } from './sweep';
 import { undo } from './undo';
 
@@ -19,15 +20,30 @@ async function restartedWith(leftOver = () => []) {
   return { core: await testCore(earlier.folder), id, photo, stored };
 }
 
-test('removes orphans, their copies and old exports, and keeps what records hold', async () => {
+test('removes old exports and needless copies, and offers the files that no record names', async () => {
+  const strays = ['photos/stray.jpg', 'attachments/stray.pdf'];
   const { core, photo, stored } = await restartedWith(({ filePath }) => [
-    ...['photos/orphan.jpg', 'attachments/orphan.pdf', 'outbox/a.pdf', 'outbox/backup/a.zip'],
-    ...[filePath, 'photos/orphan.jpg'].map((path) => copyPath(path, 'thumbnail')),
+    ...[...strays, 'outbox/a.pdf', 'outbox/backup/a.zip'],
+    ...[filePath, 'photos/gone.jpg'].map((path) => copyPath(path, 'thumbnail')),
   ]);
   await sweep(core);
-  expect(await everythingIn(core)).toEqual(stored);
+  expect(Object.keys((await everythingIn(core)).files).sort()).toEqual(
+    [...Object.keys(stored.files), ...strays].sort(),
+  );
+  expect(core.state.getState().strayPaths).toEqual(strays);
   expect(await core.files.list('outbox')).toEqual([]);
   expect(await core.files.list('cache')).toEqual([copyPath(photo.filePath, 'thumbnail')]);
+});
+
+test('removes the file of a deleted record, and one whose record never came', async () => {
+  const { core, id, photo } = await restartedWith();
+  await deleteRecord(core, id, 'photos', photo.id);
+  await announceFiles(core, ['photos/unborn.jpg']);
+  await writeFile(core.files, 'photos/unborn.jpg', bytes);
+  const restarted = await testCore(core.folder);
+  await sweep(restarted);
+  expect(await restarted.files.list('photos')).toEqual([]);
+  expect(restarted.state.getState().strayPaths).toEqual([]);
 });
 
 test('keeps a deleted photo that Undo can bring back', async () => {
