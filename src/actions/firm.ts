@@ -38,7 +38,7 @@ export async function saveLogo(core: Core, picked: PickedFile): Promise<void> {
 }
 
 /** A line that Settings marks as too long is left out. */
-function firmIn(state: CoreState): Firm {
+export function firmIn(state: CoreState): Firm {
   const lines = Object.entries(preferenceIn(state, firmPreference))
     .map(([name, text = '']) => [name, text.trim()] as const)
     .filter(([, text]) => text && text.length <= limits.labelChars);
