@@ -1,12 +1,12 @@
-import { bboxClip } from '@turf/bbox-clip';
-import type { BBox, Feature, MultiLineString, Position as Coordinate } from 'geojson';
+import type { Feature, Position as Coordinate } from 'geojson';
+import { clipPolygon, clipPolyline, type BoundingBox, type Point as Pair } from 'lineclip';
 import type { Position } from '@/trench/schema';
 import type { AreaLayer, Basemap, LineLayer } from './Basemap';
 
 /** Fills reach a little past their tile, so that no hairline shows between two tiles. */
 export interface Cuts {
-  line: BBox;
-  fill: BBox;
+  line: BoundingBox;
+  fill: BoundingBox;
 }
 
 /** The tile layers that hold polygons. The sea comes in cells, so its shore is a layer of lines. */
@@ -20,17 +20,15 @@ const polygonLayers: Record<string, { fill: AreaLayer; edge?: LineLayer }> = {
 const toPath = (coordinates: Coordinate[]): Position[] =>
   coordinates.map((coordinate) => ({ lon: coordinate[0]!, lat: coordinate[1]! }));
 
-function addLines(map: Basemap, layer: LineLayer, lines: Coordinate[][], box: BBox): void {
-  const whole: MultiLineString = { type: 'MultiLineString', coordinates: lines };
-  const { type, coordinates } = bboxClip(whole, box).geometry;
-  const parts = (type === 'LineString' ? [coordinates] : coordinates) as Coordinate[][];
-  for (const part of parts) map.lines[layer].push(toPath(part));
+function addLines(map: Basemap, layer: LineLayer, lines: Coordinate[][], box: BoundingBox): void {
+  for (const line of lines) map.lines[layer].push(...clipPolyline(line as Pair[], box).map(toPath));
 }
 
 function addPolygon(map: Basemap, layer: string, rings: Coordinate[][], cuts: Cuts): void {
   const { fill, edge } = polygonLayers[layer]!;
-  const cut = bboxClip({ type: 'Polygon', coordinates: rings }, cuts.fill).geometry.coordinates;
-  if (cut.length > 0) map.areas[fill].push((cut as Coordinate[][]).map(toPath));
+  const cut = rings.map((ring) => clipPolygon(ring as Pair[], cuts.fill));
+  const kept = cut.filter((ring) => ring.length > 2);
+  if (kept.length > 0) map.areas[fill].push(kept.map((ring) => toPath([...ring, ring[0]!])));
   if (edge) addLines(map, edge, rings, cuts.line);
 }
 

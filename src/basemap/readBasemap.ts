@@ -1,5 +1,5 @@
 import type { VectorTile } from '@mapbox/vector-tile';
-import type { BBox } from 'geojson';
+import type { BoundingBox } from 'lineclip';
 import type { Bounds } from '@/trench/geometry';
 import type { Progress } from '@/trench/Progress';
 import { addFeature } from './addFeature';
@@ -13,7 +13,7 @@ const FEATURES_A_STEP = 100;
 const FILL_OVERLAP_TILES = 1 / 500;
 
 /** The part of `bounds` that lies in the tile, once that has grown by `overlap` of its width. */
-function cutOf(bounds: Bounds, tile: Tile, overlap: number): BBox {
+function cutOf(bounds: Bounds, tile: Tile, overlap: number): BoundingBox {
   const { west, south, east, north } = boundsOfTile(tile);
   const [lon, lat] = [(east - west) * overlap, (north - south) * overlap];
   return [

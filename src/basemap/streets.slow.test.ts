@@ -7,7 +7,9 @@ import { boxAround, farthestM, fills, noProgress, spotsOn } from '~testing/mapCh
 import { nodeAssets } from '~testing/nodeAssets';
 import { nearQuay, quay, smallExtract, smallWays } from '~testing/smallExtract';
 import { scratchFolder } from '~testing/testCore';
+import { nearest } from '@/trench/geometry';
 import { buildStreets } from '../../tools/basemap/buildStreets';
+import { buildingAt } from './buildingAt';
 import { readStreets } from './readBasemap';
 
 /** The first build on a machine installs GDAL. */
@@ -66,6 +68,14 @@ describe('a small extract, fetched from a URL', () => {
     expect(fills(map.areas.water, nearQuay(-60, -30))).toBe(true);
     expect(fills(map.areas.water, nearQuay(-10, -60))).toBe(false);
     expect(fills(map.areas.water, nearQuay(60, -15))).toBe(false);
+  });
+
+  test('gives the four corners of a house that four tiles share, and none beside it', async () => {
+    const corners = await buildingAt(nodeAssets({ streets }), nearQuay(-20, 10));
+    const trueCorners = sourceOf('house')[0].slice(1);
+    expect(corners).toHaveLength(4);
+    for (const corner of trueCorners) expect(nearest(corners, corner).distanceM).toBeLessThan(0.5);
+    expect(await buildingAt(nodeAssets({ streets }), nearQuay(-40, 10))).toBeUndefined();
   });
 
   test('leaves out a road in a tunnel', () => {

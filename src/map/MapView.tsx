@@ -1,5 +1,4 @@
 import {
-  memo,
   useEffect,
   useEffectEvent,
   useImperativeHandle,
@@ -12,25 +11,21 @@ import { useStore } from 'zustand';
 import { landColour } from '@/basemap/basemapStyle';
 import { assets } from '@/device/assets';
 import type { Position } from '@/trench/schema';
-import type { Size } from './camera';
-import { cameraControl, type CameraControl } from './cameraControl';
-import { squareM } from './gridSheet';
+import { cameraControl, type CameraControl, type Viewport } from './cameraControl';
+import { squareM } from './gridLinework';
 import { Crosshair, ScaleAndCredit } from './MapFurniture';
-import type { Camera, MapHandle, MapViewProps } from './MapViewProps';
-import { pointAt } from './pointAt';
+import type { MapCamera, MapHandle, MapViewProps } from './MapViewProps';
+import { pointAt } from './markers';
 import { Surface } from './Surface';
-import { useScene } from './useScene';
-import { useSteady } from './useSteady';
-
-const SameSurface = memo(Surface);
+import { useMapContent } from './useMapContent';
 
 const buildingAt: MapHandle['buildingAt'] = async (position) =>
-  (await import('./bundledSheet')).buildingAt(assets, position);
+  (await import('./bundledLinework')).buildingAt(assets, position);
 
 export function MapView({ ref, ...props }: MapViewProps): ReactElement {
   const [control] = useState(() => cameraControl(props.start));
-  const { camera, size } = useStore(control.viewport);
-  const tellCamera = useEffectEvent((moved: Camera) => props.onCamera?.(moved));
+  const { camera, size, extent } = useStore(control.viewport);
+  const tellCamera = useEffectEvent((moved: MapCamera) => props.onCamera?.(moved));
 
   useImperativeHandle(ref, () => ({ ...control.handle, buildingAt }), [control]);
   useLayoutEffect(() => control.setInsets(props.insetsDp), [control, props.insetsDp]);
@@ -45,7 +40,9 @@ export function MapView({ ref, ...props }: MapViewProps): ReactElement {
         control.resize({ width: layout.width, height: layout.height })
       }
     >
-      {size && <LaidOutMap {...props} control={control} camera={camera} size={size} />}
+      {size && extent && (
+        <LaidOutMap {...props} control={control} viewport={{ camera, size, extent }} />
+      )}
       {props.crosshair && <Crosshair />}
     </View>
   );
@@ -53,28 +50,27 @@ export function MapView({ ref, ...props }: MapViewProps): ReactElement {
 
 interface LaidOutProps extends MapViewProps {
   control: CameraControl;
-  camera: Camera;
-  size: Size;
+  viewport: Required<Viewport>;
 }
 
 function LaidOutMap(props: LaidOutProps): ReactElement {
-  const { control, camera, size, language } = props;
-  const { extent, credit, ...scene } = useScene(props, camera, size);
-  const onTap = useSteady((tap: Position) =>
-    props.onTap?.(tap, pointAt(props.points, tap, camera.metresPerDp)),
-  );
-  const onDrag = useSteady((pointId: string, to: Position) => props.onDrag?.(pointId, to));
+  const { control, viewport, language } = props;
+  const { camera, size, extent } = viewport;
+  const { credit, ...content } = useMapContent(props, viewport);
   return (
     <>
-      <SameSurface
-        {...scene}
+      <Surface
+        {...content}
         camera={camera}
         size={size}
         language={language}
+        phone={props.phone}
         onReady={control.attach}
         onMove={control.follow}
-        onTap={onTap}
-        onDrag={onDrag}
+        onTap={(tap: Position) =>
+          props.onTap?.(tap, pointAt(props.points, content.markers, tap, camera))
+        }
+        onDrag={(pointId, to) => props.onDrag?.(pointId, to)}
       />
       <ScaleAndCredit
         lengthM={squareM(extent)}

@@ -42,8 +42,22 @@ export interface MapPoint {
   selected?: boolean;
   /** The radius of a faint circle round the point. */
   accuracyM?: number;
-  /** A finger drags after a long press, a mouse at once. */
+  /** Never left out or unnamed in a crowd. */
+  keepsName?: boolean;
+  /** A filled dot, for a point that readings have fixed. */
+  fixed?: boolean;
+  /** A short stroke through the point, as long at every scale. */
+  bar?: { headingDeg: number; colour: string };
+  /** A phone drags after a long press, a browser at once. */
   draggable?: boolean;
+}
+
+/** Small text, centred on its position. It takes no tap, and gives way to names. */
+export interface MapLabel {
+  id: string;
+  position: Position;
+  text: string;
+  colour?: string;
 }
 
 /**
@@ -54,6 +68,7 @@ export interface MapShapes {
   areas: readonly MapArea[];
   lines: readonly MapLine[];
   points: readonly MapPoint[];
+  labels?: readonly MapLabel[];
 }
 
 /** A stored picture that lies on the ground, over the background and under the trench. */
@@ -79,7 +94,7 @@ export type MapLayer = 'streets' | 'satellite' | 'topo' | 'plain';
 
 export interface MapHandle {
   /** What is under the crosshair now, also in the middle of a glide. */
-  readCamera(): Promise<Camera>;
+  readCamera(): Promise<MapCamera>;
   fit(positions: readonly Position[]): void;
   /** Keeps the scale unless one is given. */
   centreOn(centre: Position, metresPerDp?: number): void;
@@ -94,7 +109,7 @@ export interface MapHandle {
 export interface MapViewProps extends MapShapes {
   ref?: Ref<MapHandle>;
   /** Read once: a camera, or positions to fit. With no positions the map shows Norway. */
-  start: Camera | readonly Position[];
+  start: MapCamera | readonly Position[];
   layer: MapLayer;
   language: Language;
   phone?: PhonePosition;
@@ -103,10 +118,10 @@ export interface MapViewProps extends MapShapes {
   insetsDp?: Partial<Insets>;
   /** Drawn at the middle of the view, which is always the camera's centre. */
   crosshair?: boolean;
-  /** `pointId` is the nearest point within a thumb's reach, if there is one. */
+  /** `pointId` is the point whose name was hit, or the nearest within a thumb's reach, if there is one. */
   onTap?(position: Position, pointId: string | undefined): void;
   /** The marker goes back to its point until the point itself is given a new position. */
   onDrag?(pointId: string, to: Position): void;
   /** Called at the start, a few times a second while the map moves, and when it comes to rest. */
-  onCamera?(camera: Camera): void;
+  onCamera?(camera: MapCamera): void;
 }

@@ -1,86 +1,104 @@
+import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colour, font } from '@/ui/tokens';
-import type { Marker } from './markersIn';
+import type { MapLabel } from './MapViewProps';
+import { FLAG, LABEL, TEXT_PADDING_DP, textWidthDp, type Marker } from './markers';
 
-interface Props {
-  point: Marker;
-}
+/** Every point's marker is this wide and high, with the point in its middle. */
+export const MARKER_DP = 36;
 
-/** Its middle is the point. */
-export function PointGlyph({ point: { symbol, selected } }: Props): ReactElement {
-  const pen = { stroke: colour.ink, strokeWidth: 1.6 };
+/** All of a marker that shows. Its position is left out, so that a move draws nothing anew. */
+export const lookOf = ({ name, showsName, symbol, selected, fixed }: Marker): unknown[] => [
+  name,
+  showsName,
+  symbol,
+  selected,
+  fixed,
+];
+
+/** The name is a flag that hangs outside the marker's own box, above and to the right. */
+export const PointMarker = memo(
+  function PointMarker({ point }: { point: Marker }): ReactElement {
+    const { name, symbol, selected } = point;
+    const pen = { stroke: colour.ink, strokeWidth: 1.6 };
+    return (
+      <View
+        testID={`map-point-${name}`}
+        aria-hidden
+        style={[styles.marker, selected && styles.halo]}
+      >
+        {point.showsName && (
+          <View style={[styles.pole, selected && styles.tallPole]}>
+            <Text
+              allowFontScaling={false}
+              numberOfLines={1}
+              style={[styles.name, selected && styles.selected, { width: textWidthDp(name, FLAG) }]}
+            >
+              {name}
+            </Text>
+          </View>
+        )}
+        {symbol ? (
+          <Svg width={24} height={24} viewBox="-12 -12 24 24" style={styles.symbol}>
+            <Path d={symbol.outline} fill={colour.paper} {...pen} />
+            <Path d={symbol.mark} fill={colour.ink} {...pen} />
+          </Svg>
+        ) : (
+          <View style={[styles.dot, point.fixed && styles.fixed]} />
+        )}
+      </View>
+    );
+  },
+  (before, now) => isEqual(lookOf(before.point), lookOf(now.point)),
+);
+
+export function LabelMarker({ label }: { label: MapLabel }): ReactElement {
+  const { text, colour: color = colour.pencil } = label;
   return (
-    <View style={[styles.glyph, selected && styles.halo]}>
-      {symbol ? (
-        <Svg width={24} height={24} viewBox="-12 -12 24 24">
-          <Path d={symbol.outline} fill={colour.paper} {...pen} />
-          <Path d={symbol.mark} fill={colour.ink} {...pen} />
-        </Svg>
-      ) : (
-        <View style={styles.dot} />
-      )}
-    </View>
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[styles.label, { color, width: textWidthDp(text, LABEL) }]}
+    >
+      {text}
+    </Text>
   );
 }
 
-/** A flag, whose pole stands on the point. */
-export function PointName({ point: { name, selected } }: Props): ReactElement {
-  return (
-    <View style={[styles.pole, selected && styles.tallPole]}>
-      <Text allowFontScaling={false} style={[styles.name, selected && styles.selectedName]}>
-        {name}
-      </Text>
-    </View>
-  );
-}
-
-/** As large as the glyph. The name hangs outside, where it takes no taps. */
-export function PointMarker({ point }: Props): ReactElement {
-  return (
-    // Flattened away, it would leave a native marker with no size.
-    <View testID={`map-point-${point.name}`} aria-hidden collapsable={false} style={styles.marker}>
-      {point.showsName && (
-        <View style={styles.nameRoom}>
-          <PointName point={point} />
-        </View>
-      )}
-      <PointGlyph point={point} />
-    </View>
-  );
-}
-
-export const PhoneMarker = memo(function PhoneMarker(): ReactElement {
-  return <View testID="map-phone" collapsable={false} style={styles.phone} />;
-});
+export const PhoneMarker = (): ReactElement => <View testID="map-phone" style={styles.phone} />;
 
 const disc = (sizeDp: number, borderWidth: number, borderColor: string) =>
   ({ width: sizeDp, height: sizeDp, borderRadius: sizeDp / 2, borderWidth, borderColor }) as const;
 
+const lettering = ({ fontSize, heightDp }: typeof LABEL) => ({
+  fontFamily: font.mono,
+  fontSize,
+  lineHeight: heightDp,
+  paddingHorizontal: TEXT_PADDING_DP,
+  backgroundColor: `${colour.paper}D0`,
+});
+
 const styles = StyleSheet.create({
-  marker: { alignSelf: 'flex-start' },
-  glyph: { alignItems: 'center', justifyContent: 'center' },
+  marker: { width: MARKER_DP, height: MARKER_DP, alignItems: 'center', justifyContent: 'center' },
+  halo: { ...disc(MARKER_DP, 2, colour.ink), backgroundColor: colour.marker },
+  symbol: { position: 'relative' },
   dot: { ...disc(14, 3, colour.ink), backgroundColor: colour.paper },
-  halo: { ...disc(36, 2, colour.ink), backgroundColor: colour.marker },
+  fixed: { backgroundColor: colour.ink, borderColor: colour.paper, borderWidth: 1 },
   phone: { ...disc(18, 3, colour.paper), backgroundColor: '#1A73E8' },
-  nameRoom: {
+  pole: {
     position: 'absolute',
     left: '50%',
     bottom: '50%',
-    width: 200,
-    alignItems: 'flex-start',
+    borderLeftWidth: 1,
+    borderColor: colour.ink,
+    paddingBottom: FLAG.poleDp,
     pointerEvents: 'none',
   },
-  pole: { borderLeftWidth: 1, borderColor: colour.ink, paddingBottom: 14 },
-  tallPole: { paddingBottom: 21 },
-  name: {
-    fontFamily: font.mono,
-    fontSize: 14,
-    lineHeight: 18,
-    paddingHorizontal: 3,
-    color: colour.ink,
-    backgroundColor: colour.paper,
-  },
-  selectedName: { backgroundColor: colour.marker },
+  tallPole: { paddingBottom: FLAG.tallPoleDp },
+  name: { ...lettering(FLAG), color: colour.ink, maxWidth: 300 },
+  selected: { backgroundColor: colour.marker },
+  label: { ...lettering(LABEL), maxWidth: 300 },
 });

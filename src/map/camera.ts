@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import type { Xy } from '@/drawing/shapes';
 import { boundsOf } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
-import type { Camera, Insets } from './MapViewProps';
+import type { MapCamera, Insets, MapUnderlay } from './MapViewProps';
 import { mercatorAt, metresPerDpAt, zoomAt, type Mercator } from './mercator';
 
 export interface Size {
@@ -17,9 +17,9 @@ export const MIN_ZOOM = 2;
 export const MAX_ZOOM = 23;
 
 /** Room for a marker and its name. */
-const MARGIN_DP = 40;
+const MARGIN_DP: Insets = { top: 36, right: 36, bottom: 20, left: 20 };
 /** What is kept clear unless the screen says what its controls cover. */
-const CONTROLS_DP: Insets = { top: 64, right: 16, bottom: 64, left: 16 };
+const CONTROLS_DP: Insets = { top: 68, right: 20, bottom: 84, left: 36 };
 /** A fitted trench is shown no larger than this, so that its surroundings show too. */
 const CLOSEST_FIT_METRES_PER_DP = 0.04;
 const norway: Position[] = [
@@ -27,9 +27,10 @@ const norway: Position[] = [
   { lat: 71, lon: 31 },
 ];
 
-export const zoomOf = ({ centre, metresPerDp }: Camera): number => zoomAt(centre.lat, metresPerDp);
+export const zoomOf = ({ centre, metresPerDp }: MapCamera): number =>
+  zoomAt(centre.lat, metresPerDp);
 
-export function cameraAt({ lat, lon }: Position, zoom: number): Camera {
+export function cameraAt({ lat, lon }: Position, zoom: number): MapCamera {
   // A map dragged round the world counts on past 180°.
   const wrapped = lon - 360 * Math.round(lon / 360);
   const metresPerDp = metresPerDpAt(lat, clamp(zoom, MIN_ZOOM, MAX_ZOOM));
@@ -37,7 +38,7 @@ export function cameraAt({ lat, lon }: Position, zoom: number): Camera {
 }
 
 /** Between positions and dp from the view's top left corner. */
-export function screenOf(camera: Camera, { width, height }: Size): Mercator {
+export function screenOf(camera: MapCamera, { width, height }: Size): Mercator {
   const world = mercatorAt(zoomOf(camera));
   const [x, y] = world.toXy(camera.centre);
   const [left, top] = [x - width / 2, y - height / 2];
@@ -50,15 +51,34 @@ export function screenOf(camera: Camera, { width, height }: Size): Mercator {
   };
 }
 
+/** The matrix that lays a square of this side, centred on the origin, on a picture's corners. */
+export function cornerMatrix(
+  corners: MapUnderlay['corners'],
+  side: number,
+  camera: MapCamera,
+  size: Size,
+): [number, number, number, number, number, number] {
+  const { toXy } = screenOf(camera, size);
+  const [[x, y], right, down] = [toXy(corners[0]), toXy(corners[1]), toXy(corners[3])];
+  return [
+    (right[0] - x) / side,
+    (right[1] - y) / side,
+    (down[0] - x) / side,
+    (down[1] - y) / side,
+    (right[0] + down[0]) / 2,
+    (right[1] + down[1]) / 2,
+  ];
+}
+
 /** The part of the view where a point and its name can be seen. It is never less than a third. */
 function clearPart(size: Size, insets: Partial<Insets> = CONTROLS_DP): Size & { middle: Xy } {
-  const span = (lengthDp: number, fromDp = 0, toDp = 0): [middle: number, length: number] => {
-    const [before, after] = [fromDp + MARGIN_DP, toDp + MARGIN_DP];
+  const span = (lengthDp: number, ...edges: (keyof Insets)[]): [middle: number, length: number] => {
+    const [before = 0, after = 0] = edges.map((edge) => (insets[edge] ?? 0) + MARGIN_DP[edge]);
     const share = Math.min(1, (lengthDp * (2 / 3)) / (before + after));
     return [(lengthDp + (before - after) * share) / 2, lengthDp - (before + after) * share];
   };
-  const [x, width] = span(size.width, insets.left, insets.right);
-  const [y, height] = span(size.height, insets.top, insets.bottom);
+  const [x, width] = span(size.width, 'left', 'right');
+  const [y, height] = span(size.height, 'top', 'bottom');
   return { middle: [x, y], width, height };
 }
 
@@ -68,7 +88,7 @@ export function cameraShowing(
   zoom: number,
   size: Size,
   insets?: Partial<Insets>,
-): Camera {
+): MapCamera {
   const [x, y] = clearPart(size, insets).middle;
   const { toPosition } = screenOf(cameraAt(position, zoom), size);
   const isCentred = 2 * x === size.width && 2 * y === size.height;
@@ -79,7 +99,7 @@ export function cameraFitting(
   positions: readonly Position[],
   size: Size,
   insets?: Partial<Insets>,
-): Camera {
+): MapCamera {
   const { west, south, east, north } = boundsOf(positions) ?? boundsOf(norway)!;
   const world = mercatorAt(0);
   const [left, top] = world.toXy({ lat: north, lon: west });
@@ -94,7 +114,7 @@ export function cameraFitting(
 
 export function isWellInView(
   position: Position,
-  camera: Camera,
+  camera: MapCamera,
   size: Size,
   insets?: Partial<Insets>,
 ): boolean {

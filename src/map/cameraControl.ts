@@ -2,7 +2,8 @@ import isEqual from 'lodash/isEqual';
 import throttle from 'lodash/throttle';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { cameraAt, cameraFitting, cameraShowing, isWellInView, zoomOf, type Size } from './camera';
-import type { Camera, MapHandle, MapViewProps } from './MapViewProps';
+import { extentOf, type Extent } from './extent';
+import type { MapCamera, MapHandle, MapViewProps } from './MapViewProps';
 import type { SurfaceHandle } from './SurfaceProps';
 
 const FOLLOW_EVERY_MS = 150;
@@ -10,8 +11,11 @@ const FOLLOW_EVERY_MS = 150;
 const PHONE: Size = { width: 360, height: 360 };
 
 export interface Viewport {
-  camera: Camera;
+  camera: MapCamera;
+  /** Both absent until the view has been laid out. */
   size?: Size;
+  /** The same object for as long as it covers the same ground. */
+  extent?: Extent;
 }
 
 export interface CameraControl {
@@ -28,26 +32,31 @@ export interface CameraControl {
 
 export function cameraControl(start: MapViewProps['start']): CameraControl {
   let insets: MapViewProps['insetsDp'];
-  const first = (size: Size): Camera =>
+  const first = (size: Size): MapCamera =>
     'centre' in start ? start : cameraFitting(start, size, insets);
   const viewport = createStore<Viewport>(() => ({ camera: first(PHONE) }));
-  const now = (): Required<Viewport> => ({ size: PHONE, ...viewport.getState() });
+  const now = (): Viewport & { size: Size } => ({ size: PHONE, ...viewport.getState() });
   let surface: SurfaceHandle | undefined;
   let jumps = 0;
 
-  function jumpTo(camera: Camera): void {
-    jumps++;
-    viewport.setState({ camera });
-    surface?.jumpTo(camera);
+  function show(camera: MapCamera, size = viewport.getState().size): void {
+    const [before, extent] = [viewport.getState().extent, size && extentOf(camera, size)];
+    viewport.setState({ camera, size, extent: isEqual(before, extent) ? before : extent });
   }
 
-  const readCamera = async (): Promise<Camera> => surface?.read() ?? now().camera;
+  function jumpTo(camera: MapCamera): void {
+    jumps++;
+    show(camera);
+    surface?.jumpTo(camera, now().size);
+  }
+
+  const readCamera = async (): Promise<MapCamera> => surface?.read(now().size) ?? now().camera;
 
   const follow = throttle(async () => {
     const jumpsBefore = jumps;
     // A native map rejects while it is being taken down.
     const camera = await readCamera().catch(() => now().camera);
-    if (jumps === jumpsBefore && !isEqual(camera, now().camera)) viewport.setState({ camera });
+    if (jumps === jumpsBefore && !isEqual(camera, now().camera)) show(camera);
   }, FOLLOW_EVERY_MS);
 
   const centreOn: MapHandle['centreOn'] = (centre, metresPerDp = now().camera.metresPerDp) =>
@@ -72,11 +81,12 @@ export function cameraControl(start: MapViewProps['start']): CameraControl {
       // A screen beneath another has no size in a browser.
       if (size.width === 0 || size.height === 0) return;
       const isUntouched = jumps === 0 && !viewport.getState().size;
-      viewport.setState(isUntouched ? { size, camera: first(size) } : { size });
+      show(isUntouched ? first(size) : now().camera, size);
     },
     attach(ready) {
       surface = ready;
-      jumpTo(now().camera);
+      jumps++;
+      surface.jumpTo(now().camera, now().size);
     },
     detach() {
       surface = undefined;

@@ -6,7 +6,7 @@ import type { MapLayer } from './MapViewProps';
 export interface TileService {
   credit: string;
   /** A small file that tells whether the service answers, and nothing of where the user is. */
-  probeUrl?: string;
+  probeUrl: string;
 }
 
 export const openFreeMap = {
@@ -25,7 +25,11 @@ export const kartverket = {
 };
 
 /** MapKit prints its own credit on the map. */
-export const apple: TileService = { credit: 'Apple' };
+export const apple: TileService = {
+  credit: 'Apple',
+  // The page that iOS itself asks for, to see whether a network leads anywhere.
+  probeUrl: 'https://captive.apple.com/hotspot-detect.html',
+};
 
 export const tileServices: Partial<Record<MapLayer, TileService>> =
   Platform.OS === 'ios'

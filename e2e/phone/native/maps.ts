@@ -1,5 +1,5 @@
 import { cameraAt, screenOf, zoomOf } from '@/map/camera';
-import type { Camera } from '@/map/MapViewProps';
+import type { MapCamera as Camera } from '@/map/MapViewProps';
 import type { Xy } from '../../Driver';
 import type { AppProcess } from '../AppProcess';
 

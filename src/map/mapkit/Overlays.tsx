@@ -1,13 +1,13 @@
 import uniqueId from 'lodash/uniqueId';
 import { memo, type ReactElement } from 'react';
 import { Polygon, Polyline } from 'react-native-maps';
-import type { Sheet, Sheets } from '../Sheet';
+import type { Linework, Lineworks } from '../Linework';
 import { latLngOf } from './coordinates';
 
-const SheetView = memo(function SheetView({ sheet }: { sheet: Sheet }): ReactElement {
+const Shapes = memo(function Shapes({ linework }: { linework: Linework }): ReactElement {
   return (
     <>
-      {sheet.fills.map(({ rings, colour }, index) => {
+      {linework.fills.map(({ rings, colour }, index) => {
         const [outer = [], ...holes] = rings.map((ring) => ring.map(latLngOf));
         return (
           <Polygon
@@ -19,7 +19,7 @@ const SheetView = memo(function SheetView({ sheet }: { sheet: Sheet }): ReactEle
           />
         );
       })}
-      {sheet.strokes.map(({ path, colour, widthDp, dashDp }, index) => (
+      {linework.strokes.map(({ path, colour, widthDp, dashDp }, index) => (
         <Polyline
           key={`stroke ${index}`}
           coordinates={path.map(latLngOf)}
@@ -33,24 +33,24 @@ const SheetView = memo(function SheetView({ sheet }: { sheet: Sheet }): ReactEle
   );
 });
 
-const versions = new WeakMap<Sheet, string>();
+const versions = new WeakMap<Linework, string>();
 
-function versionOf(sheet: Sheet): string {
-  if (!versions.has(sheet)) versions.set(sheet, uniqueId());
-  return versions.get(sheet)!;
+function versionOf(linework: Linework): string {
+  if (!versions.has(linework)) versions.set(linework, uniqueId());
+  return versions.get(linework)!;
 }
 
 /**
- * MapKit has no z-index: an overlay that is added or changed goes on top. So a sheet is made anew
+ * MapKit has no z-index: an overlay that is added or changed goes on top. So a linework is made anew
  * when it changes or one beneath it does, and the phone's, which changes all the time, is last.
  */
-export function Overlays({ sheets }: { sheets: Sheets }): ReactElement[] {
-  const stack = [sheets.bundled, sheets.grid, sheets.trench, sheets.phone];
-  return stack.map((sheet, index) => {
+export function Overlays({ bundled, grid, trench, phone }: Lineworks): ReactElement[] {
+  const stack = [bundled, grid, trench, phone];
+  return stack.map((linework, index) => {
     const key = stack
       .slice(0, index + 1)
       .map(versionOf)
       .join();
-    return <SheetView key={key} sheet={sheet} />;
+    return <Shapes key={key} linework={linework} />;
   });
 }

@@ -1,68 +1,64 @@
 import { ViewAnnotation, type ViewAnnotationProps } from '@maplibre/maplibre-react-native';
-import isEqual from 'lodash/isEqual';
-import { memo, useState, type ReactElement } from 'react';
-import type { Position } from '@/trench/schema';
-import type { Marker } from '../markersIn';
-import { PhoneMarker, PointGlyph, PointName } from '../PointMarker';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { FLAG, textWidthDp, type Marker } from '../markers';
+import { LabelMarker, lookOf, MARKER_DP, PhoneMarker, PointMarker } from '../PointMarker';
 import type { SurfaceProps } from '../SurfaceProps';
 import { lngLatOf, positionOf } from './baseStyle';
 
-type OnTap = SurfaceProps['onTap'];
+const HALF_DP = MARKER_DP / 2;
+const offset: ViewAnnotationProps['offset'] = [-HALF_DP, HALF_DP];
 
-/** An annotation takes the tap from the map, and does not say where on it the finger was. */
-const placedAt = (
-  position: Position,
-  onTap: OnTap,
-): Pick<ViewAnnotationProps, 'lngLat' | 'onPress'> => ({
-  lngLat: lngLatOf(position),
-  onPress(event) {
-    event.stopPropagation();
-    onTap(position);
-  },
-});
-
-interface PointProps extends Pick<SurfaceProps, 'onTap' | 'onDrag'> {
-  point: Marker;
+/** The picture ends at its view's edges, so the view makes room for the flag. */
+function roomFor({ name, showsName }: Marker) {
+  return {
+    width: Math.max(MARKER_DP, showsName ? HALF_DP + 1 + textWidthDp(name, FLAG) : 0),
+    paddingTop: FLAG.tallPoleDp + FLAG.heightDp - HALF_DP,
+  };
 }
 
-const PointView = memo(function PointView({ point, onTap, onDrag }: PointProps): ReactElement {
-  const [drags, setDrags] = useState(0);
-  // The picture is taken once, and a dragged one stays where it was dropped, so a change is a new one.
-  const look = JSON.stringify([point.name, point.symbol, point.selected, point.draggable, drags]);
-  const place = placedAt(point.position, onTap);
-  return (
-    <>
-      {point.showsName && (
-        <ViewAnnotation key={`name ${look}`} anchor="bottom-left" {...place}>
-          <PointName point={point} />
-        </ViewAnnotation>
-      )}
-      <ViewAnnotation
-        key={look}
-        {...place}
-        draggable={point.draggable}
-        onDragEnd={({ nativeEvent }) => {
-          setDrags(drags + 1);
-          onDrag(point.id, positionOf(nativeEvent.lngLat));
-        }}
-      >
-        <PointGlyph point={point} />
-      </ViewAnnotation>
-    </>
-  );
-}, isEqual);
+interface Props extends Pick<SurfaceProps, 'phone' | 'labels' | 'markers' | 'onDrag'> {
+  /** The library drags at the first move, so only a point that has been held is draggable. */
+  heldId: string | undefined;
+}
 
-/** Pictures within the map. The library's `Marker` cannot be dragged, and costs a hardware layer. */
-export function Annotations({ phone, markers, onTap, onDrag }: SurfaceProps): ReactElement {
+/**
+ * Pictures within the map: the library's `Marker` cannot be dragged, and costs a hardware layer.
+ * A picture is taken once, and a dragged one stays where it was dropped, so a change is a new one.
+ */
+export function Annotations({ phone, labels, markers, heldId, onDrag }: Props): ReactElement {
+  const [drags, setDrags] = useState(0);
   return (
     <>
+      {labels.map((label) => (
+        <ViewAnnotation
+          key={`${label.id} ${label.text} ${label.colour}`}
+          lngLat={lngLatOf(label.position)}
+        >
+          <LabelMarker label={label} />
+        </ViewAnnotation>
+      ))}
       {phone && (
-        <ViewAnnotation {...placedAt(phone, onTap)}>
+        <ViewAnnotation lngLat={lngLatOf(phone)}>
           <PhoneMarker />
         </ViewAnnotation>
       )}
       {markers.map((point) => (
-        <PointView key={point.id} point={point} onTap={onTap} onDrag={onDrag} />
+        <ViewAnnotation
+          key={JSON.stringify([point.id, lookOf(point), point.draggable && drags])}
+          lngLat={lngLatOf(point.position)}
+          anchor="bottom-left"
+          offset={offset}
+          draggable={point.id === heldId}
+          onDragEnd={({ nativeEvent }) => {
+            setDrags(drags + 1);
+            onDrag(point.id, positionOf(nativeEvent.lngLat));
+          }}
+        >
+          <View style={roomFor(point)}>
+            <PointMarker point={point} />
+          </View>
+        </ViewAnnotation>
       ))}
     </>
   );

@@ -2,23 +2,12 @@ import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 import { landColour } from '@/basemap/basemapStyle';
 import type { Position } from '@/trench/schema';
 import { zoomOf } from '../camera';
-import type { Camera } from '../MapViewProps';
-import { sheetNames } from '../Sheet';
+import type { MapCamera } from '../MapViewProps';
 import { openFreeMap } from '../tileServices';
 
-const slots = [sheetNames[0], 'tiles', ...sheetNames.slice(1)] as const;
-
-/** A source and the layers that draw it. A part with other layers has another id. */
-export interface Part {
-  id: string;
-  /** Its layers go just beneath the base style's layer of this name. */
-  slot: (typeof slots)[number];
-  source:
-    | { type: 'geojson'; data: GeoJSON.FeatureCollection; maxzoom: number }
-    | { type: 'vector'; url: string }
-    | { type: 'raster'; tiles: string[]; tileSize: number; maxzoom: number };
-  layers: LayerSpecification[];
-}
+/** Bottom first. A part's layers go just beneath the base style's layer of its slot. */
+const slots = ['bundled', 'tiles', 'underlay', 'grid', 'phone', 'trench'] as const;
+export type Slot = (typeof slots)[number];
 
 /** MapLibre draws nothing and hears no tap until its style has loaded, so this needs no network. */
 export const baseStyle: StyleSpecification = {
@@ -38,7 +27,7 @@ export const baseStyle: StyleSpecification = {
 export const lngLatOf = ({ lat, lon }: Position): [number, number] => [lon, lat];
 export const positionOf = ([lon, lat]: readonly [number, number]): Position => ({ lat, lon });
 
-export const stopAt = (camera: Camera): { center: [number, number]; zoom: number } => ({
+export const stopAt = (camera: MapCamera): { center: [number, number]; zoom: number } => ({
   center: lngLatOf(camera.centre),
   zoom: zoomOf(camera),
 });

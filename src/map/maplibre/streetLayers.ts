@@ -46,6 +46,8 @@ export function streetLayers(source: string): LayerSpecification[] {
     ...from(layer),
     type: 'symbol',
     ...(layer === 'housenumber' && { minzoom: 17 }),
+    // Closer in, MapLibre Native runs out of memory placing names along their lines.
+    ...(placement === 'line' && { maxzoom: 20 }),
     layout: {
       'symbol-placement': placement,
       'text-field': ['get', field],

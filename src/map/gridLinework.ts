@@ -4,7 +4,7 @@ import type { Position } from '@/trench/schema';
 import { roundLengthM } from './camera';
 import type { Extent } from './extent';
 import { metresPerDpAt } from './mercator';
-import { emptySheet, type Sheet, type Stroke } from './Sheet';
+import { noLinework, type Linework, type Stroke } from './Linework';
 
 const LEAST_SQUARE_DP = 48;
 /** Past this the earth's curve would make the squares untrue. */
@@ -16,10 +16,10 @@ export function squareM(extent: Extent): number {
   return roundLengthM(metresPerDpAt(centreOf(extent).lat, extent.zoom), LEAST_SQUARE_DP);
 }
 
-export function gridSheet(extent: Extent): Sheet {
+export function gridLinework(extent: Extent): Linework {
   const { west, south, east, north } = extent;
   const stepM = squareM(extent);
-  if (stepM > MAX_SQUARE_M) return emptySheet;
+  if (stepM > MAX_SQUARE_M) return noLinework;
   // The grid hangs on a fixed spot nearby, so that it stays put on the ground.
   const { lat, lon } = centreOf(extent);
   const plane = planeAt({ lat: Math.round(lat * 10) / 10, lon: Math.round(lon * 10) / 10 });

@@ -1,13 +1,18 @@
+import range from 'lodash/range';
 import { offsetLine } from '@/drawing/offsetLine';
+import { destination } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
 import type { Extent } from './extent';
-import type { MapArea, MapLine } from './MapViewProps';
-import { mercatorAt } from './mercator';
-import type { Sheet, Stroke } from './Sheet';
+import type { MapLine, MapPoint, MapShapes, PhonePosition } from './MapViewProps';
+import { mercatorAt, metresPerDpAt } from './mercator';
+import { noLinework, type Linework, type Stroke } from './Linework';
 
 const AREA_EDGE_DP = 2;
 /** A bend smaller than this is lost in the width of the line. */
 const FINEST_DP = 2;
+const BAR_DP = 44;
+/** A smaller circle would only blur its point. */
+const LEAST_CIRCLE_DP = 12;
 
 /** The unbroken runs of a path that touch the extent, less the points too close to tell apart. */
 function runsIn(path: readonly Position[], extent: Extent): Position[][] {
@@ -47,11 +52,33 @@ function strokesOf({ path, offsetDp, colour, widthDp, dashDp }: MapLine, extent:
     .map((run) => ({ path: run, colour, widthDp, dashDp }));
 }
 
-export function trenchSheet(
-  areas: readonly MapArea[],
-  lines: readonly MapLine[],
-  extent: Extent,
-): Sheet {
+const circle = (centre: Position, radiusM: number): Position[] =>
+  range(0, 361, 7.5).map((headingDeg) => destination(centre, radiusM, headingDeg));
+
+/** The circle that the phone says it is within. */
+export function phoneLinework(phone: PhonePosition | undefined): Linework {
+  if (!phone?.accuracyM) return noLinework;
+  const path = circle(phone, phone.accuracyM);
+  return {
+    fills: [{ rings: [path], colour: '#1A73E812' }],
+    strokes: [{ path, colour: '#1A73E866', widthDp: 1 }],
+  };
+}
+
+function circleOf({ position, accuracyM = 0 }: MapPoint, zoom: number): Stroke[] {
+  if (accuracyM < LEAST_CIRCLE_DP * metresPerDpAt(position.lat, zoom)) return [];
+  return [{ path: circle(position, accuracyM), colour: '#3E486266', widthDp: 1 }];
+}
+
+function barOf({ position, bar }: MapPoint, zoom: number): Stroke[] {
+  if (!bar) return [];
+  const halfM = (BAR_DP / 2) * metresPerDpAt(position.lat, zoom);
+  const path = [0, 180].map((turnDeg) => destination(position, halfM, bar.headingDeg + turnDeg));
+  return [{ path, colour: bar.colour, widthDp: 3 }];
+}
+
+/** `points` are those that have a marker. */
+export function trenchLinework({ areas, lines, points }: MapShapes, extent: Extent): Linework {
   const edges = areas.map(({ id, corners, colour }): MapLine => {
     return { id, colour, widthDp: AREA_EDGE_DP, path: [...corners, ...corners.slice(0, 1)] };
   });
@@ -59,12 +86,16 @@ export function trenchSheet(
     fills: areas.flatMap(({ corners, fill }) =>
       fill && corners.length > 2 ? [{ rings: [corners], colour: fill }] : [],
     ),
-    strokes: [...edges, ...lines].flatMap((line) => strokesOf(line, extent)),
+    strokes: [
+      ...points.flatMap((point) => circleOf(point, extent.zoom)),
+      ...[...edges, ...lines].flatMap((line) => strokesOf(line, extent)),
+      ...points.flatMap((point) => barOf(point, extent.zoom)),
+    ],
   };
 }
 
 /** Dark lines are lost on a photograph without them. */
-export function withWhiteEdges({ fills, strokes }: Sheet): Sheet {
+export function withWhiteEdges({ fills, strokes }: Linework): Linework {
   const edges = strokes.map(({ path, widthDp }) => ({
     path,
     colour: '#FFFFFF',

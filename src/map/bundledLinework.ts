@@ -13,7 +13,7 @@ import type { Progress } from '@/trench/Progress';
 import border from '../../assets/basemap/border.json';
 import type { Extent } from './extent';
 import { metresPerDpAt } from './mercator';
-import { emptySheet, type Sheet } from './Sheet';
+import { noLinework, type Linework } from './Linework';
 
 export { buildingAt } from '@/basemap/buildingAt';
 
@@ -37,7 +37,7 @@ const leastNeededFirst: BasemapLayer[] = [
   'water',
 ];
 
-function sheetOf({ areas, lines }: Basemap, maxShapes: number): Sheet {
+function lineworkOf({ areas, lines }: Basemap, maxShapes: number): Linework {
   const shapes = { ...areas, ...lines };
   const kept = [...leastNeededFirst];
   while (kept.reduce((sum, layer) => sum + shapes[layer].length, 0) > maxShapes) kept.shift();
@@ -50,11 +50,11 @@ function sheetOf({ areas, lines }: Basemap, maxShapes: number): Sheet {
     const pen = { colour, widthDp: width * BOLDER, dashDp: dash?.map((each) => each * BOLDER) };
     return lines[layer].map((path) => ({ path, ...pen }));
   });
-  return fills.length + strokes.length > 0 ? { fills, strokes } : emptySheet;
+  return fills.length + strokes.length > 0 ? { fills, strokes } : noLinework;
 }
 
 /** For a view too wide for the overview. */
-function borderSheet(): Sheet {
+function borderLinework(): Linework {
   const rings = border.map((ring) => ring.map(([lon, lat]) => ({ lat: lat!, lon: lon! })));
   return {
     fills: rings.map((ring) => ({ rings: [ring], colour: areaColours.builtUp })),
@@ -63,18 +63,18 @@ function borderSheet(): Sheet {
 }
 
 /** The report's map of Norway. Past `maxShapes`, whole layers are left out. */
-export async function bundledSheet(
+export async function bundledLinework(
   files: BasemapFiles,
   extent: Extent,
   maxShapes: number,
   progress: Progress,
-): Promise<Sheet> {
+): Promise<Linework> {
   const metresPerDp = metresPerDpAt(centreOf(extent).lat, extent.zoom);
   if (metresPerDp >= OVERVIEW_FROM_METRES_PER_DP) {
     const overview = await readOverview(files, extent, progress);
-    return hasFeatures(overview) ? sheetOf(overview, maxShapes) : borderSheet();
+    return hasFeatures(overview) ? lineworkOf(overview, maxShapes) : borderLinework();
   }
-  if (metresPerDp > STREETS_UP_TO_METRES_PER_DP) return emptySheet;
+  if (metresPerDp > STREETS_UP_TO_METRES_PER_DP) return noLinework;
   const streets = await readStreets(files, extent, progress);
-  return streets ? sheetOf(streets, maxShapes) : emptySheet;
+  return streets ? lineworkOf(streets, maxShapes) : noLinework;
 }

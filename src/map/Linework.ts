@@ -14,14 +14,11 @@ export interface Fill {
 }
 
 /** Shapes that change together. Strokes lie on the fills, later ones on top. */
-export interface Sheet {
+export interface Linework {
   fills: readonly Fill[];
   strokes: readonly Stroke[];
 }
 
-export const emptySheet: Sheet = { fills: [], strokes: [] };
+export const noLinework: Linework = { fills: [], strokes: [] };
 
-/** Bottom first. The remote tiles go between the first two. */
-export const sheetNames = ['bundled', 'grid', 'phone', 'trench'] as const;
-export type SheetName = (typeof sheetNames)[number];
-export type Sheets = Record<SheetName, Sheet>;
+export type Lineworks = Record<'bundled' | 'grid' | 'phone' | 'trench', Linework>;

@@ -1,15 +1,11 @@
-import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
-import { memo, useMemo, useState, type CSSProperties, type ReactElement } from 'react';
+import { useState, type CSSProperties, type ReactElement } from 'react';
 import type { Xy } from '@/drawing/shapes';
 import { screenOf } from '../camera';
-import type { Marker } from '../markersIn';
-import { PhoneMarker, PointMarker } from '../PointMarker';
+import type { Marker } from '../markers';
+import { LabelMarker, PhoneMarker, PointMarker } from '../PointMarker';
 import type { SurfaceProps } from '../SurfaceProps';
-import { SvgSheet } from './SvgSheet';
 import { usePointerDrag } from './usePointerDrag';
-
-const SameMarker = memo(PointMarker, isEqual);
 
 const untouchable: CSSProperties = { position: 'absolute', left: 0, top: 0, pointerEvents: 'none' };
 
@@ -29,14 +25,6 @@ const grip: CSSProperties = {
   pointerEvents: 'auto',
   touchAction: 'none',
 };
-
-const Fixed = memo(function Fixed({ point, at }: { point: Marker; at: Xy }): ReactElement {
-  return (
-    <div style={{ ...placedAt(at), zIndex: point.selected ? 2 : point.symbol ? 1 : 0 }}>
-      <SameMarker point={point} />
-    </div>
-  );
-}, isEqual);
 
 interface DraggableProps {
   point: Marker;
@@ -58,26 +46,21 @@ function Draggable({ point, at, onDrop, onTap }: DraggableProps): ReactElement {
   });
   return (
     <div {...drag} style={{ ...placedAt(moved(by)), ...grip }}>
-      <SameMarker point={point} />
+      <PointMarker point={point} />
     </div>
   );
 }
 
-/**
- * All that lies over the browser's background map. It needs neither WebGL nor a worker, so a new
- * point shows in the next frame. Taps go through to the map beneath.
- */
-export function DomOverlay(props: SurfaceProps): ReactElement {
-  const { camera, size } = props;
-  const { toXy, toPosition } = useMemo(() => screenOf(camera, size), [camera, size]);
-  const { grid, phone, trench } = props.sheets;
+/** The same views as on the phones, laid over the map. Taps go through to the map beneath. */
+export function DomMarkers(props: SurfaceProps): ReactElement {
+  const { toXy, toPosition } = screenOf(props.camera, props.size);
   return (
     <div style={overlay}>
-      <svg {...size} data-testid="map-shapes" aria-hidden style={untouchable}>
-        {[grid, phone, trench].map((sheet, place) => (
-          <SvgSheet key={place} sheet={sheet} toXy={toXy} />
-        ))}
-      </svg>
+      {props.labels.map((label) => (
+        <div key={label.id} style={{ ...placedAt(toXy(label.position)), display: 'flex' }}>
+          <LabelMarker label={label} />
+        </div>
+      ))}
       {props.phone && (
         <div style={placedAt(toXy(props.phone))}>
           <PhoneMarker />
@@ -94,7 +77,15 @@ export function DomOverlay(props: SurfaceProps): ReactElement {
             onTap={() => props.onTap(point.position)}
           />
         ) : (
-          <Fixed key={point.id} point={point} at={toXy(point.position)} />
+          <div
+            key={point.id}
+            style={{
+              ...placedAt(toXy(point.position)),
+              zIndex: point.selected ? 2 : point.symbol ? 1 : 0,
+            }}
+          >
+            <PointMarker point={point} />
+          </div>
         ),
       )}
     </div>

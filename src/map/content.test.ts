@@ -3,9 +3,9 @@ import { seededTrench } from '~testing/seededTrench';
 import { destination, distanceM, planeAt } from '@/trench/geometry';
 import { cameraAt, cameraFitting, screenOf } from './camera';
 import { extentOf } from './extent';
-import { gridSheet, squareM } from './gridSheet';
-import { markersIn, MAX_MARKERS } from './markersIn';
-import { trenchSheet } from './trenchSheet';
+import { gridLinework, squareM } from './gridLinework';
+import { labelsIn, markersIn, pointAt, MAX_MARKERS } from './markers';
+import { trenchLinework } from './trenchLinework';
 
 const size = { width: 360, height: 400 };
 const oslo = { lat: 59.9139, lon: 10.7522 };
@@ -20,6 +20,8 @@ const lineAlong = (path, more = {}) => ({
   ...more,
 });
 
+const only = (line) => ({ areas: [], points: [], lines: [line] });
+
 describe('what is drawn', () => {
   it.each([2.2, 11.74, 19.26, 23])('covers the view with room to spare at zoom %d', (zoom) => {
     const camera = cameraAt(oslo, zoom);
@@ -31,19 +33,19 @@ describe('what is drawn', () => {
   });
 
   it('is a small part of a 2,000-point line at working scale', () => {
-    const { strokes } = trenchSheet([], [lineAlong(long)], extentAt(long.at(-1)));
+    const { strokes } = trenchLinework(only(lineAlong(long)), extentAt(long.at(-1)));
     expect(strokes.flatMap(({ path }) => path).length).toBeLessThan(150);
     expect(strokes.at(-1).path.at(-1)).toBe(long.at(-1));
   });
 
   it('keeps a stretch that crosses the view with both ends outside', () => {
     const path = [destination(oslo, 900, 30), destination(oslo, 900, 210)];
-    expect(trenchSheet([], [lineAlong(path)], extentAt(oslo)).strokes[0].path).toEqual(path);
+    expect(trenchLinework(only(lineAlong(path)), extentAt(oslo)).strokes[0].path).toEqual(path);
   });
 
   it('lays a pipe to the right of the way that the line runs', () => {
     const line = lineAlong([oslo, destination(oslo, 10, 0)], { offsetDp: 10 });
-    const [start] = trenchSheet([], [line], extentAt(oslo)).strokes[0].path;
+    const [start] = trenchLinework(only(line), extentAt(oslo)).strokes[0].path;
     expect(planeAt(oslo).toOffset(start).eastM).toBeCloseTo(1, 0);
   });
 });
@@ -73,12 +75,53 @@ describe('markers', () => {
   });
 });
 
+describe('labels and taps', () => {
+  const camera = { centre: oslo, metresPerDp: 0.1 };
+  const { toXy, toPosition } = screenOf(camera, size);
+  const pointsAt = (spots) =>
+    Object.entries(spots).map(([id, xy]) => ({ id, name: id, position: toPosition(xy) }));
+  const lineFrom = (from, to, label) => lineAlong([from, to].map(toPosition), { id: label, label });
+
+  it('names a long main on the part in view, clear of a point, and leaves out what is crowded', () => {
+    const markers = markersIn(pointsAt({ P1: [180, 300] }), extentAt(oslo));
+    const lines = [
+      lineFrom([-9000, 300], [500, 300], 'Main'),
+      lineFrom([20, 100], [120, 100], '10.00 m'),
+      lineFrom([20, 102], [120, 102], '10.01 m'),
+      lineFrom([200, 50], [210, 50], '1.00 m'),
+    ];
+    const labels = labelsIn({ lines }, markers, camera, size);
+    expect(labels.map(({ text, position }) => [text, ...toXy(position).map(Math.round)])).toEqual([
+      ['Main', 126, 300],
+      ['10.00 m', 70, 100],
+    ]);
+  });
+
+  it('takes a tap on a name for its point, unless another point lies right under it', () => {
+    const points = pointsAt({ P2: [120, 180], 'Stop valve': [100, 200] });
+    const tapped = (xy) =>
+      pointAt(points, markersIn(points, extentAt(oslo)), toPosition(xy), camera);
+    expect([tapped([170, 180]), tapped([122, 181])]).toEqual(['Stop valve', 'P2']);
+  });
+
+  it('draws a point’s accuracy as a circle in metres, and a crossing as a bar', () => {
+    const bar = { headingDeg: 90, colour: '#555555' };
+    const points = [{ id: 'a', name: 'P1', position: oslo, accuracyM: 6, bar }];
+    const [circle, stroke] = trenchLinework(
+      { areas: [], lines: [], points },
+      extentAt(oslo),
+    ).strokes;
+    for (const position of circle.path) expect(distanceM(oslo, position)).toBeCloseTo(6, 2);
+    expect(stroke.path.map((end) => Math.round(toXy(end)[1]))).toEqual([200, 200]);
+  });
+});
+
 describe('the grid', () => {
   it.each([oslo, { lat: 78.22, lon: 15.65 }, { lat: -33.9, lon: -70.6 }])(
     'has true squares at %o',
     (centre) => {
       const extent = extentAt(centre);
-      const starts = gridSheet(extent).strokes.map(({ path }) => path[0]);
+      const starts = gridLinework(extent).strokes.map(({ path }) => path[0]);
       expect([5, 10]).toContain(squareM(extent));
       expect(distanceM(starts[0], starts[1]) / squareM(extent)).toBeCloseTo(1, 2);
       expect(distanceM(starts.at(-2), starts.at(-1)) / squareM(extent)).toBeCloseTo(1, 2);
@@ -87,7 +130,7 @@ describe('the grid', () => {
 
   it('stays put on the ground as the map is dragged', () => {
     const meridians = (centre) =>
-      gridSheet(extentAt(centre))
+      gridLinework(extentAt(centre))
         .strokes.filter(({ path }) => path[0].lon === path[1].lon)
         .map(({ path }) => path[0].lon);
     expect(meridians(oslo)).toContain(meridians(destination(oslo, 23, 80))[0]);
