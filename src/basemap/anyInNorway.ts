@@ -1,6 +1,5 @@
-import { bboxClip } from '@turf/bbox-clip';
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import type { MultiPolygon } from 'geojson';
+import { clipPolygon, type BoundingBox, type Point as Pair } from 'lineclip';
 import { boundsOf } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
 import border from '../../assets/basemap/border.json';
@@ -13,17 +12,20 @@ export function anyInNorway(positions: readonly Position[]): boolean {
   const bounds = boundsOf(positions);
   if (!bounds) return false;
   const { west, south, east, north } = bounds;
-  const cut = bboxClip({ type: 'MultiPolygon', coordinates: border.map((ring) => [ring]) }, [
+  const box: BoundingBox = [
     west - MARGIN_DEG,
     south - MARGIN_DEG,
     east + MARGIN_DEG,
     north + MARGIN_DEG,
-  ]).geometry as MultiPolygon;
-  return cut.coordinates
-    .filter((rings) => rings.length > 0)
-    .some((coordinates) =>
-      positions.some(({ lat, lon }) =>
-        booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates }),
-      ),
+  ];
+  return border.some((whole) => {
+    const ring = clipPolygon(whole as Pair[], box);
+    const coordinates = [[...ring, ring[0]!]];
+    return (
+      ring.length > 2 &&
+      positions.some((position) =>
+        booleanPointInPolygon([position.lon, position.lat], { type: 'Polygon', coordinates }),
+      )
     );
+  });
 }

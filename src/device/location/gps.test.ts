@@ -12,6 +12,8 @@ async function open(os, state = {}) {
     permission: granted,
     answer: granted,
     prompts: 0,
+    signal: true,
+    answersInS: 10,
     watches: new Set(),
     ...state,
   };
@@ -33,6 +35,11 @@ async function open(os, state = {}) {
       if (os === 'android') ['background', 'active'].forEach(phone.turn);
       return (phone.permission = phone.answer);
     },
+    async getCurrentPositionAsync() {
+      await new Promise((resolve) => setTimeout(resolve, phone.answersInS * 1000));
+      if (!phone.signal) throw new Error('Cannot obtain current location');
+      return positionAt(4, phone.signal === 'cached' ? 40 : 0);
+    },
     async watchPositionAsync(options, onPosition, onError) {
       if (!phone.permission.granted) throw new Error('Not authorized');
       const watch = { options, onPosition, onError };
@@ -48,10 +55,13 @@ async function open(os, state = {}) {
 
 const wait = (seconds) => vi.advanceTimersByTimeAsync(seconds * 1000);
 
+const positionAt = (accuracy, ageS) => ({
+  coords: { latitude: 59.9, longitude: 10.7, accuracy },
+  timestamp: Date.now() - ageS * 1000,
+});
+
 function report(accuracy, ageS = 0) {
-  const coords = { latitude: 59.9, longitude: 10.7, accuracy };
-  for (const { onPosition } of phone.watches)
-    onPosition({ coords, timestamp: Date.now() - ageS * 1000 });
+  for (const { onPosition } of phone.watches) onPosition(positionAt(accuracy, ageS));
 }
 
 beforeEach(() => void vi.useFakeTimers());
@@ -142,6 +152,20 @@ describe.each(['ios', 'android'])('on %s', (os) => {
     });
   });
 
+  it('says when it has searched in vain, also if each watch fails', async () => {
+    const gps = await open(os);
+    await wait(10);
+    for (const { onError } of phone.watches) onError('No Play services');
+    await wait(4);
+    expect(gps.shownGpsStatus()).toEqual({ kind: 'searching' });
+    await wait(2);
+    for (const { onError } of phone.watches) onError('No Play services');
+    await wait(2);
+    expect(gps.shownGpsStatus()).toEqual({ kind: 'searching', inVain: true });
+    report(4);
+    expect(gps.kind()).toBe('fix');
+  });
+
   it('shares one watch, until the last screen leaves', async () => {
     const gps = await open(os);
     const stopSecond = gps.followGps(() => {});
@@ -161,6 +185,36 @@ it.each([0, -30])('on Android a fix is current for 5 s, stamped %d s ago', async
   await wait(0.01);
   expect([gps.kind(), gps.currentFix()]).toEqual(['searching', undefined]);
 });
+
+it.each([0.1, 1])('on Android a fast clock does not hide fixes %d s apart', async (gapS) => {
+  const gps = await open('android');
+  for (const ageS of [300, 299, 60]) report(4, ageS);
+  expect(gps.currentFix()).toBeUndefined();
+  for (let fix = 0; fix < 3; fix++) await wait(gapS).then(() => report(4, 60));
+  expect(gps.currentFix()?.accuracyM).toBe(4);
+  vi.setSystemTime(Date.now() - 3_600_000);
+  await wait(5.01);
+  expect(gps.currentFix()).toBeUndefined();
+});
+
+it('on Android one cached fix that comes again and again is never current', async () => {
+  const gps = await open('android');
+  for (let ageS = 60; ageS < 70; ageS++) await wait(1).then(() => report(4, ageS));
+  expect(gps.currentFix()).toBeUndefined();
+});
+
+it.each([{ signal: false }, { signal: 'cached' }, { answersInS: 9999 }])(
+  'on iOS a long silence ends the fix when a fresh one cannot be had: %o',
+  async (trouble) => {
+    const gps = await open('ios', trouble);
+    report(4);
+    await wait(31);
+    expect([gps.kind(), gps.currentFix()]).toEqual(['searching', undefined]);
+    Object.assign(phone, { signal: true, answersInS: 1 });
+    await wait(17);
+    expect(gps.kind()).toBe('fix');
+  },
+);
 
 it('on iOS a phone that stands still keeps its fix, also under Control Centre', async () => {
   const gps = await open('ios');

@@ -6,35 +6,49 @@ export interface Fix extends Position {
 }
 
 /** A position as the platform gives it. */
-export interface Reading extends Position {
+export interface StampedFix extends Position {
   accuracyM: number | null;
-  takenAtMs: number;
+  /** On Android by the satellites' clock, which the phone's may be far from. */
+  stampedAtMs: number;
 }
 
 export type Obstacle = 'denied' | 'off' | 'approximate';
 
-/** What a watch last said. `searching` takes back an earlier reading. */
-export type Report = Reading | Obstacle | 'searching';
+/** What a watch last said. `searching` takes back an earlier fix. */
+export type GpsNews = StampedFix | Obstacle | 'searching';
 
-export interface Watch {
-  beganAtMs: number;
-  latest: Report;
+/** A platform's source of positions. */
+export interface Locator {
   /** iOS and browsers say nothing while the phone stands still; Android keeps reporting. */
   quietWhenStill: boolean;
+  /** Asks for permission the first time, outlasts every obstacle, and returns the way to stop. */
+  watch(tell: (news: GpsNews) => void): () => void;
+  /** Prompts again, or opens the system's settings. Absent where an app can do neither. */
+  remedy?(obstacle: Obstacle): Promise<void>;
 }
 
 export type GpsStatus =
-  | { kind: Obstacle | 'searching' }
+  | { kind: Obstacle }
+  /** `inVain` is for so long that the crosshair is suggested. */
+  | { kind: 'searching'; inVain?: true }
   /** `weak` is above the accuracy at which the crosshair is suggested. */
   | { kind: 'fix'; fix: Fix; weak: boolean };
 
 export const FIX_LIFE_MS = 5000;
 const WEAK_ABOVE_M = 10;
 
-export function gpsStatus({ beganAtMs, latest, quietWhenStill }: Watch, nowMs: number): GpsStatus {
-  if (typeof latest === 'string') return { kind: latest };
-  const { lat, lon, accuracyM, takenAtMs } = latest;
-  if ((quietWhenStill ? beganAtMs : nowMs) - takenAtMs > FIX_LIFE_MS) return { kind: 'searching' };
+/** The part that expo-location and the browser have in common. */
+interface PlatformPosition {
+  coords: { latitude: number; longitude: number; accuracy: number | null };
+  timestamp: number;
+}
+
+export function stampedFixOf({ coords, timestamp }: PlatformPosition): StampedFix {
+  const { latitude: lat, longitude: lon, accuracy: accuracyM } = coords;
+  return { lat, lon, accuracyM, stampedAtMs: timestamp };
+}
+
+export function statusWith({ lat, lon, accuracyM }: StampedFix): GpsStatus {
   return accuracyM !== null && accuracyM > 0
     ? { kind: 'fix', fix: { lat, lon, accuracyM }, weak: accuracyM > WEAK_ABOVE_M }
     : { kind: 'fix', fix: { lat, lon }, weak: false };

@@ -1,12 +1,15 @@
 import * as Location from 'expo-location';
 import { Linking, Platform } from 'react-native';
-import type { Obstacle, Report } from './gpsStatus';
-import { readingOf, type Locator } from './Locator';
+import { FIX_LIFE_MS, stampedFixOf, type GpsNews, type Locator, type Obstacle } from './gpsStatus';
 
 /** Neither system tells the app that location was switched on or off, so it has to look. */
 const LOOK_EVERY_MS = 2000;
+/** iOS is as silent about a lost signal as about a phone at rest. Asked, it answers in 10 s. */
+const LONG_SILENCE_MS = 15_000;
 
-const options: Location.LocationOptions = {
+const quietWhenStill = Platform.OS === 'ios';
+
+export const watchOptions: Location.LocationOptions = {
   // The one level at which Android has no distance filter.
   accuracy: Location.Accuracy.BestForNavigation,
   // Otherwise declining Google's network location ends the watch.
@@ -31,15 +34,37 @@ async function obstacleNow(): Promise<Obstacle | undefined> {
   return isApproximate(permission) ? 'approximate' : undefined;
 }
 
-function watch(report: (report: Report) => void): () => void {
+function watch(tell: (news: GpsNews) => void): () => void {
   let stopped = false;
   let subscription: Location.LocationSubscription | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
-  function end(why: Report): void {
+  let silence: ReturnType<typeof setTimeout> | undefined;
+
+  function hear(position: Location.LocationObject | undefined): void {
+    clearTimeout(silence);
+    if (quietWhenStill && !stopped) silence = setTimeout(askAfresh, LONG_SILENCE_MS);
+    // iOS marks coordinates as invalid with a negative accuracy.
+    tell(position && (position.coords.accuracy ?? 0) >= 0 ? stampedFixOf(position) : 'searching');
+  }
+
+  async function askAfresh(): Promise<void> {
+    const askedAtMs = Date.now();
+    const unanswered = (silence = setTimeout(hear, LONG_SILENCE_MS, undefined));
+    const answer = await Location.getCurrentPositionAsync(watchOptions).catch(() => undefined);
+    if (silence !== unanswered) return;
+    hear(answer && askedAtMs - answer.timestamp <= FIX_LIFE_MS ? answer : undefined);
+  }
+
+  function unsubscribe(): void {
+    clearTimeout(silence);
     subscription?.remove();
-    subscription = undefined;
-    report(why);
+    subscription = silence = undefined;
+  }
+
+  function end(why: GpsNews): void {
+    unsubscribe();
+    tell(why);
   }
 
   async function look(): Promise<void> {
@@ -47,12 +72,10 @@ function watch(report: (report: Report) => void): () => void {
       const obstacle = await obstacleNow();
       if (obstacle) end(obstacle);
       else if (!subscription && !stopped) {
-        report('searching');
+        tell('searching');
         subscription = await Location.watchPositionAsync(
-          options,
-          // iOS marks coordinates as invalid with a negative accuracy.
-          (position) =>
-            report((position.coords.accuracy ?? 0) < 0 ? 'searching' : readingOf(position)),
+          watchOptions,
+          hear,
           // On iOS an error ends the stream. The next look begins another.
           () => end('searching'),
         );
@@ -60,7 +83,7 @@ function watch(report: (report: Report) => void): () => void {
     } catch {
       end('searching');
     }
-    if (stopped) subscription?.remove();
+    if (stopped) unsubscribe();
     else timer = setTimeout(look, LOOK_EVERY_MS);
   }
 
@@ -68,8 +91,7 @@ function watch(report: (report: Report) => void): () => void {
   return () => {
     stopped = true;
     clearTimeout(timer);
-    subscription?.remove();
-    subscription = undefined;
+    unsubscribe();
   };
 }
 
@@ -84,4 +106,4 @@ async function remedy(obstacle: Obstacle): Promise<void> {
   return Linking.openSettings();
 }
 
-export const positions: Locator = { quietWhenStill: Platform.OS === 'ios', watch, remedy };
+export const positions: Locator = { quietWhenStill, watch, remedy };

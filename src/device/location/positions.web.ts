@@ -1,5 +1,4 @@
-import type { Reading, Report } from './gpsStatus';
-import { readingOf, type Locator } from './Locator';
+import { stampedFixOf, type GpsNews, type Locator, type StampedFix } from './gpsStatus';
 
 /** A browser says "unavailable" for a lost signal and for location switched off. This parts them. */
 const OFF_AFTER_MS = 4000;
@@ -10,19 +9,19 @@ const OFF_AFTER_MS = 4000;
  */
 const VOUCHED_FOR_MS = 30_000;
 
-function vouchedReading(position: GeolocationPosition): Reading {
-  const reading = readingOf(position);
-  const isVouched = Date.now() - reading.takenAtMs <= VOUCHED_FOR_MS;
-  return isVouched ? { ...reading, takenAtMs: Date.now() } : reading;
+function vouchedFix(position: GeolocationPosition): StampedFix {
+  const fix = stampedFixOf(position);
+  const isVouched = Date.now() - fix.stampedAtMs <= VOUCHED_FOR_MS;
+  return isVouched ? { ...fix, stampedAtMs: Date.now() } : fix;
 }
 
 /** Not expo-location: in a browser it returns the previous fix, and its watch drops errors. */
-function watch(report: (report: Report) => void): () => void {
+function watch(report: (news: GpsNews) => void): () => void {
   const stopped = new AbortController();
   let watchId = 0;
   let offTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function tell(latest: Report): void {
+  function tell(latest: GpsNews): void {
     clearTimeout(offTimer);
     offTimer = undefined;
     report(latest);
@@ -40,7 +39,7 @@ function watch(report: (report: Report) => void): () => void {
     navigator.geolocation.clearWatch(watchId);
     tell('searching');
     watchId = navigator.geolocation.watchPosition(
-      (position) => tell(vouchedReading(position)),
+      (position) => tell(vouchedFix(position)),
       onError,
       { enableHighAccuracy: true, maximumAge: 0 },
     );

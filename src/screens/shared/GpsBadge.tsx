@@ -4,20 +4,23 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GpsStatus } from '@/device/location/gpsStatus';
+import { formatAccuracy } from '@/i18n/formatAccuracy';
 import { gpsTexts } from '@/i18n/texts/gps';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { box, colour, space } from '@/ui/tokens';
-import { useTexts } from '@/ui/useTexts';
-
-/** Rounded up, so that it never promises more than the phone does, and 10.2 is not shown as 10. */
-export const accuracyText = (accuracyM: number): string => `±${Math.ceil(accuracyM)} m`;
+import { useLanguage, useTexts } from '@/ui/useTexts';
 
 export const GpsBadge = memo(function GpsBadge({ status }: { status: GpsStatus }): ReactElement {
   const t = useTexts(gpsTexts);
+  const language = useLanguage();
   const hasFix = status.kind === 'fix';
   const accuracyM = hasFix ? status.fix.accuracyM : undefined;
-  const words = !hasFix ? t.badge[status.kind] : accuracyM ? accuracyText(accuracyM) : t.unknown;
+  const words = !hasFix
+    ? t.badge[status.kind]
+    : accuracyM
+      ? formatAccuracy(accuracyM, language)
+      : t.unknown;
   return (
     <View
       testID="gps-badge"

@@ -1,10 +1,10 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { positions } from '@/device/location/positions';
+import { formatAccuracy } from '@/i18n/formatAccuracy';
 import { gpsTexts } from '@/i18n/texts/gps';
 import { Notice } from '@/ui/Notice';
-import { useTexts } from '@/ui/useTexts';
-import { accuracyText } from './GpsBadge';
+import { useLanguage, useTexts } from '@/ui/useTexts';
 import type { Gps } from './useGps';
 
 interface Props {
@@ -16,17 +16,22 @@ interface Props {
 /** Says why the phone's position cannot be had, or is weak. Otherwise nothing. */
 export function GpsNotice({ gps: { status }, onlyObstacles }: Props): ReactElement | null {
   const t = useTexts(gpsTexts);
+  const language = useLanguage();
+  const withAdvice = (text: string): string => (onlyObstacles ? text : `${text} ${t.useCrosshair}`);
   if (status.kind === 'fix') {
     if (!status.weak || onlyObstacles) return null;
-    return <Notice text={t.weak(accuracyText(status.fix.accuracyM!))} />;
+    return <Notice text={t.weak(formatAccuracy(status.fix.accuracyM!, language))} />;
+  }
+  if (status.kind === 'searching') {
+    if (!status.inVain) return null;
+    return <Notice icon={LocateOff} text={withAdvice(t.inVain)} />;
   }
   const { kind } = status;
-  if (kind === 'searching') return null;
   const { remedy } = positions;
   return (
     <Notice
       icon={LocateOff}
-      text={onlyObstacles ? t.obstacle[kind] : `${t.obstacle[kind]} ${t.useCrosshair}`}
+      text={withAdvice(t.obstacle[kind])}
       action={remedy && { label: t.remedy[kind], onPress: () => void remedy(kind) }}
     />
   );
