@@ -64,6 +64,7 @@ const editorSchema = z.object({
   /** Where points have been going, the latest last. Undo falls back along it. */
   slots: z.array(slotSchema).catch([]),
   crosshair: z.boolean().catch(false),
+  hidesSiteMap: z.boolean().optional().catch(undefined),
   task: taskSchema.optional().catch(undefined),
 });
 

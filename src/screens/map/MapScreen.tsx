@@ -1,10 +1,92 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement, type Ref } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { terms } from '@/i18n/texts/terms';
 import type { MapHandle } from '@/map/MapViewProps';
+import { Screen } from '@/ui/Screen';
+import { colour, size } from '@/ui/tokens';
+import { useTexts } from '@/ui/useTexts';
+import { useWide } from '@/ui/useWide';
+import { GpsBadge } from '../shared/GpsBadge';
+import { GpsNotice } from '../shared/GpsNotice';
+import { goBack, trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { EditorFrame } from './EditorFrame';
-import { EditorContext } from './useEditor';
+import { EntitlementNotice } from '../subscription/EntitlementNotice';
+import { usesGps } from './aim';
+import { Controls } from './controls/Controls';
+import { StatusStrip } from './controls/StatusStrip';
+import { EditorContext, useEditor } from './useEditor';
 import { useEditorOf } from './useEditorOf';
+import { EditorMap } from './view/EditorMap';
+import { LayerButton } from './view/LayerButton';
+
+/** A narrower window is an upright phone, however low its keyboard makes it. */
+const LYING_PHONE_DP = 560;
+/** Below this height, a pane beside the map has room for the tools and no more. */
+const ROOMY_HEIGHT_DP = 560;
+/** A title, one field with its error, and the main action. A keyboard squeezes the map first. */
+const LEAST_BUSY_DP = 300;
+const BUSY_SHARE = 0.6;
+
+const Accuracy = (): ReactElement => <GpsBadge status={useEditor().gps.status} />;
+
+/** The accuracy matters only while GPS is in use, and a small map cannot spare a banner. */
+function GpsTrouble({ hasRoom }: { hasRoom: boolean }): ReactElement | null {
+  const editor = useEditor();
+  const inUse = !editor.gpsUsable || usesGps(editor);
+  const matters = editor.entitled && inUse && (hasRoom || editor.task?.kind === 'area');
+  return matters ? <GpsNotice gps={editor.gps} /> : null;
+}
+
+interface FrameProps {
+  trenchId: string;
+  name: string;
+  /** Something is selected or under way, and its controls may take more than half. */
+  busy: boolean;
+  mapRef: Ref<MapHandle>;
+}
+
+/** The map, with its controls below or beside it. Turning the device remounts neither. */
+const Frame = memo(function Frame({ trenchId, name, busy, mapRef }: FrameProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const [bodyDp, setBodyDp] = useState(0);
+  const beside = useWide() || (width > height && width >= LYING_PHONE_DP);
+  const roomy = beside && height >= ROOMY_HEIGHT_DP;
+  const maxHeight = busy ? Math.max(LEAST_BUSY_DP, bodyDp * BUSY_SHARE) : '50%';
+  return (
+    <Screen
+      body="fill"
+      title={useTexts(terms).section.map}
+      subtitle={name}
+      onBack={() => goBack(trenchPath(trenchId))}
+      actions={
+        <>
+          <View>
+            <Accuracy />
+          </View>
+          <LayerButton />
+        </>
+      }
+    >
+      <View
+        style={[styles.fill, beside && styles.across]}
+        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setBodyDp(layout.height)}
+      >
+        <View style={styles.fill}>
+          <StatusStrip />
+          <ScrollView style={styles.notices}>
+            <EntitlementNotice pinned />
+            <GpsTrouble hasRoom={roomy || !busy} />
+          </ScrollView>
+          <EditorMap mapRef={mapRef} />
+        </View>
+        <View style={beside ? styles.beside : [styles.below, { maxHeight }]}>
+          <Controls roomy={roomy} />
+        </View>
+      </View>
+    </Screen>
+  );
+});
 
 export function MapScreen({ params, ...trench }: TrenchScreenProps): ReactElement {
   const { id, name } = trench.records.trench;
@@ -14,7 +96,15 @@ export function MapScreen({ params, ...trench }: TrenchScreenProps): ReactElemen
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
     <EditorContext value={editor}>
-      <EditorFrame trenchId={id} name={name} busy={busy} map={map} mapRef={setMap} />
+      <Frame trenchId={id} name={name} busy={busy} mapRef={setMap} />
     </EditorContext>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  across: { flexDirection: 'row' },
+  notices: { flexGrow: 0, maxHeight: '40%' },
+  below: { flexShrink: 1, borderTopWidth: size.heavyRule, borderColor: colour.ink },
+  beside: { width: size.sidePane, borderLeftWidth: size.heavyRule, borderColor: colour.ink },
+});

@@ -3,9 +3,10 @@ import { addPoint } from '@/actions/points';
 import { editorTexts } from '@/i18n/texts/editor';
 import type { Placement } from '@/trench/edits/points';
 import type { Point } from '@/trench/schema';
-import { useTexts } from '@/ui/useTexts';
+import { useLanguage } from '@/ui/useTexts';
 import { useCore } from '../shared/useCore';
 import { addNextPoint } from '@/actions/nextPoint';
+import { askIfFar } from './aim';
 import type { Editor } from './useEditor';
 
 /** `repeatable` makes a point of each tap; otherwise a double tap makes one. */
@@ -16,13 +17,15 @@ export type AddPoint = (
 
 export function useAddPoint(editor: Editor): AddPoint {
   const core = useCore();
-  const t = useTexts(editorTexts);
+  const language = useLanguage();
+  const t = editorTexts[language];
   const trenchId = editor.records.trench.id;
   const previous = useRef<Promise<unknown>>(undefined);
 
   // Where a point goes depends on the one before it, which may still be on its way to the disk.
   async function addAfter(before: unknown, placed: Promise<Placement> | Placement): Promise<Point> {
     const [placement] = await Promise.all([placed, before]);
+    await askIfFar(core.state.getState().trenches.get(trenchId)!.records, placement, language);
     const slot = editor.insertion();
     return slot
       ? addPoint(core, trenchId, slot, placement)

@@ -22,6 +22,7 @@ export interface Editor extends Recording {
   /** Whether new points and corners come from the crosshair, by choice or for want of a position. */
   byCrosshair: boolean;
   gpsUsable: boolean;
+  hidesSiteMap: boolean;
   select(id: string | undefined): void;
   /** The state as it is this instant, which quick taps may have changed since the last render. */
   read(): EditorState;
@@ -31,7 +32,7 @@ export interface Editor extends Recording {
   /** Ends the task, and opens the sheet of the point or area that it was about. */
   returnTo(id: string): void;
   /** Sends the next points to this place, and clears the way for adding them. */
-  continueAt(slot: Slot): void;
+  continueAt(slot: Slot, keptTask?: Task): void;
   /** Sends one point to this place. Those after it go where they were going. */
   insertAt(slot: Slot): void;
   /** The place between two points that waits for its one point. */

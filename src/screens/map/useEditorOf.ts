@@ -1,7 +1,8 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { LoadedTrench } from '@/actions/Core';
 import {
   editorPreference,
+  holdsWork,
   isStillPossible,
   updateEditor,
   type EditorState,
@@ -52,6 +53,15 @@ export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId
   const select = (id: string | undefined): void => setSelection({ id, linkedId: pointId });
   const update = (changes: Partial<EditorState>): void => updateEditor(core, trenchId, changes);
 
+  // Leaving the map ends a move, or any other task that has nothing to lose.
+  useEffect(
+    () => () => {
+      const { task } = readPreference(core, editorPreference(trenchId));
+      if (task && !holdsWork(task)) updateEditor(core, trenchId, { task: undefined });
+    },
+    [core, trenchId],
+  );
+
   function swapControls(changes: Partial<EditorState>, selectedId?: string): void {
     select(selectedId);
     update(changes);
@@ -68,14 +78,15 @@ export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId
     selectedId: exists ? wantedId : undefined,
     byCrosshair: state.crosshair || !gpsUsable,
     gpsUsable,
+    hidesSiteMap: !!state.hidesSiteMap,
     select,
     read: () => readPreference(core, preference),
     update,
     begin: (task) => swapControls({ task }),
     returnTo: (id) => swapControls({ task: undefined }, id),
-    continueAt(next) {
+    continueAt(next, task) {
       setInsertion(undefined);
-      swapControls({ slots: [next], task: undefined });
+      swapControls({ slots: [next], task });
     },
     insertAt(between) {
       setInsertion({ slot: between, lastPointNo: records.trench.lastPointNo });

@@ -1,13 +1,19 @@
 import { linearPaint, pointSymbols } from '@/drawing/installationStyle';
 import { strandsOf, type Strand } from '@/drawing/strands';
 import type { MapArea, MapLine, MapPoint, MapShapes } from '@/map/MapViewProps';
-import { layoutOf } from '@/trench/layout';
+import { crossingsOf } from '@/trench/crossings';
+import { destination } from '@/trench/geometry';
+import { layoutOf, routeOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
 import type { Area } from '@/trench/schema';
 import { colour } from '@/ui/tokens';
 
 const PIPE_DP = 3;
 const LANE_DP = 5;
+const CROSSING_M = 4;
+const GREY = '#6B7385';
+/** Neighbours among the backfill's stretches take turns. */
+const EARTHS = ['#E6D5B3', '#CFE0BE'];
 
 export interface Emphasis {
   pointId?: string;
@@ -16,10 +22,30 @@ export interface Emphasis {
   lineId?: string;
 }
 
+const isExisting = ({ kind }: Area): boolean => kind === 'existing';
+
 export function areaShape({ id, kind, corners }: Pick<Area, 'id' | 'kind' | 'corners'>): MapArea {
   return kind === 'outline'
     ? { id, corners, colour: colour.pencil, fill: `${colour.pencil}22` }
     : { id, corners, colour: colour.blue, fill: `${colour.blue}26` };
+}
+
+export function existingLine({
+  id,
+  label,
+  corners,
+}: Pick<Area, 'id' | 'label' | 'corners'>): MapLine {
+  return { id, path: corners, colour: GREY, widthDp: 2, label };
+}
+
+function crossingLines(records: Tables): MapLine[] {
+  return crossingsOf(records).map(({ part, point, headingDeg }) => ({
+    id: part.id,
+    path: [-0.5, 0.5].map((share) => destination(point, share * CROSSING_M, headingDeg)),
+    colour: GREY,
+    widthDp: 3,
+    dashDp: [6, 3],
+  }));
 }
 
 /** A map line has one offset, so a strand is cut wherever it changes lane. */
@@ -41,10 +67,19 @@ function lineShapes(records: Tables, activeLineId: string | undefined): MapLine[
   const { lines } = layoutOf(records);
   const pipes = strandsOf(records).flatMap(strandLines);
   // The trench becomes a pale band that holds its pipes, so that their colours can be told apart.
-  const bandDp = 2 * Math.max(0, ...pipes.map((pipe) => Math.abs(pipe.offsetDp!))) + PIPE_DP + 6;
+  const bandDp =
+    2 * pipes.reduce((most, pipe) => Math.max(most, Math.abs(pipe.offsetDp!)), 0) + PIPE_DP + 6;
   const [ink, widthDp] = pipes.length ? [colour.rule, bandDp] : [colour.ink, 4];
   const active = lines.filter(({ line }) => lines.length > 1 && line.id === activeLineId);
   return [
+    ...records.areas.filter(isExisting).map(existingLine),
+    ...records.backfillStretches.map((stretch, i) => ({
+      id: stretch.id,
+      path: routeOf(records, stretch),
+      colour: EARTHS[i % EARTHS.length]!,
+      widthDp: widthDp + 16,
+      label: stretch.name,
+    })),
     ...active.map(({ path }) => ({
       id: 'active',
       path,
@@ -53,6 +88,7 @@ function lineShapes(records: Tables, activeLineId: string | undefined): MapLine[
     })),
     ...lines.map(({ line, path }) => ({ id: line.id, path, colour: ink, widthDp })),
     ...pipes,
+    ...crossingLines(records),
   ].filter(({ path }) => path.length > 1);
 }
 
@@ -71,7 +107,7 @@ function pointShapes(records: Tables, emphasis: Emphasis): MapPoint[] {
 /** What has been recorded, as the map draws it. */
 export function trenchShapes(records: Tables, emphasis: Emphasis): MapShapes {
   return {
-    areas: records.areas.map(areaShape),
+    areas: records.areas.filter((area) => !isExisting(area)).map(areaShape),
     lines: lineShapes(records, emphasis.lineId),
     points: pointShapes(records, emphasis),
   };

@@ -1,24 +1,24 @@
 import type { ReactElement } from 'react';
 import { layoutOf } from '@/trench/layout';
-import { AreaSheet } from '../sheets/AreaSheet';
-import { PointSheet } from '../sheets/PointSheet';
+import { AreaDock } from '../selection/AreaDock';
+import { PointDock } from '../selection/PointDock';
 import { FigureDock } from '../tape/FigureDock';
 import { HouseDock } from '../tape/HouseDock';
 import { TapeDock } from '../tape/TapeDock';
-import { AreaDock } from '../tasks/AreaDock';
 import { BranchDock } from '../tasks/BranchDock';
 import { CoordinatesDock } from '../tasks/CoordinatesDock';
+import { DrawDock } from '../tasks/DrawDock';
 import { MoveDock } from '../tasks/MoveDock';
 import { RenameDock } from '../tasks/RenameDock';
 import { useEditor } from '../useEditor';
 import { RecordingDock } from './RecordingDock';
 
-/** The controls of the task under way, else the open sheet, else those for recording. */
+/** The controls of the task under way, else those of what is selected, else those for recording. */
 export function Controls({ roomy }: { roomy: boolean }): ReactElement {
   const { task, records, selectedId = '' } = useEditor();
   switch (task?.kind) {
     case 'area':
-      return <AreaDock task={task} />;
+      return <DrawDock task={task} />;
     case 'branch':
       return <BranchDock task={task} />;
     case 'coordinates':
@@ -35,8 +35,8 @@ export function Controls({ roomy }: { roomy: boolean }): ReactElement {
       return <TapeDock task={task} />;
   }
   const point = layoutOf(records).pointById.get(selectedId);
-  if (point) return <PointSheet point={point} roomy={roomy} />;
+  if (point) return <PointDock point={point} roomy={roomy} />;
   const area = records.areas.find(({ id }) => id === selectedId);
-  if (area) return <AreaSheet area={area} roomy={roomy} />;
+  if (area) return <AreaDock area={area} roomy={roomy} />;
   return <RecordingDock roomy={roomy} />;
 }

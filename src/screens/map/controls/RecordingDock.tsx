@@ -1,41 +1,71 @@
+import House from 'lucide-react-native/icons/house';
+import Repeat from 'lucide-react-native/icons/repeat';
+import Rows3 from 'lucide-react-native/icons/rows-3';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
+import type { Point } from '@/trench/schema';
+import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { box, colour, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useLargeText } from '@/ui/useLargeText';
 import { useTexts } from '@/ui/useTexts';
-import { LinesAndAreas } from '../sheets/LinesAndAreas';
+import { useDepthAgain } from '../../depths/useDepthAgain';
+import { openPage } from '../../shared/routes';
+import { blankHouse } from '../state/tasks';
 import { useEditor } from '../useEditor';
-import { AddPointButton } from './AddPointButton';
 import { Dock } from './Dock';
-import { PointTools } from './PointTools';
-import { ToolRow } from './Tool';
-import { Toolbar } from './Toolbar';
+import { LinesAndAreas } from './LinesAndAreas';
+import { SteadyButton } from './steady';
+import { AddPointButton, PointTools, Tool, Toolbar, ToolRow } from './tools';
 
-function LatestPoint(): ReactElement {
-  const editor = useEditor();
+function NewestPoint({ point }: { point: Point }): ReactElement {
+  const { records, entitled, select } = useEditor();
   const t = useTexts(editorTexts);
-  const point = editor.records.points.at(-1);
-  if (!point) {
-    return (
-      <View style={styles.hint}>
-        <Text tone="pencil">{t.firstPoint}</Text>
-      </View>
-    );
-  }
+  const depthAgain = useDepthAgain(records, point.id);
   return (
     <ToolRow>
-      <Touch
-        aria-label={t.open(point.name)}
-        style={styles.name}
-        onPress={() => editor.select(point.id)}
-      >
+      <Touch aria-label={t.open(point.name)} style={styles.name} onPress={() => select(point.id)}>
         <Text variant="figure">{point.name}</Text>
       </Touch>
       <PointTools pointId={point.id} />
+      {depthAgain ? (
+        <SteadyButton grow kind="choice" layout="stacked" icon={Repeat} {...depthAgain} />
+      ) : (
+        records.linearInstallations.length === 0 && (
+          <Tool
+            name="pipes"
+            icon={Rows3}
+            disabled={!entitled}
+            onPress={() => openPage(records.trench.id, 'pipes')}
+          />
+        )
+      )}
     </ToolRow>
+  );
+}
+
+function NewestOrStart(): ReactElement {
+  const { records, entitled, begin } = useEditor();
+  const t = useTexts(editorTexts);
+  const point = records.points.at(-1);
+  if (point) return <NewestPoint point={point} />;
+  return (
+    <View style={styles.start}>
+      <Text variant="small" tone="pencil" style={styles.hint}>
+        {t.firstPoint}
+      </Text>
+      {records.areas.length === 0 && (
+        <Button
+          layout="stacked"
+          icon={House}
+          label={t.startFromHouse}
+          disabled={!entitled}
+          onPress={() => begin(blankHouse)}
+        />
+      )}
+    </View>
   );
 }
 
@@ -52,7 +82,7 @@ export const RecordingDock = memo(function RecordingDock({ roomy }: Props): Reac
   const tools = (
     <>
       {!largeText && <Toolbar />}
-      <LatestPoint />
+      <NewestOrStart />
       {largeText && <Toolbar />}
     </>
   );
@@ -72,9 +102,17 @@ export const RecordingDock = memo(function RecordingDock({ roomy }: Props): Reac
 });
 
 const styles = StyleSheet.create({
-  hint: { minHeight: size.touch, justifyContent: 'center', paddingHorizontal: space.xs },
+  start: {
+    minHeight: size.touch,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: space.s,
+  },
+  hint: { flexGrow: 1, flexBasis: 120, paddingLeft: space.xs },
   name: {
     ...box,
+    borderWidth: size.rule,
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,4 +1,4 @@
-import type { Task, TaskOf } from '@/actions/editorState';
+import type { TaskOf } from '@/actions/editorState';
 
 export type TapeTask = TaskOf<'tape'>;
 export type HouseTask = TaskOf<'house'>;
@@ -17,7 +17,4 @@ export function blankTape(method: TapeTask['method']): TapeTask {
   };
 }
 
-/** These tasks place something at the crosshair, whether or not Crosshair mode is on. */
-export function needsCrosshair(task: Task | undefined): boolean {
-  return task?.kind === 'move' || task?.kind === 'house' || task?.kind === 'figure';
-}
+export const blankHouse: HouseTask = { kind: 'house', wall: '', depth: '', headingDeg: 90 };

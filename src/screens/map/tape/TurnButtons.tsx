@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { tapeTexts } from '@/i18n/texts/tape';
 import { Button } from '@/ui/Button';
 import { useTexts } from '@/ui/useTexts';
-import { ToolRow } from '../controls/Tool';
+import { ToolRow } from '../controls/tools';
 
 /** Clockwise is positive. */
 export function TurnButtons({ onTurn }: { onTurn(degrees: number): void }): ReactElement {
@@ -15,6 +15,7 @@ export function TurnButtons({ onTurn }: { onTurn(degrees: number): void }): Reac
         <Button
           key={degrees}
           grow
+          repeats
           layout="stacked"
           icon={degrees < 0 ? RotateCcw : RotateCw}
           label={`${Math.abs(degrees)}°`}

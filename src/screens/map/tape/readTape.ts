@@ -1,6 +1,6 @@
 import partition from 'lodash/partition';
 import type { Language } from '@/i18n/language';
-import { parseDecimal } from '@/i18n/parseDecimal';
+import { parseMeasure } from '@/i18n/parseDecimal';
 import { Refusal } from '@/i18n/Refusal';
 import { tapeTexts } from '@/i18n/texts/tape';
 import type { Placement, Slot } from '@/trench/edits/points';
@@ -12,8 +12,8 @@ import { placeByDistances, placeByTurn, rectangleCorners, tapeStart } from '@/tr
 import type { HouseTask, TapeTask } from '../state/tasks';
 import { tapeSetting } from './correction';
 
-const lengthOf = (typed: string): number | undefined => parseDecimal(typed.replace(/m\s*$/i, ''));
-const angleOf = (typed: string): number | undefined => parseDecimal(typed.replace(/°\s*$/, ''));
+const lengthOf = (typed: string): number | undefined => parseMeasure(typed, 'm')?.value;
+const angleOf = (typed: string): number | undefined => parseMeasure(typed, '°')?.value;
 
 export function lengthFault(typed: string, language: Language): string | undefined {
   const lengthM = lengthOf(typed);

@@ -1,7 +1,6 @@
 import GitBranch from 'lucide-react-native/icons/git-branch';
 import type { ReactElement } from 'react';
 import { editorTexts } from '@/i18n/texts/editor';
-import { anchorPosition } from '@/trench/layout';
 import { pointName } from '@/trench/names';
 import { useTexts } from '@/ui/useTexts';
 import { PointPicker } from '../../shared/PointPicker';
@@ -18,11 +17,7 @@ export function BranchDock({ task }: TaskProps<'branch'>): ReactElement {
     onPress: () => editor.continueAt({ at: 'branch', pointId: task.pointId }),
   };
 
-  function choose(pointId: string): void {
-    editor.update({ task: { ...task, pointId } });
-    editor.map?.reveal(anchorPosition(records, { pointId })!);
-  }
-
+  const choose = (pointId: string): void => editor.update({ task: { ...task, pointId } });
   return (
     <TaskDock title={t.tool.branch[1]} main={main}>
       <PointPicker records={records} label={t.branchHint} value={task.pointId} onChange={choose} />

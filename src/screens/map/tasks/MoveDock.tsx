@@ -1,48 +1,135 @@
 import Move from 'lucide-react-native/icons/move';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { movePoint } from '@/actions/points';
 import { editCorner } from '@/actions/areas';
-import { joined } from '@/i18n/format';
+import { movePoint } from '@/actions/points';
+import { formatNumber } from '@/i18n/format';
 import { editorTexts } from '@/i18n/texts/editor';
-
-import { anchorId, layoutOf } from '@/trench/layout';
-import { anchorName } from '@/trench/names';
-import type { TrenchRecords } from '@/trench/records';
+import { withCornerEdited } from '@/trench/edits/areas';
+import { distanceM } from '@/trench/geometry';
+import { anchorId, anchorPosition } from '@/trench/layout';
+import { anchorName, cornerLetter } from '@/trench/names';
+import { Cancelled } from '@/trench/Progress';
+import type { Anchor, Position } from '@/trench/schema';
+import { Button } from '@/ui/Button';
+import { confirm } from '@/ui/messages';
 import { Text } from '@/ui/Text';
-import { useLanguage, useTexts } from '@/ui/useTexts';
+import { useLanguage } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
-import { underCrosshair } from '../aim';
-import { useEditor, type TaskProps } from '../useEditor';
-import { CornerCommands } from './CornerCommands';
+import { useRemoval } from '../../shared/useDeletion';
+import { askIfFar, underCrosshair } from '../aim';
+import { ToolRow } from '../controls/tools';
+import { useEditor, type Editor, type TaskProps } from '../useEditor';
 import { TaskDock } from './TaskDock';
 
-export function MoveDock({ task: { anchor } }: TaskProps<'move'>): ReactElement {
+/** The crosshair starts on what is to be moved, unless it was already out and aimed for a point. */
+export function beginMove(editor: Editor, anchor: Anchor): void {
+  const aimed = editor.byCrosshair && 'pointId' in anchor;
+  if (!aimed) editor.map?.centreOn(anchorPosition(editor.records, anchor)!);
+  editor.begin({ kind: 'move', anchor });
+}
+
+/** Gives true once it has moved. A drag may be a slip of the glove, so that `alwaysAsks`. */
+type MoveByHand = (
+  anchor: Anchor,
+  to: Position,
+  options?: { alwaysAsks: boolean },
+) => Promise<boolean>;
+
+export function useMove(editor: Editor): MoveByHand {
+  const { records } = editor;
+  const core = useCore();
+  const language = useLanguage();
+  const t = editorTexts[language];
+  return async (anchor, to, options) => {
+    const name = anchorName(records, anchor, language);
+    const metres = formatNumber(distanceM(anchorPosition(records, anchor)!, to), language, 2);
+    async function move(): Promise<unknown> {
+      const question = {
+        title: t.moveQuestion(name, metres),
+        text: t.moveConsequence,
+        confirmLabel: t.move,
+      };
+      if (options?.alwaysAsks && !(await confirm(question))) throw new Cancelled();
+      await askIfFar(records, to, language);
+      if ('pointId' in anchor) return movePoint(core, records.trench.id, anchor.pointId, to);
+      return editCorner(core, records.trench.id, { ...anchor, kind: 'move', to });
+    }
+    return !!(await editor.record(move, { saved: t.saved(name) }));
+  };
+}
+
+/** What can be done at an area's corner, besides moving it. */
+function CornerCommands({ anchor }: { anchor: { areaId: string; corner: number } }): ReactElement {
   const editor = useEditor();
   const { records } = editor;
   const core = useCore();
-  const t = useTexts(editorTexts);
-  const name = anchorName(records, anchor, useLanguage());
-  const taped = layoutOf(records).pointById.get(anchorId(anchor))?.measurements;
+  const language = useLanguage();
+  const removal = useRemoval(records);
+  const [t, letter] = [editorTexts[language], cornerLetter(anchor.corner)];
 
-  async function save(): Promise<TrenchRecords> {
+  async function addAfter(): Promise<void> {
     const to = await underCrosshair(editor);
-    if ('pointId' in anchor) return movePoint(core, records.trench.id, anchor.pointId, to);
-    return editCorner(core, records.trench.id, { ...anchor, kind: 'move', to });
+    const added = await editor.record(async () => {
+      await askIfFar(records, to, language);
+      return editCorner(core, records.trench.id, { ...anchor, kind: 'addAfter', to });
+    });
+    if (added) editor.returnTo(anchor.areaId);
   }
 
-  async function move(): Promise<void> {
-    if (await editor.record(save, { saved: t.saved(name) })) editor.returnTo(anchorId(anchor));
+  async function remove(): Promise<void> {
+    const edit = { ...anchor, kind: 'remove' } as const;
+    const removed = await removal(
+      anchorName(records, anchor, language),
+      () => withCornerEdited(records, edit),
+      () => editCorner(core, records.trench.id, edit),
+    );
+    if (removed) editor.returnTo(anchor.areaId);
+  }
+
+  return (
+    <ToolRow>
+      <Button
+        grow
+        layout="stacked"
+        icon={Plus}
+        label={t.addCornerAfter(letter)}
+        disabled={!editor.entitled}
+        onPress={addAfter}
+      />
+      <Button
+        grow
+        layout="stacked"
+        kind="danger"
+        icon={Trash}
+        label={t.deleteCorner(letter)}
+        onPress={remove}
+      />
+    </ToolRow>
+  );
+}
+
+export function MoveDock({ task: { anchor } }: TaskProps<'move'>): ReactElement {
+  const editor = useEditor();
+  const language = useLanguage();
+  const t = editorTexts[language];
+  const name = anchorName(editor.records, anchor, language);
+  const move = useMove(editor);
+
+  async function moveHere(): Promise<void> {
+    if (await move(anchor, await underCrosshair(editor))) editor.returnTo(anchorId(anchor));
   }
 
   return (
     <TaskDock
-      title={t.moveToCrosshair}
-      main={{ icon: Move, label: t.moveHere(name), onPress: move }}
+      title={'corner' in anchor ? name : t.moveToCrosshair}
+      main={{ icon: Move, label: t.moveHere(name), onPress: moveHere }}
     >
       {'corner' in anchor ? (
         <CornerCommands anchor={anchor} />
       ) : (
-        <Text tone="pencil">{joined([t.moveHint(name), taped && t.moveLosesTape], ' ')}</Text>
+        <Text tone="pencil">{t.moveHint(name)}</Text>
       )}
     </TaskDock>
   );

@@ -1,38 +1,66 @@
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import Layers from 'lucide-react-native/icons/layers';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement } from 'react';
+import * as z from 'zod';
 import { savePreference, type Preference } from '@/actions/preferences';
 import { editorTexts } from '@/i18n/texts/editor';
 import { LayerChoice } from '@/map/LayerChoice';
-import type { MapHandle, MapLayer } from '@/map/MapViewProps';
+import type { MapLayer } from '@/map/MapViewProps';
 import type { Position } from '@/trench/schema';
-import { IconButton } from '@/ui/Button';
+import { underlaysOf } from '@/trench/underlay';
+import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { useLanguage } from '@/ui/useTexts';
+import { openPage } from '../../shared/routes';
 import { useAttempt } from '../../shared/useAction';
 import { useCore, usePreference } from '../../shared/useCore';
+import { SteadyButton } from '../controls/steady';
+import { useEditor } from '../useEditor';
 
-export const layerPreference: Preference<MapLayer> = { key: 'mapLayer', fallback: 'streets' };
+export const layerPreference: Preference<MapLayer> = {
+  key: 'mapLayer',
+  fallback: 'streets',
+  schema: z.enum(['streets', 'satellite', 'topo', 'plain']),
+};
 
-export function LayerButton({ map }: { map: MapHandle | null }): ReactElement {
+export function LayerButton(): ReactElement {
+  const { map, records, hidesSiteMap, update } = useEditor();
   const core = useCore();
   const attempt = useAttempt();
   const language = useLanguage();
   const layer = usePreference(layerPreference);
   // The layers on offer depend on where the map is. The sheet is open while this is set.
   const [centre, setCentre] = useState<Position>();
-  const title = editorTexts[language].layers;
+  const t = editorTexts[language];
+  const open = async (): Promise<void> => setCentre((await map?.readCamera())?.centre);
 
-  function choose(chosen: MapLayer): void {
+  function closeAnd(command?: () => unknown): void {
     setCentre(undefined);
-    void attempt(() => savePreference(core, layerPreference, chosen));
+    command?.();
   }
 
-  const open = async (): Promise<void> => setCentre((await map?.readCamera())?.centre);
+  const choose = (chosen: MapLayer): void =>
+    closeAnd(() => attempt(() => savePreference(core, layerPreference, chosen)));
   return (
     <>
-      <IconButton kind="quiet" icon={Layers} label={title} onPress={open} />
+      <SteadyButton kind="quiet" layout="icon" icon={Layers} label={t.layers} onPress={open} />
       {centre && (
-        <Sheet title={title} onClose={() => setCentre(undefined)}>
+        <Sheet title={t.layers} onClose={() => closeAnd()}>
+          {underlaysOf(records).length > 0 ? (
+            <Button
+              icon={hidesSiteMap ? Eye : EyeOff}
+              label={hidesSiteMap ? t.showSiteMap : t.hideSiteMap}
+              onPress={() => closeAnd(() => update({ hidesSiteMap: !hidesSiteMap }))}
+            />
+          ) : (
+            <Button
+              icon={MapIcon}
+              label={t.pinSiteMap}
+              onPress={() => closeAnd(() => openPage(records.trench.id, 'attachments'))}
+            />
+          )}
           <LayerChoice layer={layer} centre={centre} language={language} onChange={choose} />
         </Sheet>
       )}

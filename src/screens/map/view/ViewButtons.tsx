@@ -6,22 +6,28 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
 import { WORKING_METRES_PER_DP } from '@/map/camera';
-import { CREDIT_BOTTOM_DP } from '@/map/credit';
 import type { MapCamera } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
 import { positionsOf } from '@/trench/layout';
-import { size, space } from '@/ui/tokens';
+import { colour, size } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { SteadyButton } from '../controls/steady';
 import { useEditor } from '../useEditor';
 import { isFarOut } from './bringIntoView';
-import { OnMap } from './Chip';
 
 function ZoomButton({ steps }: { steps: 1 | -1 }): ReactElement {
   const { map } = useEditor();
   const t = useTexts(editorTexts);
   const look = steps > 0 ? { icon: Plus, label: t.zoomIn } : { icon: Minus, label: t.zoomOut };
-  return <SteadyButton layout="icon" {...look} onPress={() => map?.zoomBy(steps)} />;
+  return (
+    <SteadyButton
+      repeats
+      layout="icon"
+      style={styles.button}
+      {...look}
+      onPress={() => map?.zoomBy(steps)}
+    />
+  );
 }
 
 /** Goes to the phone, and from there to the whole trench. */
@@ -41,7 +47,7 @@ function ShowButton({ camera }: { camera: MapCamera }): ReactElement {
           disabled: empty,
           onPress: () => map?.fit(positionsOf(records)),
         };
-  return <SteadyButton layout="icon" {...button} />;
+  return <SteadyButton layout="icon" style={styles.button} {...button} />;
 }
 
 interface Props {
@@ -49,22 +55,28 @@ interface Props {
   zoomOnly: boolean;
 }
 
-/** Gloves cannot pinch. */
+export const buttonsThatFit = (heightDp: number): number =>
+  heightDp < 2 * size.touch ? 0 : Math.floor(heightDp / size.touch);
+
+/** Gloves cannot pinch. They stand along the edge, where `fit` and `reveal` put nothing. */
 export const ViewButtons = memo(function ViewButtons({ camera, zoomOnly }: Props): ReactElement {
   return (
-    <View style={styles.corner}>
-      <OnMap>
-        <View style={styles.buttons}>
-          <ZoomButton steps={1} />
-          <ZoomButton steps={-1} />
-          {!zoomOnly && <ShowButton camera={camera} />}
-        </View>
-      </OnMap>
+    // A disabled button lets taps through, and the map beneath would take them for corners.
+    <View collapsable={false} style={styles.column}>
+      <ZoomButton steps={1} />
+      <ZoomButton steps={-1} />
+      {!zoomOnly && <ShowButton camera={camera} />}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  corner: { position: 'absolute', right: space.s, bottom: CREDIT_BOTTOM_DP + space.xl },
-  buttons: { flexDirection: 'row', gap: space.xs },
+  column: { position: 'absolute', top: 0, right: 0, pointerEvents: 'auto' },
+  button: {
+    borderRadius: 0,
+    borderTopWidth: 0,
+    borderRightWidth: 0,
+    borderColor: colour.rule,
+    backgroundColor: `${colour.paper}D9`,
+  },
 });

@@ -28,7 +28,16 @@ it('opens an empty trench at the phone, else the last view, else Norway', () => 
   expect(openingView(editor({ records: empty }), undefined).start).toEqual([]);
 });
 
-it('puts the crosshair back where an interrupted move had it', () => {
+it('goes on with a move at its own point, whatever site the map showed last', () => {
   const task = { kind: 'move', anchor: { pointId: records.points[0].id } };
-  expect(openingView(editor({ task }, berlin), lastView).start).toBe(lastView);
+  expect(openingView(editor({ task }, berlin), lastView).start.centre).toBe(records.points[0]);
+});
+
+it('puts a half-drawn house back where it was aimed, but not at another site', () => {
+  const drawing = editor({ task: { kind: 'house' } });
+  const own = { ...lastView, trench: records.trench };
+  expect(openingView(drawing, own).start).toBe(own);
+  expect(openingView(drawing, { ...lastView, trench: { id: 'other' } }).start).toEqual(
+    records.points,
+  );
 });

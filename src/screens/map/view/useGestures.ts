@@ -1,49 +1,60 @@
 import booleanPointInPolygon from '@turf/boolean-point-in-polygon';
-import { movePoint } from '@/actions/points';
-import { formatNumber, joined } from '@/i18n/format';
-import { editorTexts } from '@/i18n/texts/editor';
-import type { MapViewProps } from '@/map/MapViewProps';
+import CheapRuler from 'cheap-ruler';
+import type { MapCamera, MapViewProps } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
-import { layoutOf } from '@/trench/layout';
-import type { Area, Position } from '@/trench/schema';
-import { confirm } from '@/ui/messages';
+import { fewestCorners, type Area, type Position } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
-import { addCorner } from '../tasks/addCorner';
+import { anchorOfMark } from '../content/editorShapes';
+import { addCorner, finishDrawing } from '../tasks/DrawDock';
+import { beginMove, useMove } from '../tasks/MoveDock';
 import type { Editor } from '../useEditor';
 
-function holds({ corners }: Area, { lat, lon }: Position): boolean {
-  const ring = [...corners, corners[0]!].map((corner) => [corner.lon, corner.lat]);
-  return booleanPointInPolygon([lon, lat], { type: 'Polygon', coordinates: [ring] });
+/** Less than a thumb's reach, so that the last corner of a small pit can lie near its first. */
+const CLOSING_DP = 20;
+const LINE_REACH_DP = 20;
+
+const xy = ({ lat, lon }: Position): [number, number] => [lon, lat];
+
+function isHit({ kind, corners }: Area, tap: Position, metresPerDp: number): boolean {
+  const path = corners.map(xy);
+  if (kind !== 'existing') {
+    return booleanPointInPolygon(xy(tap), { type: 'Polygon', coordinates: [[...path, path[0]!]] });
+  }
+  const ruler = new CheapRuler(tap.lat, 'meters');
+  const { point } = ruler.pointOnLine(path, xy(tap));
+  return ruler.distance(point, xy(tap)) < LINE_REACH_DP * metresPerDp;
 }
 
 /** What a tap and a drag on the map mean. */
-export function useGestures(editor: Editor): Pick<MapViewProps, 'onTap' | 'onDrag'> {
+export function useGestures(
+  editor: Editor,
+  camera: MapCamera | undefined,
+): Pick<MapViewProps, 'onTap' | 'onDrag'> {
   const { records, task } = editor;
   const core = useCore();
   const language = useLanguage();
-  const t = editorTexts[language];
-  const { pointById } = layoutOf(records);
+  const move = useMove(editor);
+  const metresPerDp = camera?.metresPerDp ?? 0;
 
-  function onTap(position: Position, pointId = ''): void {
-    const point = pointById.get(pointId);
-    if (task?.kind === 'area') addCorner(editor, position);
-    else if (task?.kind === 'branch' && point) editor.update({ task: { ...task, pointId } });
-    else if (!task) {
+  function onTap(position: Position, markId = ''): void {
+    const anchor = anchorOfMark(records, markId);
+    const pointId = anchor && 'pointId' in anchor ? anchor.pointId : undefined;
+    if (task?.kind === 'area') {
+      const { corners, areaKind: kind } = task;
+      const onFirst = corners[0] && distanceM(corners[0], position) < CLOSING_DP * metresPerDp;
+      if (onFirst && kind !== 'existing' && corners.length >= fewestCorners({ kind })) {
+        void finishDrawing(core, editor, language);
+      } else addCorner(editor, position, language);
+    } else if (task?.kind === 'branch') {
+      if (pointId) editor.update({ task: { ...task, pointId } });
+    } else if (!task) {
+      if (anchor && !pointId) return beginMove(editor, anchor);
       // A tap on nothing closes nothing: rain makes them too.
-      const hit = point ?? records.areas.findLast((area) => holds(area, position));
-      if (hit) editor.select(hit.id);
+      const id = pointId ?? records.areas.findLast((a) => isHit(a, position, metresPerDp))?.id;
+      if (id) editor.select(id);
     }
   }
 
-  async function onDrag(pointId: string, to: Position): Promise<void> {
-    const point = pointById.get(pointId)!;
-    const title = t.moveQuestion(point.name, formatNumber(distanceM(point, to), language, 2));
-    const text = joined([t.moveConsequence, point.measurements && t.moveLosesTape], ' ');
-    if (!(await confirm({ title, text, confirmLabel: t.move }))) return;
-    const move = (): Promise<unknown> => movePoint(core, records.trench.id, pointId, to);
-    await editor.record(move, { saved: t.saved(point.name) });
-  }
-
-  return { onTap, onDrag };
+  return { onTap, onDrag: (pointId, to) => void move({ pointId }, to, { alwaysAsks: true }) };
 }

@@ -13,18 +13,18 @@ import { useLanguage, useTexts } from '@/ui/useTexts';
 import { openPage } from '../../shared/routes';
 import { useDeletion } from '../../shared/useDeletion';
 import { FigureButton } from '../tape/FigureButton';
-import { beginMove } from '../tasks/beginMove';
+import { beginMove } from '../tasks/MoveDock';
 import { useEditor } from '../useEditor';
-import { SheetDock } from './SheetDock';
+import { SelectionDock } from './SelectionDock';
 
-export function AreaSheet({ area, roomy }: { area: Area; roomy: boolean }): ReactElement {
+export function AreaDock({ area, roomy }: { area: Area; roomy: boolean }): ReactElement {
   const editor = useEditor();
   const t = useTexts(editorTexts);
   const remove = useDeletion(editor.records);
   const name = areaName(area, useLanguage());
   const taped = !!area.taped || figureOf(editor.records, area.id).size > 1;
   return (
-    <SheetDock roomy={roomy} title={name}>
+    <SelectionDock roomy={roomy} title={name}>
       {!!area.note && <Text>{area.note}</Text>}
       <Button
         icon={Pencil}
@@ -52,6 +52,6 @@ export function AreaSheet({ area, roomy }: { area: Area; roomy: boolean }): Reac
         label={t.deleteArea}
         onPress={() => remove('areas', area.id, name)}
       />
-    </SheetDock>
+    </SelectionDock>
   );
 }

@@ -2,43 +2,58 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import GitBranch from 'lucide-react-native/icons/git-branch';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
+import { terms } from '@/i18n/texts/terms';
 import { laidLine, layoutOf } from '@/trench/layout';
 import { lineName } from '@/trench/names';
 import type { Point } from '@/trench/schema';
-import { IconButton } from '@/ui/Button';
+import { accuracyText, positionText } from '@/trench/wording';
+import { IconButton, type ButtonProps } from '@/ui/Button';
+import { Across } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { colour, space } from '@/ui/tokens';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { Tool, ToolRow } from '../controls/Tool';
-import { PointTools } from '../controls/PointTools';
+import { PointTools, Tool, ToolRow } from '../controls/tools';
 import { useEditor } from '../useEditor';
 import { PointCommands } from './PointCommands';
-import { PointFacts } from './PointFacts';
 import { PointRecords } from './PointRecords';
-import { SheetDock } from './SheetDock';
+import { SelectionDock } from './SelectionDock';
+
+/** Where a point is, and how that was found. */
+function PointFacts({ point }: { point: Point }): ReactElement {
+  const language = useLanguage();
+  const accuracy = accuracyText(point, language);
+  return (
+    <Across style={styles.facts}>
+      <Text selectable variant="smallFigure">
+        {positionText(point)}
+      </Text>
+      <Across>
+        <Text variant="label">{terms[language].source[point.source]}</Text>
+        {!!accuracy && <Text variant="smallFigure">{accuracy}</Text>}
+      </Across>
+    </Across>
+  );
+}
 
 interface Props {
   point: Point;
   roomy: boolean;
 }
 
-export function PointSheet({ point, roomy }: Props): ReactElement {
+export function PointDock({ point, roomy }: Props): ReactElement {
   const editor = useEditor();
   const { records } = editor;
   const language = useLanguage();
   const t = useTexts(controlTexts);
   const { points } = layoutOf(records);
-  const stepTo = (step: number): { disabled: boolean; onPress(): void } => {
+  const stepTo = (step: number): Omit<ButtonProps, 'label' | 'icon'> => {
     const other = points[points.indexOf(point) + step];
-    return {
-      disabled: !other,
-      onPress() {
-        editor.select(other!.id);
-        editor.map?.reveal(other!);
-      },
-    };
+    return { repeats: true, disabled: !other, onPress: () => editor.select(other!.id) };
   };
   return (
-    <SheetDock
+    <SelectionDock
       roomy={roomy}
       title={`${point.name} · ${lineName(laidLine(records, point.lineId)!.line, language)}`}
       actions={
@@ -60,6 +75,10 @@ export function PointSheet({ point, roomy }: Props): ReactElement {
       <PointFacts point={point} />
       <PointRecords records={records} point={point} />
       <PointCommands point={point} />
-    </SheetDock>
+    </SelectionDock>
   );
 }
+
+const styles = StyleSheet.create({
+  facts: { justifyContent: 'space-between', padding: space.s, backgroundColor: colour.wash },
+});

@@ -3,9 +3,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { controlTexts } from '@/i18n/texts/controls';
 import { useBackButton } from '@/ui/useBackButton';
 import { useTexts } from '@/ui/useTexts';
-import { AddPointButton } from '../controls/AddPointButton';
 import { Dock } from '../controls/Dock';
-import { Toolbar } from '../controls/Toolbar';
+import { AddPointButton, Toolbar } from '../controls/tools';
 import { useEditor } from '../useEditor';
 
 interface Props {
@@ -16,8 +15,8 @@ interface Props {
   children: ReactNode;
 }
 
-/** The sheet of a point or an area. The next point is still one tap away. */
-export function SheetDock({ roomy, ...dock }: Props): ReactElement {
+/** The controls of a selected point or area. The next point is still one tap away. */
+export function SelectionDock({ roomy, ...dock }: Props): ReactElement {
   const editor = useEditor();
   const close = { label: useTexts(controlTexts).close, onPress: () => editor.select(undefined) };
   useBackButton(useIsFocused(), close.onPress);

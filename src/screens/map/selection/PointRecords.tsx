@@ -2,11 +2,12 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { readingsOf } from '@/trench/wording';
 import { routeOf } from '@/trench/layout';
-import { installationName } from '@/trench/names';
+import { nameInTrench } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
 import { Row } from '@/ui/Row';
 import { useLanguage } from '@/ui/useTexts';
+import { PipeSwatch } from '../../installations/PipeName';
 import { PhotoStrip } from '../../photos/PhotoStrip';
 import { DepthRow } from '../../shared/DepthRow';
 import { openPage } from '../../shared/routes';
@@ -37,7 +38,8 @@ export function PointRecords(props: { records: TrenchRecords; point: Point }): R
         {[...records.pointInstallations.filter(here), ...pipes].map((each) => (
           <Row
             key={each.id}
-            title={installationName(each, language)}
+            title={nameInTrench(records, each, language)}
+            leading={'type' in each && <PipeSwatch type={each.type} />}
             details={'changes' in each ? each.changes.filter(here).map((c) => c.note) : [each.note]}
             onPress={() => openPage(trenchId, 'installation', { record: each.id })}
           />

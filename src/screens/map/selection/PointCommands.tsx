@@ -5,21 +5,68 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
 import { photoTexts } from '@/i18n/texts/photos';
 import { tapeTexts } from '@/i18n/texts/tape';
 import { figureOf } from '@/trench/edits/figure';
+import type { Slot } from '@/trench/edits/points';
+import { layoutOf } from '@/trench/layout';
+import { lineName } from '@/trench/names';
 import type { Point } from '@/trench/schema';
 import { Button } from '@/ui/Button';
+import { Row } from '@/ui/Row';
+import { Sheet } from '@/ui/Sheet';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { usePhotoCapture } from '../../photos/usePhotoCapture';
 import { openPage } from '../../shared/routes';
 import { useDeletion } from '../../shared/useDeletion';
 import { correctionOf } from '../tape/correction';
 import { FigureButton } from '../tape/FigureButton';
-import { beginMove } from '../tasks/beginMove';
+import { beginMove } from '../tasks/MoveDock';
 import { useEditor } from '../useEditor';
+
+/** Asks which stretch is meant where a branch leaves the point too. */
+function InsertButton({ point }: { point: Point }): ReactElement {
+  const { records, entitled, insertAt } = useEditor();
+  const language = useLanguage();
+  const t = editorTexts[language];
+  const [asking, setAsking] = useState(false);
+  const own: Slot = { at: 'after', pointId: point.id };
+  const leaving = layoutOf(records).lines.filter(
+    ({ line }) => line.id === point.lineId || line.parentPointId === point.id,
+  );
+  return (
+    <>
+      <Button
+        icon={BetweenHorizontalEnd}
+        label={t.insertAfter}
+        disabled={!entitled}
+        onPress={() => (leaving.length > 1 ? setAsking(true) : insertAt(own))}
+      />
+      {asking && (
+        <Sheet title={t.insertWhere} onClose={() => setAsking(false)}>
+          <View>
+            {leaving.map(({ line, path }) => {
+              const next = path[path.indexOf(point) + 1];
+              return (
+                <Row
+                  key={line.id}
+                  title={next ? t.between(point.name, next.name) : t.after(point.name)}
+                  details={[lineName(line, language)]}
+                  onPress={() =>
+                    insertAt(line.id === point.lineId ? own : { at: 'start', lineId: line.id })
+                  }
+                />
+              );
+            })}
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}
 
 export function PointCommands({ point }: { point: Point }): ReactElement {
   const editor = useEditor();
@@ -59,12 +106,7 @@ export function PointCommands({ point }: { point: Point }): ReactElement {
         onPress={() => beginMove(editor, anchor)}
       />
       {figureOf(records, point.id).size > 1 && <FigureButton anchor={anchor} />}
-      <Button
-        icon={BetweenHorizontalEnd}
-        label={t.insertAfter}
-        disabled={disabled}
-        onPress={() => editor.insertAt({ at: 'after', pointId: point.id })}
-      />
+      <InsertButton point={point} />
       <Button icon={Navigation} label={t.find} onPress={open('find')} />
       <Button
         kind="danger"
