@@ -35,6 +35,7 @@ function cornerMarks(id: string, corners: readonly Position[]): MapPoint[] {
     position,
     name: cornerLetter(i),
     symbol,
+    keepsName: true,
   }));
 }
 

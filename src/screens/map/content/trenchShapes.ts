@@ -2,7 +2,6 @@ import { linearPaint, pointSymbols } from '@/drawing/installationStyle';
 import { strandsOf, type Strand } from '@/drawing/strands';
 import type { MapArea, MapLine, MapPoint, MapShapes } from '@/map/MapViewProps';
 import { crossingsOf } from '@/trench/crossings';
-import { destination } from '@/trench/geometry';
 import { layoutOf, routeOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
 import type { Area } from '@/trench/schema';
@@ -10,7 +9,6 @@ import { colour } from '@/ui/tokens';
 
 const PIPE_DP = 3;
 const LANE_DP = 5;
-const CROSSING_M = 4;
 const GREY = '#6B7385';
 /** Neighbours among the backfill's stretches take turns. */
 const EARTHS = ['#E6D5B3', '#CFE0BE'];
@@ -36,16 +34,6 @@ export function existingLine({
   corners,
 }: Pick<Area, 'id' | 'label' | 'corners'>): MapLine {
   return { id, path: corners, colour: GREY, widthDp: 2, label };
-}
-
-function crossingLines(records: Tables): MapLine[] {
-  return crossingsOf(records).map(({ part, point, headingDeg }) => ({
-    id: part.id,
-    path: [-0.5, 0.5].map((share) => destination(point, share * CROSSING_M, headingDeg)),
-    colour: GREY,
-    widthDp: 3,
-    dashDp: [6, 3],
-  }));
 }
 
 /** A map line has one offset, so a strand is cut wherever it changes lane. */
@@ -88,19 +76,29 @@ function lineShapes(records: Tables, activeLineId: string | undefined): MapLine[
     })),
     ...lines.map(({ line, path }) => ({ id: line.id, path, colour: ink, widthDp })),
     ...pipes,
-    ...crossingLines(records),
   ].filter(({ path }) => path.length > 1);
 }
 
 function pointShapes(records: Tables, emphasis: Emphasis): MapPoint[] {
   // Where several things share a point, the first one recorded gives the symbol.
   const kinds = new Map([...records.pointInstallations].reverse().map((p) => [p.pointId, p.kind]));
+  const bars = new Map(
+    crossingsOf(records).map(({ point, headingDeg }) => [point, { headingDeg, colour: GREY }]),
+  );
   return records.points.map((point) => {
     const kind = kinds.get(point.id);
     const selected = point.id === emphasis.pointId;
     const draggable = selected && emphasis.draggable;
     const symbol = kind && pointSymbols[kind];
-    return { id: point.id, position: point, name: point.name, symbol, selected, draggable };
+    return {
+      id: point.id,
+      position: point,
+      name: point.name,
+      symbol,
+      selected,
+      draggable,
+      bar: bars.get(point),
+    };
   });
 }
 
