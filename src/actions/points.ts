@@ -1,14 +1,7 @@
 import { say } from '@/i18n/language';
 import { stepTexts } from '@/i18n/texts/steps';
-import { withFigureMoved, type FigureMove } from '@/trench/edits/figure';
-import {
-  withPoint,
-  withPointMoved,
-  withRing,
-  withTies,
-  type Placement,
-  type Slot,
-} from '@/trench/edits/points';
+import { withFigureMoved, withPlaceMoved, type FigureMove } from '@/trench/edits/moves';
+import { withPoint, withRing, withTies, type Placement, type Slot } from '@/trench/edits/points';
 import { withPointRetaped } from '@/trench/edits/retape';
 import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
@@ -36,7 +29,7 @@ export function movePoint(
   to: Position,
 ): Promise<TrenchRecords> {
   return editTrench(core, trenchId, {
-    apply: (records, stamp) => withPointMoved(records, pointId, to, stamp),
+    apply: (records) => withPlaceMoved(records, { pointId }, to),
     name: (after) => say(stepTexts, (t) => t.move(pointName(after, pointId))),
   });
 }

@@ -39,6 +39,16 @@ export function bearingDeg(from: Position, to: Position): number {
   return rulerAt(from.lat).bearing([from.lon, from.lat], [to.lon, to.lat]);
 }
 
+/** The same direction, from -180 to 180. */
+export const signedDeg = (angleDeg: number): number => angleDeg - 360 * Math.round(angleDeg / 360);
+
+/** As seen from the first place, looking at the second. */
+export type Side = 'left' | 'right';
+
+export function sideOf(position: Position, a: Position, b: Position): Side {
+  return signedDeg(bearingDeg(a, position) - bearingDeg(a, b)) > 0 ? 'right' : 'left';
+}
+
 export function destination(from: Position, lengthM: number, headingDeg: number): Position {
   const [lon, lat] = rulerAt(from.lat).destination([from.lon, from.lat], lengthM, headingDeg);
   return { lat, lon: wrapLon(lon) };

@@ -1,6 +1,6 @@
 import { pathLengthM } from './geometry';
 import type { Tables } from './records';
-import type { Anchor, Line, LinearInstallation, Point, Position } from './schema';
+import type { Anchor, Corner, Line, LinearInstallation, Point, Position } from './schema';
 
 export interface LaidLine {
   line: Line;
@@ -83,7 +83,13 @@ export function anchorId(anchor: Anchor): string {
   return 'pointId' in anchor ? anchor.pointId : anchor.areaId;
 }
 
-export function anchorPosition(records: Tables, anchor: Anchor): Position | undefined {
+/** The same for two anchors that name the same point or corner. */
+export function anchorKey(anchor: Anchor): string {
+  return 'pointId' in anchor ? anchor.pointId : `${anchor.areaId} ${anchor.corner}`;
+}
+
+/** The point or the corner itself. */
+export function anchorPosition(records: Tables, anchor: Anchor): Corner | undefined {
   return 'pointId' in anchor
     ? layoutOf(records).pointById.get(anchor.pointId)
     : records.areas.find((area) => area.id === anchor.areaId)?.corners[anchor.corner];

@@ -1,60 +1,72 @@
-import isEqual from 'lodash/isEqual';
-import { refusal } from '@/i18n/Refusal';
-import { refusalTexts } from '@/i18n/texts/refusals';
-import { bearingDeg } from '../geometry';
-import type { TrenchRecords } from '../records';
-import type { Position } from '../schema';
-import { rectangleCorners } from '../tape';
-import { sideOf } from '../taping';
-import { withTapedFollowing } from './retape';
-import { putRow, revise, rowById, type Input, type Stamp } from './rows';
+import { mapAnchors } from '../Kind';
+import { kindOf, mapTables, type AnyRow, type TrenchRecords } from '../records';
+import type { Anchor, Area, Corner } from '../schema';
+import { shapeFault, shapeRefusal } from '../shape';
+import { withLoss } from './deletion';
+import { withPlaceMoved } from './moves';
+import { existing, putRow, revise, rowById, type Input, type Stamp } from './rows';
 
-/** New lengths redraw a taped house from its corner A, with all that was taped from it. */
+/** One that was stored with a fault, as version 1 allowed, can be mended a corner at a time. */
+function requireShape(area: Pick<Area, 'kind' | 'corners'>, old: Area | undefined): void {
+  const isExcused = old && shapeFault(old) && shapeFault(area)?.cause !== 'tooFew';
+  const refused = !isExcused && shapeRefusal(area);
+  if (refused) throw refused;
+}
+
+/** An area that is already there keeps its corners, which a fit may have moved since it was read. */
 export function withArea(
   records: TrenchRecords,
   input: Input<'areas'>,
   stamp: Stamp,
 ): TrenchRecords {
   const old = input.id ? rowById(records, 'areas', input.id) : undefined;
-  if (!old || !input.taped || isEqual(input.taped, old.taped)) {
-    return putRow(records, 'areas', input, stamp);
-  }
-  const [a, b, c] = old.corners as [Position, Position, Position];
-  const place = { origin: a, headingDeg: bearingDeg(a, b), side: sideOf(c, a, b) };
-  const corners = rectangleCorners({ ...place, ...input.taped });
-  return withTapedFollowing(putRow(records, 'areas', { ...input, corners }, stamp), records, stamp);
+  const area = { ...input, corners: old?.corners ?? input.corners };
+  requireShape(area, old);
+  return putRow(records, 'areas', area, stamp);
 }
 
+/** A corner is added at the start of an open line as after corner -1. */
 export type CornerEdit = { areaId: string; corner: number } & (
-  { kind: 'move' | 'addAfter'; to: Position } | { kind: 'remove' }
+  { kind: 'move' | 'addAfter'; to: Corner } | { kind: 'remove' }
 );
 
-/** Later corners get new letters, and the measurements from them keep to their corners. */
-export function withCornerEdited(records: TrenchRecords, edit: CornerEdit): TrenchRecords {
-  const area = rowById(records, 'areas', edit.areaId);
-  const corners = [...area.corners];
-  if (edit.kind === 'remove') corners.splice(edit.corner, 1);
-  else if (edit.kind === 'addAfter') corners.splice(edit.corner + 1, 0, edit.to);
-  else corners[edit.corner] = edit.to;
-  if (corners.length < 3) throw refusal(refusalTexts, (t) => t.areaNeedsThree);
+/** Later corners get new letters, and whatever names them keeps to its corner. */
+function withCornersSpliced(records: TrenchRecords, edit: CornerEdit): TrenchRecords {
+  const { areaId, corner } = edit;
+  const corners = [...rowById(records, 'areas', areaId).corners];
+  if (edit.kind === 'remove') corners.splice(corner, 1);
+  else corners.splice(corner + 1, 0, edit.to);
+  const isLost = (id: string, index: number): boolean =>
+    edit.kind === 'remove' && id === areaId && index === corner;
+  const left = withLoss(records, () => false, isLost);
+  const renumbered = (anchor: Anchor): Anchor =>
+    'areaId' in anchor && anchor.areaId === areaId && anchor.corner > corner
+      ? { areaId, corner: anchor.corner + (edit.kind === 'remove' ? -1 : 1) }
+      : anchor;
+  const tables = mapTables((table) =>
+    Object.entries(kindOf(table).references)
+      .filter(([, { to }]) => to === 'anchors')
+      .reduce(
+        (rows, [field]) =>
+          revise(rows, (row) => {
+            const value = mapAnchors(row[field], renumbered);
+            return value === row[field] ? row : { ...row, [field]: value };
+          }),
+        left[table] as readonly AnyRow[],
+      ),
+  );
+  const areas = tables.areas.map((area) => (area.id === areaId ? { ...area, corners } : area));
+  return { ...left, ...tables, areas };
+}
 
-  const shift = corners.length - area.corners.length;
-  const points = revise(records.points, (point) => {
-    const measurements = point.measurements?.flatMap((measurement) => {
-      const { from } = measurement;
-      if (!('areaId' in from) || from.areaId !== area.id) return measurement;
-      if (from.corner === edit.corner && edit.kind === 'remove') return [];
-      if (from.corner <= edit.corner) return measurement;
-      return { ...measurement, from: { ...from, corner: from.corner + shift } };
-    });
-    if (isEqual(measurements, point.measurements)) return point;
-    return { ...point, measurements: measurements?.length ? measurements : undefined };
-  });
-  // The taped lengths no longer describe it.
-  const edited = { ...area, corners, taped: undefined };
-  return {
-    ...records,
-    points,
-    areas: records.areas.map((each) => (each === area ? edited : each)),
-  };
+export function withCornerEdited(records: TrenchRecords, edit: CornerEdit): TrenchRecords {
+  const { areaId, corner } = edit;
+  const old = rowById(records, 'areas', areaId);
+  existing(old.corners[edit.kind === 'addAfter' ? Math.max(corner, 0) : corner]);
+  const edited =
+    edit.kind === 'move'
+      ? withPlaceMoved(records, { areaId, corner }, edit.to)
+      : withCornersSpliced(records, edit);
+  requireShape(rowById(edited, 'areas', areaId), old);
+  return edited;
 }

@@ -1,5 +1,6 @@
 import { refusal } from '@/i18n/Refusal';
 import { refusalTexts } from '@/i18n/texts/refusals';
+import { figureOf } from '../fit/figures';
 import { laidLine, layoutOf } from '../layout';
 import { limits } from '../limits';
 import type { TrenchRecords } from '../records';
@@ -10,7 +11,7 @@ import { existing, putRow, revise, rowById, type Stamp } from './rows';
 export type Slot =
   { at: 'end' | 'start'; lineId: string } | { at: 'after' | 'branch'; pointId: string };
 
-export type Placement = Position & Pick<Point, 'source' | 'accuracyM' | 'measurements'>;
+export type Placement = Position & Pick<Point, 'source' | 'accuracyM' | 'heightM' | 'measurements'>;
 
 export function mainLineEnd(records: TrenchRecords): Slot {
   return { at: 'end', lineId: existing(layoutOf(records).lines[0]).line.id };
@@ -82,15 +83,28 @@ export function slotAfter(slot: Slot, added: Point): Slot {
   return slot.at === 'after' ? { at: 'after', pointId: added.id } : slot;
 }
 
-export function withPointMoved(
+export type Survey = Position & { source: 'survey' | 'gps' } & Pick<
+    Point,
+    'accuracyM' | 'heightM' | 'code' | 'importedFrom'
+  >;
+
+/** Gives recorded points, by id, new positions as found. The fit then pulls their figures along. */
+export function withPointsSurveyed(
   records: TrenchRecords,
-  pointId: string,
-  { lat, lon }: Position,
-  stamp: Stamp,
+  surveys: ReadonlyMap<string, Survey>,
 ): TrenchRecords {
-  const point = rowById(records, 'points', pointId);
-  const moved = { ...point, lat, lon, accuracyM: undefined, measurements: undefined };
-  return putRow(records, 'points', { ...moved, source: 'crosshair' }, stamp);
+  for (const id of surveys.keys()) existing(layoutOf(records).pointById.get(id));
+  const points = revise(records.points, (point) => {
+    const survey = surveys.get(point.id);
+    if (!survey) return point;
+    const { lat, lon, source, accuracyM, heightM, code, importedFrom } = survey;
+    const given = { source, accuracyM, heightM, code, importedFrom, carriedTo: undefined };
+    // A side that the user chose is read off the plan, so the point waits there for the fit.
+    return figureOf(records, point.id)
+      ? { ...point, ...given, found: { lat, lon } }
+      : { ...point, ...given, lat, lon };
+  });
+  return { ...records, points };
 }
 
 export function withTies(

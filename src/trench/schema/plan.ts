@@ -31,7 +31,7 @@ export const lineKind: Kind<typeof lineSchema> = {
   most: limits.points + 1,
   references: { parentPointId: { to: 'points', whenGone: 'delete' } },
   afterLoss: withWhatIsLeft,
-  facts: { kind: 'kind', parentPointId: 'parent_point', label: 'label', ring: 'ring' },
+  facts: { kind: 'kind', parentPointId: 'branches_from', label: 'label', ring: 'ring' },
 };
 
 const source = z.enum(['gps', 'crosshair', 'tape', 'survey']);
@@ -42,6 +42,10 @@ const place = {
   ...positionSchema.shape,
   /** Where it was found, once a fit has drawn it elsewhere. */
   found: positionSchema.optional(),
+  /** Where the user's moving of its figure has taken a GPS fix. The fit aims there instead. */
+  carriedTo: positionSchema.optional(),
+  /** The user has said which of two places that fit is the right one: the one where it is drawn. */
+  sideChosen: z.boolean().optional(),
   accuracyM: z.number().min(0).optional(),
   /** As the surveyor gave it. Nothing is computed from it. */
   heightM: heightSchema.optional(),
@@ -93,6 +97,8 @@ export const pointKind: Kind<typeof pointSchema> = {
     lat: 'lat',
     lon: 'lon',
     found: 'found',
+    carriedTo: null,
+    sideChosen: null,
     accuracyM: 'accuracy_m',
     heightM: 'height_m',
     code: 'code',
@@ -136,14 +142,23 @@ const reading = {
   ...inTrench,
   from: anchorSchema,
   to: anchorSchema,
-  /** It came from a version 1 trench, and no fit has been made to it yet. */
+  /** Its figure came from version 1 at odds with its readings, and stays so until the user agrees. */
   unfitted: z.boolean().optional(),
 };
 
 export const readingSchema = z.discriminatedUnion('kind', [
   z.object({ ...reading, kind: z.literal('distance'), distanceM: tapeDistanceSchema }),
-  /** Walking `from`, `at`, `to`. Right is positive, and 0 is straight on. */
-  z.object({ ...reading, kind: z.literal('turn'), at: anchorSchema, turnDeg }),
+  /**
+   * Walking `from`, `at`, `to`. Right is positive, and 0 is straight on. With `toward`, the turn
+   * is not from the way walked, but from the way that the wall `from`–`toward` runs.
+   */
+  z.object({
+    ...reading,
+    kind: z.literal('turn'),
+    toward: anchorSchema.optional(),
+    at: anchorSchema,
+    turnDeg,
+  }),
   /** `to` lies `alongM` along the wall `from`–`toward`, and `outM` square out to the right of it. */
   z.object({
     ...reading,

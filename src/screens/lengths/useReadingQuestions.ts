@@ -1,0 +1,67 @@
+import maxBy from 'lodash/maxBy';
+import { agreeToFit } from '@/actions/readings';
+import { formatFixed } from '@/i18n/format';
+import { readingTexts } from '@/i18n/texts/readings';
+import { movedBetween } from '@/trench/edits/moves';
+import { withFitAgreed } from '@/trench/edits/readings';
+import { previewOf, type PureEdit } from '@/trench/edits/settled';
+import { awaitsFit, figureOf } from '@/trench/fit/figures';
+import { anchorId } from '@/trench/layout';
+import { movedText, readingText } from '@/trench/planWording';
+import { CHECKED_MISFIT_M, misfitM } from '@/trench/readings';
+import { difference, type TrenchRecords } from '@/trench/records';
+import type { Reading } from '@/trench/schema';
+import { confirm } from '@/ui/messages';
+import { useLanguage } from '@/ui/useTexts';
+import { useCore } from '../shared/useCore';
+
+/** The reading that the edit leaves furthest from the plan, if it is the edit that puts it there. */
+function toCheck(before: TrenchRecords, after: TrenchRecords): Reading | undefined {
+  const typed = difference(before.readings, after.readings).put as Reading[];
+  const figures = new Set(typed.map(({ to }) => figureOf(after, anchorId(to))!));
+  const off = [...figures]
+    .flatMap(({ readings }) => readings)
+    .filter((reading) => misfitM(after, reading) > CHECKED_MISFIT_M)
+    .filter((reading) => typed.includes(reading) || misfitM(before, reading) <= CHECKED_MISFIT_M);
+  const own = off.filter((reading) => typed.includes(reading));
+  return maxBy(own.length > 0 ? own : off, (reading) => misfitM(after, reading));
+}
+
+/**
+ * Asks what must be asked before an edit with readings is saved: whether a version 1 figure may be
+ * moved, and whether a reading that is far from the others is right. Gives true to go on.
+ */
+export function useReadingQuestions(records: TrenchRecords): (edit: PureEdit) => Promise<boolean> {
+  const core = useCore();
+  const language = useLanguage();
+  const t = readingTexts[language];
+
+  return async (edit) => {
+    const unfitted = previewOf(records, edit);
+    const waiting = (difference(records.readings, unfitted.readings).put as Reading[])
+      .map(({ to }) => figureOf(unfitted, anchorId(to))!)
+      .filter(awaitsFit)
+      .flatMap(({ ids }) => [...ids]);
+    const agreed = waiting.length
+      ? previewOf(records, (old) => withFitAgreed(old, waiting))
+      : records;
+    const after = waiting.length ? previewOf(agreed, edit) : unfitted;
+
+    const moved = waiting.length > 0 && movedText(movedBetween(records, after), language);
+    if (
+      moved &&
+      !(await confirm({ title: t.fitTitle, text: t.fitText(moved), confirmLabel: t.fit }))
+    ) {
+      return false;
+    }
+    const reading = toCheck(agreed, after);
+    if (reading) {
+      const off = `${formatFixed(misfitM(after, reading), language, 2)} m`;
+      const text = t.checkText(readingText(after, reading, language), off);
+      const question = { title: t.checkTitle, text, confirmLabel: t.keep, cancelLabel: t.change };
+      if (!(await confirm(question))) return false;
+    }
+    if (waiting.length > 0) await agreeToFit(core, records.trench.id, waiting);
+    return true;
+  };
+}

@@ -1,0 +1,79 @@
+import { withArea } from './edits/areas';
+import { withReadings, type ReadingInput } from './edits/readings';
+import type { Stamp } from './edits/rows';
+import { destination, distanceM, signedDeg } from './geometry';
+import type { TrenchRecords } from './records';
+import type { Anchor, Corner, Position } from './schema';
+
+export interface HouseWall {
+  lengthM: number;
+  /** At its end, into the next wall: 90 is right and -90 left. */
+  turnDeg: number;
+}
+
+/** From corner A, the first wall running `headingDeg`. Two walls make a rectangle. */
+export interface WalledHouse {
+  origin: Position;
+  headingDeg: number;
+  walls: readonly HouseWall[];
+}
+
+/** An outline from a map, with the length of any wall that was taped: the first is A to B. */
+export interface TracedHouse {
+  corners: readonly Position[];
+  lengthsM?: readonly (number | undefined)[];
+}
+
+export type House = (WalledHouse | TracedHouse) & { label: string };
+
+/** A wall that ends this near corner A is the last one, typed like the others. */
+const CLOSES_WITHIN_M = 0.5;
+
+/** The corners so far. The last wall runs from the last of them back to A. */
+export function houseCorners({ origin, headingDeg, walls }: WalledHouse): Position[] {
+  const [first, second] = walls;
+  const all =
+    walls.length === 2 ? [first!, { ...second!, turnDeg: first!.turnDeg }, first!] : walls;
+  const corners = [{ lat: origin.lat, lon: origin.lon }];
+  let wayDeg = headingDeg;
+  for (const [i, { lengthM, turnDeg }] of all.entries()) {
+    corners.push(destination(corners.at(-1)!, lengthM, wayDeg));
+    wayDeg += walls.length === 2 && i === 1 ? 180 - turnDeg : turnDeg;
+  }
+  const isClosed = walls.length > 2 && distanceM(origin, corners.at(-1)!) < CLOSES_WITHIN_M;
+  return isClosed ? corners.slice(0, -1) : corners;
+}
+
+/** The turn at each corner that is known, beginning with B's. */
+function turnsOf({ walls }: WalledHouse, count: number): number[] {
+  const turns = walls.slice(0, -1).map(({ turnDeg }) => turnDeg);
+  if (walls.length === 2) return [turns[0]!, signedDeg(180 - turns[0]!), turns[0]!];
+  return turns.slice(0, count - 1);
+}
+
+/** Adds an outline and its readings. The house is the last of `areas`. */
+export function withHouse(records: TrenchRecords, house: House, stamp: Stamp): TrenchRecords {
+  const isWalled = 'walls' in house;
+  const corners: Corner[] = isWalled
+    ? houseCorners(house).map((corner, i) => (i === 0 ? corner : { ...corner, source: 'tape' }))
+    : [...house.corners];
+  const added = withArea(records, { kind: 'outline', label: house.label, corners }, stamp);
+  const areaId = added.areas.at(-1)!.id;
+  const corner = (index: number): Anchor => ({ areaId, corner: index % corners.length });
+  const lengthsM = isWalled ? house.walls.map(({ lengthM }) => lengthM) : (house.lengthsM ?? []);
+  const put = [
+    ...lengthsM.flatMap((lengthM, i): ReadingInput[] =>
+      lengthM === undefined
+        ? []
+        : [{ kind: 'distance', from: corner(i), to: corner(i + 1), distanceM: lengthM }],
+    ),
+    ...(isWalled ? turnsOf(house, corners.length) : []).map((turnDeg, i): ReadingInput => ({
+      kind: 'turn',
+      from: corner(i),
+      at: corner(i + 1),
+      to: corner(i + 2),
+      turnDeg,
+    })),
+  ];
+  return withReadings(added, { put }, stamp);
+}
