@@ -1,4 +1,5 @@
 import { formatNumber, formatTaped, joined } from '@/i18n/format';
+import { formatAccuracy } from '@/i18n/formatAccuracy';
 import type { Language } from '@/i18n/language';
 import { readingTexts } from '@/i18n/texts/readings';
 import { terms } from '@/i18n/texts/terms';
@@ -10,12 +11,6 @@ import type { Tables } from './records';
 import type { Anchor, Area, Corner, Point, Reading } from './schema';
 import { outsideOf } from './shape';
 import type { Wall } from './taped';
-
-/** "±6 m", "±4.5 m", and "±2 cm" from an outside receiver. */
-export function formatAccuracy(accuracyM: number, language: Language): string {
-  const cm = Math.max(1, Math.round(accuracyM * 100));
-  return cm < 100 ? `±${cm} cm` : `±${formatNumber(accuracyM, language, 1)} m`;
-}
 
 /** "GPS ±6 m, fitted to tape", of a point or a corner. */
 export function sourceText(place: Corner, language: Language): string {
