@@ -14,8 +14,9 @@ import { withDepth } from '@/trench/edits/depths';
 import { withLinearInstallation, withPart, type PartInput } from '@/trench/edits/installations';
 import { existing, type Input, type Stamp } from '@/trench/edits/rows';
 import type { TrenchRecords } from '@/trench/records';
+import type { Trench } from '@/trench/schema';
 import type { Core } from './Core';
-import { readTrench } from './readTrench';
+import { listTrenches, readTrench } from './readTrench';
 import { saving } from './records';
 import { editTrench } from './writePath';
 
@@ -70,4 +71,14 @@ export async function copyBackfill(
     apply: (records, stamp) => withLayersCopied(records, layers, target, stamp),
     name: () => say(stepTexts, (t) => (target.replace ? t.edit : t.add)(t.noun.backfill)),
   });
+}
+
+/** The user's own last trench with the same purpose that has pipes. */
+export async function lastSuchJob(
+  core: Core,
+  { id, purpose }: Pick<Trench, 'id' | 'purpose'>,
+): Promise<TrenchRecords | undefined> {
+  const latest = await listTrenches(core, { purpose, having: 'linearInstallations', limit: 10 });
+  const last = latest.find(({ trench }) => trench.id !== id && !trench.example);
+  return last && readTrench(core, last.trench.id);
 }

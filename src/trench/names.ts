@@ -36,7 +36,11 @@ export function anchorName(records: Tables, anchor: Anchor, language: Language):
 export type Installation = LinearInstallation | PointInstallation;
 
 /** "Water 32 mm PE", "Duct 40 mm PE, red", "Crossing, Telenor". In a trench, use `nameInTrench`. */
-export function installationName(installation: Installation, language: Language): string {
+export function installationName(
+  installation:
+    Pick<LinearInstallation, 'type' | 'sizeMm' | 'material' | 'marking'> | PointInstallation,
+  language: Language,
+): string {
   const { linearType, pointKind } = terms[language];
   const { sizeMm, material } = installation;
   const [what, mark] =

@@ -44,7 +44,7 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
   // Large text needs the room more than an icon does.
   const showIcons = !useLargeText();
   return (
-    <Field label={props.label} error={props.error}>
+    <Field label={props.label} hint={props.hint} error={props.error}>
       <Across role="radiogroup" aria-label={props.label}>
         {props.choices.map(({ value, label, icon, leading }) => {
           const chosen = value === props.value;

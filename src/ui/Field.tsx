@@ -1,12 +1,16 @@
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
 import { Stack } from './Stack';
 import { Text } from './Text';
+import { space } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
 import { useTexts } from './useTexts';
 
 export interface FieldProps {
   label: string;
+  /** Stands before the label, such as a pipe's colour. */
+  leading?: ReactNode;
   optional?: boolean;
   hint?: string;
   error?: string;
@@ -24,12 +28,22 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
   const markWrong = use(WrongFieldContext);
   const wrongLabel = props.error && props.label;
   useEffect(() => (wrongLabel ? markWrong?.(wrongLabel) : undefined), [markWrong, wrongLabel]);
+  const label = (
+    <Text variant="label" tone="pencil">
+      {props.label}
+      {props.optional && <Text variant="small" tone="pencil">{` (${t.optional})`}</Text>}
+    </Text>
+  );
   return (
     <Stack gap="xs">
-      <Text variant="label" tone="pencil">
-        {props.label}
-        {props.optional && <Text variant="small" tone="pencil">{` (${t.optional})`}</Text>}
-      </Text>
+      {props.leading ? (
+        <View style={styles.labelled}>
+          {props.leading}
+          {label}
+        </View>
+      ) : (
+        label
+      )}
       {props.children}
       {!!props.hint && (
         <Text variant="small" tone="pencil">
@@ -44,3 +58,7 @@ export function Field(props: FieldProps & { children: ReactNode }): ReactElement
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  labelled: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+});

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { useState, type ReactElement, type Ref } from 'react';
+import { Platform, StyleSheet, TextInput, View, type TextInputInstance } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
 import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
@@ -29,22 +29,32 @@ export interface TextFieldProps extends FieldProps {
   unit?: string;
   /** One tap fills the field with one of these. */
   suggestions?: readonly string[];
+  /** After a suggestion has filled the field. */
+  onSuggestion?(): void;
   /** For the one figure that a form is about. */
   large?: boolean;
   autoFocus?: boolean;
   onSubmit?(): void;
+  ref?: Ref<TextInputInstance>;
 }
 
 export function TextField(props: TextFieldProps): ReactElement {
-  const { label, error, value, onChange, keypad = 'text', unit, suggestions = [] } = props;
+  const { ref, label, error, value, onChange, keypad = 'text', unit, suggestions = [] } = props;
   const t = useTexts(controlTexts);
   const [focused, setFocused] = useState(false);
   const figure = ['whole', 'decimal', 'signed'].includes(keypad);
   const variant = props.large ? 'bigFigure' : figure ? 'figure' : 'body';
   return (
-    <Field label={label} optional={props.optional} hint={props.hint} error={error}>
+    <Field
+      label={label}
+      leading={props.leading}
+      optional={props.optional}
+      hint={props.hint}
+      error={error}
+    >
       <View style={[styles.box, focused && styles.focused, !!error && styles.wrong]}>
         <TextInput
+          ref={ref}
           aria-label={label}
           aria-invalid={!!error}
           accessibilityHint={unit}
@@ -75,7 +85,10 @@ export function TextField(props: TextFieldProps): ReactElement {
               grow
               label={suggestion}
               selected={suggestion === value.trim()}
-              onPress={() => onChange(suggestion)}
+              onPress={() => {
+                onChange(suggestion);
+                props.onSuggestion?.();
+              }}
               kind="choice"
             />
           ))}

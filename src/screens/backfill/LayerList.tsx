@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { moveLayer } from '@/actions/contents';
 import { formTexts } from '@/i18n/texts/forms';
 import { terms } from '@/i18n/texts/terms';
-import { layersOf } from '@/trench/backfill';
-import { type TrenchRecords } from '@/trench/records';
+import type { TrenchRecords } from '@/trench/records';
+import type { BackfillLayer } from '@/trench/schema';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { Tag } from '@/ui/Tag';
@@ -17,39 +17,50 @@ import { openPage } from '../shared/routes';
 import { useCore } from '../shared/useCore';
 import { useRecording } from '../shared/useRecording';
 
+interface Props {
+  records: TrenchRecords;
+  layers: readonly BackfillLayer[];
+}
+
 /** The layers as they lie: the top one first. */
-export function LayerList({ records }: { records: TrenchRecords }): ReactElement {
+export function LayerList({ records, layers }: Props): ReactElement {
   const trenchId = records.trench.id;
   const core = useCore();
   const t = useTexts(formTexts).layer;
   const { field } = useTexts(terms);
   const { entitled, record } = useRecording(records);
   const textScale = useTextScale();
-  const layers = layersOf(records);
-  const rows = layers.map(({ id, material, thicknessCm, compaction, warningTape }, index) => (
-    <View key={id} style={styles.layer}>
-      <View style={[styles.words, { flexBasis: 200 * textScale }]}>
-        <Row
-          leading={<Tag label={String(index + 1)} />}
-          title={material}
-          details={[`${thicknessCm} cm`, compaction, warningTape && field.warningTape]}
-          onPress={() => openPage(trenchId, 'layer', { record: id })}
+  const rows = layers.map(
+    ({ id, material, thicknessCm, compaction, warningTape, holdsPipes }, index) => (
+      <View key={id} style={styles.layer}>
+        <View style={[styles.words, { flexBasis: 200 * textScale }]}>
+          <Row
+            leading={<Tag label={String(index + 1)} />}
+            title={material}
+            details={[
+              `${thicknessCm} cm`,
+              compaction,
+              warningTape && field.warningTape,
+              holdsPipes && t.holdsPipes,
+            ]}
+            onPress={() => openPage(trenchId, 'layer', { record: id })}
+          />
+        </View>
+        <IconButton
+          icon={ArrowUp}
+          label={t.moveUp(index + 1)}
+          disabled={!entitled || index === layers.length - 1}
+          onPress={() => record(() => moveLayer(core, trenchId, id, 'up'))}
+        />
+        <IconButton
+          icon={ArrowDown}
+          label={t.moveDown(index + 1)}
+          disabled={!entitled || index === 0}
+          onPress={() => record(() => moveLayer(core, trenchId, id, 'down'))}
         />
       </View>
-      <IconButton
-        icon={ArrowUp}
-        label={t.moveUp(index + 1)}
-        disabled={!entitled || index === layers.length - 1}
-        onPress={() => record(() => moveLayer(core, trenchId, id, 'up'))}
-      />
-      <IconButton
-        icon={ArrowDown}
-        label={t.moveDown(index + 1)}
-        disabled={!entitled || index === 0}
-        onPress={() => record(() => moveLayer(core, trenchId, id, 'down'))}
-      />
-    </View>
-  ));
+    ),
+  );
   return <View>{rows.reverse()}</View>;
 }
 

@@ -4,16 +4,50 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { checklistTexts } from '@/i18n/texts/checklist';
 import { terms } from '@/i18n/texts/terms';
-import { checklistOf } from '@/trench/checklist';
+import { checklistOf, type ChecklistKey } from '@/trench/checklist';
+import type { TrenchRecords } from '@/trench/records';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
-import { openPage } from '../shared/routes';
+import { openPage, type PageParams, type TrenchPage } from '../shared/routes';
 import { SectionScreen } from '../shared/SectionScreen';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { ChecklistProgress } from './ChecklistProgress';
-import { editorOf } from './editorOf';
+
+/** Where an item of the list is recorded. */
+function editorOf(records: TrenchRecords, key: ChecklistKey): [TrenchPage, PageParams?] {
+  const pipes = records.linearInstallations;
+  switch (key) {
+    case 'line':
+      return ['map'];
+    case 'water':
+    case 'sewer':
+    case 'drain':
+    case 'cable':
+      return ['installation', { type: key }];
+    case 'connection':
+    case 'chamber':
+      return ['installation', { kind: key }];
+    // These two are fields of a pipe, so they lead to one that is there before a new one.
+    case 'fall':
+      return [
+        'installation',
+        { record: pipes.find(({ type }) => type === 'drain')?.id, type: 'drain' },
+      ];
+    case 'warningTape':
+      return [
+        'installation',
+        { record: (pipes.find((pipe) => pipe.warningTape === 'unknown') ?? pipes[0])?.id },
+      ];
+    case 'depth':
+      return ['depth'];
+    case 'photo':
+      return ['photos'];
+    case 'backfill':
+      return ['backfill'];
+  }
+}
 
 export function ChecklistScreen({ records }: TrenchScreenProps): ReactElement {
   const { trench } = records;

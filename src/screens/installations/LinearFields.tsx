@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement } from 'react';
-import type { Language } from '@/i18n/language';
+import type { ComponentProps, ReactElement } from 'react';
+import { joined } from '@/i18n/format';
 import { formTexts } from '@/i18n/texts/forms';
 import { terms } from '@/i18n/texts/terms';
 import { layoutOf, routeOf } from '@/trench/layout';
@@ -9,6 +9,7 @@ import { lineName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import { Button } from '@/ui/Button';
 import { Choices, choicesOf } from '@/ui/Choices';
+import { Fold } from '@/ui/Fold';
 import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { TextField } from '@/ui/TextField';
@@ -25,11 +26,29 @@ interface Props {
   form: DraftForm<InstallationValues, unknown>;
 }
 
+type PointField = Pick<ComponentProps<typeof PointPicker>, 'value' | 'error' | 'onChange'>;
+
 /** Round a ring there are two ways between two points, so the one taken is spelled out. */
-function describeRoute({ records, form }: Props, language: Language): string | undefined {
-  const names = routeOf(records, form.values).map(({ name }) => name);
+export function EndFields(props: {
+  records: TrenchRecords;
+  from: PointField;
+  to: PointField;
+}): ReactElement {
+  const { records, from, to } = props;
+  const language = useLanguage();
+  const { field } = terms[language];
+  const names = routeOf(records, { fromPointId: from.value, toPointId: to.value }).map(
+    ({ name }) => name,
+  );
   if (names.length > 6) names.splice(3, names.length - 5, '…');
-  return names.length > 2 ? formTexts[language].installation.route(names.join(' – ')) : undefined;
+  const route =
+    names.length > 2 ? formTexts[language].installation.route(names.join(' – ')) : undefined;
+  return (
+    <>
+      <PointPicker label={field.fromPoint} records={records} {...from} />
+      <PointPicker label={field.toPoint} hint={route} records={records} {...to} />
+    </>
+  );
 }
 
 function Changes({ records, form }: Props): ReactElement | null {
@@ -62,46 +81,74 @@ function Changes({ records, form }: Props): ReactElement | null {
   );
 }
 
+/** The types that run by gravity. Any other has its fall folded away. */
+const sloping = ['sewer', 'stormwater', 'combined', 'drain'];
+/** The types that are laid several alike. */
+const marked = ['duct', 'cable'];
+
 /** What a pipe or cable has that a part at a point has not. */
 export function LinearFields({ records, form }: Props): ReactElement {
   const language = useLanguage();
   const t = formTexts[language].installation;
   const { field, warningTape, wholeLine } = terms[language];
+  const { values, errors } = form;
   const { lines, points } = layoutOf(records);
   const extents = lines.map(({ line }) => ({
     value: line.id,
     label: lines.length === 1 ? wholeLine : t.wholeOf(lineName(line, language)),
   }));
   if (points.length >= 2) extents.push({ value: BETWEEN, label: t.between });
+  const [hasFall, hasMarking] = [sloping.includes(values.type), marked.includes(values.type)];
+  const fall = (
+    <Stack>
+      <TextField
+        optional
+        keypad="decimal"
+        label={field.fall}
+        unit={fallUnits[values.fallUnit]}
+        {...form.field('fall')}
+      />
+      <Choices label={t.fallUnit} choices={choicesOf(fallUnits)} {...form.field('fallUnit')} />
+    </Stack>
+  );
+  const marking = (
+    <TextField
+      optional
+      label={field.marking}
+      suggestions={hasMarking ? t.colours : []}
+      {...form.field('marking')}
+    />
+  );
+  const folded = [
+    values.laidOn ? t.laid(values.laidOn) : field.laidOn,
+    !hasMarking && field.marking,
+    !hasFall && field.fall,
+  ];
   return (
     <>
-      <Stack>
-        <TextField
-          optional
-          keypad="decimal"
-          label={field.fall}
-          unit={fallUnits[form.values.fallUnit]}
-          {...form.field('fall')}
-        />
-        <Choices label={t.fallUnit} choices={choicesOf(fallUnits)} {...form.field('fallUnit')} />
-      </Stack>
+      {hasMarking && marking}
+      {hasFall && fall}
       <Choices
         label={field.warningTape}
         choices={choicesOf(warningTape)}
         {...form.field('warningTape')}
       />
       <Choices label={t.extent} choices={extents} {...form.field('extent')} />
-      {form.values.extent === BETWEEN && (
-        <>
-          <PointPicker label={field.fromPoint} records={records} {...form.field('fromPointId')} />
-          <PointPicker
-            label={field.toPoint}
-            hint={describeRoute({ records, form }, language)}
-            records={records}
-            {...form.field('toPointId')}
-          />
-        </>
+      {values.extent === BETWEEN && (
+        <EndFields
+          records={records}
+          from={form.field('fromPointId')}
+          to={form.field('toPointId')}
+        />
       )}
+      <Fold
+        label={joined(folded, ' · ')}
+        open={!!(errors.laidOn || (!hasMarking && values.marking) || (!hasFall && values.fall))}
+      >
+        <TextField optional label={field.laidOn} {...form.field('laidOn')} />
+        {!hasMarking && marking}
+        {!hasFall && fall}
+      </Fold>
       <Changes records={records} form={form} />
     </>
   );

@@ -13,6 +13,8 @@ it.each([
   ['0', 'percent', 0, '0 %'],
   ['1 : 200', 'percent', 0.5, '1:200'],
   ['17‰', 'ratio', 1.7, '17 ‰'],
+  ['17 promille', 'percent', 1.7, '17 ‰'],
+  ['17 mm/m', 'percent', 1.7, '17 ‰'],
   [' ', 'percent', undefined, ''],
 ])('stores the fall %j in %s, and shows it as typed', (fall, fallUnit, fallPct, shown) => {
   const { data } = read({ fall, fallUnit });
@@ -23,6 +25,8 @@ it.each([
 it.each([
   [{ fall: '0', fallUnit: 'ratio' }, 'fall'],
   [{ type: '' }, 'type'],
+  [{ laidOn: '31.02.2026' }, 'laidOn'],
+  [{ shape: 'point', pointId: 'a', kind: 'crossing', depthCm: '0,55' }, 'depthCm'],
   [{ extent: '', fromPointId: 'a', toPointId: 'a' }, 'toPointId'],
   [{ changes: [{ pointId: '', note: 'Insulated' }] }, 'changes.0.pointId'],
   [{ shape: 'point', pointId: 'a' }, 'kind'],

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { formatDay, formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { formTexts } from '@/i18n/texts/forms';
 import { refusalTexts } from '@/i18n/texts/refusals';
@@ -6,28 +7,31 @@ import type { Input } from '@/trench/edits/rows';
 import { toFallPct, typedFall, unitOf, type FallUnit } from '@/trench/fall';
 import {
   changeSchema,
+  depthSchema,
   linearInstallationSchema,
   pointInstallationSchema,
   type LinearInstallation,
   type PointInstallation,
 } from '@/trench/schema';
-import { reject, typedNumber, typedText } from '../shared/typed';
+import { reject, typedDay, typedNumber, typedText } from '../shared/typed';
 
 const [linear, atPoint] = [linearInstallationSchema.shape, pointInstallationSchema.shape];
 
 /** The `extent` of a pipe that does not run the whole of a line. */
 export const BETWEEN = '';
 
-const shared = {
+/** What a pipe is, wherever it lies. */
+export const productFields = {
+  type: typedText(linear.type),
   sizeMm: typedNumber(linear.sizeMm, 'mm'),
   material: typedText(linear.material),
-  note: typedText(linear.note),
+  marking: typedText(linear.marking),
 };
 
 const unitMarks: [FallUnit, RegExp][] = [
   ['ratio', /^\s*1\s*[:/]/],
-  ['percent', /%\s*$/],
-  ['permille', /‰\s*$/],
+  ['percent', /(%|prosent|per ?cent)\s*$/i],
+  ['permille', /(‰|promille|per ?mille?|[o0]\/[o0]{2}|mm\s*\/\s*m)\s*$/i],
 ];
 
 /** A unit typed with the number, as in "1:200" or "17 ‰", wins over the chosen one. */
@@ -38,9 +42,10 @@ function splitFall(fall: string, chosen: FallUnit): { fall: string; fallUnit: Fa
 
 const linearForm = z
   .object({
-    ...shared,
+    ...productFields,
     shape: z.literal('linear'),
-    type: typedText(linear.type),
+    laidOn: typedDay,
+    note: typedText(linear.note),
     fall: typedNumber(z.number().min(-100_000).max(100_000).optional(), '%'),
     fallUnit: linear.fallUnit.unwrap(),
     warningTape: linear.warningTape,
@@ -73,8 +78,13 @@ const linearForm = z
   });
 
 const pointForm = z.object({
-  ...shared,
   shape: z.literal('point'),
+  sizeMm: typedNumber(atPoint.sizeMm, 'mm'),
+  material: typedText(atPoint.material),
+  owner: typedText(atPoint.owner),
+  crossingDeg: typedNumber(atPoint.crossingDeg, '°'),
+  depthCm: typedNumber(depthSchema.shape.depthCm.optional(), 'cm'),
+  note: typedText(atPoint.note),
   kind: typedText(atPoint.kind),
   pointId: typedText(atPoint.pointId),
 });
@@ -90,6 +100,11 @@ export interface InstallationValues {
   kind: string;
   sizeMm: string;
   material: string;
+  marking: string;
+  laidOn: string;
+  owner: string;
+  crossingDeg: string;
+  depthCm: string;
   note: string;
   pointId: string;
   fall: string;
@@ -102,7 +117,7 @@ export interface InstallationValues {
   changes: LinearInstallation['changes'];
 }
 
-type Start = Partial<LinearInstallation & PointInstallation>;
+export type Start = Partial<LinearInstallation & PointInstallation>;
 
 export function installationValues(
   shape: InstallationValues['shape'],
@@ -114,6 +129,11 @@ export function installationValues(
   return {
     ...{ shape, type, kind, material, note, pointId, warningTape, fromPointId, toPointId, changes },
     sizeMm: String(start.sizeMm ?? ''),
+    marking: start.marking ?? '',
+    laidOn: start.laidOn ? formatDay(start.laidOn, language) : '',
+    owner: start.owner ?? '',
+    crossingDeg: start.crossingDeg === undefined ? '' : formatNumber(start.crossingDeg, language),
+    depthCm: '',
     fall: typedFall(start, language),
     fallUnit: unitOf(start),
     extent: start.wholeLineId ?? BETWEEN,

@@ -15,6 +15,7 @@ import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
 import { goBack } from './routes';
+import { useAttempt } from './useAction';
 import { useDeletion } from './useDeletion';
 import type { DraftForm } from './useDraftForm';
 import { useRecording } from './useRecording';
@@ -24,6 +25,12 @@ interface Deletable {
   table: DeletableTable;
   id: string;
   name: string;
+}
+
+interface SaveAnd<Input, Saved> extends Pick<ButtonProps, 'label' | 'icon'> {
+  /** The form stays open, cleared for the next record. */
+  stay?: boolean;
+  next(input: Input, result: Saved): void;
 }
 
 interface Props<Input, Saved> {
@@ -37,7 +44,7 @@ interface Props<Input, Saved> {
   /** The words that confirm the save. */
   saved?: string | ((result: Saved) => string);
   /** A second way to save, that goes on to something else. */
-  saveAnd?: Pick<ButtonProps, 'label' | 'icon'> & { next(input: NoInfer<Input>): void };
+  saveAnd?: SaveAnd<NoInfer<Input>, NoInfer<Saved>>;
   deletable?: Deletable;
   /** The form opens on what is stored, as one with `deletable` does. */
   edits?: boolean;
@@ -45,6 +52,8 @@ interface Props<Input, Saved> {
   parentPath: string;
   /** Where to go after saving, if not back. */
   onSaved?(result: Saved): void;
+  /** Takes back what was stored before the form opened. */
+  onCancel?(): Promise<unknown>;
   children: ReactNode;
 }
 
@@ -62,6 +71,7 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
   const { records, form, saveAnd, deletable, parentPath } = props;
   const t = useTexts(controlTexts);
   const { entitled, record } = useRecording(records);
+  const attempt = useAttempt();
   const finished = useRef(false);
   // The field may be scrolled away or under the keyboard, so the footer names it.
   const [wrongLabels, setWrongLabels] = useState<string[]>([]);
@@ -76,7 +86,7 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
     form.discard();
   }
 
-  async function submit(next?: (input: Input) => void): Promise<void> {
+  async function submit(and?: SaveAnd<Input, Saved>): Promise<void> {
     const input = finished.current ? undefined : form.read();
     if (input === undefined) return;
     // Looking at a record and tapping Save is no edit, and must not reopen a closed trench.
@@ -85,13 +95,16 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
       saved: props.saved,
     });
     if (result === undefined) return;
-    finish(props.onSaved && (() => props.onSaved?.(result)));
-    next?.(input);
+    if (and?.stay) form.discard();
+    else finish(props.onSaved && (() => props.onSaved?.(result)));
+    and?.next(input, result);
   }
 
   async function cancel(): Promise<void> {
     const question = { title: t.discardQuestion, confirmLabel: t.discard, danger: true };
-    if (!form.changed || (await confirm({ ...question, cancelLabel: t.keepTyping }))) finish();
+    if (form.changed && !(await confirm({ ...question, cancelLabel: t.keepTyping }))) return;
+    finish();
+    if (props.onCancel) await attempt(props.onCancel);
   }
 
   return (
@@ -109,9 +122,7 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
               {t.problem.see(wrongLabels.join(', '))}
             </Text>
           )}
-          {saveAnd && (
-            <Button {...saveAnd} disabled={!entitled} onPress={() => submit(saveAnd.next)} />
-          )}
+          {saveAnd && <Button {...saveAnd} disabled={!entitled} onPress={() => submit(saveAnd)} />}
           <Button
             kind="main"
             icon={Check}

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
 import { laidLine, layoutOf } from '@/trench/layout';
-import { installationName, lineName } from '@/trench/names';
+import { lineName, nameInTrench } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
 import { Button, IconButton } from '@/ui/Button';
@@ -36,7 +36,7 @@ export function PointPicker(props: Props): ReactElement {
     lineName(laidLine(records, point.lineId)!.line, language),
     ...records.pointInstallations
       .filter(({ pointId }) => pointId === point.id)
-      .map((part) => installationName(part, language)),
+      .map((part) => nameInTrench(records, part, language)),
   ];
 
   return (
@@ -47,18 +47,21 @@ export function PointPicker(props: Props): ReactElement {
     >
       <Across role="group" aria-label={label} style={styles.steps}>
         <IconButton
+          repeats
           icon={ChevronLeft}
           label={t.previousPoint}
           disabled={!previous}
           onPress={() => onChange(previous!.id)}
         />
         <Button
+          kind="choice"
           style={styles.point}
           label={name ?? t.choosePoint}
           spokenLabel={`${label}: ${name ?? t.choosePoint}`}
           onPress={() => setListing(true)}
         />
         <IconButton
+          repeats
           icon={ChevronRight}
           label={t.nextPoint}
           disabled={!next}

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
+import { parseDay } from '@/i18n/parseDateTime';
 import { parseMeasure, type Unit } from '@/i18n/parseDecimal';
 import { controlTexts } from '@/i18n/texts/controls';
 import { numberTexts } from '@/i18n/texts/numbers';
@@ -46,6 +47,15 @@ export function typedText<Rule extends z.ZodType<string | undefined>>(
   const tidied = z.string().transform((text) => text.normalize('NFC').trim() || undefined);
   return tidied.pipe(rule as never);
 }
+
+/** A day that has come, however it is written. Blank is no day. */
+export const typedDay: z.ZodType<string | undefined, string> = z
+  .string()
+  .transform((text, context) => {
+    if (!text.trim()) return undefined;
+    const { value, problem } = parseDay(text, new Date().toISOString());
+    return problem ? reject(context, (_, language) => problem[language]) : value;
+  });
 
 export function describeIssue(issue: z.core.$ZodIssue, language: Language): string {
   const problems = controlTexts[language].problem;

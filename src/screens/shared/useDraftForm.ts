@@ -4,8 +4,9 @@ import pick from 'lodash/pick';
 import pickBy from 'lodash/pickBy';
 import { useState } from 'react';
 import type * as z from 'zod';
+import type { Core } from '@/actions/Core';
 import { draftPreference, type Draft, type DraftPlace } from '@/actions/drafts';
-import { readPreference, savePreference } from '@/actions/preferences';
+import { readPreference, savePreference, type Preference } from '@/actions/preferences';
 import type { Trench } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { trenchPath, type PageParams, type TrenchPage } from './routes';
@@ -41,15 +42,45 @@ interface Options<Values, Result> {
   schema: z.ZodType<Result, unknown>;
 }
 
+export interface DraftAddress {
+  owner: string;
+  name: string;
+  place: DraftPlace;
+}
+
 /** Names the draft of a form after the form's address in a trench. */
 export function draftOf(
-  trench: Trench,
+  trench: Pick<Trench, 'id'>,
   title: string,
   page: TrenchPage,
   params?: PageParams,
-): { owner: string; name: string; place: DraftPlace } {
+): DraftAddress {
   const path = trenchPath(trench.id, page, params);
   return { owner: trench.id, name: path, place: { path, title } };
+}
+
+/**
+ * A draft for a new record goes with its form to another address, so that each point's button
+ * opens on that point. Where a draft is there already, each stays where it is.
+ */
+export function moveDraft(core: Core, from: DraftAddress, to: DraftAddress): void {
+  const [source, target] = [
+    draftPreference(from.owner, from.name),
+    draftPreference(to.owner, to.name),
+  ];
+  const draft = readPreference(core, source);
+  if (!draft || readPreference(core, target)) return;
+  storeDraft(core, target, { typed: draft.typed, place: to.place });
+  storeDraft(core, source, undefined);
+}
+
+/** A draft that the disk refuses is still in memory, and Save will name the cause. */
+export function storeDraft(
+  core: Core,
+  preference: Preference<Draft | undefined>,
+  draft: Draft | undefined,
+): void {
+  savePreference(core, preference, draft).catch(() => undefined);
 }
 
 const usable = new WeakMap<Draft, Draft['typed']>();
@@ -97,9 +128,7 @@ export function useDraftForm<Values extends object, Result>(
   const values = valuesIn(draft);
   const latest = (): Values => valuesIn(readPreference(core, preference));
 
-  // A draft that the disk refuses is still in memory, and Save will name the cause.
-  const store = (next?: Draft): void =>
-    void savePreference(core, preference, next).catch(() => undefined);
+  const store = (next?: Draft): void => storeDraft(core, preference, next);
 
   function set(changes: Partial<Values>): void {
     const next = { ...latest(), ...changes };

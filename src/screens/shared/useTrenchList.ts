@@ -17,7 +17,7 @@ export function useTrenchList(query: Omit<TrenchQuery, 'limit'>): TrenchList {
   const core = useCore();
   const focused = useIsFocused();
   const revision = useCoreState((state) => (focused ? state.revision : undefined));
-  const { search, withBackfill, having, purpose } = query;
+  const { search, having, purpose } = query;
   const { lat, lon } = query.near ?? {};
   const [more, setMore] = useState({ search, limit: PAGE });
   const limit = more.search === search ? more.limit : PAGE;
@@ -26,11 +26,11 @@ export function useTrenchList(query: Omit<TrenchQuery, 'limit'>): TrenchList {
   useEffect(() => {
     if (revision === undefined) return;
     const near = lat === undefined || lon === undefined ? undefined : { lat, lon };
-    listTrenches(core, { search, withBackfill, having, purpose, near, limit }).then(
+    listTrenches(core, { search, having, purpose, near, limit }).then(
       (summaries) => setAnswer({ summaries }),
       (error: unknown) => setAnswer({ error }),
     );
-  }, [core, revision, search, withBackfill, having, purpose, lat, lon, limit]);
+  }, [core, revision, search, having, purpose, lat, lon, limit]);
 
   if (answer.error) throw answer.error;
   return {
