@@ -1,3 +1,5 @@
+import Square from 'lucide-react-native/icons/square';
+import SquareCheckBig from 'lucide-react-native/icons/square-check-big';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Field, type FieldProps } from './Field';
@@ -66,6 +68,28 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
         })}
       </Across>
     </Field>
+  );
+}
+
+interface CheckboxProps extends Pick<Choice<boolean>, 'label' | 'value' | 'leading'> {
+  onChange(value: boolean): void;
+}
+
+/** A choice that is on or off by itself. */
+export function Checkbox({ label, value, leading, onChange }: CheckboxProps): ReactElement {
+  return (
+    <Touch
+      role="checkbox"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      {...onSpace(() => onChange(!value))}
+      style={[styles.choice, styles.listed, value && styles.chosen]}
+    >
+      <Icon glyph={value ? SquareCheckBig : Square} tone="ink" />
+      {leading}
+      <Text variant="strong">{label}</Text>
+    </Touch>
   );
 }
 

@@ -53,8 +53,8 @@ export const typedDay: z.ZodType<string | undefined, string> = z
   .string()
   .transform((text, context) => {
     if (!text.trim()) return undefined;
-    const { value, problem } = parseDay(text, new Date().toISOString());
-    return problem ? reject(context, (_, language) => problem[language]) : value;
+    const day = parseDay(text, new Date().toISOString());
+    return day.problem ? reject(context, (_, language) => day.problem[language]) : day.value;
   });
 
 export function describeIssue(issue: z.core.$ZodIssue, language: Language): string {
