@@ -59,7 +59,11 @@ describe('the cross-section', () => {
     const { layerOf } = section({
       linearInstallations: [water],
       backfillLayers: stack(['Gravel', 15], ['Sand', 30]),
-      depths: [depth('w', 175), depth(undefined, 200, { reference: 'trench_bottom' })],
+      depths: [
+        depth('w', 175),
+        depth('w', 160, { pointId: 'P2' }),
+        depth(undefined, 200, { reference: 'trench_bottom' }),
+      ],
     });
     expect(layerOf('W 32')).toBe(2);
   });

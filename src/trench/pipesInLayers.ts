@@ -57,8 +57,11 @@ export function pipesInLayers(records: Tables, stretch: Stretch): LyingPipe[] {
   return pipesIn(records, stretch).map((pipe) => {
     const own = toPipes.filter(({ installationId }) => installationId === pipe.id);
     const ranking = own.filter((depth) => spot(depth) === commonSpot);
+    const aboveBottom = own.filter((depth) => bottoms.has(spot(depth)));
     const [found, ...others] = uniq(
-      own.map((depth) => layerAt(layers, bottomCm(depth) - topCm(depth, pipe) - sizeCm(pipe) / 2)),
+      (aboveBottom[0] ? aboveBottom : own).map((depth) =>
+        layerAt(layers, bottomCm(depth) - topCm(depth, pipe) - sizeCm(pipe) / 2),
+      ),
     );
     const agrees = others.length === 0 && (said.length === 0 || found?.holdsPipes);
     return {

@@ -96,7 +96,7 @@ function DepthForm({ records, depth, firstPointId }: Props): ReactElement {
       parentPath={trenchPath(trench.id, 'depths')}
     >
       {hasPipes && <PipeDepths {...{ records, form, pipes, autoFocus }} />}
-      {!hasPipes && oneDepth}
+      {hasPipes ? <Section title={t.depth.toSomethingElse}>{oneDepth}</Section> : oneDepth}
       <Choices<string>
         label={field.measuredFrom}
         choices={choicesOf(measuredFrom)}
@@ -104,7 +104,6 @@ function DepthForm({ records, depth, firstPointId }: Props): ReactElement {
       />
       <PointPicker label={field.point} records={records} value={values.pointId} onChange={stepTo} />
       <TextField optional keypad="note" label={field.note} {...form.field('note')} />
-      {hasPipes && <Section title={t.depth.toSomethingElse}>{oneDepth}</Section>}
     </FormScreen>
   );
 }

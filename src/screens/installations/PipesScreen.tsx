@@ -75,6 +75,12 @@ function pipesOf(other: TrenchRecords): Offered[] {
   return other.linearInstallations.map((pipe) => offered(pipe, isInMain(pipe)));
 }
 
+/** So that opening the form a second time does not lay the same pipes again. */
+const untickLaid = (pipes: Offered[], { linearInstallations }: TrenchRecords): Offered[] =>
+  pipes.map((pipe) =>
+    linearInstallations.some(({ type }) => type === pipe.type) ? { ...pipe, ticked: '' } : pipe,
+  );
+
 const schema = z
   .object({
     pipes: z.array(z.object({ ...productFields, ticked: z.string() })),
@@ -104,7 +110,7 @@ function PipesForm(props: {
     schema,
     initial: {
       source: last?.trench.name ?? '',
-      pipes: last ? pipesOf(last) : usualPipes[trench.purpose],
+      pipes: untickLaid(last ? pipesOf(last) : usualPipes[trench.purpose], records),
       warningTape: 'unknown',
       laidOn: formatDay(likelyDayLaid(records, core.now()), language),
     },
@@ -185,7 +191,7 @@ function PipesForm(props: {
             having="linearInstallations"
             none={t.nothingToCopy}
             onChoose={(other) => {
-              form.set({ source: other.trench.name, pipes: pipesOf(other) });
+              form.set({ source: other.trench.name, pipes: untickLaid(pipesOf(other), records) });
               setCopying(false);
             }}
           />
