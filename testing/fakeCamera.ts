@@ -7,7 +7,6 @@ import { fileIn } from './pictures';
 export function fakeCamera(folder: string) {
   let shots = 0;
   let answer;
-  let unclaimed = [];
   const made = (pictures) =>
     pictures.map((bytes) => {
       const name = `IMG_${++shots}.jpg`;
@@ -18,16 +17,15 @@ export function fakeCamera(folder: string) {
     isAllowed: async () => true,
     askPermission: async () => true,
     pick: () => new Promise((resolve) => (answer = resolve)),
-    recover: async () => unclaimed.splice(0),
+    leftBehind: async (known) =>
+      originals()
+        .filter((name) => !known.some((original) => original.name === name))
+        .map((name) => ({ name, uri: path.join(folder, name) })),
     open: ({ uri }) =>
       fs.existsSync(uri) ? { ...pickedFile(uri), release: () => fs.rmSync(uri) } : undefined,
-    removeAllBut(kept) {
-      for (const name of originals()) {
-        if (!kept.some((original) => original.name === name)) fs.rmSync(path.join(folder, name));
-      }
-    },
 
     originals,
+    clearCache: () => fs.rmSync(folder, { recursive: true }),
     isOpen: () => answer !== undefined,
     /** Closes the picker with these pictures. With none, the user backed out. */
     close(...pictures) {
@@ -35,7 +33,7 @@ export function fakeCamera(folder: string) {
       answer = undefined;
     },
     closeAfterKill(...pictures) {
-      unclaimed = made(pictures);
+      made(pictures);
       answer = undefined;
     },
   };

@@ -57,3 +57,15 @@ export function fileIn(folder: string, name: string, bytes: Uint8Array | string)
   fs.writeFileSync(path.join(folder, name), bytes);
   return path.join(folder, name);
 }
+
+/** A BMP of 24 bits a pixel, which sharp cannot read, as its raw pixels. */
+export function pixelsOfBmp(bmp: Buffer) {
+  const [start, width, signedHeight] = [10, 18, 22].map((at) => bmp.readInt32LE(at));
+  const height = Math.abs(signedHeight);
+  const rowBytes = (width * 3 + 3) & ~3;
+  const data = Buffer.alloc(width * height * 3).map((_, i) => {
+    const [x, y] = [Math.floor(i / 3) % width, Math.floor(i / 3 / width)];
+    return bmp[start + (signedHeight < 0 ? y : height - 1 - y) * rowBytes + x * 3 + 2 - (i % 3)];
+  });
+  return { data, info: { width, height, channels: 3 as const } };
+}

@@ -6,7 +6,14 @@ import { Cancelled } from '@/trench/Progress';
 import { pickedFile } from '~testing/nodeFiles';
 import { cameraJpeg, fileIn, metadataOf, pngClaiming } from '~testing/pictures';
 import { job } from '~testing/job';
-import { addAttachment, editAttachment, titleFrom } from './attachments';
+import {
+  addAttachment,
+  editAttachment,
+  pinAttachment,
+  titleFrom,
+  withdrawAttachment,
+} from './attachments';
+import { readTrench } from './readTrench';
 
 const details = { kind: 'excavation_plan', title: 'Plan' };
 const pdf = Buffer.concat([Buffer.from('\n%PDF-1.4\n'), Buffer.alloc(600_000, 7)]);
@@ -65,6 +72,33 @@ describe('an attachment', () => {
     const change = { id: added.id, kind: 'locating_survey', title: 'Påvisning' };
     const { attachments } = await editAttachment(core, trenchId, change);
     expect(attachments).toEqual([{ ...added, ...change }]);
+  });
+
+  it('that is taken back leaves no trace, and takes no later edit with it', async () => {
+    const { core, trenchId, add } = await setUp(pdf);
+    const { trench } = await readTrench(core, trenchId);
+    await withdrawAttachment(core, trenchId, (await add()).id);
+    expect(await readTrench(core, trenchId)).toMatchObject({ trench, attachments: [] });
+    expect(await core.files.list('attachments')).toEqual([]);
+    const [first, second] = [await add(), await add()];
+    await withdrawAttachment(core, trenchId, first.id);
+    expect((await readTrench(core, trenchId)).attachments).toEqual([second]);
+  });
+
+  it('is pinned in place of another, but not by one spot', async () => {
+    const { core, trenchId, add } = await setUp(await cameraJpeg());
+    const [first, second] = [await add(), await add()];
+    const pin = ({ id }, lat) => {
+      const pins = [
+        { x: 0.1, y: 0.9, lat: 60, lon: 10 },
+        { x: 0.8, y: 0.2, lat, lon: 10 },
+      ];
+      return pinAttachment(core, trenchId, { id, underlay: { widthPx: 160, heightPx: 120, pins } });
+    };
+    await pin(first, 60.001);
+    await expect(pin(second, 60)).rejects.toThrow('same spot');
+    const { attachments } = await pin(second, 60.001);
+    expect(attachments.map(({ underlay }) => !!underlay)).toEqual([false, true]);
   });
 
   it("is first titled by its file's name, within the limit", () => {

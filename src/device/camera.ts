@@ -1,3 +1,4 @@
+import { reloadAppAsync } from 'expo';
 import { Directory, File, Paths } from 'expo-file-system';
 import {
   getCameraPermissionsAsync,
@@ -6,21 +7,24 @@ import {
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
   type ImagePickerOptions,
-  type ImagePickerResult,
 } from 'expo-image-picker';
-import type { Camera, Original } from '@/actions/photos/Camera';
+import { Platform } from 'react-native';
+import type { Camera } from '@/actions/photos/inbox';
 import { openUri } from './nativeFile';
 
 /** At quality 1 the picker copies the file as it is, with its date, and decodes nothing. */
 const untouched: ImagePickerOptions = { mediaTypes: ['images'], quality: 1 };
-/** Where the picker and the encoder leave their files, under the system's cache folder. */
-const SCRATCH_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 
 const lastPart = (uri: string): string => uri.slice(uri.lastIndexOf('/') + 1);
+const pickerFolder = (): Directory => new Directory(Paths.cache, 'ImagePicker');
 
-function originalsOf({ assets }: ImagePickerResult): Original[] {
-  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? lastPart(uri) }));
+/** iOS moves the app's folders at an update, and the file keeps only its name. */
+function pickerFile(uri: string): File {
+  const isThere = Paths.info(uri).exists;
+  return isThere ? new File(uri) : new File(pickerFolder(), lastPart(uri));
 }
+
+let unanswered = 0;
 
 export const camera: Camera = {
   async isAllowed() {
@@ -29,28 +33,49 @@ export const camera: Camera = {
     return granted || canAskAgain;
   },
   askPermission: async () => (await requestCameraPermissionsAsync()).granted,
-  pick: async (source) =>
-    originalsOf(
-      await (source === 'camera'
+  async pick(source) {
+    unanswered++;
+    try {
+      const { assets } = await (source === 'camera'
         ? launchCameraAsync(untouched)
-        : launchImageLibraryAsync({ ...untouched, allowsMultipleSelection: true })),
-    ),
-  async recover() {
-    const result = await getPendingResultAsync();
-    return result && 'assets' in result ? originalsOf(result) : [];
-  },
-  open({ name, uri }) {
-    const file = new File(uri);
-    if (!file.exists) return undefined;
-    return { name, uri, open: async () => openUri(uri), release: () => file.delete() };
-  },
-  removeAllBut(kept) {
-    const names = new Set(kept.map(({ uri }) => lastPart(uri)));
-    for (const name of SCRATCH_FOLDERS) {
-      const folder = new Directory(Paths.cache, name);
-      for (const { uri } of folder.exists ? folder.listAsRecords() : []) {
-        if (!names.has(lastPart(uri))) new File(uri).delete();
-      }
+        : launchImageLibraryAsync({
+            ...untouched,
+            allowsMultipleSelection: true,
+            orderedSelection: true,
+          }));
+      return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? lastPart(uri) }));
+    } finally {
+      unanswered--;
     }
+  },
+  async leftBehind(known) {
+    if (unanswered > 0 && Platform.OS === 'android') {
+      // The app starts again in the same process: its Activity was destroyed under the picker. The
+      // library then waits for ever, and cancels every later launch until its module is made anew.
+      await reloadAppAsync('The picker lost its Activity');
+      return new Promise(() => undefined);
+    }
+    // A result that the library still holds is copied to its folder by this. It seldom has one
+    // after a kill, but the camera has written its picture into that folder all the same.
+    const pending = await getPendingResultAsync().catch(() => undefined);
+    const copies = (pending && 'assets' in pending && pending.assets) || [];
+    const names = new Set(known.map(({ uri }) => lastPart(uri)));
+    const folder = pickerFolder();
+    return (folder.exists ? folder.listAsRecords() : []).flatMap(({ uri }) => {
+      if (names.has(lastPart(uri))) return [];
+      const file = new File(uri);
+      const isCopied = copies.some(
+        (copy) => lastPart(copy.uri) !== file.name && pickerFile(copy.uri).size === file.size,
+      );
+      if (file.size > 0 && !isCopied) return { uri, name: file.name };
+      file.delete();
+      return [];
+    });
+  },
+  open({ name, uri: givenUri }) {
+    const file = pickerFile(givenUri);
+    if (!file.exists) return undefined;
+    const { uri } = file;
+    return { name, uri, open: async () => openUri(uri), release: () => file.delete() };
   },
 };

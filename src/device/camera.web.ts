@@ -1,5 +1,7 @@
-import type { Camera, PhotoSource } from '@/actions/photos/Camera';
+import type { Camera, PhotoSource } from '@/actions/photos/inbox';
 import { openBlob } from './browserFile';
+
+const JUST_TAKEN_MS = 10 * 60_000;
 
 /** A browser lends a file to the page until it is closed, and keeps no copy. */
 const lent = new Map<string, File>();
@@ -29,9 +31,11 @@ export const camera: Camera = {
     (await chooseFiles(source)).map((file) => {
       const uri = URL.createObjectURL(file);
       lent.set(uri, file);
-      return { name: file.name, uri };
+      // A computer has no camera to open, and offers its files instead.
+      const isNew = source === 'camera' && Date.now() - file.lastModified < JUST_TAKEN_MS;
+      return { name: file.name, uri, source: isNew ? 'camera' : 'library' };
     }),
-  recover: async () => [],
+  leftBehind: async () => [],
   open({ name, uri }) {
     const file = lent.get(uri);
     if (!file) return undefined;
@@ -41,5 +45,4 @@ export const camera: Camera = {
     }
     return { name, uri, open: async () => openBlob(file), release };
   },
-  removeAllBut: () => undefined,
 };

@@ -6,9 +6,9 @@ import type { Photo } from './schema';
 
 /** "14 May 2026 13:30", or "Added 6 Jan 2027" for a picture that had no date of its own. */
 export function describePhotoDate({ takenAt, undated }: Photo, language: Language): string {
-  return undated
-    ? photoTexts[language].addedOn(formatDate(takenAt, language))
-    : formatDateTime(takenAt, language);
+  if (undated) return photoTexts[language].addedOn(formatDate(takenAt, language));
+  // A picture that gave only its day has that day's midnight.
+  return formatDateTime(takenAt, language).replace(' 00:00', '');
 }
 
 /** "Covered · 14 May 2026 13:30". */

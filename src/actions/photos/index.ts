@@ -1,56 +1,66 @@
+import { say } from '@/i18n/language';
 import { refusal } from '@/i18n/Refusal';
 import { refusalTexts } from '@/i18n/texts/refusals';
+import { stepTexts } from '@/i18n/texts/steps';
 import type { PickedFile } from '@/storage/Files';
-import { pictureDate } from '@/storage/picture/pictureDate';
 import { readPicture, reencode } from '@/storage/picture/readPicture';
-import { storeFile } from '@/storage/storeFile';
 import { putRow, rowById } from '@/trench/edits/rows';
 import { limits } from '@/trench/limits';
-import type { Photo } from '@/trench/schema';
+import type { TrenchRecords } from '@/trench/records';
+import type { Photo, StoredFile } from '@/trench/schema';
 import { addFileRecord } from '../addFileRecord';
 import type { Core } from '../Core';
-import { saving } from '../records';
-import { requireEntitlement } from '../writePath';
+import { editTrench } from '../writePath';
 
 const PHOTO_OPTIONS = { maxEdgePx: limits.photoEdgePx, quality: 0.82 };
 
-export interface CleanPhoto {
+export interface CleanPhoto extends Pick<Photo, 'takenAt' | 'undated'> {
   jpeg: Uint8Array;
-  /** The original's own date, if it had one. */
-  takenAt: string | undefined;
 }
 
 export const photoPath = (fileId: string): string => `photos/${fileId}.jpg`;
 
 export async function cleanPhoto(core: Core, picked: PickedFile): Promise<CleanPhoto> {
   const picture = await readPicture(picked, 'notAPicture');
-  const takenAt = await pictureDate(picture.bytes);
-  return { jpeg: await reencode(core.images, picture, PHOTO_OPTIONS), takenAt };
+  const { pictureDate } = await import('@/storage/picture/pictureDate');
+  const now = core.now();
+  const ownDate = await pictureDate(picture.bytes, now);
+  const jpeg = await reencode(core.images, picture, PHOTO_OPTIONS);
+  return { jpeg, takenAt: ownDate ?? now, undated: !ownDate };
 }
 
-export async function storePhoto(
+export function storePhoto(
   core: Core,
   trenchId: string,
   pointId: string,
-  { jpeg, takenAt }: CleanPhoto,
+  { jpeg, takenAt = core.now(), undated }: Partial<CleanPhoto> & Pick<CleanPhoto, 'jpeg'>,
   fileId = core.newId(),
 ): Promise<Photo> {
-  requireEntitlement(core);
-  const stored = await storeFile(core.files, photoPath(fileId), jpeg);
-  return addFileRecord(core, trenchId, 'photos', stored, (records, stamp) => {
+  const file = { filePath: photoPath(fileId), bytes: jpeg };
+  return addFileRecord(core, trenchId, 'photos', file, (records, stored, stamp) => {
     if (records.photos.length >= limits.photos) {
       throw refusal(refusalTexts, (t) => t.tooManyPhotos(limits.photos));
     }
-    return putRow(records, 'photos', { ...stored, pointId, takenAt: takenAt ?? stamp.now }, stamp);
+    const date = { takenAt, ...(undated && { undated }) };
+    return putRow(records, 'photos', { ...stored, pointId, ...date }, stamp);
   });
 }
 
-/** Changes the caption or the time, or moves the photo to another point. */
-export const editPhoto = saving(
-  'photos',
-  (
-    records,
-    input: Pick<Photo, 'id' | 'pointId' | 'caption'> & Partial<Pick<Photo, 'takenAt'>>,
-    stamp,
-  ) => putRow(records, 'photos', { ...rowById(records, 'photos', input.id), ...input }, stamp),
-);
+type PhotoChange = Pick<Photo, 'id'> & Partial<Omit<Photo, 'trenchId' | keyof StoredFile>>;
+
+/** Changes what is said of one photo or several, as one step. Their files stay untouched. */
+export function editPhotos(
+  core: Core,
+  trenchId: string,
+  changes: readonly PhotoChange[],
+): Promise<TrenchRecords> {
+  return editTrench(core, trenchId, {
+    apply: (before, stamp) =>
+      changes.reduce(
+        (records, change) =>
+          putRow(records, 'photos', { ...rowById(records, 'photos', change.id), ...change }, stamp),
+        before,
+      ),
+    name: () => say(stepTexts, (t) => t.edit(t.noun.photos)),
+  });
+}

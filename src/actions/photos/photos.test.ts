@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
 import { Undecodable } from '@/storage/Images';
 import { readFile, writeFile } from '@/storage/storeFile';
+import { describePhoto } from '@/trench/photoWording';
 import { addPhoto } from '~testing/addPhoto';
 import { pickedFile } from '~testing/nodeFiles';
 import {
@@ -16,7 +17,7 @@ import {
 import { setEntitled } from '~testing/testCore';
 import { job } from '~testing/job';
 import { photoCopy, prepareCopies } from './copies';
-import { editPhoto } from '.';
+import { editPhotos } from '.';
 import { deleteTrench } from '../trenches';
 
 async function setUp() {
@@ -39,11 +40,14 @@ describe('adding a photo', () => {
     expect(await metadataOf(stored)).toEqual([]);
   });
 
-  it('keeps its own date, or else gets the time of saving', async () => {
+  it('keeps its own date, or else is only known to be added now', async () => {
     const { add } = await setUp();
     const exif = { DateTimeOriginal: '2026:11:02 09:30:00', OffsetTimeOriginal: '+01:00' };
-    expect((await add(await cameraJpeg({ exif }))).takenAt).toBe('2026-11-02T08:30:00.000Z');
-    expect((await add(await cameraJpeg())).takenAt).toMatch(/^2027-01-06T08:00/);
+    const [dated, undated] = [await add(await cameraJpeg({ exif })), await add(await cameraJpeg())];
+    expect([dated.takenAt, dated.undated]).toEqual(['2026-11-02T08:30:00.000Z', undefined]);
+    expect(describePhoto({ ...undated, stage: 'covered' }, 'en')).toBe(
+      'Covered · Added 6 Jan 2027',
+    );
   });
 
   it('names the format that the platform cannot decode, whatever the file is called', async () => {
@@ -87,7 +91,7 @@ it('a photo gets a caption and another point, and keeps its file and date', asyn
   const { core, trenchId, idOf, add } = await setUp();
   const photo = await add(await cameraJpeg());
   const change = { id: photo.id, pointId: idOf('P2'), caption: 'Stop valve' };
-  expect((await editPhoto(core, trenchId, change)).photos).toEqual([{ ...photo, ...change }]);
+  expect((await editPhotos(core, trenchId, [change])).photos).toEqual([{ ...photo, ...change }]);
 });
 
 describe('smaller copies', () => {

@@ -37,6 +37,31 @@ export const photoTexts = defineTexts(
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
     share: 'Share',
+    noOwnDate: (added: string) => `The picture has no date of its own. ${added}.`,
+    damaged: 'Damaged',
+    cameDamaged: 'The file was damaged in the backup that it came from.',
+    stage: 'The trench is',
+    stageOfNew: (count: number, point: string) =>
+      count === 1
+        ? `In the new photo at ${point}, the trench is`
+        : `In the ${count} new photos, the trench is`,
+    choosePoints: 'Choose a point for each',
+    choiceCarriesOn: 'A point that you choose also holds for the photos after it.',
+    photoNo: (number: number) => `Photo ${number}`,
+    found: (count: number): string =>
+      count === 1
+        ? 'This photo was found on the phone, unsaved. Is the trench right?'
+        : 'These photos were found on the phone, unsaved. Is the trench right?',
+    otherTrench: 'Another trench',
+    drawMarks: 'Draw arrow or ring',
+    marksAt: (point: string) => `Draw on the photo at ${point}`,
+    marksHint: 'Tap the photo, or drag',
+    photoToMark: 'Photo to draw on',
+    arrow: 'Arrow',
+    ring: 'Ring',
+    removeLast: 'Remove last',
+    tooManyMarks: (limit: number) => `A photo can have ${limit} arrows and rings.`,
+    discardMarksQuestion: 'Throw away the changes to the drawing?',
   },
   {
     takePhoto: 'Ta bilde',
@@ -45,17 +70,17 @@ export const photoTexts = defineTexts(
     openSettings: 'Åpne innstillinger',
     noPhotos: 'Ingen bilder ennå',
     noPhotosHint: 'Ta bilder av rør og deler før de dekkes til.',
-    photoAt: (point) => `Bilde i ${point}`,
-    deletedPhoto: (point) => `bildet i ${point}`,
+    photoAt: (point) => `Bilde ved ${point}`,
+    deletedPhoto: (point) => `bildet ved ${point}`,
     taken: 'Tatt',
     addedOn: (date) => `Lagt til ${date}`,
     enlarge: 'Forstørr bildet',
-    nextGoesTo: 'Neste bilde lagres i',
+    nextGoesTo: 'Neste bilde lagres på',
     away: (point, metres) => `${point} er ${metres} m unna.`,
     nearestAway: (point, metres) => `Nærmeste punkt: ${point}, ${metres} m unna.`,
     saving: (count) => (count === 1 ? 'Lagrer bilde …' : `Lagrer ${count} bilder …`),
     savedAt: (count, points) =>
-      count === 1 ? `Bilde lagret i ${points}` : `${count} bilder lagret i ${points}`,
+      count === 1 ? `Bilde lagret på ${points}` : `${count} bilder lagret på ${points}`,
     moreRefused: (count) => `${count} til kunne ikke legges til.`,
     notSaved: (count) =>
       count === 1 ? 'Bildet er ikke lagret ennå' : `${count} bilder er ikke lagret ennå`,
@@ -64,7 +89,7 @@ export const photoTexts = defineTexts(
     keptUnderPhotos: 'Lukker du her, kan du fortsette under Bilder.',
     pointGone: 'Punktet er slettet. Velg et annet.',
     noPointYet: 'Et bilde må høre til et punkt. Sett et i kartet, så blir du spurt igjen.',
-    saveAtNewPoint: 'Lagre i et nytt punkt her',
+    saveAtNewPoint: 'Lagre på et nytt punkt her',
     openMap: 'Åpne kartet',
     saveNow: 'Lagre nå',
     tryAgain: 'Prøv igjen',
@@ -74,5 +99,30 @@ export const photoTexts = defineTexts(
     zoomIn: 'Zoom inn',
     zoomOut: 'Zoom ut',
     share: 'Del',
+    noOwnDate: (added) => `Bildet har ingen egen dato. ${added}.`,
+    damaged: 'Skadet',
+    cameDamaged: 'Filen var skadet i sikkerhetskopien den kom fra.',
+    stage: 'Grøfta er',
+    stageOfNew: (count, point) =>
+      count === 1
+        ? `På det nye bildet ved ${point} er grøfta`
+        : `På de ${count} nye bildene er grøfta`,
+    choosePoints: 'Velg punkt for hvert bilde',
+    choiceCarriesOn: 'Punktet du velger, gjelder også bildene under.',
+    photoNo: (number) => `Bilde ${number}`,
+    found: (count) =>
+      count === 1
+        ? 'Dette bildet lå ulagret på telefonen. Er det riktig grøft?'
+        : 'Disse bildene lå ulagret på telefonen. Er det riktig grøft?',
+    otherTrench: 'En annen grøft',
+    drawMarks: 'Tegn pil eller ring',
+    marksAt: (point) => `Tegn på bildet ved ${point}`,
+    marksHint: 'Trykk på bildet, eller dra',
+    photoToMark: 'Bilde å tegne på',
+    arrow: 'Pil',
+    ring: 'Ring',
+    removeLast: 'Fjern siste',
+    tooManyMarks: (limit) => `Et bilde kan ha høyst ${limit} piler og ringer.`,
+    discardMarksQuestion: 'Forkaste endringene i tegningen?',
   },
 );

@@ -16,6 +16,7 @@ export const pictureTexts = defineTexts(
       `“${name}” has ${megapixels} megapixels. The limit is ${limit}.`,
     tooLarge: (name: string, megabytes: number, limit: number) =>
       `“${name}” is ${megabytes} MB. The limit is ${limit} MB.`,
+    cutShort: 'The photo’s file is incomplete, and cannot be saved.',
     takeAgain: (point?: string) =>
       `The app was closed before the photo${point ? ` at ${point}` : ''} was saved. Take it again.`,
   },
@@ -32,7 +33,8 @@ export const pictureTexts = defineTexts(
       `«${name}» har ${megapixels} megapiksler. Grensen er ${limit}.`,
     tooLarge: (name, megabytes, limit) =>
       `«${name}» er på ${megabytes} MB. Grensen er ${limit} MB.`,
+    cutShort: 'Bildefilen er ufullstendig og kan ikke lagres.',
     takeAgain: (point) =>
-      `Appen ble lukket før bildet${point ? ` i ${point}` : ''} ble lagret. Ta det på nytt.`,
+      `Appen ble lukket før bildet${point ? ` ved ${point}` : ''} ble lagret. Ta det på nytt.`,
   },
 );

@@ -1,25 +1,30 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
-import { useState, type ReactElement } from 'react';
+import Pin from 'lucide-react-native/icons/pin';
+import PinOff from 'lucide-react-native/icons/pin-off';
+import type { ReactElement } from 'react';
 import * as z from 'zod';
-import { editAttachment } from '@/actions/attachments';
+import { editAttachment, PDF_TYPE, pinAttachment, withdrawAttachment } from '@/actions/attachments';
 import { attachmentTexts } from '@/i18n/texts/attachments';
-
+import { photoTexts } from '@/i18n/texts/photos';
 import { terms } from '@/i18n/texts/terms';
 import type { TrenchRecords } from '@/trench/records';
 import { attachmentSchema, type Attachment } from '@/trench/schema';
 import { Button } from '@/ui/Button';
 import { Choices, choicesOf } from '@/ui/Choices';
+import { tell } from '@/ui/messages';
+import { Notice } from '@/ui/Notice';
+import { Stack } from '@/ui/Stack';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { FormScreen } from '../shared/FormScreen';
 import { RecordGone } from '../shared/RecordGone';
-import { trenchPath } from '../shared/routes';
+import { openPage, trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { typedText } from '../shared/typed';
 import { useCore } from '../shared/useCore';
 import { draftOf, useDraftForm } from '../shared/useDraftForm';
+import { useRecording } from '../shared/useRecording';
 import { useSubject } from '../shared/useSubject';
-import { AttachmentViewer } from './AttachmentViewer';
 import { describeFile } from './describeFile';
 
 const schema = z.object({
@@ -27,12 +32,40 @@ const schema = z.object({
   title: typedText(attachmentSchema.shape.title),
 });
 
-function AttachmentForm(props: { records: TrenchRecords; attachment: Attachment }): ReactElement {
-  const { records, attachment } = props;
+interface Props {
+  records: TrenchRecords;
+  attachment: Attachment;
+}
+
+/** The way to lay a picture under the map. A PDF has to be made a picture first. */
+function Pinning({ records, attachment }: Props): ReactElement {
+  const core = useCore();
+  const t = attachmentTexts[useLanguage()];
+  const { entitled, record } = useRecording(records);
+  const { id, trenchId, underlay } = attachment;
+  const unpin = (): Promise<unknown> => pinAttachment(core, trenchId, { id, underlay: undefined });
+  if (attachment.mimeType === PDF_TYPE) {
+    return <Button icon={Pin} label={t.layUnderMap} onPress={() => tell(t.pictureOfPdf)} />;
+  }
+  return (
+    <>
+      <Button
+        icon={Pin}
+        label={underlay ? t.changePins : t.layUnderMap}
+        disabled={!entitled}
+        onPress={() => openPage(trenchId, 'pin', { record: id })}
+      />
+      {underlay && (
+        <Button icon={PinOff} label={t.unpin} disabled={!entitled} onPress={() => record(unpin)} />
+      )}
+    </>
+  );
+}
+
+function AttachmentForm({ records, attachment, isNew }: Props & { isNew: boolean }): ReactElement {
   const core = useCore();
   const language = useLanguage();
   const [t, { field, attachmentKind }] = [attachmentTexts[language], terms[language]];
-  const [opened, setOpened] = useState(false);
   const { id, trenchId, kind, title } = attachment;
   const form = useDraftForm({
     ...draftOf(records.trench, title, 'attachment', { record: id }),
@@ -46,22 +79,21 @@ function AttachmentForm(props: { records: TrenchRecords; attachment: Attachment 
       records={records}
       form={form}
       save={(details) => editAttachment(core, trenchId, { id, ...details })}
+      onCancel={isNew ? () => withdrawAttachment(core, trenchId, id) : undefined}
       deletable={{ table: 'attachments', id, name: t.quoted(title) }}
       parentPath={trenchPath(trenchId, 'attachments')}
     >
+      {attachment.damaged && <Notice text={photoTexts[language].cameDamaged} />}
       <TextField label={field.title} {...form.field('title')} />
-      <Choices
-        list
-        label={field.kind}
-        choices={choicesOf(attachmentKind)}
-        {...form.field('kind')}
-      />
-      <Button
-        icon={FileSearch}
-        label={`${t.open} (${describeFile(attachment, language)})`}
-        onPress={() => setOpened(true)}
-      />
-      {opened && <AttachmentViewer attachment={attachment} onClose={() => setOpened(false)} />}
+      <Choices label={field.kind} choices={choicesOf(attachmentKind)} {...form.field('kind')} />
+      <Stack>
+        <Button
+          icon={FileSearch}
+          label={`${t.open} (${describeFile(attachment, language)})`}
+          onPress={() => openPage(trenchId, 'view', { record: id })}
+        />
+        {!attachment.damaged && <Pinning records={records} attachment={attachment} />}
+      </Stack>
     </FormScreen>
   );
 }
@@ -69,6 +101,7 @@ function AttachmentForm(props: { records: TrenchRecords; attachment: Attachment 
 export function AttachmentScreen(props: TrenchScreenProps): ReactElement {
   const { records } = props;
   const attachment = useSubject(props, records.attachments).record;
-  if (!attachment) return <RecordGone {...props} />;
-  return <AttachmentForm key={attachment.id} records={records} attachment={attachment} />;
+  if (!attachment) return <RecordGone />;
+  const isNew = props.params.type === 'new';
+  return <AttachmentForm key={attachment.id} {...{ records, attachment, isNew }} />;
 }

@@ -2,14 +2,14 @@ import FileText from 'lucide-react-native/icons/file-text';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { addAttachment, PDF_TYPE, titleFrom } from '@/actions/attachments';
 import { buzz } from '@/device/haptics';
 import { pickFile } from '@/device/pickFile';
 import { attachmentTexts } from '@/i18n/texts/attachments';
+import { photoTexts } from '@/i18n/texts/photos';
 import { terms } from '@/i18n/texts/terms';
-import type { Attachment } from '@/trench/schema';
 import { IconButton } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Icon } from '@/ui/Icon';
@@ -25,7 +25,6 @@ import { useAttempt } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
 import { useJob } from '../shared/useJob';
 import { useRecording } from '../shared/useRecording';
-import { AttachmentViewer } from './AttachmentViewer';
 import { describeFile } from './describeFile';
 
 export function AttachmentsScreen({ records }: TrenchScreenProps): ReactElement {
@@ -35,9 +34,7 @@ export function AttachmentsScreen({ records }: TrenchScreenProps): ReactElement 
   const { mayEdit } = useRecording(records);
   const attempt = useAttempt();
   const job = useJob();
-  const [opened, setOpened] = useState<Attachment>();
   const { trench, attachments } = records;
-  const edit = ({ id }: Attachment): void => openPage(trench.id, 'attachment', { record: id });
 
   // The file is saved first, under its own name, so a kill during the form loses only a title.
   async function add(): Promise<void> {
@@ -51,7 +48,7 @@ export function AttachmentsScreen({ records }: TrenchScreenProps): ReactElement 
     if (!added) return;
     buzz('saved');
     toast(t.saved);
-    edit(added);
+    openPage(trench.id, 'attachment', { record: added.id, type: 'new' });
   }
 
   return (
@@ -70,20 +67,21 @@ export function AttachmentsScreen({ records }: TrenchScreenProps): ReactElement 
                 title={attachment.title}
                 details={[
                   `${attachmentKind[attachment.kind]} · ${describeFile(attachment, language)}`,
+                  attachment.underlay && t.liesUnderMap,
+                  attachment.damaged && photoTexts[language].cameDamaged,
                 ]}
                 leading={<Icon glyph={attachment.mimeType === PDF_TYPE ? FileText : ImageIcon} />}
-                onPress={() => setOpened(attachment)}
+                onPress={() => openPage(trench.id, 'view', { record: attachment.id })}
               />
             </View>
             <IconButton
               icon={Pencil}
               label={t.edit(attachment.title)}
-              onPress={() => edit(attachment)}
+              onPress={() => openPage(trench.id, 'attachment', { record: attachment.id })}
             />
           </View>
         ))}
       </View>
-      {opened && <AttachmentViewer attachment={opened} onClose={() => setOpened(undefined)} />}
     </SectionScreen>
   );
 }

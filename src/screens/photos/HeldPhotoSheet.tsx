@@ -1,18 +1,19 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { inboxPath, removeWaiting, type WaitingPhoto } from '@/actions/photos/inbox';
+import type { WaitingPhoto } from '@/actions/photos/inbox';
+import { putOff, throwAway } from '@/actions/photos/saving';
 import { camera } from '@/device/camera';
 import { controlTexts } from '@/i18n/texts/controls';
 import { photoTexts } from '@/i18n/texts/photos';
 import { Button } from '@/ui/Button';
 import { confirm } from '@/ui/messages';
 import { Sheet } from '@/ui/Sheet';
+import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { useAction } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
-import { putOff } from './saveWaitingPhotos';
 import { StoredPicture } from './StoredPicture';
 
 interface Props {
@@ -20,31 +21,34 @@ interface Props {
   trenchName: string;
   photos: readonly WaitingPhoto[];
   footer: ReactNode;
-  children: ReactNode;
+  /** Lists the photos itself, and ends with what it is given. */
+  list?(ending: ReactElement): ReactElement;
+  children?: ReactNode;
 }
 
 /** Closing it keeps the photos. Only "Throw away" lets them go, and it asks first. */
-export function HeldPhotoSheet({ photos, trenchName, children, ...sheet }: Props): ReactElement {
+export function HeldPhotoSheet(props: Props): ReactElement {
+  const { title, trenchName, photos, footer, list, children } = props;
   const core = useCore();
   const t = useTexts(photoTexts);
   const { discard, keepTyping } = useTexts(controlTexts);
   const { run } = useAction();
   const ids = photos.map(({ id }) => id);
-  const shown = photos.find(({ original }) => !original);
+  const shownPath = list ? undefined : photos.find(({ cleanPath }) => cleanPath)?.cleanPath;
 
-  async function throwAway(): Promise<void> {
+  async function askAndThrowAway(): Promise<void> {
     const question = { confirmLabel: discard, cancelLabel: keepTyping, danger: true };
-    if (!(await confirm({ ...question, title: t.discardQuestion(ids.length) }))) return;
-    putOff(ids);
-    for (const id of ids) await removeWaiting(core, camera, id);
+    if (await confirm({ ...question, title: t.discardQuestion(ids.length) })) {
+      await throwAway(core, camera, ids);
+    }
   }
 
-  return (
-    <Sheet sudden {...sheet} onClose={() => putOff(ids)}>
+  const body = (
+    <Stack gap="m">
       <View style={styles.summary}>
-        {shown && (
+        {!!shownPath && (
           <View style={styles.picture}>
-            <StoredPicture filePath={inboxPath(shown)} />
+            <StoredPicture filePath={shownPath} />
           </View>
         )}
         <Text variant="strong" numberOfLines={2}>
@@ -55,7 +59,12 @@ export function HeldPhotoSheet({ photos, trenchName, children, ...sheet }: Props
       <Text variant="small" tone="pencil">
         {t.keptUnderPhotos}
       </Text>
-      <Button kind="quiet" label={discard} onPress={() => run(throwAway)} />
+      <Button kind="quiet" label={discard} onPress={() => run(askAndThrowAway)} />
+    </Stack>
+  );
+  return (
+    <Sheet sudden list={!!list} title={title} footer={footer} onClose={() => putOff(core, ids)}>
+      {list ? list(body) : body}
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { recoverCapture } from '@/actions/photos/capture';
 import { inboxPreference, readInbox } from '@/actions/photos/inbox';
 import { readTrench } from '@/actions/readTrench';
 import { takeAgain } from '@/actions/photos/saveWaiting';
+import { saveWaiting } from '@/actions/photos/saving';
 import { camera } from '@/device/camera';
 import { photoTexts } from '@/i18n/texts/photos';
 import { Button } from '@/ui/Button';
@@ -14,20 +15,21 @@ import { explain } from '../shared/explain';
 import { useAttempt } from '../shared/useAction';
 import { useCore, useCoreState, usePreference } from '../shared/useCore';
 import { HeldPhotoSheet } from './HeldPhotoSheet';
-import { saveWaitingPhotos, usePhotoSaving } from './saveWaitingPhotos';
+import { useAnnounce, useSaving } from './useSaving';
 import { WhichPointSheet } from './WhichPointSheet';
 
 function useRecovery(): void {
   const core = useCore();
   const language = useLanguage();
   const attempt = useAttempt();
+  const announce = useAnnounce();
   const recover = useEffectEvent(() =>
     attempt(async () => {
       const lost = await recoverCapture(core, camera);
       const records = lost && (await readTrench(core, lost.trenchId));
       if (lost && records) void tell(takeAgain(records, lost).words[language]);
       const ids = readInbox(core).waiting.map(({ id }) => id);
-      await saveWaitingPhotos(core, ids, language);
+      announce(await saveWaiting(core, camera, ids));
     }),
   );
   useEffect(() => void recover(), []);
@@ -38,8 +40,9 @@ export function PendingPhoto(): ReactElement | null {
   useRecovery();
   const core = useCore();
   const language = useLanguage();
-  const { held, savingIds } = usePhotoSaving();
-  const { waiting } = usePreference(inboxPreference);
+  const announce = useAnnounce();
+  const { held, savingIds } = useSaving();
+  const waiting = usePreference(inboxPreference).waiting.filter(({ saved }) => !saved);
   const first = held.find(({ id }) => waiting.some((photo) => photo.id === id));
   const trenchId = waiting.find(({ id }) => id === first?.id)?.trenchId ?? '';
   const records = useCoreState(({ trenches }) => trenches.get(trenchId)?.records);
@@ -47,7 +50,8 @@ export function PendingPhoto(): ReactElement | null {
 
   const alike = new Set(held.filter(({ error }) => !error === !first.error).map(({ id }) => id));
   const photos = waiting.filter((photo) => photo.trenchId === trenchId && alike.has(photo.id));
-  if (!first.error) return <WhichPointSheet key={first.id} records={records} photos={photos} />;
+  if (!first.error)
+    return <WhichPointSheet key={trenchId + first.id} records={records} photos={photos} />;
 
   const t = photoTexts[language];
   const ids = photos.map(({ id }) => id);
@@ -62,7 +66,7 @@ export function PendingPhoto(): ReactElement | null {
           icon={RotateCw}
           label={t.tryAgain}
           disabled={savingIds.length > 0}
-          onPress={() => saveWaitingPhotos(core, ids, language)}
+          onPress={() => saveWaiting(core, camera, ids).then(announce)}
         />
       }
     >

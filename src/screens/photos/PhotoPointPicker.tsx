@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
+import { formatNumber } from '@/i18n/format';
+import { photoTexts } from '@/i18n/texts/photos';
+import { distanceM, nearest } from '@/trench/geometry';
 import type { TrenchRecords } from '@/trench/records';
-import type { Position } from '@/trench/schema';
-import { Stack } from '@/ui/Stack';
-import { Text } from '@/ui/Text';
+import type { Point, Position } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { PointPicker } from '../shared/PointPicker';
-import { describeDistance } from './nearbyPoint';
+
+/** Further than this from every point, a photo is of somewhere new. */
+const NEARBY_M = 10;
+
+export function nearbyPoint(points: readonly Point[], here?: Position): Point | undefined {
+  const found = here && nearest(points, here);
+  return found && found.distanceM <= NEARBY_M ? found.item : undefined;
+}
 
 interface Props {
   label: string;
@@ -15,17 +23,14 @@ interface Props {
   onChange(pointId: string): void;
 }
 
-/** The point that a new photo goes to, with how far away it is. */
+/** The point that a new photo goes to, with how far it is to that point, or else to the nearest. */
 export function PhotoPointPicker({ here, ...picker }: Props): ReactElement {
   const language = useLanguage();
-  return (
-    <Stack gap="xs">
-      <PointPicker {...picker} />
-      {here && (
-        <Text variant="small" tone="pencil">
-          {describeDistance(picker.records.points, picker.value, here, language)}
-        </Text>
-      )}
-    </Stack>
-  );
+  const { points } = picker.records;
+  const closest = here && nearest(points, here)?.item;
+  const point = points.find(({ id }) => id === picker.value) ?? closest;
+  const wording = photoTexts[language][point === closest ? 'nearestAway' : 'away'];
+  const hint =
+    here && point && wording(point.name, formatNumber(distanceM(point, here), language, 0));
+  return <PointPicker {...picker} hint={hint} />;
 }

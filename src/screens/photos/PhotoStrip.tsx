@@ -11,6 +11,8 @@ export function PhotoStrip({ photos }: { photos: readonly Photo[] }): ReactEleme
     <FlatList
       horizontal
       data={photos}
+      initialNumToRender={4}
+      windowSize={3}
       renderItem={({ item }) => <PhotoTile photo={item} style={styles.tile} />}
       style={styles.strip}
       contentContainerStyle={styles.tiles}

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { formatDateTime } from '@/i18n/format';
+import { joined } from '@/i18n/format';
 import { photoTexts } from '@/i18n/texts/photos';
+import { terms } from '@/i18n/texts/terms';
 import { pointName } from '@/trench/names';
+import { describePhotoDate } from '@/trench/photoWording';
 import type { Photo } from '@/trench/schema';
 import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
-import { box, size, space } from '@/ui/tokens';
+import { box, colour, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useLanguage } from '@/ui/useTexts';
 import { openPage } from '../shared/routes';
@@ -26,16 +28,29 @@ export function PhotoTile({ photo, labelled, style }: Props): ReactElement {
     const records = trenches.get(photo.trenchId)?.records;
     return records ? pointName(records, photo.pointId) : '';
   });
-  const words = photo.caption ?? formatDateTime(photo.takenAt, language);
+  const t = photoTexts[language];
+  const words = photo.caption ?? describePhotoDate(photo, language);
+  const stage = photo.stage && terms[language].stage[photo.stage];
+  const flag = joined([photo.damaged && t.damaged, stage]);
   return (
     <Touch
-      aria-label={`${photoTexts[language].photoAt(point)}, ${words}`}
+      aria-label={joined([t.photoAt(point), flag, words])}
       onPress={() => openPage(photo.trenchId, 'photo', { record: photo.id })}
       style={[styles.tile, style]}
     >
       <View style={styles.picture}>
-        <StoredPicture thumbnail filePath={photo.filePath} />
+        <StoredPicture thumbnail filePath={photo.filePath} marks={photo.marks} />
         {labelled && <Tag label={point} />}
+        {!!flag && (
+          <Text
+            variant="label"
+            tone={photo.damaged ? 'red' : 'ink'}
+            numberOfLines={1}
+            style={styles.flag}
+          >
+            {flag}
+          </Text>
+        )}
       </View>
       {labelled && (
         <Text variant="small" numberOfLines={1} style={styles.words}>
@@ -47,7 +62,8 @@ export function PhotoTile({ photo, labelled, style }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { ...box, borderWidth: size.rule, padding: size.heavyRule },
+  tile: { ...box, borderWidth: size.rule, borderColor: colour.rule, padding: size.heavyRule },
   picture: { aspectRatio: 4 / 3, alignItems: 'flex-start', padding: space.xs },
+  flag: { marginTop: 'auto', paddingHorizontal: space.xs, backgroundColor: colour.paper },
   words: { padding: space.xs },
 });

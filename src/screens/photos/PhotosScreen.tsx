@@ -1,12 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import Clock from 'lucide-react-native/icons/clock';
 import Images from 'lucide-react-native/icons/images';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, useWindowDimensions } from 'react-native';
+import { inboxPreference, waitingIn } from '@/actions/photos/inbox';
+import { saveWaiting } from '@/actions/photos/saving';
+import { camera } from '@/device/camera';
 import { photoTexts } from '@/i18n/texts/photos';
 import { terms } from '@/i18n/texts/terms';
-import { inPointOrder } from '@/trench/layout';
+import { inPointOrder, layoutOf } from '@/trench/layout';
+import type { TrenchRecords } from '@/trench/records';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Notice } from '@/ui/Notice';
@@ -16,30 +21,71 @@ import { size, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { SectionScreen } from '../shared/SectionScreen';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { useEntitled } from '../shared/useCore';
-import { currentFix } from '../shared/useGps';
-import { nearbyPoint } from './nearbyPoint';
-import { NextPhotoPoint } from './NextPhotoPoint';
+import { useCore, useEntitled, usePreference } from '../shared/useCore';
+import { currentFix, useGps } from '../shared/useGps';
+import { JustSaved } from './JustSaved';
+import { nearbyPoint, PhotoPointPicker } from './PhotoPointPicker';
 import { PhotoTile } from './PhotoTile';
 import { usePhotoCapture } from './usePhotoCapture';
-import { WaitingNotice } from './WaitingNotice';
+import { useAnnounce, useSaving } from './useSaving';
 
 const TILE_WIDTH = 160;
+
+/** Follows the phone's position by itself, so that a new fix does not draw the gallery again. */
+function NextPhotoPoint(props: {
+  records: TrenchRecords;
+  chosenId: string | undefined;
+  onChange(pointId: string): void;
+}): ReactElement {
+  const { status } = useGps();
+  const here = status.kind === 'fix' ? status.fix : undefined;
+  return (
+    <PhotoPointPicker
+      label={useTexts(photoTexts).nextGoesTo}
+      records={props.records}
+      here={here}
+      value={props.chosenId ?? nearbyPoint(props.records.points, here)?.id}
+      onChange={props.onChange}
+    />
+  );
+}
+
+/** The trench's photos that are being saved, or that the user put off. */
+function WaitingNotice({ trenchId }: { trenchId: string }): ReactElement | null {
+  const core = useCore();
+  const t = useTexts(photoTexts);
+  const announce = useAnnounce();
+  const { savingIds } = useSaving();
+  const ids = waitingIn(usePreference(inboxPreference), trenchId).map(({ id }) => id);
+  if (ids.length === 0) return null;
+  if (savingIds.length > 0) {
+    return <Notice tone="quiet" icon={Clock} text={t.saving(savingIds.length)} />;
+  }
+  const onPress = (): unknown => saveWaiting(core, camera, ids).then(announce);
+  return (
+    <Notice icon={Clock} text={t.notSaved(ids.length)} action={{ label: t.saveNow, onPress }} />
+  );
+}
 
 export function PhotosScreen({ records, params }: TrenchScreenProps): ReactElement {
   const t = useTexts(photoTexts);
   const entitled = useEntitled();
   const { takePhoto, chooseFromLibrary, cameraAllowed } = usePhotoCapture(records);
-  const [chosenId, setChosenId] = useState(params.point);
+  const [chosen, setChosen] = useState(params.point);
+  const [newFrom, setNewFrom] = useState<ReadonlySet<string>>();
   const { width } = useWindowDimensions();
   const textScale = useTextScale();
-  const photos = useMemo(() => inPointOrder(records, records.photos), [records]);
   const { trench, points } = records;
+  const photos = inPointOrder(records, records.photos);
+  const chosenId = chosen && layoutOf(records).pointById.get(chosen)?.id;
+  const justSaved = newFrom ? records.photos.filter(({ id }) => !newFrom.has(id)) : [];
 
-  // A choice holds for one capture, so it cannot catch a later photo taken further along.
+  // A choice holds until a picture has come, and cannot catch a later one taken further along.
   const capture = (open: typeof takePhoto) => async (): Promise<void> => {
-    await open(chosenId ?? nearbyPoint(points, currentFix())?.id);
-    setChosenId((now) => (now === chosenId ? undefined : now));
+    const outcomes = await open(chosenId ?? nearbyPoint(points, currentFix())?.id);
+    if (outcomes.every(({ kind }) => kind === 'refused')) return;
+    setChosen((now) => (now === chosen ? undefined : now));
+    setNewFrom(new Set(records.photos.map(({ id }) => id)));
   };
   const library = { label: t.chooseFromLibrary, icon: Images, onPress: capture(chooseFromLibrary) };
 
@@ -53,8 +99,9 @@ export function PhotosScreen({ records, params }: TrenchScreenProps): ReactEleme
         />
       )}
       {entitled && points.length > 0 && (
-        <NextPhotoPoint records={records} chosenId={chosenId} onChange={setChosenId} />
+        <NextPhotoPoint records={records} chosenId={chosenId} onChange={setChosen} />
       )}
+      {entitled && justSaved.length > 0 && <JustSaved records={records} photos={justSaved} />}
     </Stack>
   );
 

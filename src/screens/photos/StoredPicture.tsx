@@ -5,22 +5,25 @@ import { StyleSheet, View } from 'react-native';
 import { photoCopy } from '@/actions/photos/copies';
 import { fileUri, releaseUri } from '@/device/files';
 import { photoTexts } from '@/i18n/texts/photos';
+import type { Mark } from '@/trench/schema';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { colour, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { useCore } from '../shared/useCore';
+import { Marks } from './Marks';
 
 interface Props {
   filePath: string;
-  /** Fills the box with a small copy, instead of fitting the whole picture in. */
+  marks?: readonly Mark[];
+  /** A small copy. It fills the box, unless that could cut off a mark. */
   thumbnail?: boolean;
   /** Left out where a button round the picture speaks for it. */
   label?: string;
 }
 
 /** Shows a stored picture over the whole of its parent. */
-export function StoredPicture({ filePath, thumbnail, label = '' }: Props): ReactElement {
+export function StoredPicture({ filePath, marks, thumbnail, label = '' }: Props): ReactElement {
   const core = useCore();
   const t = useTexts(photoTexts);
   // A list gives this view to another photo as it scrolls, so the address says whose it is.
@@ -48,7 +51,7 @@ export function StoredPicture({ filePath, thumbnail, label = '' }: Props): React
           source={{ uri: found.uri }}
           accessibilityLabel={label}
           accessible={!!label}
-          contentFit={thumbnail ? 'cover' : 'contain'}
+          contentFit={thumbnail && !marks?.length ? 'cover' : 'contain'}
           // A disk cache would keep a copy of a deleted photo.
           cachePolicy="none"
           onError={() => setFound({ filePath })}
@@ -60,6 +63,7 @@ export function StoredPicture({ filePath, thumbnail, label = '' }: Props): React
           {!thumbnail && <Text tone="pencil">{t.fileMissing}</Text>}
         </>
       )}
+      {!!found.uri && !!marks?.length && <Marks filePath={filePath} marks={marks} />}
     </View>
   );
 }

@@ -2,30 +2,57 @@ import Check from 'lucide-react-native/icons/check';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import { useState, type ReactElement } from 'react';
-import { changeWaiting, type WaitingPhoto } from '@/actions/photos/inbox';
+import { addNextPoint } from '@/actions/nextPoint';
+import type { WaitingPhoto } from '@/actions/photos/inbox';
+import { askAtFirstPoint, moveWaiting, saveAtPoints } from '@/actions/photos/saving';
+import { listTrenches } from '@/actions/readTrench';
+import { camera } from '@/device/camera';
 import { controlTexts } from '@/i18n/texts/controls';
 import { photoTexts } from '@/i18n/texts/photos';
 import { terms } from '@/i18n/texts/terms';
+import type { TrenchSummary } from '@/storage/trenchList';
 import { nearest } from '@/trench/geometry';
 import type { TrenchRecords } from '@/trench/records';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
-import { holdTaps } from '@/ui/Touch';
+import { Row } from '@/ui/Row';
 import { useLanguage } from '@/ui/useTexts';
 import { GpsBadge } from '../shared/GpsBadge';
 import { openPage } from '../shared/routes';
 import { useAction } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
 import { useGps } from '../shared/useGps';
-import { addPointHere } from './addPointHere';
 import { HeldPhotoSheet } from './HeldPhotoSheet';
-import { nearbyPoint } from './nearbyPoint';
-import { PhotoPointPicker } from './PhotoPointPicker';
-import { putOff, saveWaitingPhotos } from './saveWaitingPhotos';
+import { nearbyPoint, PhotoPointPicker } from './PhotoPointPicker';
+import { pointsInTurn, PointsOfPhotos, type PointIds } from './PointsOfPhotos';
+import { useAnnounce } from './useSaving';
+
+const TRENCHES_OFFERED = 30;
 
 interface Props {
   records: TrenchRecords;
   photos: readonly WaitingPhoto[];
+}
+
+/** For photos that were found with no word of their trench. */
+function OtherTrenches({ records, photos }: Props): ReactElement {
+  const core = useCore();
+  const t = photoTexts[useLanguage()];
+  const { run } = useAction();
+  const [others, setOthers] = useState<TrenchSummary[]>();
+  async function list(): Promise<void> {
+    const latest = await listTrenches(core, { limit: TRENCHES_OFFERED });
+    setOthers(latest.filter(({ trench }) => trench.id !== records.trench.id));
+  }
+  const action = others ? undefined : { label: t.otherTrench, onPress: () => run(list) };
+  return (
+    <>
+      <Notice text={t.found(photos.length)} action={action} />
+      {others?.map(({ trench: { id, name } }) => (
+        <Row key={id} title={name} onPress={() => run(() => moveWaiting(core, photos, id))} />
+      ))}
+    </>
+  );
 }
 
 export function WhichPointSheet({ records, photos }: Props): ReactElement {
@@ -33,56 +60,63 @@ export function WhichPointSheet({ records, photos }: Props): ReactElement {
   const language = useLanguage();
   const t = photoTexts[language];
   const { run } = useAction();
+  const announce = useAnnounce();
   const { status, currentFix } = useGps();
-  const [chosenId, setChosenId] = useState<string>();
+  const [chosen, setChosen] = useState<PointIds>({});
   const { points, trench } = records;
-  const ids = photos.map(({ id }) => id);
   const here = status.kind === 'fix' ? status.fix : undefined;
-  const pointId = chosenId ?? (here ? nearest(points, here)?.item : points.at(-1))?.id;
-
-  async function saveAt(id: string): Promise<void> {
-    await changeWaiting(core, photos, { pointId: id });
-    holdTaps();
-    putOff(ids);
-    await saveWaitingPhotos(core, ids, language);
-  }
+  const likeliest = here ? nearest(points, here)?.item : points.at(-1);
+  // Several are listed from the start of the line, unless the phone is at a point.
+  const isSeveral = photos.length > 1;
+  const first = isSeveral ? (nearbyPoint(points, here) ?? points[0]) : likeliest;
+  const pointIds = first && pointsInTurn(photos, first.id, chosen);
+  const choose = (photoId: string, pointId: string): void =>
+    setChosen({ ...chosen, [photoId]: pointId });
 
   async function saveAtNewPoint(): Promise<void> {
     const fix = currentFix();
-    if (fix) await saveAt((await addPointHere(core, records, fix)).id);
+    if (!fix) return;
+    const point = await addNextPoint(core, trench.id, { ...fix, source: 'gps' });
+    announce(await saveAtPoints(core, camera, pointsInTurn(photos, point.id, {})));
   }
 
   function openMap(): void {
-    putOff(ids);
+    askAtFirstPoint(core, trench.id, photos);
     openPage(trench.id, 'map');
-    const stop = core.state.subscribe(({ trenches }) => {
-      if (!trenches.get(trench.id)?.records.points.length) return;
-      stop();
-      void saveWaitingPhotos(core, ids, language);
-    });
   }
 
+  const listed = pointIds && {
+    records,
+    photos: photos.map(({ id, cleanPath }) => ({ id, filePath: cleanPath })),
+    pointIds,
+    onChoose: choose,
+  };
   return (
     <HeldPhotoSheet
       title={t.whichPoint(photos.length)}
       trenchName={trench.name}
       photos={photos}
+      list={
+        listed && isSeveral
+          ? (ending) => <PointsOfPhotos {...listed}>{ending}</PointsOfPhotos>
+          : undefined
+      }
       footer={
         <>
-          {here && !nearbyPoint(points, here) && (
+          {here && !nearbyPoint(points, here) && Object.keys(chosen).length === 0 && (
             <Button
-              kind={pointId ? 'plain' : 'main'}
+              kind={pointIds ? 'plain' : 'main'}
               icon={MapPinPlus}
               label={t.saveAtNewPoint}
               onPress={() => run(saveAtNewPoint)}
             />
           )}
-          {pointId ? (
+          {pointIds ? (
             <Button
               kind="main"
               icon={Check}
               label={controlTexts[language].save}
-              onPress={() => run(() => saveAt(pointId))}
+              onPress={() => run(() => saveAtPoints(core, camera, pointIds).then(announce))}
             />
           ) : (
             !here && <Button kind="main" icon={MapIcon} label={t.openMap} onPress={openMap} />
@@ -90,18 +124,18 @@ export function WhichPointSheet({ records, photos }: Props): ReactElement {
         </>
       }
     >
+      {photos.some((photo) => photo.found) && <OtherTrenches records={records} photos={photos} />}
       {photos.some((photo) => photo.pointId) && <Notice text={t.pointGone} />}
-      {pointId ? (
+      {pointIds && !isSeveral && (
         <PhotoPointPicker
           label={terms[language].field.point}
           records={records}
           here={here}
-          value={pointId}
-          onChange={setChosenId}
+          value={pointIds[photos[0]!.id]}
+          onChange={(pointId) => choose(photos[0]!.id, pointId)}
         />
-      ) : (
-        !here && <Notice text={t.noPointYet} />
       )}
+      {!pointIds && !here && <Notice text={t.noPointYet} />}
       {(here || status.kind === 'searching') && <GpsBadge status={status} />}
     </HeldPhotoSheet>
   );

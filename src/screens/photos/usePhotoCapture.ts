@@ -1,8 +1,10 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import type { PhotoSource } from '@/actions/photos/Camera';
+import type { PhotoSource } from '@/actions/photos/inbox';
 import { capturePhotos } from '@/actions/photos/capture';
+import { saveWaiting } from '@/actions/photos/saving';
+import type { Outcome } from '@/actions/photos/saveWaiting';
 import { camera } from '@/device/camera';
 import { refusal } from '@/i18n/Refusal';
 import { photoTexts } from '@/i18n/texts/photos';
@@ -14,12 +16,12 @@ import { useLanguage } from '@/ui/useTexts';
 import { useAttempt } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
 import { useRecording } from '../shared/useRecording';
-import { saveWaitingPhotos } from './saveWaitingPhotos';
+import { useAnnounce } from './useSaving';
 
-export interface PhotoCapture {
+interface PhotoCapture {
   /** Without a point, the user is asked for one afterwards. The caller may unmount at once. */
-  takePhoto(pointId?: string): Promise<void>;
-  chooseFromLibrary(pointId?: string): Promise<void>;
+  takePhoto(pointId?: string): Promise<Outcome[]>;
+  chooseFromLibrary(pointId?: string): Promise<Outcome[]>;
   cameraAllowed: boolean;
 }
 
@@ -40,6 +42,7 @@ export function usePhotoCapture(records: TrenchRecords): PhotoCapture {
   const core = useCore();
   const language = useLanguage();
   const attempt = useAttempt();
+  const announce = useAnnounce();
   const { mayEdit } = useRecording(records);
   const trenchId = records.trench.id;
 
@@ -66,12 +69,14 @@ export function usePhotoCapture(records: TrenchRecords): PhotoCapture {
     return agreed ? capturePhotos(core, camera, 'library', { trenchId, pointId }) : [];
   }
 
-  async function capture(source: PhotoSource, pointId?: string): Promise<void> {
-    if (Date.now() < openingUntilMs) return;
+  async function capture(source: PhotoSource, pointId?: string): Promise<Outcome[]> {
+    if (Date.now() < openingUntilMs) return [];
     openingUntilMs = Date.now() + OPENING_MS;
     const ids = await attempt(() => pick(source, pointId));
     openingUntilMs = 0;
-    await saveWaitingPhotos(core, ids ?? [], language);
+    const outcomes = await saveWaiting(core, camera, ids ?? []);
+    announce(outcomes);
+    return outcomes;
   }
 
   return {

@@ -1,4 +1,4 @@
-export const copySizes = ['thumbnail', 'report'] as const;
+export const copySizes = ['thumbnail', 'report', 'page', 'underlay'] as const;
 export type CopySize = (typeof copySizes)[number];
 
 /** "photos/abc.jpg" has its thumbnail at "cache/abc.thumbnail.jpg". */

@@ -1,6 +1,7 @@
 import { refusal } from '@/i18n/Refusal';
 import { pictureTexts } from '@/i18n/texts/pictures';
 import { limits } from '@/trench/limits';
+import type { Progress } from '@/trench/Progress';
 import type { ByteSource, PickedFile } from '../Files';
 import { Undecodable, type Images, type JpegOptions } from '../Images';
 import { cleanJpeg } from './cleanJpeg';
@@ -17,8 +18,9 @@ export interface Picture extends PictureHeader {
 export async function withPicked<Result>(
   file: PickedFile,
   use: (source: ByteSource) => Promise<Result>,
+  progress?: Progress,
 ): Promise<Result> {
-  const source = await file.open();
+  const source = await file.open(progress);
   try {
     if (source.size === 0) throw refusal(pictureTexts, (t) => t.empty(file.name));
     if (source.size > limits.attachmentBytes) {
@@ -56,7 +58,7 @@ export async function reencode(
   options: JpegOptions,
 ): Promise<Uint8Array> {
   try {
-    return await cleanJpeg(images, file, options);
+    return await cleanJpeg(images, file, { ...options, mayBeClear: format !== 'JPEG' });
   } catch (error) {
     if (!(error instanceof Undecodable)) throw error;
     const cause = format === 'JPEG' || format === 'PNG' ? 'damaged' : 'undecodable';

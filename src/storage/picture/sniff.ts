@@ -25,3 +25,8 @@ export function pictureHeader(bytes: Uint8Array): PictureHeader | undefined {
     return undefined;
   }
 }
+
+/** A file that a kill cut short lacks the end marker. Its last two bytes are enough to tell. */
+export function isWholeJpeg(bytes: Uint8Array | undefined): boolean {
+  return bytes?.at(-2) === 0xff && bytes.at(-1) === 0xd9;
+}

@@ -56,7 +56,7 @@ export const photoKind: Kind<typeof photoSchema> = {
 };
 
 /** Holds a spot on the picture to the ground: to `anchor` wherever that is, else to the position. */
-const pinSchema = z.object({
+export const pinSchema = z.object({
   ...spot.shape,
   ...positionSchema.shape,
   anchor: anchorSchema.optional(),

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { PdfView } from '@/device/PdfView';
 import { attachmentTexts } from '@/i18n/texts/attachments';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { TextField } from '@/ui/TextField';
 import { column, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
+import { PdfPages } from './PdfPages';
 
 /** All three viewers say that a password is needed in the message alone. */
 const needsPassword = (error: unknown): boolean => /password/i.test((error as Error).message);
@@ -26,7 +26,7 @@ export function AttachedPdf({ path, label }: { path: string; label: string }): R
   if (!problem) {
     const onError = (error: unknown): void =>
       setProblem(needsPassword(error) ? 'locked' : 'unreadable');
-    return <PdfView path={path} label={label} password={tried} onError={onError} />;
+    return <PdfPages path={path} label={label} password={tried} onError={onError} />;
   }
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

@@ -1,0 +1,4 @@
+import { MarksScreen } from '@/screens/photos/MarksScreen';
+import { trenchRoute } from '@/screens/shared/trenchRoute';
+
+export default trenchRoute(MarksScreen);

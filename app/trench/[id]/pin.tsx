@@ -1,0 +1,4 @@
+import { PinScreen } from '@/screens/attachments/pin/PinScreen';
+import { trenchRoute } from '@/screens/shared/trenchRoute';
+
+export default trenchRoute(PinScreen);

@@ -1,0 +1,108 @@
+import Layers from 'lucide-react-native/icons/layers';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { savePreference } from '@/actions/preferences';
+import { editorTexts } from '@/i18n/texts/editor';
+import { LayerChoice } from '@/map/LayerChoice';
+import { MapView } from '@/map/MapView';
+import type { MapHandle, MapLayer, MapPoint } from '@/map/MapViewProps';
+import { anchorPosition, layoutOf, positionsOf } from '@/trench/layout';
+import { cornerLetter } from '@/trench/names';
+import type { Tables } from '@/trench/records';
+import type { Anchor, Position } from '@/trench/schema';
+import { IconButton } from '@/ui/Button';
+import { Sheet } from '@/ui/Sheet';
+import { space } from '@/ui/tokens';
+import { useLanguage } from '@/ui/useTexts';
+import { trenchShapes } from '../../map/content/trenchShapes';
+import { layerPreference } from '../../map/view/LayerButton';
+import { useUnderlay } from '../../photos/useStoredPicture';
+import { useAttempt } from '../../shared/useAction';
+import { useCore, usePreference } from '../../shared/useCore';
+import { ZoomButtons } from '../../viewer/ZoomButtons';
+
+/** The corners, which a site map shows best, and then the points. */
+export function anchorsOf(records: Tables): Anchor[] {
+  return [
+    ...records.areas.flatMap(({ id, corners }) =>
+      corners.map((_, corner) => ({ areaId: id, corner })),
+    ),
+    ...layoutOf(records).points.map(({ id }) => ({ pointId: id })),
+  ];
+}
+
+function LayerButton({ map }: { map: MapHandle | null }): ReactElement {
+  const core = useCore();
+  const attempt = useAttempt();
+  const language = useLanguage();
+  const layer = usePreference(layerPreference);
+  const [centre, setCentre] = useState<Position>();
+  const title = editorTexts[language].layers;
+  function choose(chosen: MapLayer): void {
+    setCentre(undefined);
+    void attempt(() => savePreference(core, layerPreference, chosen));
+  }
+  const open = async (): Promise<void> => setCentre((await map?.readCamera())?.centre);
+  return (
+    <View style={styles.layers}>
+      <IconButton icon={Layers} label={title} onPress={open} />
+      {centre && (
+        <Sheet title={title} onClose={() => setCentre(undefined)}>
+          <LayerChoice layer={layer} centre={centre} language={language} onChange={choose} />
+        </Sheet>
+      )}
+    </View>
+  );
+}
+
+interface Props {
+  records: Tables;
+  /** Shown besides the trench when the map opens. */
+  including: readonly Position[];
+  phone: Position | undefined;
+  map: MapHandle | null;
+  onMap(map: MapHandle | null): void;
+  /** Given while a place is being chosen, by a tap or by the crosshair. */
+  onAnchor?(anchor: Anchor): void;
+}
+
+export function PinMap({ records, including, phone, map, onMap, onAnchor }: Props): ReactElement {
+  const shapes = trenchShapes(records, { draggable: false });
+  const corners = anchorsOf(records).filter((anchor) => 'areaId' in anchor);
+  const cornerPoints = corners.map((anchor, index): MapPoint => ({
+    id: `corner ${index}`,
+    position: anchorPosition(records, anchor)!,
+    name: cornerLetter(anchor.corner),
+  }));
+  const positions = positionsOf(records).concat(including);
+
+  function tap(_: Position, id: string | undefined): void {
+    const corner = corners[cornerPoints.findIndex((point) => point.id === id)];
+    if (corner) onAnchor?.(corner);
+    else if (id && layoutOf(records).pointById.has(id)) onAnchor?.({ pointId: id });
+  }
+
+  return (
+    <View style={styles.map}>
+      <MapView
+        ref={onMap}
+        {...shapes}
+        points={shapes.points.concat(cornerPoints)}
+        start={positions.length === 0 && phone ? [phone] : positions}
+        layer={usePreference(layerPreference)}
+        language={useLanguage()}
+        phone={phone}
+        underlay={useUnderlay(records)}
+        crosshair={!!onAnchor}
+        onTap={tap}
+      />
+      <LayerButton map={map} />
+      <ZoomButtons onZoom={(steps) => map?.zoomBy(steps)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  map: { flex: 1, overflow: 'hidden' },
+  layers: { position: 'absolute', top: space.s, right: space.m },
+});
