@@ -17,6 +17,14 @@ export function fakeIap(platform) {
     requests: [],
     hadTrial: false,
     serverAnswers: true,
+    /** Screen Time or a company's profile can forbid purchases on an iPhone. */
+    mayBuy: true,
+    /** Products that have not been made in the store's console. */
+    unknownIds: [],
+    /** What only Apple's server knows. The phone's cache learns it when `status` has been asked. */
+    renewal: undefined,
+    /** Apple's `RenewalState` as its number, with what goes with it, in place of the usual. */
+    status: undefined,
     /** What the buyer does on the store's sheet: buys, pending, or an error code. */
     sheet: 'buys',
     record(productId, fields = {}) {
@@ -43,6 +51,10 @@ export function fakeIap(platform) {
   };
 
   function product(id) {
+    if (shop.unknownIds.includes(id)) {
+      const placeholder = { id, platform, type: 'subs', displayPrice: '', subscriptionOffers: [] };
+      return isApple ? [] : { ...placeholder, productStatusAndroid: 'not-found' };
+    }
     const price = id.endsWith('yearly') ? '1 490,00 kr' : '149,00 kr';
     const trial = { paymentMode: 'free-trial', period: trialPeriod };
     if (isApple) {
@@ -57,7 +69,14 @@ export function fakeIap(platform) {
     if (!shop.hadTrial) {
       subscriptionOffers.push({ ...trial, ...offer('trial', [phase('Free'), phase(price)]) });
     }
-    return { id, platform, type: 'subs', displayPrice: 'Free', subscriptionOffers };
+    return {
+      id,
+      platform,
+      type: 'subs',
+      displayPrice: 'Free',
+      subscriptionOffers,
+      productStatusAndroid: 'ok',
+    };
   }
 
   function fail(code) {
@@ -70,20 +89,51 @@ export function fakeIap(platform) {
     return [];
   }
 
+  const isRunning = (purchase) =>
+    !purchase.revocationDateIOS && purchase.expirationDateIOS > Date.now();
+
+  function requireConnection() {
+    if (!shop.mayBuy) fail('iap-not-available');
+  }
+
   const native = {
     addListener(name, listener) {
       events.on(name, listener);
       return { remove: () => events.off(name, listener) };
     },
-    initConnection: async () => true,
+    initConnection: async () => shop.mayBuy,
     syncIOS: async () => true,
     isEligibleForIntroOfferIOS: async () => !shop.hadTrial,
     async fetchProducts(...args) {
+      requireConnection();
       if (!shop.serverAnswers)
         throw Object.assign(new Error('No reply'), { code: 'query-product' });
-      return (isApple ? args[0].skus : args[1]).map(product);
+      return (isApple ? args[0].skus : args[1]).flatMap(product);
     },
-    getAvailableItems: async () => structuredClone(shop.purchases),
+    async getAvailableItems() {
+      requireConnection();
+      // Apple's half leaves out what has expired by the phone's clock, grace period or not.
+      return structuredClone(shop.purchases.filter((each) => !isApple || isRunning(each)));
+    },
+    async subscriptionStatusIOS() {
+      if (shop.renewal) shop.purchases.push(shop.renewal);
+      const last = shop.purchases.findLast(({ productId }) => productId.startsWith('trench'));
+      if (!last) return [];
+      const usual = last.revocationDateIOS ? 5 : isRunning(last) ? 1 : 2;
+      const { rawValue = usual, ...renewalInfo } = shop.status ?? {};
+      return [
+        {
+          state: `RenewalState(rawValue: ${rawValue})`,
+          renewalInfo: {
+            autoRenewPreference: last.productId,
+            willAutoRenew: last.isAutoRenewing,
+            isInBillingRetry: false,
+            jsonRepresentation: '{}',
+            ...renewalInfo,
+          },
+        },
+      ];
+    },
     async requestPurchase(request) {
       shop.requests.push(request);
       const sku = isApple ? request.request.apple.sku : request.skus[0];

@@ -1,11 +1,15 @@
+import * as z from 'zod';
 import { refusal } from '@/i18n/Refusal';
 import { subscriptionTexts } from '@/i18n/texts/subscription';
-import type {
-  DemoState,
-  Plan,
-  PlanKind,
-  PurchaseOutcome,
-  StoreAnswer,
+import {
+  demoStates,
+  planKinds,
+  PurchasesOff,
+  type DemoState,
+  type Plan,
+  type PlanKind,
+  type PurchaseOutcome,
+  type StoreAnswer,
 } from '@/subscription/EntitlementProvider';
 import type { Core } from './Core';
 import {
@@ -15,16 +19,35 @@ import {
   type Preference,
 } from './preferences';
 
-export const demoPreference: Preference<DemoState> = { key: 'demoSubscription', fallback: 'trial' };
+export const demoPreference: Preference<DemoState> = {
+  key: 'demoSubscription',
+  fallback: 'trial',
+  schema: z.enum([...demoStates, ...planKinds]),
+};
+
+const flag = (key: string): Preference<boolean> => ({ key, fallback: false, schema: z.boolean() });
 
 /** The trial is offered unasked only once, and never to someone who has been subscribed. */
-export const trialOfferedPreference: Preference<boolean> = { key: 'trialOffered', fallback: false };
+export const trialOfferedPreference = flag('trialOffered');
 
-function noAnswer(cause: unknown): never {
-  throw Object.assign(
-    refusal(subscriptionTexts, (t) => t.unreachable),
-    { cause },
-  );
+/** The phone forbade purchases when the store was last asked, so connecting would not help. */
+export const purchasesOffPreference = flag('purchasesOff');
+
+async function ask<Answer>(core: Core, question: Promise<Answer>): Promise<Answer> {
+  function note(isOff: boolean): void {
+    if (isOff === readPreference(core, purchasesOffPreference)) return;
+    void savePreference(core, purchasesOffPreference, isOff).catch(() => undefined);
+  }
+  try {
+    const answer = await question;
+    note(false);
+    return answer;
+  } catch (cause) {
+    const isOff = cause instanceof PurchasesOff;
+    note(isOff);
+    const noAnswer = refusal(subscriptionTexts, (t) => (isOff ? t.purchasesOff : t.unreachable));
+    throw Object.assign(noAnswer, { cause });
+  }
 }
 
 let questionsAsked = 0;
@@ -43,7 +66,7 @@ async function keep(core: Core, answer: StoreAnswer, question = ++questionsAsked
 /** Rejects when the store gives no answer, and the last known one then stands. */
 export async function refreshEntitlement(core: Core): Promise<void> {
   const question = ++questionsAsked;
-  await keep(core, await core.store.getEntitlement().catch(noAnswer), question);
+  await keep(core, await ask(core, core.store.getEntitlement()), question);
 }
 
 /** Asks the store now and whenever it may have news. Returns a function that stops asking. */
@@ -60,18 +83,18 @@ export function followEntitlement(core: Core): () => void {
 }
 
 export function listPlans(core: Core): Promise<Plan[]> {
-  return core.store.getPlans().catch(noAnswer);
+  return ask(core, core.store.getPlans());
 }
 
 export async function subscribe(core: Core, plan: PlanKind): Promise<PurchaseOutcome> {
-  const outcome = await core.store.purchase(plan).catch(noAnswer);
+  const outcome = await ask(core, core.store.purchase(plan));
   if (outcome.status === 'purchased') await keep(core, outcome.answer);
   return outcome;
 }
 
 /** Whether there was a subscription to restore. */
 export async function restorePurchases(core: Core): Promise<boolean> {
-  const answer = await core.store.restore().catch(noAnswer);
+  const answer = await ask(core, core.store.restore());
   await keep(core, answer);
   return answer.active;
 }

@@ -1,9 +1,12 @@
 import { describe, expect, it, vi } from 'vitest';
 import { fakeIap } from '~testing/fakeIap';
 import { testCore } from '~testing/testCore';
+import * as provider from '@/subscription/EntitlementProvider';
 import { entitlementPreference, readPreference, savePreference } from '@/actions/preferences';
 import {
   followEntitlement,
+  listPlans,
+  purchasesOffPreference,
   refreshEntitlement,
   restorePurchases,
   subscribe,
@@ -27,6 +30,7 @@ async function phone(platform) {
     requireNativeModule: () => native,
     requireOptionalNativeModule: () => null,
   }));
+  vi.doMock('@/subscription/EntitlementProvider', () => provider);
   vi.doMock('expo-constants', () => ({ default: {} }));
   vi.doMock('expo-network', () => ({
     getNetworkStateAsync: async () => network,
@@ -143,5 +147,60 @@ describe.each(['ios', 'android'])('the store on %s', (platform) => {
     network.isInternetReachable = true;
     heard.network(network);
     await vi.waitFor(() => expect(known()?.active).toBe(true));
+  });
+});
+
+it('offers no plan for the placeholder that Google Play gives for an unknown product', async () => {
+  const { core, shop } = await phone('android');
+  shop.unknownIds = [MONTHLY];
+  expect(await listPlans(core)).toMatchObject([{ kind: 'yearly' }]);
+});
+
+describe('an iPhone', () => {
+  it('that may not buy is told so, and not to connect', async () => {
+    const { core, shop } = await phone('ios');
+    shop.mayBuy = false;
+    await expect(refreshEntitlement(core)).rejects.toThrow('Purchases are switched off');
+    await expect(listPlans(core)).rejects.toThrow('Screen Time');
+    expect(readPreference(core, purchasesOffPreference)).toBe(true);
+    shop.mayBuy = true;
+    await refreshEntitlement(core);
+    expect(readPreference(core, purchasesOffPreference)).toBe(false);
+  });
+
+  async function afterPaidMonth() {
+    const app = await phone('ios');
+    const purchase = app.shop.record(MONTHLY);
+    await refreshEntitlement(app.core);
+    const renewed = { ...purchase, id: '2' };
+    purchase.expirationDateIOS = Date.now() - 1000;
+    return { ...app, purchase, renewed };
+  }
+
+  it('goes on recording after a renewal that its cache has not heard of', async () => {
+    const { core, shop, known, renewed } = await afterPaidMonth();
+    const before = known();
+    await expect(refreshEntitlement(core)).rejects.toThrow('did not answer');
+    expect(known()).toBe(before);
+    shop.renewal = renewed;
+    await refreshEntitlement(core);
+    expect(known()).toMatchObject({ active: true, kind: 'monthly' });
+  });
+
+  it.each([
+    ['in the grace period', { rawValue: 4, isInBillingRetry: true }, true],
+    ['subscribed, with a clock that is ahead', { rawValue: 1 }, true],
+    ['unpaid past the grace period', { rawValue: 3, isInBillingRetry: true }, false],
+    ['cancelled and run out', { rawValue: 2, willAutoRenew: false }, false],
+    [
+      'ended by a failed payment',
+      { rawValue: 2, jsonRepresentation: '{"expirationIntent":2}' },
+      false,
+    ],
+  ])('%s records: %j is %s', async (_, status, active) => {
+    const { core, shop, known } = await afterPaidMonth();
+    shop.status = status;
+    await refreshEntitlement(core);
+    expect(known().active).toBe(active);
   });
 });

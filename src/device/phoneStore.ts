@@ -2,13 +2,14 @@ import Constants from 'expo-constants';
 import * as iap from 'expo-iap';
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { AppState, Platform } from 'react-native';
-import type {
-  EntitlementProvider,
-  PlanKind,
-  PurchaseOutcome,
-  StoreAnswer,
+import {
+  PurchasesOff,
+  type EntitlementProvider,
+  type PlanKind,
+  type PurchaseOutcome,
+  type StoreAnswer,
 } from '@/subscription/EntitlementProvider';
-import { answerFrom, fetchOffers, productIds, type Offer } from './storeProducts';
+import { answerFrom, answerFromStatus, fetchOffers, productIds, type Offer } from './storeProducts';
 
 const PATIENCE_MS = 20_000;
 const ERROR_EVENT_WAIT_MS = 2000;
@@ -24,7 +25,7 @@ function within<Value>(ms: number, promise: Promise<Value>): Promise<Value> {
 async function connect(): Promise<void> {
   const { isInternetReachable } = await getNetworkStateAsync();
   if (!isInternetReachable) throw new Error('The phone is offline');
-  await within(PATIENCE_MS, iap.initConnection());
+  if (!(await within(PATIENCE_MS, iap.initConnection()))) throw new PurchasesOff();
 }
 
 async function currentOffers(): Promise<Offer[]> {
@@ -42,14 +43,22 @@ async function finish(purchases: iap.Purchase[]): Promise<void> {
   await Promise.allSettled(unfinished.map((purchase) => iap.finishTransaction({ purchase })));
 }
 
-async function getEntitlement(): Promise<StoreAnswer> {
-  await connect();
+async function heldPurchases(): Promise<StoreAnswer> {
   const purchases = await within(PATIENCE_MS, iap.getAvailablePurchases());
   void finish(purchases);
-  const answer = answerFrom(purchases);
-  // One bar of signal counts as online, so "none" holds only if the store's server also answers.
-  if (!answer.active) await within(PATIENCE_MS, fetchOffers());
-  return answer;
+  return answerFrom(purchases);
+}
+
+async function getEntitlement(): Promise<StoreAnswer> {
+  await connect();
+  const cached = await heldPurchases();
+  if (cached.active) return cached;
+  // One bar of signal counts as online, so "none" holds only once the store's server has answered.
+  const [{ plan }] = (await within(PATIENCE_MS, fetchOffers())) as [Offer];
+  const afterwards = await heldPurchases();
+  // Google Play lists a purchase through its grace period. Apple's library does not.
+  if (afterwards.active || Platform.OS !== 'ios') return afterwards;
+  return within(PATIENCE_MS, answerFromStatus(plan.kind));
 }
 
 async function restore(): Promise<StoreAnswer> {

@@ -33,6 +33,9 @@ export interface Demo {
   choose(state: DemoState): void;
 }
 
+/** The phone forbids purchases. The store then answers nothing, however good the signal. */
+export class PurchasesOff extends Error {}
+
 /** The platform's store. A call that has no definite answer rejects. */
 export interface EntitlementProvider {
   getEntitlement(): Promise<StoreAnswer>;

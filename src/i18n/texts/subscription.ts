@@ -16,7 +16,6 @@ export const subscriptionTexts = defineTexts(
     kind: { trial: 'Free trial', monthly: 'Monthly', yearly: 'Yearly', none: 'No subscription' },
     notChecked: 'Not checked yet',
     per: { monthly: 'a month', yearly: 'a year' },
-    tryFree: (days: number) => `Try it free for ${days} days`,
     headline: 'Record before you backfill',
     included: 'Record and edit any number of trenches, with or without signal.',
     alwaysFree:
@@ -29,6 +28,8 @@ export const subscriptionTexts = defineTexts(
     privacy: 'Privacy policy',
     askingStore: 'Asking the store for prices…',
     unreachable: 'The store did not answer. Connect to the internet and try again.',
+    purchasesOff:
+      'Purchases are switched off on this device. Allow in-app purchases under Settings → Screen Time, or ask whoever manages it.',
     pending:
       'The store is waiting for payment or approval. Recording unlocks by itself when it goes through.',
     refused: (storeMessage: string) => `The store refused the purchase: ${storeMessage}`,
@@ -56,7 +57,6 @@ export const subscriptionTexts = defineTexts(
     kind: { trial: 'Prøveperiode', monthly: 'Månedlig', yearly: 'Årlig', none: 'Ikke abonnement' },
     notChecked: 'Ikke sjekket ennå',
     per: { monthly: 'i måneden', yearly: 'i året' },
-    tryFree: (days) => `Prøv gratis i ${days} dager`,
     headline: 'Registrer før du fyller igjen',
     included: 'Registrer og endre så mange grøfter du vil, med eller uten dekning.',
     alwaysFree:
@@ -69,6 +69,8 @@ export const subscriptionTexts = defineTexts(
     privacy: 'Personvernerklæring',
     askingStore: 'Henter priser fra butikken …',
     unreachable: 'Butikken svarte ikke. Koble til internett og prøv igjen.',
+    purchasesOff:
+      'Kjøp er slått av på denne enheten. Tillat kjøp i apper under Innstillinger → Skjermtid, eller spør den som administrerer enheten.',
     pending:
       'Butikken venter på betaling eller samtykke. Du kan registrere så snart kjøpet har gått gjennom.',
     refused: (storeMessage) => `Butikken avviste kjøpet: ${storeMessage}`,

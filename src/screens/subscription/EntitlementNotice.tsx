@@ -3,10 +3,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { entitlementPreference } from '@/actions/preferences';
-import { refreshEntitlement } from '@/actions/subscription';
+import { purchasesOffPreference, refreshEntitlement } from '@/actions/subscription';
 import { subscriptionTexts } from '@/i18n/texts/subscription';
 import { standingOf } from '@/subscription/entitlement';
 import { Button } from '@/ui/Button';
+import type { Glyph } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { useLargeText } from '@/ui/useLargeText';
 import { useTexts } from '@/ui/useTexts';
@@ -23,13 +24,16 @@ export function EntitlementNotice({ pinned }: { pinned?: boolean }): ReactElemen
   const core = useCore();
   const { run, busy } = useAction();
   const standing = standingOf(usePreference(entitlementPreference), core.now());
+  const isOff = usePreference(purchasesOffPreference);
 
   if (standing === 'active') return null;
-  if (standing === 'stale') return <Notice tone="quiet" icon={WifiOff} text={t.notice.stale} />;
+  const cause = (text: string): { icon: Glyph; text: string } =>
+    isOff ? { icon: Lock, text: t.purchasesOff } : { icon: WifiOff, text };
+  if (standing === 'stale') return <Notice tone="quiet" {...cause(t.notice.stale)} />;
   if (standing === 'unknown') {
     const onPress = (): void => void run(() => refreshEntitlement(core));
     const action = { label: t.tryAgain, disabled: busy, onPress };
-    return <Notice icon={WifiOff} text={t.notice.unknown} action={action} />;
+    return <Notice {...cause(t.notice.unknown)} action={action} />;
   }
   const action = { label: t.subscribe, onPress: () => router.navigate('/subscribe') };
   if (pinned && largeText) return <Button icon={Lock} {...action} />;

@@ -1,5 +1,5 @@
-import { useState, type ReactElement } from 'react';
-import { subscribe } from '@/actions/subscription';
+import { useEffect, useState, type ReactElement } from 'react';
+import { listPlans, subscribe } from '@/actions/subscription';
 import { subscriptionTexts } from '@/i18n/texts/subscription';
 import type { Plan, PlanKind, PurchaseOutcome } from '@/subscription/EntitlementProvider';
 import { Button } from '@/ui/Button';
@@ -10,12 +10,30 @@ import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
+import { explain } from '../shared/explain';
 import { goBack } from '../shared/routes';
 import { useAction } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
-import { RestoreButton } from './RestoreButton';
-import { StoreLinks } from './StoreLinks';
-import { usePlans } from './usePlans';
+import { RestoreButton, StoreLinks } from './storeControls';
+
+type Plans =
+  | { status: 'asking' }
+  | { status: 'listed'; plans: Plan[] }
+  | { status: 'unreachable'; error: unknown; retry(): void };
+
+function usePlans(): Plans {
+  const core = useCore();
+  const [state, setState] = useState<Plans>({ status: 'asking' });
+  useEffect(() => {
+    if (state.status !== 'asking') return;
+    const retry = (): void => setState({ status: 'asking' });
+    listPlans(core).then(
+      (plans) => setState({ status: 'listed', plans }),
+      (error: unknown) => setState({ status: 'unreachable', error, retry }),
+    );
+  }, [core, state]);
+  return state;
+}
 
 export function OfferScreen(): ReactElement {
   const t = useTexts(subscriptionTexts);
@@ -46,9 +64,15 @@ export function OfferScreen(): ReactElement {
       footer={
         <>
           {outcome?.status === 'pending' && <Notice text={t.pending} />}
+          {/* Apple's rule 3.1.2: what is charged must stand out more than any trial. */}
           {plan && (
-            <Text variant="strong">
-              {plan.trialDays ? t.afterTrial(plan.trialDays, priceOf(plan)) : priceOf(plan)}
+            <Text variant="title" maxFontSizeMultiplier={1.6}>
+              {priceOf(plan)}
+            </Text>
+          )}
+          {!!plan?.trialDays && (
+            <Text variant="small" maxFontSizeMultiplier={1.6}>
+              {t.afterTrial(plan.trialDays, priceOf(plan))}
             </Text>
           )}
           <Button
@@ -61,13 +85,16 @@ export function OfferScreen(): ReactElement {
       }
     >
       <Stack>
-        <Heading>{plan?.trialDays ? t.tryFree(plan.trialDays) : t.headline}</Heading>
+        <Heading>{t.headline}</Heading>
         <Text>{t.included}</Text>
         <Text>{t.startNow}</Text>
       </Stack>
       {offer.status === 'asking' && <Notice tone="quiet" text={t.askingStore} />}
       {offer.status === 'unreachable' && (
-        <Notice text={t.unreachable} action={{ label: t.tryAgain, onPress: offer.retry }} />
+        <Notice
+          text={explain(offer.error, language)}
+          action={{ label: t.tryAgain, onPress: offer.retry }}
+        />
       )}
       {plan && (
         <Choices

@@ -7,7 +7,7 @@ import { useTexts } from '@/ui/useTexts';
 import { goBack } from '../shared/routes';
 import { useEntitled } from '../shared/useCore';
 import { OfferScreen } from './OfferScreen';
-import { SubscriptionStatus } from './SubscriptionStatus';
+import { SubscriptionStatus } from './storeControls';
 
 /** A subscriber is offered nothing: Google Play would sell the second plan beside the first. */
 export function SubscribeScreen(): ReactElement {

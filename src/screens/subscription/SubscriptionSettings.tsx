@@ -9,9 +9,7 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
 import { useCore, useEntitled, usePreference } from '../shared/useCore';
-import { RestoreButton } from './RestoreButton';
-import { StoreLinks } from './StoreLinks';
-import { SubscriptionStatus } from './SubscriptionStatus';
+import { RestoreButton, StoreLinks, SubscriptionStatus } from './storeControls';
 
 function DemoSwitch({ demo }: { demo: Demo }): ReactElement {
   const t = useTexts(demo.texts);
