@@ -1,9 +1,13 @@
 import { setImmediate } from 'node:timers/promises';
+import { Layout, type View } from './layout/Layout';
 import type { World } from './World';
 
 /** One run of the app, from launch to kill. */
 export class AppProcess {
   callsWaiting = 0;
+  readonly layout = new Layout(() => this.world.display);
+  /** The field that has the keyboard. */
+  focused?: View;
   private alive = true;
   private readonly cleanUps: (() => void)[] = [];
 

@@ -1,13 +1,16 @@
 import fs from 'node:fs';
+import { setTimeout as wait } from 'node:timers/promises';
 import type { Driver, Fix, MapPicture, Name, NamedFile, Role, Xy } from '../Driver';
 import { AppProcess } from './AppProcess';
-import { mapPicture } from './mapPicture';
-import { viewSize } from './native/maps';
+import type { Display } from './layout/Display';
+import type { View } from './layout/Layout';
+import { isOn, NativeMap } from './native/NativeMap';
 import { startApp, type RunningApp } from './startApp';
 import { until } from './until';
 import { World } from './World';
 
-const layout = { x: 0, y: 0, ...viewSize };
+const BETWEEN_TAPS_MS = 1000;
+const DOUBLE_TAP_MS = 150;
 
 function last<Found>(all: Found[], sought: Name): Found {
   if (all.length === 0) throw new Error(`Not found: ${sought}`);
@@ -17,28 +20,23 @@ function last<Found>(all: Found[], sought: Name): Found {
 export class PhoneDriver implements Driver {
   readonly world = new World();
   taps = 0;
-  private process?: AppProcess;
-  private app?: RunningApp;
-  private readonly laidOut = new WeakSet<object>();
+  process?: AppProcess;
+  app?: RunningApp;
   private focused?: object;
 
   private get screen() {
     return this.app!.screen;
   }
 
-  /** There is no layout engine, so each view that asks is told that it has room. */
-  private look<Found>(look: () => Found): Promise<Found> {
+  /** Lays the views out, and tries `look`, until it stops throwing. */
+  look<Found>(look: () => Found): Promise<Found> {
     const withScreen = (error: Error) => {
       const texts = this.screen.queryAllByText(/./).map(({ children }) => children.join(''));
       error.message += `\n\nOn the screen: ${texts.join(' | ')}`;
       throw error;
     };
     return until(() => {
-      for (const view of this.screen.container.queryAll((node) => node.props.onLayout)) {
-        if (this.laidOut.has(view)) continue;
-        this.laidOut.add(view);
-        view.props.onLayout({ nativeEvent: { layout }, persist() {} });
-      }
+      this.app!.layOut();
       return look();
     }).catch(withScreen);
   }
@@ -73,6 +71,26 @@ export class PhoneDriver implements Driver {
     this.app = await startApp(this.process, route);
   }
 
+  async remount() {
+    this.world.emit('activityDestroyed');
+    await this.app!.remount();
+  }
+
+  /** Until the app has nothing more to draw or to wait for. */
+  async settle() {
+    let calmTurns = 0;
+    await until(() => {
+      calmTurns = this.app!.layOut() || this.process!.callsWaiting > 0 ? 0 : calmTurns + 1;
+      expect(calmTurns).toBeGreaterThan(1);
+    });
+  }
+
+  async hold(display: Display) {
+    this.world.display = display;
+    this.world.emit('display');
+    await this.settle();
+  }
+
   async wipe() {
     await this.kill();
     this.world.install();
@@ -94,19 +112,35 @@ export class PhoneDriver implements Driver {
     });
   }
 
-  private press(control) {
-    this.taps++;
-    control.props.onClick({ nativeEvent: {} });
+  private middleOf(view: View): Xy {
+    const { x, y, width, height } = this.process!.layout.placeOf(view);
+    return [x + width / 2, y + height / 2];
+  }
+
+  private press(control: View, [pageX, pageY]: Xy, timestamp = ++this.taps * BETWEEN_TAPS_MS) {
+    control.props.onClick({ nativeEvent: { timestamp, pageX, pageY } });
+    return timestamp;
   }
 
   async tap(name: Name, role?: Role) {
-    this.press(await this.control(name, role));
+    const control = await this.control(name, role);
+    this.press(control, this.middleOf(control));
   }
 
+  /** The second tap is tried at once, and again on whatever has come under the finger. */
   async doubleTap(name: Name) {
     const control = await this.control(name);
-    this.press(control);
-    this.press(control);
+    const spot = this.middleOf(control);
+    const atMs = this.press(control, spot);
+    this.press(control, spot, atMs);
+    this.taps++;
+    await wait(DOUBLE_TAP_MS);
+    const beneath = await this.look(() =>
+      this.screen
+        .queryAllByRole('button')
+        .findLast((button) => isOn(spot, this.process!.layout.placeOf(button))),
+    );
+    if (beneath) this.press(beneath, spot, atMs + DOUBLE_TAP_MS);
   }
 
   async type(label: Name, text: string) {
@@ -137,18 +171,29 @@ export class PhoneDriver implements Driver {
     return this.screen.container.queryAll(({ type }) => type === 'Modal').length;
   }
 
-  private nativeMap() {
-    return last(this.screen.queryAllByTestId('native-map'), 'the map');
+  private nativeMap(): NativeMap {
+    const views = this.screen.container.queryAll((view) => NativeMap.of.has(view));
+    return NativeMap.of.get(last(views, 'the map'))!;
+  }
+
+  /** The map in front, once it has started. */
+  map() {
+    return this.look(() => {
+      expect(this.nativeMap().isReady).toBe(true);
+      return this.nativeMap();
+    });
   }
 
   async seesOnMap(what: string, isShown: (map: MapPicture) => boolean) {
     await this.look(() =>
-      expect([what, isShown(mapPicture(this.nativeMap()))]).toEqual([what, true]),
+      expect([what, isShown(this.nativeMap().picture())]).toEqual([what, true]),
     );
   }
 
   async dragMap(by: Xy) {
-    await (await this.look(() => this.nativeMap())).props.drag(by);
+    const map = await this.map();
+    await this.settle();
+    await map.pan(by);
   }
 
   async endSubscription() {

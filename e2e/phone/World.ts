@@ -4,6 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { fakeIap } from '../../testing/fakeIap';
 import type { Fix, NamedFile } from '../Driver';
+import { usualDisplay } from './layout/Display';
 
 export const platform = process.env.EXPO_OS as 'ios' | 'android';
 
@@ -13,6 +14,11 @@ export type Permission = 'undetermined' | 'granted' | 'denied';
 export class World extends EventEmitter {
   readonly root = fs.mkdtempSync(path.join(os.tmpdir(), 'trench-phone-'));
   online = true;
+  /** Connected, but nothing gets through. */
+  deadBar = false;
+  /** The addresses that the system's HTTP cache can answer for. */
+  readonly httpCache = new Set<string>();
+  display = usualDisplay;
   fix?: Fix;
   permissions: Record<'location' | 'camera', Permission> = {
     location: 'undetermined',

@@ -1,10 +1,17 @@
 import type { RenderResult } from '@testing-library/react-native';
 import type { AppProcess } from './AppProcess';
+import { layoutLoaded } from './layout/Layout';
 import { installNativeModules } from './native/install';
 import { platform } from './World';
 
 export interface RunningApp {
   screen: RenderResult;
+  router: { push(path: string): void; back(): void };
+  /** A new root in the same process, as when Android makes its Activity again. */
+  remount(): Promise<void>;
+  /** Lays the views out if they have changed, and says whether they had. */
+  layOut(): boolean;
+  showKeyboard(isUp: boolean): void;
   pathname(): string;
   back(): void;
 }
@@ -19,28 +26,80 @@ function endTimersOnKill(app: AppProcess): void {
   }) as typeof start;
 }
 
+/** Expo's, which ignores `cache`. Nothing leaves the test. */
+function cachedFetch({ world }: AppProcess) {
+  return (url: string, { signal }: RequestInit = {}) =>
+    new Promise((resolve, reject) => {
+      if (world.online && !world.deadBar) world.httpCache.add(url);
+      if (world.httpCache.has(url)) resolve({ ok: true });
+      else if (!world.online) reject(new TypeError('Network request failed'));
+      else signal?.addEventListener('abort', () => reject(signal.reason));
+    });
+}
+
 /** Every module is loaded anew, so the app remembers only what it has stored. */
 export async function startApp(app: AppProcess, route: string): Promise<RunningApp> {
+  await layoutLoaded;
   jest.resetModules();
   endTimersOnKill(app);
   installNativeModules(app);
+  globalThis.fetch = cachedFetch(app) as typeof fetch;
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  const { createElement } = require('react');
+  const { createElement, Profiler } = require('react');
   const { AppState, DeviceEventEmitter, Dimensions } = require('react-native');
   const { ExpoRoot, router } = require('expo-router');
   const { navigationRef } = require('expo-router/build/global-state/navigationRef');
   const { getRouteInfoFromState } = require('expo-router/build/global-state/getRouteInfoFromState');
   const { render } = require('@testing-library/react-native/pure');
-  Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
   AppState.currentState = 'active';
   // React renders on its own schedule here, as it does on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 
+  let isChanged = true;
+  function showDisplay(): void {
+    const { width, height, fontScale } = app.world.display;
+    Dimensions.set({ window: { width, height, scale: 3, fontScale } });
+    isChanged = true;
+  }
+  showDisplay();
+  app.follow('display', showDisplay);
+
   const context = require.context('../../app', true, /\.tsx$/);
-  return {
-    screen: await render(createElement(ExpoRoot, { context, location: route })),
+  const mount = (location: string) =>
+    render(
+      createElement(
+        Profiler,
+        { id: 'app', onRender: () => (isChanged = true) },
+        createElement(ExpoRoot, { context, location }),
+      ),
+    );
+  const running: RunningApp = {
+    screen: await mount(route),
+    router,
+    async remount() {
+      await running.screen.unmount();
+      running.screen = await mount('/');
+    },
+    layOut() {
+      if (!isChanged) return false;
+      isChanged = false;
+      app.layout.update(running.screen.container);
+      return true;
+    },
+    showKeyboard(isUp) {
+      const { width, height, keyboardDp } = app.world.display;
+      const endCoordinates = {
+        screenX: 0,
+        screenY: height - keyboardDp,
+        width,
+        height: keyboardDp,
+      };
+      for (const when of platform === 'ios' ? ['Will', 'Did'] : ['Did'])
+        DeviceEventEmitter.emit(`keyboard${when}${isUp ? 'Show' : 'Hide'}`, { endCoordinates });
+    },
     pathname: () => getRouteInfoFromState(navigationRef.getRootState()).pathname,
     back: () =>
       platform === 'android' ? DeviceEventEmitter.emit('hardwareBackPress') : router.back(),
   };
+  return running;
 }

@@ -5,7 +5,7 @@ const { transformSync } = require('esbuild');
 const CONTEXT = 'expo-router/build/testing-library/require-context-ponyfill';
 const ASSET = /\.(ttf|db|jpg)$/;
 const NEEDS_BABEL =
-  /^(?!.*node_modules)|node_modules\/(@?react-native|@?expo(?!-router)|jest-expo)/;
+  /^(?!.*node_modules)|node_modules\/(@?react-native|@?expo(?!-router)|jest-expo|@maplibre\/.*\.ts$)/;
 const ES_MODULE = /^(import|export)\b|[;}]export\s*\{/m;
 
 /** What Metro does and Jest does not: `import()`, and `require.context`. */

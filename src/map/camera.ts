@@ -18,8 +18,6 @@ export const MAX_ZOOM = 23;
 
 /** Room for a marker and its name. */
 const MARGIN_DP: Insets = { top: 36, right: 36, bottom: 20, left: 20 };
-/** What is kept clear unless the screen says what its controls cover. */
-const CONTROLS_DP: Insets = { top: 68, right: 20, bottom: 84, left: 36 };
 /** A fitted trench is shown no larger than this, so that its surroundings show too. */
 const CLOSEST_FIT_METRES_PER_DP = 0.04;
 const norway: Position[] = [
@@ -71,7 +69,7 @@ export function cornerMatrix(
 }
 
 /** The part of the view where a point and its name can be seen. It is never less than a third. */
-function clearPart(size: Size, insets: Partial<Insets> = CONTROLS_DP): Size & { middle: Xy } {
+function clearPart(size: Size, insets: Partial<Insets> = {}): Size & { middle: Xy } {
   const span = (lengthDp: number, ...edges: (keyof Insets)[]): [middle: number, length: number] => {
     const [before = 0, after = 0] = edges.map((edge) => (insets[edge] ?? 0) + MARGIN_DP[edge]);
     const share = Math.min(1, (lengthDp * (2 / 3)) / (before + after));
@@ -107,8 +105,9 @@ export function cameraFitting(
   const centre = world.toPosition([(left + right) / 2, (top + bottom) / 2]);
   const clear = clearPart(size, insets);
   const scale = Math.min(clear.width / (right - left), clear.height / (bottom - top));
-  const closest = scale === Infinity ? WORKING_METRES_PER_DP : CLOSEST_FIT_METRES_PER_DP;
-  const zoom = Math.min(Math.log2(scale), zoomAt(centre.lat, closest));
+  // A lone point goes under the crosshair.
+  if (scale === Infinity) return cameraAt(centre, zoomAt(centre.lat, WORKING_METRES_PER_DP));
+  const zoom = Math.min(Math.log2(scale), zoomAt(centre.lat, CLOSEST_FIT_METRES_PER_DP));
   return cameraShowing(centre, zoom, size, insets);
 }
 

@@ -3,6 +3,8 @@ import { platform } from '../World';
 
 const BEST_FOR_NAVIGATION = 6;
 const ANDROID_INTERVAL_MS = 500;
+/** Android stamps a fix with the satellites' time, and this phone's clock is a minute fast. */
+const CLOCK_AHEAD_MS = platform === 'android' ? 60_000 : 0;
 
 /** expo-location's LocationModule. iOS reports when the phone moves; Android twice a second. */
 export function location(app: AppProcess) {
@@ -16,10 +18,15 @@ export function location(app: AppProcess) {
       : { ...answer, android: { accuracy: answer.granted ? 'fine' : 'none' } };
   }
 
-  const report = app.async(() => {
-    if (!world.fix) return;
+  function positionNow() {
+    if (!world.fix) return undefined;
     const { lat: latitude, lon: longitude, accuracyM: accuracy = 3 } = world.fix;
-    const position = { coords: { latitude, longitude, accuracy }, timestamp: Date.now() };
+    return { coords: { latitude, longitude, accuracy }, timestamp: Date.now() - CLOCK_AHEAD_MS };
+  }
+
+  const report = app.async(() => {
+    const position = positionNow();
+    if (!position) return;
     for (const watchId of watchIds) {
       module.emit('Expo.locationChanged', { watchId, location: position });
     }
@@ -40,6 +47,9 @@ export function location(app: AppProcess) {
       watchIds.add(watchId);
       void report();
     }),
+    getCurrentPositionAsync: app.async(
+      () => positionNow() ?? Promise.reject(nativeError('ERR_LOCATION_UNAVAILABLE', 'No location')),
+    ),
     removeWatchAsync: app.async((watchId: number) => void watchIds.delete(watchId)),
   });
 
