@@ -6,7 +6,7 @@ import type { SeededTrench } from './seededTrench';
 export type BackupData = Tables & { trenches: Trench[] };
 
 /** Writes a backup with JSZip, which shares no code with the app's own writer. */
-export function writeArchive(trenches: SeededTrench[], formatVersion = 1): Promise<Uint8Array> {
+export function writeArchive(trenches: SeededTrench[], formatVersion = 2): Promise<Uint8Array> {
   const all = trenches.map(({ records }) => records);
   const manifest = { formatVersion, appVersion: '1.0.0', exportedAt: '2027-01-06T08:00:00Z' };
   const data = {

@@ -4,8 +4,7 @@ import JSZip from 'jszip';
 import { exportBackup } from '@/actions/backup/exportBackup';
 import { importBackup } from '@/actions/backup/importBackup';
 import { previewBackup } from '@/actions/backup/previewBackup';
-import { selectEditTimes } from '@/storage/backupRows';
-import { selectTrench } from '@/storage/trenchRows';
+import { selectTrench, selectTrenchStates } from '@/storage/trenchRows';
 import { pickedFile } from './nodeFiles';
 import { scratchFolder } from './testCore';
 
@@ -18,13 +17,13 @@ export async function exportZip(core, trenchId?) {
 
 export async function importZip(core, file, onDuplicate = 'skip', progress = noProgress) {
   const { backup, close } = await previewBackup(core, pickedFile(file), progress);
-  return importBackup(core, backup, onDuplicate, progress).finally(close);
+  return importBackup(core, backup, () => onDuplicate, progress).finally(close);
 }
 
 /** Every trench as the database has it, and every stored file's bytes, orphans included. */
 export async function everythingIn(core) {
   const trenches = await core.database(async (sql) => {
-    const ids = [...(await selectEditTimes(sql)).keys()].sort();
+    const ids = [...(await selectTrenchStates(sql)).keys()].sort();
     return Promise.all(ids.map((id) => selectTrench(sql, id)));
   });
   const paths = [...(await core.files.list('photos')), ...(await core.files.list('attachments'))];

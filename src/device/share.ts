@@ -1,6 +1,6 @@
 import type { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { Platform, Share } from 'react-native';
 import { files } from './files';
 import { fileAt } from './nativeFile';
 
@@ -19,10 +19,22 @@ async function named(path: string, fileName: string): Promise<File> {
   return fileAt(copyPath);
 }
 
-/** Returns when the share sheet closes. No platform says whether the file was sent. */
+/** Returns when the share sheet closes. It does not say whether the file was sent. */
 export async function shareFile(path: string, { fileName, mimeType }: ShareAs): Promise<void> {
   const { uri } = await named(path, fileName);
   // Given a type, iOS adds its own extension to the name: "x.jpg.jpeg".
   const type = Platform.OS === 'android' ? { mimeType } : {};
   await shareAsync(uri, { ...type, dialogTitle: fileName });
+}
+
+export type ShareResult = 'sent' | 'dismissed' | 'unknown';
+
+/**
+ * For a file that lies under its own name, where it matters whether it left. Only React Native's
+ * sheet on iOS tells. It never answers if the user backs out of the app they chose, so wait idly.
+ */
+export async function shareAndTell(path: string, shareAs: ShareAs): Promise<ShareResult> {
+  if (Platform.OS !== 'ios') return shareFile(path, shareAs).then(() => 'unknown');
+  const { action } = await Share.share({ url: fileAt(path).uri });
+  return action === Share.sharedAction ? 'sent' : 'dismissed';
 }

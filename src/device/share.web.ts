@@ -1,5 +1,5 @@
 import { blobAt } from './browserFile';
-import type { ShareAs } from './share';
+import type { ShareAs, ShareResult } from './share';
 
 /** In a browser, sharing is a download. */
 export async function shareFile(path: string, { fileName, mimeType }: ShareAs): Promise<void> {
@@ -10,3 +10,6 @@ export async function shareFile(path: string, { fileName, mimeType }: ShareAs): 
   link.download = fileName;
   link.click();
 }
+
+export const shareAndTell = (path: string, shareAs: ShareAs): Promise<ShareResult> =>
+  shareFile(path, shareAs).then(() => 'sent');

@@ -2,11 +2,15 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { platform, type World } from '../World';
 
-export const DOCUMENTS_PROVIDER = 'content://com.android.externalstorage.documents/document/';
+/** Android's providers of documents: the device's own storage, and a cloud drive that streams. */
+export const providers = {
+  device: 'content://com.android.externalstorage.documents/document/',
+  cloud: 'content://com.example.drive.documents/document/',
+};
 
 /** The file that an address means to the platform. */
 export function pathOf(world: World, uri: string): string {
-  if (platform === 'android' && uri.startsWith(DOCUMENTS_PROVIDER)) {
+  if (platform === 'android' && Object.values(providers).some((start) => uri.startsWith(start))) {
     return path.join(world.root, 'others', decodeURIComponent(uri.split('%3A')[1]!));
   }
   // Android hands each address to java.net.URI, which is stricter than a URL.

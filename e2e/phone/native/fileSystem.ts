@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import fs from 'node:fs';
+import os from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { emitting, nativeError, type AppProcess } from '../AppProcess';
 import { platform } from '../World';
-import { pathOf } from './addresses';
+import { pathOf, providers } from './addresses';
 
 const folderUri = (folder: string): string => `${pathToFileURL(folder).href}/`;
 const statOf = (file: string) => fs.statSync(file, { throwIfNoEntry: false });
@@ -78,6 +79,8 @@ export function fileSystem(app: AppProcess) {
     }
 
     open(mode: 'r' | 'w') {
+      // Its provider gives a pipe. The channel's size is then 0, and so is all that a read gets.
+      if (this.uri.startsWith(providers.cloud)) return openHandle(app, os.devNull, mode);
       return openHandle(app, mode === 'r' ? this.path : this.writablePath, mode);
     }
 
@@ -90,6 +93,12 @@ export function fileSystem(app: AppProcess) {
     digest = app.async((algorithm: string) =>
       createHash(algorithm).update(fs.readFileSync(this.path)).digest('hex'),
     );
+
+    move = app.async((to: FileSystemFile, { overwrite = false } = {}) => {
+      if (to.exists && !overwrite) throw nativeError('ERR_DESTINATION_ALREADY_EXISTS', to.uri);
+      fs.renameSync(this.writablePath, to.writablePath);
+      this.uri = to.uri;
+    });
 
     copy = app.async((to: FileSystemFile, { overwrite = false } = {}) =>
       fs.copyFileSync(this.path, to.writablePath, overwrite ? 0 : fs.constants.COPYFILE_EXCL),

@@ -1,22 +1,23 @@
 import type { ArchivedFile, FileTable } from '@/exchange/backup/format';
 import type { Backup } from '@/exchange/backup/readBackup';
-import { cleanedPicture, unpackFile } from '@/exchange/backup/unpackFile';
+import { examineFile, listedFault, unpackFile } from '@/exchange/backup/unpackFile';
 import { stemOf } from '@/storage/stemOf';
 import { storeFile } from '@/storage/storeFile';
-import { limits } from '@/trench/limits';
 import type { TrenchRecords } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';
 import type { Core } from '../Core';
 import { heldPaths } from '../heldPaths';
+import { announceFiles } from '../releaseFiles';
+import { namedFiles, troublesAmong, type FileTrouble } from './fileTroubles';
 
 /** Lower case only, as some file systems tell no difference. */
 const PLAIN_PATH = /^(photos|attachments)\/[a-z\d][a-z\d_-]{0,63}\.[a-z\d]{1,5}$/;
-/** A plan keeps its detail. This is the longest edge that a JPEG can have. */
-const maxEdgePx = { photos: limits.photoEdgePx, attachments: 65_535 };
 
 export interface FileImport {
   /** Stores the trench's files, and gives it with the paths and checksums that they got. */
   store(records: TrenchRecords): Promise<TrenchRecords>;
+  /** Fills up as files are stored. */
+  troubles: FileTrouble[];
   /** Removes all that `store` wrote. What resists goes in the next start's sweep. */
   discard(): Promise<void>;
 }
@@ -32,8 +33,8 @@ export async function importFiles(
   for (const folder of ['photos', 'attachments', 'cache']) {
     for (const path of await files.list(folder)) taken.add(stemOf(path));
   }
-  const damaged = new Set(manifest.damagedFiles);
-  const written: string[] = [];
+  const damagedAtHome = new Set(manifest.damagedFiles);
+  const [written, troubles] = [[] as string[], [] as FileTrouble[]];
 
   function claim(table: FileTable, wanted: string): string {
     const isFree =
@@ -45,38 +46,64 @@ export async function importFiles(
     return path;
   }
 
+  /** A file that is not the one recorded is marked, and its record keeps the checksums it had. */
   async function storeOne(
     table: FileTable,
     record: ArchivedFile,
-  ): Promise<StoredFile & { mimeType?: string }> {
-    const [name, path] = [record.filePath, claim(table, record.filePath)];
-    const entry = entries.get(name);
+    filePath: string,
+  ): Promise<Partial<StoredFile> & { mimeType?: string }> {
+    const entry = entries.get(record.filePath);
     await onBytes(0);
-    if (!entry) return { sizeBytes: 0, crc32: 0, ...record, filePath: path };
-    const stored = await unpackFile(files, entry, record, path, onBytes);
-    const isOurs = damaged.has(name) || (stored.sha256 && stored.sha256 === record.sha256);
-    const jpeg = isOurs ? undefined : await cleanedPicture(core, path, name, maxEdgePx[table]);
-    if (!jpeg) return stored;
-    await files.remove(path);
-    const cleaned = await storeFile(files, claim(table, '.jpg'), jpeg, () => onBytes(0));
-    return table === 'photos' ? cleaned : { ...cleaned, mimeType: 'image/jpeg' };
+    if (!entry) return { sizeBytes: record.sizeBytes ?? 0, crc32: record.crc32 ?? 0, filePath };
+    const stored = await unpackFile(files, entry, record, filePath, onBytes);
+    const isOurs = !!record.sha256 && stored.sha256 === record.sha256;
+    const found =
+      isOurs || damagedAtHome.has(record.filePath)
+        ? 'sound'
+        : await examineFile(core, table, filePath);
+    const { sizeBytes = entry.size, crc32 = entry.crc32, sha256 } = record;
+    // With no checksum to go by, the file's own form must tell.
+    const isBroken =
+      record.crc32 === undefined &&
+      (found === 'cut' || (found === 'unknown' && table === 'photos'));
+    const isDamaged =
+      listedFault(record, entry) || stored.damaged || isBroken || found === 'unsafe';
+    const mark = isDamaged && { sizeBytes, crc32, sha256, damaged: true };
+    if (found === 'unsafe' || found instanceof Uint8Array) await files.remove(filePath);
+    if (!(found instanceof Uint8Array)) return { ...stored, ...mark };
+    const jpegPath = claim(table, '.jpg');
+    await announceFiles(core, [jpegPath]);
+    const cleaned = await storeFile(files, jpegPath, found, () => onBytes(0));
+    return { ...cleaned, ...mark, ...(table === 'attachments' && { mimeType: 'image/jpeg' }) };
   }
 
-  async function storeAll<R extends StoredFile>(
-    table: FileTable,
-    rows: readonly R[],
-  ): Promise<R[]> {
-    const stored: R[] = [];
-    for (const row of rows) stored.push({ ...row, ...(await storeOne(table, row)) });
-    return stored;
+  async function store(records: TrenchRecords): Promise<TrenchRecords> {
+    const named = namedFiles(records);
+    const paths = named.map(({ table, filePath }) => claim(table, filePath));
+    await announceFiles(core, paths);
+    const stored = new Map<object, StoredFile>();
+    for (const [index, { table, record }] of named.entries()) {
+      stored.set(record, { ...record, ...(await storeOne(table, record, paths[index]!)) });
+    }
+    const found = troublesAmong(named, (record) =>
+      !entries.has(record.filePath)
+        ? 'missing'
+        : stored.get(record)!.damaged
+          ? 'damaged'
+          : undefined,
+    );
+    for (const trouble of found) troubles.push(trouble);
+    const asStored = <R extends object>(record: R): R => stored.get(record) as R;
+    return {
+      ...records,
+      photos: records.photos.map(asStored),
+      attachments: records.attachments.map(asStored),
+    };
   }
 
   return {
-    store: async (records) => ({
-      ...records,
-      photos: await storeAll('photos', records.photos),
-      attachments: await storeAll('attachments', records.attachments),
-    }),
+    store,
+    troubles,
     async discard() {
       for (const path of written) await files.remove(path).catch(() => undefined);
     },

@@ -64,13 +64,13 @@ describe('an archive with only the required fields', () => {
   const photo = { trenchId: 't', pointId: 'a', takenAt: at, caption: null };
   const archive = (filePath, bytes) =>
     zipOf({
-      'manifest.json': entries['manifest.json'],
+      'manifest.json': { ...entries['manifest.json'], formatVersion: 1 },
       'data.json': {
         trenches: ['t', 'u'].map((id) => ({ ...trench, id, note: null })),
         lines: [{ id: 'l', trenchId: 't', kind: 'main', parentPointId: null }],
         points: [
           { ...point, id: 'a', seq: 20, accuracyM: null },
-          { ...point, id: 'b', seq: 10 },
+          { ...point, id: 'b', seq: 10, createdAt: '2026-09-14T09:00:00Z' },
           { ...point, id: 'c', seq: 30, name: 'P1' },
         ],
         photos: ['x', 'y'].map((id) => ({ ...photo, id, filePath })),
@@ -83,6 +83,7 @@ describe('an archive with only the required fields', () => {
   test('gets point names, a main line, checksums and a file for each record', async () => {
     const { trenches, files } = await imported(archive('Bilder/Bilde 1.JPG', jpeg));
     expect(layoutOf(trenches[0]).points.map(({ name }) => name)).toEqual(['P2', 'P3', 'P1']);
+    expect(trenches[0].points.at(-1).id).toBe('b');
     expect(trenches[1].lines).toMatchObject([{ kind: 'main' }]);
     for (const table of tables) {
       for (const row of trenches[0][table]) expect(kinds[table].schema.parse(row)).toEqual(row);
@@ -109,10 +110,18 @@ describe('an archive with only the required fields', () => {
     expect([width, height, exif, icc]).toEqual([20, 40, undefined, undefined]);
   });
 
-  test('is refused if a picture can be neither read nor stripped', async () => {
-    await expect(imported(archive('photos/a.jpg', jpeg.subarray(0, 300)))).rejects.toThrow(
-      'The JPEG picture “photos/a.jpg” in the backup cannot be read here',
-    );
+  test('keeps the record, marked, of a picture that can be neither read nor stripped', async () => {
+    const tagged = await sharp(jpeg)
+      .withExif({ IFD3: { GPSLatitudeRef: 'N' } })
+      .toBuffer();
+    const { trenches, files } = await imported(archive('photos/a.jpg', tagged.subarray(0, 500)));
+    expect(trenches[0].photos).toMatchObject([{ damaged: true }, { damaged: true }]);
+    expect(files).toEqual({});
+  });
+
+  test.each([0, 700])('marks a photo of which only %i bytes are left', async (length) => {
+    const { trenches } = await imported(archive('photos/a.jpg', jpeg.subarray(0, length)));
+    expect(trenches[0].photos[0].damaged).toBe(true);
   });
 });
 
@@ -126,6 +135,10 @@ describe.skipIf(!fs.existsSync(shared))('outside files', () => {
     for (const table of tables) {
       const rows = trenches.flatMap((records) => records[table]);
       expect(byId(rows)).toMatchObject(byId(theirs['data.json'][table]));
+    }
+    for (const { trench, points } of trenches) {
+      const own = theirs['data.json'].points.filter(({ trenchId }) => trenchId === trench.id);
+      expect(points.at(-1).id).toBe(own.at(-1).id);
     }
     expect(Object.keys(files)).toHaveLength(4);
     for (const name in files) expect(files[name]).toBe(theirs[name].toString('base64'));

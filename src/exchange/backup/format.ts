@@ -1,16 +1,25 @@
 import mapValues from 'lodash/mapValues';
 import * as z from 'zod';
 import { kinds, type Row, type Table } from '@/trench/records';
-import { changeSchema, trenchSchema, type StoredFile, type Trench } from '@/trench/schema';
+import {
+  changeSchema,
+  firmSchema,
+  trenchSchema,
+  type StoredFile,
+  type Trench,
+} from '@/trench/schema';
+import { version1Fields } from '@/trench/version1';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 export const MANIFEST_NAME = 'manifest.json';
 export const DATA_NAME = 'data.json';
 
 export const manifestSchema = z.object({
-  formatVersion: z.literal(FORMAT_VERSION),
+  formatVersion: z.literal([1, FORMAT_VERSION]),
   appVersion: z.string(),
   exportedAt: trenchSchema.shape.createdAt,
+  /** The firm in Settings, so that a colleague's report can credit it. */
+  exportedBy: firmSchema.optional().catch(undefined),
   /** Files that records name, and that were gone when the backup was made. */
   missingFiles: z.array(z.string()).nullish(),
   /** Files that had changed since they were stored. They are in the backup as they were found. */
@@ -19,7 +28,8 @@ export const manifestSchema = z.object({
 
 export type Manifest = z.infer<typeof manifestSchema>;
 
-export type FileTable = 'photos' | 'attachments';
+export const fileTables = ['photos', 'attachments'] as const;
+export type FileTable = (typeof fileTables)[number];
 
 const tableSchemas = mapValues(kinds, 'schema') as { [T in Table]: (typeof kinds)[T]['schema'] };
 const { lines, points, areas, linearInstallations, photos, attachments } = tableSchemas;
@@ -42,9 +52,17 @@ const lenientSchemas = {
 export type ArrayName = keyof typeof lenientSchemas;
 export const arrayNames = Object.keys(lenientSchemas) as ArrayName[];
 
-export const rowSchemas = mapValues(lenientSchemas, (schema) =>
-  z.compile(schema as z.ZodType),
-) as unknown as Record<ArrayName, z.ZodType<{ id: string; trenchId?: string }>>;
+export type RowSchemas = Record<ArrayName, z.ZodType<{ id: string; trenchId?: string }>>;
+
+export function rowSchemasOf(version: Manifest['formatVersion']): RowSchemas {
+  const older = version === 1 && {
+    points: lenientSchemas.points.extend(version1Fields.points),
+    areas: lenientSchemas.areas.extend(version1Fields.areas),
+  };
+  return mapValues({ ...lenientSchemas, ...older }, (schema) =>
+    z.compile(schema as z.ZodType),
+  ) as unknown as RowSchemas;
+}
 
 /** A trench as it is read. Points may lack their names, and files their sizes and checksums. */
 export type ReadTrench = { [T in Table]: Row<T>[] } & { trench: Trench };

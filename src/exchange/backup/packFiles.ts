@@ -1,4 +1,4 @@
-import type { Files } from '@/storage/Files';
+import type { ByteSource, Files } from '@/storage/Files';
 import { checksum } from '@/storage/storeFile';
 import type { StoredFile } from '@/trench/schema';
 import type { ZipInput } from '../zip/writeZip';
@@ -10,35 +10,54 @@ export interface PackedFiles {
   damagedFiles: string[];
 }
 
-/**
- * The records' files as ZIP entries. A stored CRC is used only for a file that is still as it was
- * stored, or one bad photo would make the whole backup fail its import.
- */
+const digestOf = async (files: Files, record?: StoredFile): Promise<string | undefined> =>
+  record?.sha256 && files.sha256(record.filePath).catch(() => undefined);
+
+/** The platform's digest shows quickly whether the CRC that was stored still holds. */
+async function crc32Now(
+  source: ByteSource,
+  record: StoredFile,
+  digest: string | undefined,
+  pause: () => Promise<void>,
+): Promise<number> {
+  return digest && digest === record.sha256 ? record.crc32 : checksum(source, pause);
+}
+
+/** Whether the file is there, and still the one that was stored. */
+export async function isIntact(
+  files: Files,
+  record: StoredFile,
+  pause: () => Promise<void>,
+): Promise<boolean> {
+  const source = record.damaged ? undefined : await files.open(record.filePath);
+  if (!source) return false;
+  const digest = await digestOf(files, record);
+  return (await crc32Now(source, record, digest, pause).finally(source.close)) === record.crc32;
+}
+
+/** The records' files as ZIP entries, each with the CRC of its bytes as they are now. */
 export function packFiles(
   files: Files,
   records: readonly StoredFile[],
   pause: () => Promise<void>,
 ): PackedFiles {
   const [missingFiles, damagedFiles] = [[] as string[], [] as string[]];
-  const digestOf = async (record?: StoredFile): Promise<string | undefined> =>
-    record?.sha256 && files.sha256(record.filePath).catch(() => undefined);
   /** The platform digests the next file while this one is being copied. */
-  let nextDigest = digestOf(records[0]);
+  let nextDigest = digestOf(files, records[0]);
 
   const inputs = records.map((record, index): ZipInput => ({
     name: record.filePath,
     size: record.sizeBytes,
     async open() {
       const digest = await nextDigest;
-      nextDigest = digestOf(records[index + 1]);
+      nextDigest = digestOf(files, records[index + 1]);
       const source = await files.open(record.filePath);
       if (!source) return void missingFiles.push(record.filePath);
-      if (digest && digest === record.sha256) return { ...source, crc32: record.crc32 };
-      const crc32 = await checksum(source, pause).catch(async (error: unknown) => {
+      const crc32 = await crc32Now(source, record, digest, pause).catch(async (error: unknown) => {
         await source.close();
         throw error;
       });
-      if (crc32 !== record.crc32) damagedFiles.push(record.filePath);
+      if (record.damaged || crc32 !== record.crc32) damagedFiles.push(record.filePath);
       return { ...source, crc32 };
     },
   }));

@@ -1,60 +1,47 @@
-import { buf as crc32Of } from 'crc-32';
 import { refusal } from '@/i18n/Refusal';
 import { backupTexts } from '@/i18n/texts/backup';
-import { selectBodies } from '@/storage/backupRows';
-import type { ByteSink } from '@/storage/Files';
-import type { Sql } from '@/storage/Sql';
 import { limits } from '@/trench/limits';
-import type { Progress } from '@/trench/Progress';
-import type { Attachment, Photo, Trench } from '@/trench/schema';
+import type { TrenchRecords } from '@/trench/records';
 import { arrayNames } from './format';
 
-export interface WrittenData {
-  size: number;
-  crc32: number;
-  trenches: Trench[];
-  fileRecords: (Photo | Attachment)[];
+/** A phone's engine turns this many rows into text in a few milliseconds. */
+const STEP_ROWS = 500;
+
+export interface DataWriter {
+  add(records: TrenchRecords, pause: () => Promise<void>): Promise<void>;
+  bytes(): Uint8Array;
 }
 
-/** Writes `data.json`, a record on each line. Call it in one turn, so that the tables agree. */
-export async function writeData(
-  sql: Sql,
-  sink: ByteSink,
-  trenchId: string | undefined,
-  progress: Progress,
-): Promise<WrittenData> {
-  const written: WrittenData = { size: 0, crc32: 0, trenches: [], fileRecords: [] };
-  const { trenches, fileRecords } = written;
-  const kept: Record<string, unknown[]> = {
-    trenches,
-    photos: fileRecords,
-    attachments: fileRecords,
-  };
+/** Builds `data.json` a trench at a time, with a record on each line, in the order of recording. */
+export function dataWriter(): DataWriter {
   const encoder = new TextEncoder();
-  let pending = '';
-
-  async function flush(): Promise<void> {
-    const bytes = encoder.encode(pending);
-    pending = '';
-    written.size += bytes.length;
-    written.crc32 = crc32Of(bytes, written.crc32) >>> 0;
-    if (written.size > limits.dataJsonBytes) throw refusal(backupTexts, (t) => t.tooManyRecords);
-    await sink.write(bytes);
-  }
-
-  for (const [index, array] of arrayNames.entries()) {
-    pending += `${index === 0 ? '{' : ','}\n"${array}": [`;
-    let separator = '\n';
-    await selectBodies(sql, array, trenchId, async (bodies) => {
-      pending += separator + bodies.join(',\n');
-      separator = ',\n';
-      kept[array]?.push(...bodies.map((body) => JSON.parse(body)));
-      await flush();
-      await progress(index / arrayNames.length);
-    });
-    pending += ']';
-  }
-  pending += '\n}\n';
-  await flush();
-  return written;
+  const pieces = arrayNames.map((): Uint8Array[] => []);
+  let size = 0;
+  return {
+    async add(records, pause) {
+      for (const [index, array] of arrayNames.entries()) {
+        const rows: readonly object[] = array === 'trenches' ? [records.trench] : records[array];
+        for (let at = 0; at < rows.length; at += STEP_ROWS) {
+          const lines = rows.slice(at, at + STEP_ROWS).map((row) => JSON.stringify(row));
+          const piece = encoder.encode(`${pieces[index]!.length ? ',' : ''}\n${lines.join(',\n')}`);
+          pieces[index]!.push(piece);
+          size += piece.length;
+          await pause();
+        }
+      }
+      // The rest is room for the arrays' names.
+      if (size > limits.dataJsonBytes - 1000) throw refusal(backupTexts, (t) => t.tooManyRecords);
+    },
+    bytes() {
+      const all = arrayNames
+        .flatMap((array, index) => [
+          encoder.encode(`${index === 0 ? '{' : '],'}\n"${array}": [`),
+          ...pieces[index]!.splice(0),
+        ])
+        .concat([encoder.encode(']\n}\n')]);
+      const whole = new Uint8Array(all.reduce((sum, { length }) => sum + length, 0));
+      all.reduce((at, piece) => (whole.set(piece, at), at + piece.length), 0);
+      return whole;
+    },
+  };
 }

@@ -1,6 +1,7 @@
 import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { buf as crc32Of } from 'crc-32';
 import clamp from 'lodash/clamp';
+import { say } from '@/i18n/language';
 import { refusal, Refusal } from '@/i18n/Refusal';
 import { zipTexts } from '@/i18n/texts/zip';
 import type { ByteSource } from '@/storage/Files';
@@ -43,7 +44,10 @@ export const normalName = (name: string): string =>
 
 type Pour = (each: Each, chunkBytes: number) => Promise<void>;
 
-const damaged = (name: string): Refusal => refusal(zipTexts, (t) => t.damagedEntry(name));
+export class DamagedEntry extends Refusal {}
+
+const damaged = (name: string): Refusal =>
+  new DamagedEntry(say(zipTexts, (t) => t.damagedEntry(name)));
 
 function inflating(entry: FileEntry): Pour {
   return async (each) => {

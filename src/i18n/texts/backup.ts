@@ -1,9 +1,7 @@
 import { counted, defineTexts } from '../language';
 
 const trenches = counted('trench', 'trenches');
-const files = counted('photo or attachment', 'photos or attachments');
 const grofter = counted('grøft', 'grøfter');
-const filer = counted('bilde eller vedlegg', 'bilder eller vedlegg');
 
 export const backupTexts = defineTexts(
   {
@@ -16,16 +14,26 @@ export const backupTexts = defineTexts(
     yes: 'Yes',
     no: 'No',
     exportAll: 'Export all as ZIP',
-    exportOne: 'Export this trench as ZIP',
-    oneTrench: 'For a colleague who has the app: one trench, with its photos and attachments.',
     keepOpen: 'Keep the app open until this is done.',
     exporting: 'Making the ZIP',
     exported: (count: number, fileName: string) => `${trenches(count)} exported as ${fileName}`,
     shareAgain: 'Share again',
-    missing: (trench: string, count: number) =>
-      `“${trench}”: ${files(count)} missing from this device. The backup has everything else.`,
-    damaged: (trench: string, count: number) =>
-      `“${trench}”: ${files(count)} damaged on this device, and backed up as found.`,
+    sendToColleague: 'Send to a colleague',
+    join: 'Join with another trench',
+    copyOf: (date: string) => `Copy, imported ${date}`,
+    nothingToExport: 'There are no trenches to back up. To bring them here, use Import ZIP.',
+    notSaved: 'The ZIP was not saved or sent, so this is no backup yet.',
+    wasItSaved: 'Was the ZIP saved or sent? Until then it is no backup.',
+    itIsSaved: 'Yes, it is saved',
+    file: {
+      photos: (point: string) => `a photo at ${point}`,
+      attachments: (title: string) => `the attachment “${title}”`,
+    },
+    fault: { missing: 'is missing', damaged: 'is damaged' },
+    trouble: (trench: string, file: string, fault: string, path: string) =>
+      `“${trench}”: ${file} ${fault} (${path})`,
+    troublesHere: 'The ZIP has everything else.',
+    troublesThere: 'Their records are kept and marked. Everything else is whole.',
     tooManyRecords: 'There are too many records for one backup. Export the trenches one at a time.',
     needsSpace: (megabytes: number) => `This needs ${megabytes} MB more.`,
     restore: 'Restore',
@@ -36,14 +44,15 @@ export const backupTexts = defineTexts(
     madeAt: 'Made',
     photos: 'Photos',
     attachments: 'Attachments',
-    lacksFiles: (count: number) => `${files(count)} had gone missing when the backup was made.`,
     alreadyHere: (count: number) => `Already on this device: ${count}`,
     skip: 'Skip',
     copy: 'Import as copies',
+    add: 'Add what is new',
+    addToAll: 'Add to all of them',
+    chooseEach: 'Choose for each trench',
+    chooseFirst: 'Choose what to do with the new records first.',
+    showMore: 'Show more',
     isHere: 'Already on this device',
-    isNewer: 'The backup’s copy is newer',
-    someNewer: (count: number) =>
-      `The backup has later edits to ${trenches(count)}. Import as copies to get them.`,
     more: (count: number) => `and ${count} more`,
     import: 'Import',
     cancel: 'Cancel',
@@ -65,16 +74,25 @@ export const backupTexts = defineTexts(
     yes: 'Ja',
     no: 'Nei',
     exportAll: 'Eksporter alt som ZIP',
-    exportOne: 'Eksporter denne grøfta som ZIP',
-    oneTrench: 'Til en kollega som har appen: én grøft, med bilder og vedlegg.',
     keepOpen: 'Hold appen åpen til dette er ferdig.',
     exporting: 'Lager ZIP-filen',
     exported: (count, fileName) => `${grofter(count)} eksportert som ${fileName}`,
     shareAgain: 'Del på nytt',
-    missing: (trench, count) =>
-      `«${trench}»: ${filer(count)} mangler på denne enheten. Alt annet er med i sikkerhetskopien.`,
-    damaged: (trench, count) =>
-      `«${trench}»: ${filer(count)} er skadet på denne enheten, og er tatt med uendret.`,
+    sendToColleague: 'Send til en kollega',
+    join: 'Slå sammen med en annen grøft',
+    copyOf: (date) => `Kopi, importert ${date}`,
+    nothingToExport: 'Det er ingen grøfter å ta kopi av. Bruk «Importer ZIP» for å hente dem hit.',
+    notSaved: 'ZIP-filen ble ikke lagret eller sendt, så du har ingen ny sikkerhetskopi ennå.',
+    wasItSaved: 'Ble ZIP-filen lagret eller sendt? Først da er den en sikkerhetskopi.',
+    itIsSaved: 'Ja, den er lagret',
+    file: {
+      photos: (point) => `et bilde i ${point}`,
+      attachments: (title) => `vedlegget «${title}»`,
+    },
+    fault: { missing: 'mangler', damaged: 'er skadet' },
+    trouble: (trench, file, fault, path) => `«${trench}»: ${file} ${fault} (${path})`,
+    troublesHere: 'Alt annet er med i ZIP-filen.',
+    troublesThere: 'Oppføringene beholdes og merkes. Alt annet er helt.',
     tooManyRecords: 'Det er for mye data til én sikkerhetskopi. Eksporter én grøft om gangen.',
     needsSpace: (megabytes) => `Det trengs ${megabytes} MB til.`,
     restore: 'Gjenopprett',
@@ -85,14 +103,15 @@ export const backupTexts = defineTexts(
     madeAt: 'Laget',
     photos: 'Bilder',
     attachments: 'Vedlegg',
-    lacksFiles: (count) => `${filer(count)} manglet da sikkerhetskopien ble laget.`,
     alreadyHere: (count) => `Finnes allerede på denne enheten: ${count}`,
     skip: 'Hopp over',
     copy: 'Importer som kopier',
+    add: 'Legg til det som er nytt',
+    addToAll: 'Legg til i alle',
+    chooseEach: 'Velg for hver grøft',
+    chooseFirst: 'Velg først hva du vil gjøre med det som er nytt.',
+    showMore: 'Vis flere',
     isHere: 'Finnes allerede på denne enheten',
-    isNewer: 'Utgaven i sikkerhetskopien er nyere',
-    someNewer: (count) =>
-      `Sikkerhetskopien har nyere endringer i ${grofter(count)}. Importer som kopier for å få dem med.`,
     more: (count) => `og ${count} til`,
     import: 'Importer',
     cancel: 'Avbryt',

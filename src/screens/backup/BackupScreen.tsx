@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
@@ -10,26 +9,30 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { TitleBlock } from '@/ui/TitleBlock';
 import { useLanguage, useTexts } from '@/ui/useTexts';
+import { JobProgress } from '../shared/JobProgress';
 import { goBack } from '../shared/routes';
 import { ImportPreview } from './ImportPreview';
-import { OneTrench } from './OneTrench';
 import { OutcomeNotices } from './OutcomeNotices';
 import { useBackup } from './useBackup';
 import { useWorkSinceBackup } from './useWorkSinceBackup';
-import { Working } from './Working';
 
 export function BackupScreen(): ReactElement {
   const [t, language] = [useTexts(backupTexts), useLanguage()];
-  const { trench: trenchId } = useLocalSearchParams<{ trench?: string }>();
   const { lastBackupAt, hasWork } = useWorkSinceBackup();
   const { job, task, preview, outcome, ...flow } = useBackup();
 
-  if (job.fraction !== undefined) return <Working job={job} label={t[task]} />;
+  if (job.fraction !== undefined) {
+    return (
+      <Screen title={t.title}>
+        <JobProgress job={job} label={t[task]} />
+      </Screen>
+    );
+  }
   if (preview) {
     return (
       <ImportPreview
         preview={preview}
-        onImport={(onDuplicate) => flow.confirmImport(preview, onDuplicate)}
+        onImport={(choose) => flow.confirmImport(preview, choose)}
         onCancel={flow.declineImport}
       />
     );
@@ -40,8 +43,9 @@ export function BackupScreen(): ReactElement {
       onBack={() => goBack()}
       footer={<Button kind="main" icon={Archive} label={t.exportAll} onPress={flow.exportZip} />}
     >
-      {outcome && <OutcomeNotices outcome={outcome} onShareAgain={flow.shareAgain} />}
-      {!!trenchId && <OneTrench trenchId={trenchId} onExport={() => flow.exportZip(trenchId)} />}
+      {outcome && (
+        <OutcomeNotices outcome={outcome} onShare={flow.share} onSaved={flow.noteSaved} />
+      )}
       <TitleBlock
         facts={[
           {

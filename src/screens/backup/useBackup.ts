@@ -1,21 +1,23 @@
 import { useEffect, useState } from 'react';
 import type { ExportedBackup } from '@/actions/backup/exportBackup';
 import type { ImportOutcome, OnDuplicate } from '@/actions/backup/importBackup';
-import { lastBackupPreference } from '@/actions/backup/lastBackup';
-import { savePreference } from '@/actions/preferences';
+import { noteBackupSaved } from '@/actions/backup/lastBackup';
 import type { BackupPreview } from '@/actions/backup/previewBackup';
+import { renewCopies } from '@/actions/recovery';
 import { buzz } from '@/device/haptics';
 import { pickFile } from '@/device/pickFile';
-import { shareFile } from '@/device/share';
+import { shareAndTell, type ShareResult } from '@/device/share';
 import type { Progress } from '@/trench/Progress';
-import { useAction } from '../shared/useAction';
+import { useAction, useAttempt } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
 import { useJob, type Job } from '../shared/useJob';
 
 type Task = 'exporting' | 'checking' | 'importing';
+type Actions = typeof import('@/actions/backup');
 
 export type Outcome =
-  ({ kind: 'exported' } & ExportedBackup) | ({ kind: 'imported' } & ImportOutcome);
+  | (ExportedBackup & { kind: 'exported'; shared: ShareResult })
+  | (ImportOutcome & { kind: 'imported' });
 
 export interface BackupFlow {
   job: Job;
@@ -23,18 +25,20 @@ export interface BackupFlow {
   task: Task;
   preview: BackupPreview | undefined;
   outcome: Outcome | undefined;
-  exportZip(trenchId?: string): void;
-  shareAgain(exported: ExportedBackup): void;
+  exportZip(): void;
+  share(exported: ExportedBackup): void;
+  /** The user says that the ZIP has left the app, where the platform cannot. */
+  noteSaved(exported: ExportedBackup): void;
   chooseZip(): void;
-  confirmImport(preview: BackupPreview, onDuplicate: OnDuplicate): void;
+  confirmImport(preview: BackupPreview, choose: (trenchId: string) => OnDuplicate): void;
   declineImport(): void;
 }
 
 /** One chunk of the bundle, so that launch loads no ZIP code. */
-const loadActions = (): Promise<typeof import('@/actions/backup')> => import('@/actions/backup');
+export const loadBackupActions = (): Promise<Actions> => import('@/actions/backup');
 
 export function useBackup(): BackupFlow {
-  const [core, job, { run }] = [useCore(), useJob(), useAction()];
+  const [core, job, { run }, attempt] = [useCore(), useJob(), useAction(), useAttempt()];
   const [task, setTask] = useState<Task>('exporting');
   const [preview, setPreview] = useState<BackupPreview>();
   const [outcome, setOutcome] = useState<Outcome>();
@@ -42,11 +46,23 @@ export function useBackup(): BackupFlow {
 
   function start<Result>(
     name: Task,
-    work: (actions: typeof import('@/actions/backup'), progress: Progress) => Promise<Result>,
+    work: (actions: Actions, progress: Progress) => Promise<Result>,
   ): Promise<Result | undefined> {
     setTask(name);
     setOutcome(undefined);
-    return job.run(async (progress) => work(await loadActions(), progress));
+    return job.run(async (progress) => work(await loadBackupActions(), progress));
+  }
+
+  async function showShared(exported: ExportedBackup, shared: ShareResult): Promise<void> {
+    if (shared === 'sent') await noteBackupSaved(core, exported);
+    // A file that has been saved once stays a backup, whatever becomes of sharing it again.
+    setOutcome((now) =>
+      now?.kind === 'exported' && now.shared !== 'sent' ? { ...now, shared } : now,
+    );
+  }
+
+  function share(exported: ExportedBackup): void {
+    void attempt(async () => showShared(exported, await shareAndTell(exported.path, exported)));
   }
 
   return {
@@ -54,17 +70,17 @@ export function useBackup(): BackupFlow {
     task,
     preview,
     outcome,
-    exportZip: (trenchId) =>
+    share,
+    noteSaved: (exported) => attempt(() => showShared(exported, 'sent')),
+    exportZip: () =>
       run(async () => {
         const exported = await start('exporting', ({ exportBackup }, progress) =>
-          exportBackup(core, progress, trenchId),
+          exportBackup(core, progress),
         );
         if (!exported) return;
-        setOutcome({ kind: 'exported', ...exported });
-        await shareFile(exported.path, exported);
-        if (!trenchId) await savePreference(core, lastBackupPreference, exported.exportedAt);
+        setOutcome({ ...exported, kind: 'exported', shared: 'unknown' });
+        share(exported);
       }),
-    shareAgain: (exported) => run(() => shareFile(exported.path, exported)),
     chooseZip: () =>
       run(async () => {
         // Any type: mail and chat apps rename files, and the import goes by the bytes.
@@ -76,15 +92,16 @@ export function useBackup(): BackupFlow {
           ),
         );
       }),
-    confirmImport: ({ backup }, onDuplicate) =>
+    confirmImport: ({ backup }, choose) =>
       run(async () => {
         const counts = await start('importing', ({ importBackup }, progress) =>
-          importBackup(core, backup, onDuplicate, progress),
+          importBackup(core, backup, choose, progress),
         );
         setPreview(undefined);
         if (!counts) return;
         buzz('saved');
         setOutcome({ kind: 'imported', ...counts });
+        void renewCopies(core).catch(() => undefined);
       }),
     declineImport: () => setPreview(undefined),
   };

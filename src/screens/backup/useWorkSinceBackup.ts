@@ -1,6 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { hasWorkSinceBackup, lastBackupPreference } from '@/actions/backup/lastBackup';
+import {
+  backedUpPreference,
+  hasWorkSinceBackup,
+  lastBackupPreference,
+} from '@/actions/backup/lastBackup';
 import { useCore, useCoreState, usePreference } from '../shared/useCore';
 
 export function useWorkSinceBackup(): { lastBackupAt: string | undefined; hasWork: boolean } {
@@ -9,9 +13,10 @@ export function useWorkSinceBackup(): { lastBackupAt: string | undefined; hasWor
   const isFocused = useIsFocused();
   const revision = useCoreState((state) => (isFocused ? state.revision : undefined));
   const lastBackupAt = usePreference(lastBackupPreference);
+  const backedUp = usePreference(backedUpPreference);
   const [hasWork, setHasWork] = useState(false);
   useEffect(() => {
     hasWorkSinceBackup(core).then(setHasWork, () => setHasWork(true));
-  }, [core, revision, lastBackupAt]);
+  }, [core, revision, backedUp]);
   return { lastBackupAt, hasWork };
 }
