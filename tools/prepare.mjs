@@ -1,4 +1,5 @@
 // Builds the browser app for `npm pack` and for an install from a git address.
+import { trimManifest } from './packedManifest.mjs';
 import { root, run } from './project.mjs';
 import { ensureNode, ensurePackages } from './setup.mjs';
 
@@ -12,3 +13,4 @@ if (isPacking || !isInCheckout) {
   // The standard output is for what `npm pack` prints.
   run('node', ['tools/exportWeb.mjs'], { stdio: ['ignore', 2, 2] });
 }
+if (isPacking) trimManifest();

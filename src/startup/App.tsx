@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { SplashScreen, Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Core } from '@/actions/Core';
 import { languagePreference } from '@/actions/preferences';
 import { PendingPhoto } from '@/screens/photos/PendingPhoto';
@@ -61,7 +62,7 @@ function useStart(): Start {
   return start;
 }
 
-export function App(): ReactElement | null {
+function Started(): ReactElement | null {
   const start = useStart();
   const [fontsLoaded, fontError] = useFonts(fontFiles);
   const waiting = start.state === 'starting' || !(fontsLoaded || fontError);
@@ -81,5 +82,14 @@ export function App(): ReactElement | null {
     <CoreContext value={start.core}>
       <Screens />
     </CoreContext>
+  );
+}
+
+/** In a browser, the router's own provider gives no insets. */
+export function App(): ReactElement {
+  return (
+    <SafeAreaProvider>
+      <Started />
+    </SafeAreaProvider>
   );
 }

@@ -10,6 +10,7 @@ import { images } from '@/device/images';
 import { newId } from '@/device/newId';
 import { openSql } from '@/device/sql';
 import { store } from '@/device/store';
+import { upgradeDrafts } from '@/screens/installations/version1Drafts';
 import type { Sql } from '@/storage/Sql';
 
 /** The list is drawn before the files are looked through. */
@@ -36,6 +37,8 @@ async function start(): Promise<Core> {
     now: () => new Date().toISOString(),
     newId,
   });
+  // A draft that cannot be moved now is moved at the next start.
+  await upgradeDrafts(core).catch(() => undefined);
   followEntitlement(core);
   AppState.addEventListener('change', (state) => state !== 'active' && keepCopies(core));
   setTimeout(() => void tidy(core), TIDYING_DELAY_MS);

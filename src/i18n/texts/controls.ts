@@ -37,8 +37,6 @@ export const controlTexts = defineTexts(
     problem: {
       required: 'Fill this in.',
       choose: 'Choose one.',
-      notANumber: 'Type one number, with digits only. A decimal comma or point is fine.',
-      notWhole: 'Type a whole number, without decimals.',
       outOfRange: (min: string, max: string) => `Must be between ${min} and ${max}.`,
       tooLong: (max: number) => `At most ${max} characters.`,
       see: (fields: string) => `Not saved. See: ${fields}`,
@@ -79,8 +77,6 @@ export const controlTexts = defineTexts(
     problem: {
       required: 'Fyll ut dette.',
       choose: 'Velg én.',
-      notANumber: 'Skriv ett tall, bare med sifre. Desimalkomma eller punktum går fint.',
-      notWhole: 'Skriv et helt tall, uten desimaler.',
       outOfRange: (min, max) => `Må være mellom ${min} og ${max}.`,
       tooLong: (max) => `Høyst ${max} tegn.`,
       see: (fields) => `Ikke lagret. Se: ${fields}`,
