@@ -12,9 +12,6 @@ export default defineConfig({
   reporter: 'list',
   fullyParallel: true,
   workers: 2,
-  // Toasts and held taps go by the clock, which a stalled machine upsets.
-  // A test that needs its second try is listed as flaky.
-  retries: 1,
   // Nothing waits out these limits but a failure. They allow for a loaded machine.
   timeout: 150_000,
   expect: { timeout: 30_000 },

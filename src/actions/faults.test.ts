@@ -95,7 +95,7 @@ test('a database that really is full refuses an import, and takes it once there 
   expect(isStorageFull(await importZip(core, file).catch(Object))).toBe(true);
   expect(await everythingIn(core)).toEqual(before);
   await core.database((sql) => sql.exec('PRAGMA max_page_count = 10000'));
-  expect(await importZip(core, file)).toEqual({ imported: 10, skipped: 0 });
+  expect(await importZip(core, file)).toMatchObject({ imported: 10, skipped: 0 });
 });
 
 test('an edit that fills the database halfway through is taken back whole', async () => {

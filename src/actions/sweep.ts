@@ -2,6 +2,7 @@ import { selectLoose, unmarkLoose } from '@/storage/looseFiles';
 import { stemOf } from '@/storage/stemOf';
 import type { Core } from './Core';
 import { heldPaths } from './heldPaths';
+import { inboxFilesHeld } from './photos/inbox';
 
 /**
  * Removes what earlier runs gave up: exports, the files of deleted records, and cached copies. A
@@ -17,9 +18,10 @@ export async function sweep(core: Core): Promise<void> {
   }
 
   await remove(await earlierIn('outbox')).catch(() => undefined);
-  const stored = [...(await earlierIn('photos')), ...(await earlierIn('attachments'))];
+  const stored = (await Promise.all(['photos', 'attachments', 'inbox'].map(earlierIn))).flat();
   const loose = await core.database(selectLoose);
-  const held = await heldPaths(core);
+  // A photo that is being saved is in the inbox before it has a row, and never in neither.
+  const held = new Set([...inboxFilesHeld(core), ...(await heldPaths(core))]);
   const givenUp = new Set(loose.filter((path) => !held.has(path) && !files.isNew(path)));
   const strayPaths = stored.filter(
     (path) => !held.has(path) && !givenUp.has(path) && !files.isNew(path),

@@ -5,6 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Core } from '@/actions/Core';
 import { languagePreference } from '@/actions/preferences';
+import { PdfHost } from '@/device/PdfView';
 import { PendingPhoto } from '@/screens/photos/PendingPhoto';
 import { CoreContext, useCore, usePreference } from '@/screens/shared/useCore';
 import { CannotStart } from '@/screens/trouble/CannotStart';
@@ -37,6 +38,7 @@ function Screens(): ReactElement {
     <LanguageProvider chosen={usePreference(languagePreference)}>
       <StatusBar style="dark" />
       <Stack screenOptions={screenOptions} unstable_screenErrorBoundary={Crashed} />
+      <PdfHost />
       <PendingPhoto />
       <CopyOnLeaving />
       <MessageHost />

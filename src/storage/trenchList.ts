@@ -20,7 +20,6 @@ export interface TrenchQuery {
   /** Only those with a record in this table. */
   having?: Table;
   purpose?: Trench['purpose'];
-  withBackfill?: boolean;
   limit: number;
 }
 
@@ -38,14 +37,7 @@ export function foldForSearch(text: string): string {
 }
 
 export async function selectSummaries(sql: Sql, query: TrenchQuery): Promise<TrenchSummary[]> {
-  const {
-    search = '',
-    near,
-    withBackfill,
-    having = withBackfill ? 'backfillLayers' : undefined,
-    purpose,
-    limit,
-  } = query;
+  const { search = '', near, having, purpose, limit } = query;
   const words = foldForSearch(search).split(/\s+/).filter(Boolean).slice(0, 20);
   const conditions = ['true', ...words.map(() => 'instr(searchText, ?)')];
   if (having)

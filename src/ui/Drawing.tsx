@@ -40,14 +40,14 @@ function element(shape: Shape, key: number): ReactElement {
   );
 }
 
-/** Fills its parent's width. `label` is what a screen reader says in place of the drawing. */
-export function Drawing({ drawing, label }: { drawing: Shapes; label: string }): ReactElement {
+/** Fills its parent's width. `label` is what a screen reader says in place of it, where no button round it speaks. */
+export function Drawing({ drawing, label }: { drawing: Shapes; label?: string }): ReactElement {
   const { width, height, shapes } = drawing;
   return (
     <View
-      accessible
-      role="img"
-      aria-label={label}
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
       style={{ width: '100%', aspectRatio: width / height }}
     >
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>

@@ -27,6 +27,8 @@ export const controlTexts = defineTexts(
     reopensOnDelete: 'The trench is closed, and will be reopened.',
     deleteQuestion: (what: string) => `Delete ${what}?`,
     thisDeletes: (what: string) => `This deletes ${what}.`,
+    shortens: (what: string) => `It shortens ${what}.`,
+    opensRing: 'It opens the ring.',
     depthsLosePipe: (count: number) =>
       count === 1
         ? '1 depth is kept, but no longer says which installation it was measured to.'
@@ -67,6 +69,8 @@ export const controlTexts = defineTexts(
     reopensOnDelete: 'Grøfta er merket som gjenfylt, og blir åpnet igjen.',
     deleteQuestion: (what) => `Slette ${what}?`,
     thisDeletes: (what) => `Dette sletter ${what}.`,
+    shortens: (what) => `Det korter inn ${what}.`,
+    opensRing: 'Ringen blir åpnet.',
     depthsLosePipe: (count) =>
       count === 1
         ? '1 dybde beholdes, men viser ikke lenger hvilken ledning den ble målt til.'

@@ -7,6 +7,8 @@ export const settingsTexts = defineTexts(
     units: 'Units',
     metric: 'Metric: mm, cm and m',
     firm: 'Your firm',
+    chooseLogo: 'Choose a logo',
+    removeLogo: 'Remove the logo',
     firmHint: 'Goes into each new trench, and from there into its report. Saved as you type.',
     about: 'About',
     version: (version: string) => `Version ${version}`,
@@ -22,11 +24,13 @@ export const settingsTexts = defineTexts(
     units: 'Måleenheter',
     metric: 'Metriske: mm, cm og m',
     firm: 'Firmaet ditt',
+    chooseLogo: 'Velg logo',
+    removeLogo: 'Fjern logoen',
     firmHint: 'Legges inn i hver ny grøft, og derfra i rapporten. Lagres mens du skriver.',
     about: 'Om appen',
     version: (version) => `Versjon ${version}`,
     recordsOnly:
-      'Appen bare registrerer. Den vurderer ikke dybder, sjekker ikke mot standarder eller planer, regner ikke ut volum og godkjenner ingenting.',
+      'Appen registrerer bare. Den vurderer ikke dybder, sjekker ikke mot standarder eller planer, regner ikke ut volum og godkjenner ingenting.',
     privacy:
       'Du har ingen konto, og grøftene blir på denne enheten til du deler dem. Bare kartbilder hentes, og da ser kartleverandøren hvilket område du ser på.',
     fonts: 'Skrift: IBM Plex, under SIL Open Font License. Ikoner: Lucide, under ISC-lisensen.',

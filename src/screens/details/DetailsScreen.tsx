@@ -1,15 +1,22 @@
+import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { firmPreference } from '@/actions/firm';
 import { saveDetails } from '@/actions/trenches';
 import { settingsTexts } from '@/i18n/texts/settings';
+import { terms } from '@/i18n/texts/terms';
 import { trenchTexts } from '@/i18n/texts/trenches';
+import { Button } from '@/ui/Button';
 import { Section } from '@/ui/Section';
-import { useTexts } from '@/ui/useTexts';
+import { Across } from '@/ui/Stack';
+import { TextField } from '@/ui/TextField';
+import { useLanguage, useTexts } from '@/ui/useTexts';
+import { LogoPicture } from '../settings/FirmLogo';
 import { FirmFields } from '../shared/FirmFields';
 import { FormScreen } from '../shared/FormScreen';
 import { trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { useCore, usePreference } from '../shared/useCore';
+import { useDeletion } from '../shared/useDeletion';
 import { draftOf, useDraftForm } from '../shared/useDraftForm';
 import { DetailsFields } from './DetailsFields';
 import { detailsForm, detailsValues } from './detailsForm';
@@ -19,9 +26,13 @@ export function DetailsScreen({ records }: TrenchScreenProps): ReactElement {
   const core = useCore();
   const t = useTexts(trenchTexts);
   const ownFirm = usePreference(firmPreference);
+  const language = useLanguage();
+  const { field } = terms[language];
+  const [logo] = records.logos;
+  const remove = useDeletion(records);
   const form = useDraftForm({
     ...draftOf(trench, t.editDetails, 'details'),
-    initial: detailsValues(trench, trench.firm ?? ownFirm),
+    initial: detailsValues({ ...trench, firm: trench.firm ?? ownFirm }, language),
     schema: detailsForm,
   });
   return (
@@ -35,8 +46,32 @@ export function DetailsScreen({ records }: TrenchScreenProps): ReactElement {
       parentPath={trenchPath(trench.id)}
     >
       <DetailsFields form={form} />
-      <Section title={useTexts(settingsTexts).firm}>
+      <TextField optional label={field.caseNo} {...form.field('caseNo')} />
+      <TextField
+        optional
+        label={field.filledOn}
+        hint={t.filledOnHint}
+        {...form.field('filledOn')}
+      />
+      <TextField
+        optional
+        keypad="note"
+        label={field.revisionNote}
+        {...form.field('revisionNote')}
+      />
+      <Section title={settingsTexts[language].firm}>
         <FirmFields field={(name) => form.field(name === 'name' ? 'firmName' : name)} />
+        {logo && (
+          <Across>
+            <LogoPicture jpegBase64={logo.jpegBase64} />
+            <Button
+              grow
+              icon={Trash}
+              label={settingsTexts[language].removeLogo}
+              onPress={() => remove('logos', logo.id, field.logo.toLowerCase())}
+            />
+          </Across>
+        )}
       </Section>
     </FormScreen>
   );

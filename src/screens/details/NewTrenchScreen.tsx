@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { createTrench } from '@/actions/trenches';
 import { trenchTexts } from '@/i18n/texts/trenches';
-import { useTexts } from '@/ui/useTexts';
+import { useLanguage, useTexts } from '@/ui/useTexts';
 import { FormScreen } from '../shared/FormScreen';
 import { openPage, trenchPath } from '../shared/routes';
 import { useCore } from '../shared/useCore';
@@ -16,7 +16,7 @@ export function NewTrenchScreen(): ReactElement {
   const form = useDraftForm({
     name: 'new',
     place: { path: '/new', title: t.newTrench },
-    initial: detailsValues({ purpose: 'water_sewer' }),
+    initial: detailsValues({ purpose: 'water_sewer' }, useLanguage()),
     schema: detailsForm,
   });
   return (

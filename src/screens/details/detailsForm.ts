@@ -1,25 +1,33 @@
+import mapValues from 'lodash/mapValues';
 import omitBy from 'lodash/omitBy';
 import * as z from 'zod';
 import type { TrenchDetails } from '@/actions/trenches';
-import { firmSchema, trenchSchema, type Firm, type Trench } from '@/trench/schema';
-import { typedText } from '../shared/typed';
+import { formatDay } from '@/i18n/format';
+import type { Language } from '@/i18n/language';
+import { firmSchema, trenchSchema, type Trench } from '@/trench/schema';
+import { typedDay, typedText } from '../shared/typed';
 
 const [trench, firm] = [trenchSchema.shape, firmSchema.shape];
 
+const fields = {
+  name: typedText(trench.name),
+  purpose: typedText(trench.purpose),
+  address: typedText(trench.address),
+  propertyNo: typedText(trench.propertyNo),
+  jobRef: typedText(trench.jobRef),
+  note: typedText(trench.note),
+  caseNo: typedText(trench.caseNo),
+  filledOn: typedDay,
+  revisionNote: typedText(trench.revisionNote),
+  firmName: typedText(firm.name),
+  orgNo: typedText(firm.orgNo),
+  phone: typedText(firm.phone),
+  email: typedText(firm.email),
+  recordedBy: typedText(firm.recordedBy),
+};
+
 export const detailsForm = z
-  .object({
-    name: typedText(trench.name),
-    purpose: typedText(trench.purpose),
-    address: typedText(trench.address),
-    propertyNo: typedText(trench.propertyNo),
-    jobRef: typedText(trench.jobRef),
-    note: typedText(trench.note),
-    firmName: typedText(firm.name),
-    orgNo: typedText(firm.orgNo),
-    phone: typedText(firm.phone),
-    email: typedText(firm.email),
-    recordedBy: typedText(firm.recordedBy),
-  })
+  .object(fields)
   .transform(({ firmName, orgNo, phone, email, recordedBy, ...details }): TrenchDetails => {
     const given = omitBy({ name: firmName, orgNo, phone, email, recordedBy }, (value) => !value);
     return { ...details, firm: Object.keys(given).length ? given : undefined };
@@ -27,27 +35,9 @@ export const detailsForm = z
 
 export type DetailsValues = z.input<typeof detailsForm>;
 
-export function detailsValues(details: Partial<Trench>, given: Firm = {}): DetailsValues {
-  const {
-    name = '',
-    purpose = '',
-    address = '',
-    propertyNo = '',
-    jobRef = '',
-    note = '',
-  } = details;
-  const { name: firmName = '', orgNo = '', phone = '', email = '', recordedBy = '' } = given;
-  return {
-    name,
-    purpose,
-    address,
-    propertyNo,
-    jobRef,
-    note,
-    firmName,
-    orgNo,
-    phone,
-    email,
-    recordedBy,
-  };
+export function detailsValues(details: Partial<Trench>, language: Language): DetailsValues {
+  const { name: firmName, ...others } = details.firm ?? {};
+  const filledOn = details.filledOn && formatDay(details.filledOn, language);
+  const given: Partial<DetailsValues> = { ...details, ...others, firmName, filledOn };
+  return mapValues(fields, (_, field) => given[field as keyof DetailsValues] ?? '');
 }

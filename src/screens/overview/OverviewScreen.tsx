@@ -18,9 +18,11 @@ import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { useEntitled } from '../shared/useCore';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
 import { useTrenchListPane } from '../trenchList/useTrenchListPane';
+import { UnfinishedNotice } from '../unfinished/UnfinishedNotice';
+import { Glance } from './Glance';
 import { Summary } from './Summary';
 import { Tiles } from './Tiles';
-import { TrenchActions } from './TrenchActions';
+import { TrenchActions, UndoAndRedo } from './TrenchActions';
 
 export function OverviewScreen(props: TrenchScreenProps): ReactElement {
   const { records } = props;
@@ -35,6 +37,7 @@ export function OverviewScreen(props: TrenchScreenProps): ReactElement {
       subtitle={joined(
         [
           trench.example && t.example,
+          trench.copiedAt && t.copy,
           t.status[trench.status],
           t.count.points(records.points.length),
         ],
@@ -61,16 +64,18 @@ export function OverviewScreen(props: TrenchScreenProps): ReactElement {
       }
     >
       {!wide && <EntitlementNotice />}
-      {wide && <Summary records={records} />}
-      <ChecklistProgress label={checklistTexts[language].title} items={checklistOf(records)} />
+      <UnfinishedNotice records={records} />
+      <Glance records={records} />
       <Tiles records={records} />
-      {!wide && <Summary records={records} />}
+      <ChecklistProgress label={checklistTexts[language].title} items={checklistOf(records)} />
+      <UndoAndRedo {...props} />
+      <Summary records={records} />
       {!!trench.note && (
         <Field label={t.field.siteNote}>
           <Text>{trench.note}</Text>
         </Field>
       )}
-      <TrenchActions {...props} />
+      <TrenchActions records={records} />
     </Screen>
   );
 }

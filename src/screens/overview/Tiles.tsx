@@ -15,7 +15,7 @@ import { Icon, type Glyph } from '@/ui/Icon';
 import { Across } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useTextScale } from '@/ui/textScale';
-import { box, size, space } from '@/ui/tokens';
+import { box, colour, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useTexts } from '@/ui/useTexts';
 import { openPage, type TrenchPage } from '../shared/routes';
@@ -40,7 +40,9 @@ function Tile({ label, icon, count, onPress }: TileProps): ReactElement {
         style={styles.tile}
       >
         <Icon glyph={icon} size={size.icon * textScale} />
-        <Text variant="strong">{label}</Text>
+        <Text variant="strong" tone="blue">
+          {label}
+        </Text>
       </Touch>
       {/* Outside the button, so that the count describes it and is no part of its name. */}
       <View aria-hidden style={styles.count}>
@@ -87,6 +89,9 @@ const styles = StyleSheet.create({
   place: { flexGrow: 1, flexShrink: 1 },
   tile: {
     ...box,
+    borderWidth: size.rule,
+    borderColor: colour.blue,
+    backgroundColor: colour.tint,
     flexGrow: 1,
     paddingHorizontal: space.m,
     paddingVertical: space.s,

@@ -1,12 +1,14 @@
 import { router } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
-import Send from 'lucide-react-native/icons/send';
+import Merge from 'lucide-react-native/icons/merge';
+import Redo2 from 'lucide-react-native/icons/redo-2';
 import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import type { LoadedTrench } from '@/actions/Core';
 import { deleteTrench, setStatus } from '@/actions/trenches';
+import { backupTexts } from '@/i18n/texts/backup';
 import { controlTexts } from '@/i18n/texts/controls';
 import { editorTexts } from '@/i18n/texts/editor';
 import { trenchTexts } from '@/i18n/texts/trenches';
@@ -15,26 +17,51 @@ import { emptyTables } from '@/trench/records';
 import { Button } from '@/ui/Button';
 import { confirm, toast } from '@/ui/messages';
 import { Across } from '@/ui/Stack';
-import { useLanguage } from '@/ui/useTexts';
+import { useLanguage, useTexts } from '@/ui/useTexts';
+import { SendToColleague } from '../backup/SendToColleague';
+import { openPage } from '../shared/routes';
 import { useAction } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
 import { describeLosses } from '../shared/useDeletion';
 import { useRecording } from '../shared/useRecording';
 import { useUndo } from '../shared/useUndo';
+import { useUnfinished } from '../unfinished/UnfinishedNotice';
 
-export function TrenchActions(trench: LoadedTrench): ReactElement {
-  const { records } = trench;
+/** The step is not in sight here, so Undo asks first. */
+export function UndoAndRedo(trench: LoadedTrench): ReactElement | null {
+  const { step, undo, redoStep, redo } = useUndo(trench, true);
+  const [undoLabel, redoLabel] = [useTexts(editorTexts).undo, useTexts(controlTexts).redo];
+  if (!step && !redoStep) return null;
+  return (
+    <Across>
+      {!!step && (
+        <Button kind="quiet" icon={Undo2} label={`${undoLabel}: ${step}`} onPress={undo} />
+      )}
+      {!!redoStep && (
+        <Button kind="quiet" icon={Redo2} label={`${redoLabel}: ${redoStep}`} onPress={redo} />
+      )}
+    </Across>
+  );
+}
+
+export function TrenchActions({ records }: Pick<LoadedTrench, 'records'>): ReactElement {
   const { id, name, status } = records.trench;
   const core = useCore();
   const language = useLanguage();
   const [t, controls] = [trenchTexts[language], controlTexts[language]];
   const { entitled, record } = useRecording();
   const { run } = useAction();
-  const { step, undo } = useUndo(trench);
+  const unfinished = useUnfinished(records).map(({ title }) => title);
   const open = status === 'open';
 
-  function toggleStatus(): void {
-    void record(() => setStatus(core, id, open ? 'closed' : 'open'), {
+  async function toggleStatus(): Promise<void> {
+    const question = {
+      title: t.closeQuestion,
+      text: t.unfinished(unfinished.join(', ')),
+      confirmLabel: t.closeTrench,
+    };
+    if (open && unfinished.length > 0 && !(await confirm(question))) return;
+    await record(() => setStatus(core, id, open ? 'closed' : 'open'), {
       saved: open ? t.closed : t.reopened,
     });
   }
@@ -55,9 +82,6 @@ export function TrenchActions(trench: LoadedTrench): ReactElement {
 
   return (
     <Across>
-      {!!step && (
-        <Button grow icon={Undo2} label={`${editorTexts[language].undo}: ${step}`} onPress={undo} />
-      )}
       <Button
         grow
         icon={open ? Lock : LockOpen}
@@ -65,11 +89,13 @@ export function TrenchActions(trench: LoadedTrench): ReactElement {
         disabled={!entitled}
         onPress={toggleStatus}
       />
+      <SendToColleague trenchId={id} />
       <Button
         grow
-        icon={Send}
-        label={t.exportOne}
-        onPress={() => router.navigate({ pathname: '/backup', params: { trench: id } })}
+        icon={Merge}
+        label={backupTexts[language].join}
+        disabled={!entitled}
+        onPress={() => openPage(id, 'join')}
       />
       <Button grow kind="danger" icon={Trash} label={controls.delete} onPress={() => run(remove)} />
     </Across>

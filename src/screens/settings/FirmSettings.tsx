@@ -10,6 +10,7 @@ import { useTexts } from '@/ui/useTexts';
 import { FirmFields } from '../shared/FirmFields';
 import { useAttempt } from '../shared/useAction';
 import { useCore, usePreference } from '../shared/useCore';
+import { FirmLogo } from './FirmLogo';
 
 export function FirmSettings(): ReactElement {
   const core = useCore();
@@ -30,6 +31,7 @@ export function FirmSettings(): ReactElement {
             attempt(() => savePreference(core, firmPreference, { ...firm, [name]: value })),
         })}
       />
+      <FirmLogo />
     </Section>
   );
 }

@@ -5,6 +5,8 @@ import type { Language } from '@/i18n/language';
 import { controlTexts } from '@/i18n/texts/controls';
 import { terms } from '@/i18n/texts/terms';
 import { lossesBetween, without, type Tally } from '@/trench/edits/deletion';
+import type { Extent } from '@/trench/layout';
+import { nameInTrench } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import { confirm, toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
@@ -20,6 +22,36 @@ export function describeLosses(losses: readonly Tally[], language: Language): st
 /** `name` completes "Delete …?". Gives true once the record is gone. */
 export type Deletion = (table: DeletableTable, id: string, name: string) => Promise<boolean>;
 
+/** What a deletion keeps, and changes. */
+function describeChanges(before: TrenchRecords, after: TrenchRecords, language: Language): string {
+  const t = controlTexts[language];
+  function withOtherEnds<R extends Extent & { id: string }>(
+    old: readonly R[],
+    rows: readonly R[],
+  ): R[] {
+    return difference(rows, old).filter(({ id, fromPointId, toPointId }) => {
+      const was = old.find((row) => row.id === id)!;
+      return toPointId && (was.fromPointId !== fromPointId || was.toPointId !== toPointId);
+    });
+  }
+  const shortened = [
+    ...withOtherEnds(before.linearInstallations, after.linearInstallations).map((pipe) =>
+      nameInTrench(before, pipe, language),
+    ),
+    ...withOtherEnds(before.backfillStretches, after.backfillStretches).map(({ name }) => name),
+  ];
+  // A deletion changes a depth that it keeps only by cutting it loose, and a line only by opening it.
+  const cutLoose = difference(after.depths, before.depths).length;
+  return joined(
+    [
+      shortened.length > 0 && t.shortens(shortened.join(', ')),
+      difference(after.lines, before.lines).length > 0 && t.opensRing,
+      cutLoose > 0 && t.depthsLosePipe(cutLoose),
+    ],
+    ' ',
+  );
+}
+
 /** Counts all that `after` lacks. `name` completes "Delete …?". */
 function confirmDeletion(
   records: TrenchRecords,
@@ -29,12 +61,10 @@ function confirmDeletion(
 ): Promise<boolean> {
   const t = controlTexts[language];
   const losses = describeLosses(lossesBetween(records, after), language);
-  // A deletion changes a depth that it keeps only by cutting it loose from its pipe.
-  const cutLoose = difference(after.depths, records.depths).length;
   const text = joined(
     [
       losses,
-      cutLoose > 0 && t.depthsLosePipe(cutLoose),
+      describeChanges(records, after, language),
       records.trench.status === 'closed' && t.reopensOnDelete,
     ],
     ' ',

@@ -1,8 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { create } from 'zustand';
+import { listTrenches } from '@/actions/readTrench';
 import { trenchTexts } from '@/i18n/texts/trenches';
 import type { TrenchSummary } from '@/storage/trenchList';
 import type { Position } from '@/trench/schema';
@@ -14,7 +16,9 @@ import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { BackupReminder } from '../backup/BackupReminder';
+import { RecoveryNotice } from '../recovery/RecoveryNotice';
 import { TrenchRow } from '../shared/TrenchRow';
+import { useCore } from '../shared/useCore';
 import { useTrenchList } from '../shared/useTrenchList';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
 import { NearestFirst } from './NearestFirst';
@@ -26,12 +30,38 @@ interface Props {
   onOpen(trenchId: string): void;
 }
 
+interface ListView {
+  search: string;
+  order: 'lastEdited' | 'locating' | Position;
+}
+
+/** On a tablet the list is drawn anew beside each overview, and must stay as it was. */
+const useListView = create<ListView>(() => ({ search: '', order: 'lastEdited' }));
+const setSearch = (search: string): void => useListView.setState({ search });
+const setOrder = (order: ListView['order']): void => useListView.setState({ order });
+
+/** Whether there is no trench at all, and not only none that matches. */
+function useIsEmpty(matches: TrenchSummary[] | undefined): boolean | undefined {
+  const core = useCore();
+  const [isEmpty, setEmpty] = useState<boolean>();
+  if (matches?.length && isEmpty !== false) setEmpty(false);
+  useEffect(() => {
+    if (matches?.length !== 0) return;
+    listTrenches(core, { limit: 1 }).then(
+      ([any]) => setEmpty(!any),
+      () => setEmpty(false),
+    );
+  }, [core, matches]);
+  useEffect(() => (isEmpty ? setSearch('') : undefined), [isEmpty]);
+  return isEmpty;
+}
+
 export function TrenchList({ selectedId, onOpen }: Props): ReactElement | null {
   const t = useTexts(trenchTexts);
-  const [search, setSearch] = useState<string>();
-  const [order, setOrder] = useState<'lastEdited' | 'locating' | Position>('lastEdited');
+  const { search, order } = useListView();
   const near = typeof order === 'string' ? undefined : order;
   const { summaries, loadMore } = useTrenchList({ search, near });
+  const isEmpty = useIsEmpty(summaries);
   // While it stays the same, a keystroke in the search does not redraw the rows.
   const row = useCallback(
     ({ item }: { item: TrenchSummary }) => (
@@ -44,15 +74,16 @@ export function TrenchList({ selectedId, onOpen }: Props): ReactElement | null {
     ),
     [near, selectedId, onOpen],
   );
-  if (!summaries) return null;
+  if (!summaries || isEmpty === undefined) return null;
 
   const notices = (
     <>
       <EntitlementNotice />
+      <RecoveryNotice />
       <Unfinished besideId={selectedId} />
     </>
   );
-  if (summaries.length === 0 && search === undefined) {
+  if (isEmpty) {
     return (
       <Scroll contentContainerStyle={[styles.top, styles.grow]}>
         {notices}
@@ -66,7 +97,7 @@ export function TrenchList({ selectedId, onOpen }: Props): ReactElement | null {
       {notices}
       <View style={styles.search}>
         <View style={styles.fill}>
-          <TextField keypad="search" label={t.search} value={search ?? ''} onChange={setSearch} />
+          <TextField keypad="search" label={t.search} value={search} onChange={setSearch} />
         </View>
         <IconButton
           icon={Navigation}

@@ -1,4 +1,3 @@
-import uniq from 'lodash/uniq';
 import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { draftPlaces } from '@/actions/drafts';
@@ -6,6 +5,7 @@ import type { TrenchRecords } from '@/trench/records';
 import { useCoreState } from '../shared/useCore';
 import { useTrench } from '../shared/useTrench';
 import { Resume, useUnfinished } from '../unfinished/UnfinishedNotice';
+import { trenchesAtWork } from '../unfinished/unfinishedWork';
 
 function InTrench({ records }: { records: TrenchRecords }): ReactElement[] {
   return useUnfinished(records).map(({ path, title }) => (
@@ -21,13 +21,7 @@ function InStoredTrench({ id }: { id: string }): ReactElement | null {
 /** Leads back to all that was left, or cut off, in any trench but the one whose overview is beside. */
 export function Unfinished({ besideId }: { besideId?: string }): ReactElement {
   const beforeTrench = useCoreState(useShallow((state) => draftPlaces(state, '')));
-  const trenchIds = useCoreState(
-    useShallow((state) =>
-      uniq(
-        Object.keys(state.preferences).flatMap((key) => /^([^/]+)\/draft\//.exec(key)?.[1] ?? []),
-      ),
-    ),
-  );
+  const trenchIds = useCoreState(useShallow(trenchesAtWork));
   return (
     <>
       {beforeTrench.map((place) => (

@@ -1,0 +1,1 @@
+export { StraysScreen as default } from '@/screens/recovery/StraysScreen';

@@ -1,0 +1,54 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { planAtAGlance } from '@/drawing/glance';
+import { trenchTexts } from '@/i18n/texts/trenches';
+import type { TrenchRecords } from '@/trench/records';
+import { Drawing } from '@/ui/Drawing';
+import { Across, Stack } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { box, colour, size, space } from '@/ui/tokens';
+import { Touch } from '@/ui/Touch';
+import { useTexts } from '@/ui/useTexts';
+import { useWide } from '@/ui/useWide';
+import { PipeName } from '../installations/PipeName';
+import { PhotoStrip } from '../photos/PhotoStrip';
+import { openPage } from '../shared/routes';
+
+const MOST_PIPES = 6;
+
+/** The trench's own plan, pipes and photos. The plan leads to the map. */
+export function Glance({ records }: { records: TrenchRecords }): ReactElement | null {
+  const t = useTexts(trenchTexts);
+  const [width, setWidth] = useState(358);
+  const drawing = planAtAGlance(records, { width, height: useWide() ? 260 : 180 });
+  if (!drawing) return null;
+  const pipes = records.linearInstallations;
+  return (
+    <Stack>
+      <Touch
+        aria-label={t.plan}
+        style={styles.plan}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        onPress={() => openPage(records.trench.id, 'map')}
+      >
+        <Drawing drawing={drawing} />
+      </Touch>
+      {pipes.length > 0 && (
+        <Across style={styles.pipes}>
+          {pipes.slice(0, MOST_PIPES).map((pipe) => (
+            <PipeName key={pipe.id} records={records} installation={pipe} variant="small" />
+          ))}
+          {pipes.length > MOST_PIPES && (
+            <Text variant="small">{`+${pipes.length - MOST_PIPES}`}</Text>
+          )}
+        </Across>
+      )}
+      <PhotoStrip photos={records.photos} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  plan: { ...box, borderWidth: size.rule, borderColor: colour.rule, backgroundColor: colour.wash },
+  pipes: { columnGap: space.l, rowGap: space.xs },
+});
