@@ -1,13 +1,18 @@
+import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { fileOf } from '~testing/backups';
 import { job } from '~testing/job';
+import { pickedFile } from '~testing/nodeFiles';
 import { setEntitled, testCore } from '~testing/testCore';
+import { Refusal } from '@/i18n/Refusal';
 import { saveTies } from './points';
-import { firmPreference } from './firm';
+import { addOwnFirm, firmPreference, lacksOwnFirm, saveLogo } from './firm';
 import { readPreference, savePreference } from './preferences';
 import { listTrenches } from './readTrench';
 import { deleteEntries, deleteRecord } from './records';
 import { createTrench, deleteTrench, setStatus } from './trenches';
-import { undo } from './undo';
+import { redo, undo } from './undo';
+import { editTrench } from './writePath';
 
 const namesOf = async (core, query) =>
   (await listTrenches(core, { limit: 10, ...query })).map(({ trench }) => trench.name);
@@ -108,4 +113,60 @@ describe('without a subscription', () => {
     expect((await j.afterRestart()).photos).toEqual([photo]);
     expect(await j.core.files.list('photos')).toEqual([photo.filePath]);
   });
+});
+
+it('closes a trench again when the edit that reopened it is undone, and opens it on a redo', async () => {
+  const j = await job({ points: 2 });
+  const { trench } = await setStatus(j.core, j.id, 'closed');
+  await j.add();
+  expect(j.records().trench).toMatchObject({ status: 'open', filledOn: '2027-01-06' });
+  const { closedAt, filledOn } = trench;
+  expect((await undo(j.core, j.id)).trench).toMatchObject({ status: 'closed', closedAt, filledOn });
+  expect(await redo(j.core, j.id)).toMatchObject({
+    trench: { status: 'open' },
+    points: { length: 3 },
+  });
+});
+
+it('offers a firm and logo filled in later, and leaves another firm’s trench alone', async () => {
+  const j = await job();
+  const lacks = (records = j.records()) => lacksOwnFirm(j.core.state.getState(), records);
+  expect(lacks()).toBe(false);
+  await savePreference(j.core, firmPreference, { name: 'Rør AS', email: ' post@example.com ' });
+  const create = {
+    width: 1500,
+    height: 900,
+    channels: 3,
+    noise: { type: 'gaussian', mean: 128, sigma: 60 },
+  };
+  await saveLogo(j.core, pickedFile(fileOf(await sharp({ create }).png().toBuffer())));
+  expect(lacks()).toBe(true);
+  expect(
+    lacks({ ...j.records(), trench: { ...j.records().trench, firm: { name: 'Other AS' } } }),
+  ).toBe(false);
+  const { trench, logos } = await addOwnFirm(j.core, j.id);
+  expect(trench.firm).toEqual({ name: 'Rør AS', email: 'post@example.com' });
+  expect((await sharp(Buffer.from(logos[0].jpegBase64, 'base64')).metadata()).format).toBe('jpeg');
+  expect(lacks()).toBe(false);
+  expect((await job({ core: j.core })).records().logos).toHaveLength(1);
+});
+
+it.each([
+  ['a value outside its schema', (r) => ({ points: r.points.map((p) => ({ ...p, lat: NaN })) })],
+  [
+    'a reference to nothing',
+    (r) => ({
+      points: r.points.slice(1),
+      linearInstallations: [{ ...r.linearInstallations[0], wholeLineId: undefined }],
+    }),
+  ],
+  ['a name used twice', (r) => ({ points: r.points.map((p) => ({ ...p, name: 'P1' })) })],
+  ['a trench with no name', (r) => ({ trench: { ...r.trench, name: '' } })],
+])('never stores %s, whichever edit makes it', async (_, spoil) => {
+  const j = await job({ points: 2 });
+  await j.pipe();
+  const before = j.records();
+  const edit = { apply: (r) => ({ ...r, ...spoil(r) }), name: () => ({ en: '', nb: '' }) };
+  await expect(editTrench(j.core, j.id, edit)).rejects.toBeInstanceOf(Refusal);
+  expect(await j.afterRestart()).toEqual(before);
 });

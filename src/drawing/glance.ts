@@ -1,9 +1,11 @@
-import { planeAt } from '@/trench/geometry';
+import chunk from 'lodash/chunk';
+import maxBy from 'lodash/maxBy';
+import minBy from 'lodash/minBy';
+import { planeAt, type Offset } from '@/trench/geometry';
 import { layoutOf, positionsOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
 import type { Position } from '@/trench/schema';
 import { sketchOf, type Sketch } from '@/trench/sketch';
-import chunk from 'lodash/chunk';
 import { inks, lettering } from './inks';
 import { linearPaint, symbolShape } from './installationStyle';
 import { offsetLine } from './offsetLine';
@@ -64,9 +66,14 @@ export function planAtAGlance(records: Tables, size: Size): Drawing | undefined 
   if (positions.length === 0 || positions.length > MOST_POINTS)
     return sketchDrawing(sketchOf(records), size, 16);
   const { toOffset } = planeAt(positions[0]!);
+  const offsets = positions.map(toOffset);
+  const span = (axis: keyof Offset): number =>
+    maxBy(offsets, axis)![axis] - minBy(offsets, axis)![axis];
+  // The drawing is wide, so a trench that runs north and south is laid on its side.
+  const isTurned = span('northM') > 1.2 * span('eastM');
   function metres(position: Position): Xy {
     const { eastM, northM } = toOffset(position);
-    return [eastM, northM];
+    return isTurned ? [-northM, eastM] : [eastM, northM];
   }
   const place = fitting(positions.map(metres), size, 22);
   const at = (position: Position): Xy => place(metres(position));
@@ -74,6 +81,7 @@ export function planAtAGlance(records: Tables, size: Size): Drawing | undefined 
   const strands = strandsOf(records);
 
   const shapes: Shape[] = [
+    text(isTurned ? '←N' : '↑N', [6, 16], lettering(12, 'mono', inks.pencil)),
     ...records.areas.map(({ kind, corners }) =>
       kind === 'existing'
         ? path(polyline(corners.map(at)), { stroke: inks.rule, strokeWidth: 3 })
