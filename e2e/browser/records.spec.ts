@@ -15,7 +15,7 @@ test('a depth is edited, moved to another point, deleted and brought back', asyn
   await driver.tap(/120 cm/);
   await driver.type('Depth', '1,2');
   await driver.tap('Save');
-  await driver.sees('Type a whole number, without decimals.');
+  await driver.sees(/^Type whole centimetres/);
   await driver.sees('Not saved. See: Depth');
   await driver.type('Depth', '125');
   await driver.tap('Previous point');
@@ -155,8 +155,6 @@ test('a draft about an undone point goes, and Save on an untouched record is no 
   await driver.tap('Undo last: add P2');
   await driver.sees('Undone: add P2');
   await driver.launch('/');
-  await driver.tap('Continue');
-  await driver.tap('All trenches');
   await driver.sees('Drafts');
   await driver.seesNo(/^Not saved yet/);
 });

@@ -1,3 +1,4 @@
+import omit from 'lodash/omit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { contentTexts } from '@/i18n/texts/contents';
@@ -59,7 +60,7 @@ export function PipeDepths(props: Props & { pipes: LinearInstallation[] }): Reac
               value={pipeDepths[pipe.id] ?? ''}
               error={form.errors[`pipeDepths.${pipe.id}`]}
               onChange={(cm) => {
-                const { [pipe.id]: _, ...others } = pipeDepths;
+                const others = omit(pipeDepths, [pipe.id]);
                 form.set({ pipeDepths: cm ? { ...others, [pipe.id]: cm } : others });
               }}
             />
