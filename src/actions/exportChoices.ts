@@ -1,7 +1,7 @@
+import * as z from 'zod';
 import type { CsvDialect } from '@/exchange/csv';
-import { norwegianZone, utmZoneAt, type UtmZone } from '@/exchange/utmZone';
+import { norwegianZone, ownZoneOf, type UtmZone } from '@/exchange/utmZone';
 import type { Language } from '@/i18n/language';
-import { layoutOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
 import type { CoreState } from './Core';
 import { preferenceIn, type Preference } from './preferences';
@@ -10,21 +10,16 @@ import { preferenceIn, type Preference } from './preferences';
 export const csvDialectPreference: Preference<CsvDialect | undefined> = {
   key: 'csvDialect',
   fallback: undefined,
+  schema: z.enum(['comma', 'semicolon']),
 };
 
 /** Unset, the zone follows the county. */
 export function utmZonePreference(trenchId: string): Preference<number | undefined> {
-  return { key: `${trenchId}/utmZone`, fallback: undefined };
+  return { key: `${trenchId}/utmZone`, fallback: undefined, schema: z.int().min(29).max(36) };
 }
 
 export function csvDialectOf(state: CoreState, language: Language): CsvDialect {
   return preferenceIn(state, csvDialectPreference) ?? (language === 'nb' ? 'semicolon' : 'comma');
-}
-
-/** The zone where the trench begins. */
-export function ownZoneOf(records: TrenchRecords): UtmZone {
-  const start = layoutOf(records).points[0] ?? records.areas[0]?.corners[0];
-  return start ? utmZoneAt(start) : norwegianZone(32);
 }
 
 /** The trench's own zone, unless the user has picked another of Norway's. */

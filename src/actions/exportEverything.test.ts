@@ -50,7 +50,7 @@ test('one ZIP holds the report, the data, and photos and attachments under telli
   const stem = file.fileName.replace('.zip', '');
   expect(stem).toMatch(/^Åsveien 3 B 2027-01-0\d$/);
   expect(Object.keys(zip.files)).toEqual([
-    ...['pdf', 'csv', 'geojson', 'kml', 'dxf'].map((extension) => `${stem}.${extension}`),
+    ...['pdf', 'csv', 'geojson', 'kml', 'dxf', 'kof'].map((extension) => `${stem}.${extension}`),
     'Photos/P1 1.jpg',
     'Photos/P2 stop valve 1.jpg',
     'Photos/P2 stop valve 2.jpg',
@@ -68,10 +68,41 @@ test('a photo whose file is gone is named, and the rest is handed over', async (
   await core.files.remove('photos/c.jpg');
   const file = await exportEverything(core, records, options, noProgress);
   expect(file.missing).toEqual(['Photos/P1 1.jpg']);
-  expect(Object.keys((await unzip(file)).files)).toHaveLength(10);
+  expect(Object.keys((await unzip(file)).files)).toHaveLength(11);
 });
 
-test.each([0.55, 0.9])('cancelling at %d leaves no file behind', async (limit) => {
+test('the data files name each photo and attachment by its path in the ZIP', async () => {
+  const { core, records, options, unzip } = await lapsedUserWithFiles();
+  await core.files.remove('photos/c.jpg');
+  const zip = await unzip(await exportEverything(core, records, options, noProgress));
+  const inZip = zip
+    .file(/\//)
+    .map(({ name }) => name)
+    .sort();
+  const named = async (extension, pattern) =>
+    [...(await zip.file(extension)[0].async('string')).matchAll(pattern)]
+      .map(([, name]) => name)
+      .sort();
+  expect(inZip).toHaveLength(5);
+  expect(await named(/csv$/, /file=([^;]+)/g)).toEqual(inZip);
+  expect(await named(/geojson$/, /"file":"([^"]+)/g)).toEqual(inZip);
+});
+
+test('a damaged photo is named and left out, whether it changed here or came so in a backup', async () => {
+  const { core, records, options, unzip } = await lapsedUserWithFiles();
+  await writeFile(core.files, 'photos/a.jpg', bytesOf('photos/X.jpg'));
+  await writeFile(core.files, 'attachments/d.pdf', bytesOf('cut'));
+  records.photos[1].damaged = true;
+  const file = await exportEverything(core, records, options, noProgress);
+  expect(file.damaged).toEqual([
+    'Photos/P2 stop valve 1.jpg',
+    'Photos/P2 stop valve 2.jpg',
+    'Attachments/Plan.pdf',
+  ]);
+  expect((await unzip(file)).file(/^Photos/).map(({ name }) => name)).toEqual(['Photos/P1 1.jpg']);
+});
+
+test.each([0.45, 0.55, 0.9])('cancelling at %d leaves no file behind', async (limit) => {
   const { core, records, options } = await lapsedUserWithFiles();
   const progress = async (fraction) =>
     fraction > limit ? Promise.reject(new Cancelled()) : undefined;

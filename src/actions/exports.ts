@@ -3,6 +3,7 @@ import { toDxf } from '@/exchange/dxf';
 import { exportFileName } from '@/exchange/fileName';
 import { toGeoJson } from '@/exchange/geojson';
 import { toKml } from '@/exchange/kml';
+import { toKof } from '@/exchange/kof';
 import type { Language } from '@/i18n/language';
 import { writeFile } from '@/storage/storeFile';
 import type { Progress } from '@/trench/Progress';
@@ -18,7 +19,7 @@ export interface Exported {
 }
 
 /** Each is also the file's extension. */
-export const dataFormats = ['csv', 'geojson', 'kml', 'dxf'] as const;
+export const dataFormats = ['csv', 'geojson', 'kml', 'dxf', 'kof'] as const;
 export type DataFormat = (typeof dataFormats)[number];
 
 const mimeTypes: Record<DataFormat, string> = {
@@ -26,6 +27,7 @@ const mimeTypes: Record<DataFormat, string> = {
   geojson: 'application/geo+json',
   kml: 'application/vnd.google-earth.kml+xml',
   dxf: 'image/vnd.dxf',
+  kof: 'application/octet-stream',
 };
 
 /** Writes the trench's data as one file. It needs no subscription. */
@@ -36,14 +38,20 @@ export async function exportData(
   progress: Progress,
 ): Promise<Exported> {
   const state = core.state.getState();
-  const text = await {
-    csv: () => toCsv(records, csvDialectOf(state, language), progress),
+  const zone = utmZoneOf(state, records);
+  const made = await {
+    csv: () => toCsv(records, csvDialectOf(state, language), progress, zone),
     geojson: () => toGeoJson(records, language, progress),
     kml: () => toKml(records, language, progress),
-    dxf: () => toDxf(records, { language, zone: utmZoneOf(state, records) }, progress),
+    dxf: () => toDxf(records, { language, zone }, progress),
+    kof: () => toKof(records, { language, zone }, progress),
   }[format]();
   await progress(1);
   const path = `outbox/${core.newId()}.${format}`;
-  await writeFile(core.files, path, new TextEncoder().encode(text));
+  await writeFile(
+    core.files,
+    path,
+    typeof made === 'string' ? new TextEncoder().encode(made) : made,
+  );
   return { path, fileName: exportFileName(records.trench, format), mimeType: mimeTypes[format] };
 }

@@ -5,12 +5,25 @@ import {
   LWPolylineFlags,
   MTextAttachmentPoint,
   point3d,
+  PolylineFlags,
   Units,
 } from '@tarikjabiri/dxf';
 import type { Offset } from '@/trench/geometry';
 
 /** Readable when plotted at 1:100. */
 export const TEXT_HEIGHT_M = 0.25;
+const TEXT_WIDTH_M = 25;
+const LETTERS_A_LINE = 110;
+/** The most that DXF allows in one value. */
+const LONGEST_VALUE = 250;
+
+export interface Spot extends Offset {
+  heightM?: number;
+}
+
+/** These would crowd the drawing, so they are switched off until the reader wants them. */
+export const isHidden = (layer: string): boolean =>
+  ['point_facts', 'photo', 'reading'].includes(layer);
 
 /** AutoCAD's colour numbers nearest to the report's colours. Other layers are black or white. */
 const layerColours: Record<string, number> = {
@@ -22,6 +35,8 @@ const layerColours: Record<string, number> = {
   DUCT: 30,
   GAS: 42,
   TRENCH: 8,
+  EXISTING: 8,
+  BACKFILL: 9,
 };
 
 const asCode = (letter: string): string =>
@@ -39,6 +54,20 @@ function escaped(text: string): string {
     .replace(/[^ -~]|\^|%(?=%)/g, asCode);
 }
 
+/** The library writes a text of any length as one value. The format wants pieces, the last apart. */
+class SplittingDxfier extends Dxfier {
+  override primaryText(text: string): void {
+    if (text.length <= LONGEST_VALUE) return this.push(1, text);
+    const pieces = [''];
+    // A code is never cut, and no piece ends in a space that a reader might trim.
+    for (const letter of text.match(/ ?(?:\\U\+.{4}|\\.|.)/g) ?? []) {
+      if (pieces.at(-1)!.length + letter.length > LONGEST_VALUE) pieces.push('');
+      pieces[pieces.length - 1] += letter;
+    }
+    pieces.forEach((piece, i) => this.push(i < pieces.length - 1 ? 3 : 1, piece));
+  }
+}
+
 /** A drawing in metres. Layers are made as they are used. */
 export class DxfSheet {
   private readonly writer = new DxfWriter();
@@ -47,21 +76,37 @@ export class DxfSheet {
   private on(layer: string): { layerName: string } {
     const layerName = layer.toUpperCase();
     if (!this.writer.layer(layerName)) {
-      this.writer.addLayer(layerName, layerColours[layerName] ?? Colors.White);
+      const colour = layerColours[layerName] ?? Colors.White;
+      this.writer.addLayer(layerName, isHidden(layer) ? -colour : colour);
     }
     return { layerName };
   }
 
-  point(layer: string, { eastM, northM }: Offset): void {
-    this.writer.addPoint(eastM, northM, 0, this.on(layer));
+  point(layer: string, { eastM, northM, heightM = 0 }: Spot): void {
+    this.writer.addPoint(eastM, northM, heightM, this.on(layer));
   }
 
-  text(layer: string, { eastM, northM }: Offset, text: string): void {
-    const options = { ...this.on(layer), attachmentPoint: MTextAttachmentPoint.BottomLeft };
-    this.writer.addMText(point3d(eastM, northM), TEXT_HEIGHT_M, escaped(text), options);
+  /** Hangs the text from `topLeft`, and gives about how many lines it is wrapped into. */
+  text(layer: string, { eastM, northM }: Offset, text: string): number {
+    const lines = Math.ceil(text.length / LETTERS_A_LINE);
+    this.writer.addMText(point3d(eastM, northM), TEXT_HEIGHT_M, escaped(text), {
+      ...this.on(layer),
+      attachmentPoint: MTextAttachmentPoint.TopLeft,
+      width: lines > 1 ? TEXT_WIDTH_M : undefined,
+    });
+    return lines;
   }
 
-  path(layer: string, path: readonly Offset[], { closed = false } = {}): void {
+  /** It has heights only when all its spots do, since a missing one would be drawn at sea level. */
+  path(layer: string, path: readonly Spot[], closed: boolean): void {
+    if (path.every(({ heightM }) => heightM !== undefined)) {
+      const vertices = path.map((spot) => ({
+        point: point3d(spot.eastM, spot.northM, spot.heightM),
+      }));
+      const flags = PolylineFlags.Polyline3D | (closed ? PolylineFlags.Closed : 0);
+      this.writer.addPolyline3D(vertices, { ...this.on(layer), flags });
+      return;
+    }
     const vertices = path.map(({ eastM, northM }) => ({ point: { x: eastM, y: northM } }));
     const flags = closed ? LWPolylineFlags.Closed : LWPolylineFlags.None;
     this.writer.addLWPolyline(vertices, { ...this.on(layer), flags });
@@ -69,7 +114,7 @@ export class DxfSheet {
 
   /** Turns what was added into text now, since 10,000 points at once would freeze the screen. */
   flush(): void {
-    const output = new Dxfier();
+    const output = new SplittingDxfier();
     for (const entity of this.writer.modelSpace.entities.splice(0)) entity.dxfy(output);
     if (output.lines.length > 0) this.written.push(`${output.stringify()}\n`);
   }

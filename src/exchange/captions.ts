@@ -1,51 +1,197 @@
-import { formatNumber, joined } from '@/i18n/format';
+import { formatDateTime, formatDay, formatNumber, formatTaped, joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
+import { factTexts } from '@/i18n/texts/facts';
 import { terms } from '@/i18n/texts/terms';
-import { formatFall } from '@/trench/fall';
-import { installationName } from '@/trench/names';
-import type { Tables } from '@/trench/records';
-import type { Depth, LinearInstallation } from '@/trench/schema';
-import type { Station } from './stations';
+import { stretchesOf, stretchName, type Stretch } from '@/trench/backfill';
+import { areaName, cornerLetter, lineName, nameInTrench } from '@/trench/names';
+import { describePhoto } from '@/trench/photoWording';
+import { readingText, sourceText } from '@/trench/planWording';
+import type { TrenchRecords } from '@/trench/records';
+import type { Area, Corner, Position, Reading } from '@/trench/schema';
+import { describeDepth } from '@/trench/wording';
+import { withCompass } from './coordinates/wording';
+import { factReader, type Fact, type Facts } from './facts';
+import type { Shaped } from './shapes';
+import { readingsByPlace, type Station } from './stations';
 
-/** "Sewer 110 mm PVC, 17 ‰". */
-export function linearCaption(installation: LinearInstallation, language: Language): string {
-  return joined([installationName(installation, language), formatFall(installation, language)]);
-}
-
-/** "Depth 120 cm, Top of pipe, Water 32 mm PE, Measured from: Ground now". */
-function depthCaption(records: Tables, depth: Depth, language: Language): string {
-  const { field, depthReference, measuredFrom } = terms[language];
-  const installation = records.linearInstallations.find(({ id }) => id === depth.installationId);
-  return joined([
-    `${field.depth} ${depth.depthCm} cm`,
-    depthReference[depth.reference],
-    installation && installationName(installation, language),
-    depth.measuredFrom && `${field.measuredFrom}: ${measuredFrom[depth.measuredFrom]}`,
-  ]);
-}
-
-/** One thing recorded at a point, in words. `layer` is its untranslated kind. */
+/** One record in the reader's language: what it is, and then each further fact. */
 export interface Caption {
+  /** Its untranslated kind. */
   layer: string;
-  text: string;
-  note?: string;
+  title: string;
+  details: string[];
 }
 
-export function captionsAt(records: Tables, station: Station, language: Language): Caption[] {
-  return [
-    ...station.installations.map((it) => ({
-      layer: it.kind,
-      text: installationName(it, language),
-      note: it.note,
-    })),
-    ...station.depths.map((depth) => ({
-      layer: 'depth',
-      text: depthCaption(records, depth, language),
-      note: depth.note,
-    })),
-    ...(station.point.ties ?? []).map(({ from, distanceM }) => ({
-      layer: 'tie',
-      text: `${from}: ${formatNumber(distanceM, language)} m`,
-    })),
-  ];
+/** The facts that are told as "Label: value", and the term that each is labelled with. */
+const fieldOfFact = {
+  purpose: 'purpose',
+  status: 'status',
+  job_ref: 'jobRef',
+  address: 'address',
+  property_no: 'propertyNo',
+  case_no: 'caseNo',
+  filled_on: 'filledOn',
+  revision_note: 'revisionNote',
+  firm: 'firm',
+  org_no: 'orgNo',
+  phone: 'phone',
+  email: 'email',
+  recorded_by: 'recordedBy',
+  line: 'line',
+  source: 'source',
+  height_m: 'height',
+  code: 'code',
+  fall_as_typed: 'fall',
+  warning_tape: 'warningTape',
+  laid_on: 'laidOn',
+  from_point: 'fromPoint',
+  to_point: 'toPoint',
+  changes: 'changes',
+  crossing_deg: 'direction',
+  thickness_cm: 'thickness',
+  compaction: 'compaction',
+  note: 'note',
+} as const;
+
+const units: Record<string, string> = { m: ' m', cm: ' cm', deg: '°' };
+
+export const captionText = ({ title, details }: Caption): string =>
+  joined([title, joined(details, '; ')], ' – ');
+
+export interface Captions {
+  /** The point's own, and then one for each thing recorded at it. */
+  at(station: Station): [Caption, ...Caption[]];
+  /** The record's own, and then its corners' and readings', or its layers'. */
+  along(shaped: Shaped): [Caption, ...Caption[]];
+  /** The job's own, and then what has no place. */
+  ofJob(): [Caption, ...Caption[]];
+}
+
+/** The one wording of every fact, for the formats that people read. */
+export function captionsOf(records: TrenchRecords, language: Language): Captions {
+  const [words, t] = [terms[language], factTexts[language]];
+  const facts = factReader(records, language);
+  const [readings, stretches] = [readingsByPlace(records), stretchesOf(records)];
+  const labels: Record<string, string> = { ...t.labels };
+  for (const [name, field] of Object.entries(fieldOfFact)) labels[name] = words.field[field];
+  const codes: Record<string, Record<string, string>> = {
+    purpose: words.purpose,
+    status: words.status,
+    warning_tape: words.warningTape,
+  };
+
+  function told(name: string, fact: Fact): string {
+    if (Array.isArray(fact))
+      return joined(
+        fact.map((item) => told(name, item)),
+        ' / ',
+      );
+    if (name === 'found') return withCompass(fact as unknown as Position, language, 7);
+    if (typeof fact === 'object')
+      return joined([(fact.name ?? fact.point) as string, ...detailsOf(fact)]);
+    const ending = name.slice(name.lastIndexOf('_') + 1);
+    if (typeof fact === 'number') return formatNumber(fact, language) + (units[ending] ?? '');
+    const text = String(fact);
+    if (ending === 'at') return formatDateTime(text, language);
+    return ending === 'on' ? formatDay(text, language) : (codes[name]?.[text] ?? text);
+  }
+
+  function detailsOf(own: Facts): string[] {
+    const details: string[] = [];
+    for (const name in own) {
+      const [label, fact] = [labels[name], own[name]];
+      if (!label || fact === undefined || fact === false) continue;
+      const value = fact !== true && told(name, fact);
+      if (value !== '') details.push(joined([label, value], ': '));
+    }
+    return details;
+  }
+
+  const caption = (layer: string, title: string, own: Facts = {}): Caption => ({
+    layer,
+    title,
+    details: detailsOf(own),
+  });
+  const ofPlace = (title: string, place: Corner, own: Facts): Caption =>
+    caption('point_facts', title, { ...own, source: place.source && sourceText(place, language) });
+  const ofReading = (reading: Reading): Caption =>
+    caption('reading', readingText(records, reading, language));
+
+  const ofLayers = ({ layers }: Stretch): Caption[] =>
+    layers.map((layer, i) =>
+      caption(
+        'backfill',
+        `${words.field.layer} ${i + 1}: ${layer.material}`,
+        facts.of('backfillLayers', layer),
+      ),
+    );
+  const stretchTitle = (stretch: Stretch): string =>
+    `${words.section.backfill}: ${stretchName(records, stretch, language)}`;
+
+  function ofArea(area: Area): [Caption, ...Caption[]] {
+    const own = facts.of('areas', area);
+    const name = areaName(area, language);
+    const corners = (own.corners as Facts[]).map((corner, i) =>
+      ofPlace(
+        joined([words.corner(name, cornerLetter(i)), corner.name as string]),
+        area.corners[i]!,
+        corner,
+      ),
+    );
+    return [
+      caption(area.kind, name, own),
+      ...corners.filter(({ details }, i) => details.length > 0 || area.corners[i]!.name),
+      ...(readings.get(area.id) ?? []).map(ofReading),
+    ];
+  }
+
+  return {
+    at: ({ point, installations, depths, photos, ...station }) => [
+      ofPlace(point.name, point, facts.of('points', point)),
+      ...installations.map((part) =>
+        caption(
+          part.kind,
+          nameInTrench(records, part, language),
+          facts.of('pointInstallations', part),
+        ),
+      ),
+      ...depths.map((depth) => {
+        const title = `${words.field.depth} ${depth.depthCm} cm, ${describeDepth(records, depth, language)}`;
+        return caption('depth', title, facts.of('depths', depth));
+      }),
+      ...(point.ties ?? []).map(({ from, distanceM }) =>
+        caption('tie', `${from}: ${formatTaped(distanceM, language)} m`),
+      ),
+      ...station.readings.map(ofReading),
+      ...photos.map((photo) =>
+        caption(
+          'photo',
+          `${t.photo}, ${describePhoto(photo, language)}`,
+          facts.of('photos', photo),
+        ),
+      ),
+    ],
+    along({ table, row }) {
+      if (table === 'areas') return ofArea(row);
+      const own = facts.of(table, row);
+      if (table === 'lines') return [caption('trench', lineName(row, language), own)];
+      if (table === 'linearInstallations')
+        return [caption(row.type, nameInTrench(records, row, language), own)];
+      const stretch = stretches.find(({ named }) => named === row)!;
+      return [caption('backfill', stretchTitle(stretch), own), ...ofLayers(stretch)];
+    },
+    ofJob: () => [
+      caption('notes', records.trench.name, facts.ofTrench()),
+      ...stretches
+        .filter(({ named, layers }) => !named && layers.length > 0)
+        .flatMap((rest) => [caption('backfill', stretchTitle(rest)), ...ofLayers(rest)]),
+      ...records.attachments.map((each) =>
+        caption(
+          'notes',
+          joined([words.attachmentKind[each.kind], each.title], ': '),
+          facts.of('attachments', each),
+        ),
+      ),
+    ],
+  };
 }

@@ -34,21 +34,21 @@ test('every record has one row, and points come in order along each line', async
   const counts = Object.entries(Object.groupBy(rows, (row) => row.record_type));
   expect(Object.fromEntries(counts.map(([type, some]) => [type, some.length]))).toEqual({
     point: 4,
-    area_corner: 4,
+    area_corner: 6,
     linear_installation: 2,
     change: 1,
-    point_installation: 1,
-    depth: 2,
-    tie: 2,
+    point_installation: 2,
+    depth: 3,
+    tie: 5,
     photo: 1,
-    attachment: 1,
-    backfill_layer: 2,
+    attachment: 2,
+    backfill_layer: 3,
   });
   expect(ofType(rows, 'point').map(({ line, seq, accuracy_m }) => [line, seq, accuracy_m])).toEqual(
     [
       ['Main line', '1', '3.5'],
       ['Main line', '2', ''],
-      ['Main line', '3', ''],
+      ['Main line', '3', '0.016'],
       ['Branch 1', '1', ''],
     ],
   );
@@ -65,12 +65,26 @@ test("facts with no column go in the note, before the user's text", async () => 
       note: 'point=P2; installation=Water 32 mm =1+1; measured_from=ground',
     },
     { kind: 'trench_bottom', depth_cm: '0' },
+    { note: 'point=P3; part=Crossing 50 mm PE, Grid owner | In a duct' },
   ]);
-  expect(ofType(rows, 'backfill_layer')[0]).toMatchObject({
+  expect(ofType(rows, 'point')[0].note).toContain(
+    'utm_zone=EUREF89 UTM 32; utm_north=6643118.991; utm_east=597979.903',
+  );
+  expect(ofType(rows, 'tie').map(({ kind }) => kind)).toEqual([
+    'turn',
+    'wall',
+    '',
+    'distance',
+    'distance',
+  ]);
+  expect(ofType(rows, 'backfill_layer')[0].note).toMatch(
+    /^stretch=Driveway; .*from_point=P2; to_point=P3$/,
+  );
+  expect(ofType(rows, 'backfill_layer')[1]).toMatchObject({
     seq: '1',
     material: 'Pukk 8-16',
     depth_cm: '',
-    note: 'thickness_cm=15; warning_tape=no; compaction=By hand',
+    note: 'thickness_cm=15; compaction=By hand; warning_tape=no; holds_pipes=yes',
   });
 });
 
@@ -92,7 +106,7 @@ test('any text comes back whole, and never begins a formula', async () => {
   await fc.assert(
     fc.asyncProperty(text, fc.constantFrom('comma', 'semicolon'), async (material, dialect) => {
       const records = fullTrench();
-      records.backfillLayers[1].material = material;
+      records.backfillLayers[2].material = material;
       const cell = ofType(await rowsOf(records, dialect), 'backfill_layer')[0].material;
       expect(cell).not.toMatch(/^\s*[=+\-@]/);
       expect(cell.replace(/^'/, '')).toBe(material);

@@ -1,11 +1,15 @@
 import Papa from 'papaparse';
 import { formatNumber, joined } from '@/i18n/format';
+import { stretchesOf, type Stretch } from '@/trench/backfill';
+import { cornerLetter, nameInTrench } from '@/trench/names';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
-import { csvRowGroups } from './csvRows';
-import type { Facts } from './facts';
+import type { Area, LinearInstallation, Position, Reading } from '@/trench/schema';
+import { toGrid } from './coordinates/projection';
+import { factReader, roundDegrees, type Fact, type Facts } from './facts';
 import { inBatches } from './inBatches';
-import { stationsOf } from './stations';
+import { placeOfReading, readingsByPlace, stationsOf, type Station } from './stations';
+import { ownZoneOf, type UtmZone } from './utmZone';
 
 /** Commas with decimal points, or semicolons with decimal commas. */
 export type CsvDialect = 'comma' | 'semicolon';
@@ -39,15 +43,118 @@ const BYTE_ORDER_MARK = '\ufeff';
 const NEWLINE = '\r\n';
 const FORMULA = /^(\s*[=+\-@]|[\t\r])/;
 
+/** What lies inside a fact is named by the way to it: "found_lat", "marks_1_kind". */
+function addPairs(pairs: string[], name: string, fact: Fact): void {
+  if (Array.isArray(fact)) fact.forEach((item, i) => addPairs(pairs, `${name}_${i + 1}`, item));
+  else if (typeof fact === 'object')
+    for (const inner in fact) addPairs(pairs, `${name}_${inner}`, fact[inner]);
+  else if (fact === true) pairs.push(`${name}=yes`);
+  else if (fact !== undefined && fact !== false) pairs.push(`${name}=${fact}`);
+}
+
 /** "point=P3; measured_from=ground | The user's own text". */
 function noteOf(row: Facts): string {
-  const extras: string[] = [];
-  for (const name in row) {
-    const value = row[name];
-    if (value !== undefined && value !== '' && !(name in columnKinds))
-      extras.push(`${name}=${value}`);
+  const pairs: string[] = [];
+  for (const name in row) if (!(name in columnKinds)) addPairs(pairs, name, row[name]);
+  return joined([pairs.join('; '), row.note as string], ' | ');
+}
+
+const row = (type: string, ...parts: (Facts | false | undefined)[]): Facts =>
+  Object.assign({ record_type: type }, ...parts);
+
+const at = ({ lat, lon }: Position): Facts => ({ lat: roundDegrees(lat), lon: roundDegrees(lon) });
+
+/** Every row, in small groups that are made only when asked for. */
+function rowGroups(
+  records: TrenchRecords,
+  stations: ReadonlyMap<string, Station>,
+  zone: UtmZone,
+): (() => Facts[])[] {
+  const facts = factReader(records, 'en');
+  const readings = readingsByPlace(records);
+
+  function placeOf(pointId: string | undefined): Facts | undefined {
+    const station = stations.get(pointId ?? '');
+    if (!station) return undefined;
+    const { point, line, seq } = station;
+    return { line: facts.nameOf('lines', line.id), seq, point: point.name, ...at(point) };
   }
-  return joined([extras.join('; '), row.note], ' | ');
+
+  function inUtm(position: Position): Facts | undefined {
+    const spot = toGrid(zone.grid, position);
+    return spot && { utm_zone: zone.name, utm_north: spot.northM, utm_east: spot.eastM };
+  }
+
+  /** A point's own row, and then those of what was recorded at it. */
+  function stationRows({ point, line, seq, ...station }: Station): Facts[] {
+    const place = placeOf(point.id);
+    const { name: _name, ties = [], ...own } = facts.of('points', point);
+    const {
+      kind: _kind,
+      label: _label,
+      ...ofLine
+    } = seq === 1 ? facts.of('lines', line) : ({} as Facts);
+    return [
+      row('point', place, ofLine, own, { seq }, inUtm(point)),
+      ...station.readings.map((reading) => row('tie', place, facts.of('readings', reading))),
+      ...(ties as Facts[]).map((tie) => row('tie', place, tie)),
+      ...station.installations.map((part) =>
+        row('point_installation', place, facts.of('pointInstallations', part)),
+      ),
+      ...station.depths.map((depth) => {
+        const { reference, ...rest } = facts.of('depths', depth);
+        return row('depth', place, { kind: reference }, rest);
+      }),
+      ...station.photos.map((photo) => row('photo', place, facts.of('photos', photo))),
+    ];
+  }
+
+  /** An installation has the place of its first point. */
+  function pipeRows(pipe: LinearInstallation): Facts[] {
+    const { changes: _changes, ...own } = facts.of('linearInstallations', pipe);
+    const changed = { kind: pipe.type, installation: nameInTrench(records, pipe, 'en') };
+    return [
+      row('linear_installation', placeOf(pipe.fromPointId), { point: undefined }, own),
+      ...pipe.changes.map(({ pointId, note }) =>
+        row('change', placeOf(pointId), changed, { note }),
+      ),
+    ];
+  }
+
+  function areaRows(area: Area): Facts[] {
+    const { corners, ...own } = facts.of('areas', area);
+    const cornerOf = (reading: Reading): number =>
+      (placeOfReading(reading) as { corner: number }).corner;
+    return [
+      ...(corners as Facts[]).map((corner, i) =>
+        row(
+          'area_corner',
+          own,
+          { seq: i + 1, corner: cornerLetter(i) },
+          corner,
+          inUtm(area.corners[i]!),
+        ),
+      ),
+      ...(readings.get(area.id) ?? []).map((reading) =>
+        row('tie', at(area.corners[cornerOf(reading)]!), facts.of('readings', reading)),
+      ),
+    ];
+  }
+
+  function layerRows({ named, layers }: Stretch): Facts[] {
+    const { name: _name, ...extent } = named ? facts.of('backfillStretches', named) : ({} as Facts);
+    return layers.map((layer, i) =>
+      row('backfill_layer', facts.of('backfillLayers', layer), { seq: i + 1 }, extent),
+    );
+  }
+
+  return [
+    ...Array.from(stations.values(), (station) => () => stationRows(station)),
+    ...records.linearInstallations.map((pipe) => () => pipeRows(pipe)),
+    ...records.areas.map((area) => () => areaRows(area)),
+    ...stretchesOf(records).map((stretch) => () => layerRows(stretch)),
+    () => records.attachments.map((each) => row('attachment', facts.of('attachments', each))),
+  ];
 }
 
 /** One row for each record. */
@@ -55,19 +162,20 @@ export async function toCsv(
   records: TrenchRecords,
   dialect: CsvDialect,
   progress: Progress,
+  zone = ownZoneOf(records),
 ): Promise<string> {
   const { delimiter, numbers } = dialects[dialect];
-  const cellOf = (value: Facts[string]): Facts[string] => {
+  const cellOf = (value: Fact): Fact => {
     if (typeof value === 'number') return formatNumber(value, numbers, 8);
     // Papa Parse's own guard would also turn "-1,5" into text.
     return typeof value === 'string' && FORMULA.test(value) ? `'${value}` : value;
   };
-  const cellsOf = (row: Facts): Facts[string][] => {
-    row.trench = records.trench.name;
-    row.note = noteOf(row);
-    return columns.map((column) => cellOf(row[column]));
+  const cellsOf = (facts: Facts): Fact[] => {
+    facts.trench = records.trench.name;
+    facts.note = noteOf(facts);
+    return columns.map((column) => cellOf(facts[column]));
   };
-  const groups = csvRowGroups(records, await stationsOf(records, progress));
+  const groups = rowGroups(records, await stationsOf(records, progress), zone);
   const batches = await inBatches(groups, progress, (batch) => {
     const rows = batch.flatMap((group) => group()).map(cellsOf);
     if (rows.length === 0) return '';

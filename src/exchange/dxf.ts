@@ -1,92 +1,112 @@
-import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
-import { boundsOf, type Offset } from '@/trench/geometry';
-import { layoutOf, positionsOf, routeOf } from '@/trench/layout';
-import { areaName } from '@/trench/names';
+import type { Offset } from '@/trench/geometry';
 import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
-import type { Position } from '@/trench/schema';
-import { captionsAt, linearCaption } from './captions';
-import { DxfSheet, TEXT_HEIGHT_M } from './DxfSheet';
+import type { Corner } from '@/trench/schema';
+import { captionsOf, captionText, type Caption } from './captions';
+import { DxfSheet, isHidden, TEXT_HEIGHT_M, type Spot } from './DxfSheet';
 import { inBatches } from './inBatches';
+import { onGrid, type GridOptions } from './onGrid';
+import { shapedIn } from './shapes';
 import { stationsOf } from './stations';
-import { utmProjection } from './utm';
-import type { UtmZone } from './utmZone';
 
-const LINE_PITCH_M = TEXT_HEIGHT_M * 1.6;
-const MARGIN_LINES = 10;
+const LINE_PITCH_M = TEXT_HEIGHT_M * 1.7;
+const MARGIN_M = 8;
 
-/** Where a line of text begins: just right of `spot`, and so many lines below it. */
-function beside({ eastM, northM }: Offset, linesDown: number): Offset {
-  return { eastM: eastM + TEXT_HEIGHT_M, northM: northM - linesDown * LINE_PITCH_M };
-}
+const note = (title: string): Caption => ({ layer: 'notes', title, details: [] });
 
-function inMillimetres({ eastM, northM }: Offset): Offset {
-  return { eastM: Math.round(eastM * 1000) / 1000, northM: Math.round(northM * 1000) / 1000 };
+/** The corners of the drawing, a margin outside what is in it. */
+function cornersAround(spots: Iterable<Offset>): [southWest: Offset, northEast: Offset] {
+  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { eastM, northM } of spots) {
+    [west, east] = [Math.min(west, eastM), Math.max(east, eastM)];
+    [south, north] = [Math.min(south, northM), Math.max(north, northM)];
+  }
+  if (west > east) [west, south, east, north] = [0, 0, 0, 0];
+  return [
+    { eastM: west, northM: south - MARGIN_M },
+    { eastM: east, northM: north + MARGIN_M },
+  ];
 }
 
 /** The trench in UTM, with a layer for each type of installation. */
 export async function toDxf(
   records: TrenchRecords,
-  { language, zone }: { language: Language; zone: UtmZone },
+  options: GridOptions,
   progress: Progress,
 ): Promise<string> {
   const stations = await stationsOf(records, progress);
-  const project = utmProjection(zone);
-  const positions = positionsOf(records);
-  const spots = new Map<Position, Offset>();
-  await inBatches(positions, partOf(progress, 0, 0.4), (batch) =>
-    batch.forEach((position) => spots.set(position, inMillimetres(project(position)))),
-  );
-  const spotOf = (position: Position): Offset => spots.get(position)!;
+  const { spots, outlineOf, warning } = await onGrid(records, options, partOf(progress, 0, 0.2));
+  const captions = captionsOf(records, options.language);
+  const [job, ...unplaced] = captions.ofJob();
   const sheet = new DxfSheet();
-  const draw = (layer: string, path: readonly Position[], closed = false): Promise<void> => {
-    if (path.length > 1) sheet.path(layer, path.map(spotOf), { closed });
-    sheet.flush();
-    return progress(0.4);
-  };
+  const withHeight = (place: Corner): Spot => ({ ...spots.get(place)!, heightM: place.heightM });
 
-  for (const { path } of layoutOf(records).lines) await draw('trench', path);
-  for (const area of records.areas) {
-    sheet.text(area.kind, beside(spotOf(area.corners[0]!), 1), areaName(area, language));
-    await draw(area.kind, area.corners, true);
-  }
-  // An installation is named above its first point, one line for each that begins there.
-  const linesAbove = new Map<Position, number>();
-  for (const installation of records.linearInstallations) {
-    const route = routeOf(records, installation);
-    const [start] = route;
-    if (!start) continue;
-    const line = (linesAbove.get(start) ?? 0) + 1;
-    linesAbove.set(start, line);
-    sheet.text(
-      installation.type,
-      beside(spotOf(start), -line),
-      linearCaption(installation, language),
+  /** All that is said of one spot stands in a column to its right, the hidden layers last. */
+  const columns = new Map<Offset, Caption[]>();
+  function write(spot: Offset, column: Caption[]): void {
+    const shownFirst = [false, true].flatMap((hidden) =>
+      column.filter(({ layer }) => isHidden(layer) === hidden),
     );
-    await draw(installation.type, route);
+    let northM = spot.northM + TEXT_HEIGHT_M;
+    for (const caption of shownFirst) {
+      const topLeft = { eastM: spot.eastM + TEXT_HEIGHT_M, northM };
+      northM -= LINE_PITCH_M * sheet.text(caption.layer, topLeft, captionText(caption));
+    }
   }
-  await inBatches([...stations.values()], partOf(progress, 0.4, 1), (batch) => {
+
+  for (const shaped of shapedIn(records)) {
+    await progress(0.2);
+    const [outline, told] = [outlineOf(shaped), captions.along(shaped)];
+    if (!outline) {
+      unplaced.push(...told);
+      continue;
+    }
+    // A point's height is the ground's, or whatever was surveyed there, and not each pipe's.
+    const isGround = shaped.table === 'lines' || shaped.table === 'areas';
+    const path = outline.places.map((place) => (isGround ? withHeight(place) : spots.get(place)!));
+    sheet.path(told[0].layer, path, outline.ring);
+    if (shaped.table === 'areas')
+      for (const spot of path as Spot[])
+        if (spot.heightM !== undefined) sheet.point('corners', spot);
+    sheet.flush();
+    const start = spots.get(outline.places[0]!)!;
+    columns.set(start, (columns.get(start) ?? []).concat(told));
+  }
+
+  await inBatches([...stations.values()], partOf(progress, 0.2, 1), (batch) => {
     for (const station of batch) {
-      const spot = spotOf(station.point);
-      sheet.point('points', spot);
-      sheet.text('point_names', beside(spot, 0), station.point.name);
-      for (const { kind } of station.installations) sheet.point(kind, spot);
-      captionsAt(records, station, language).forEach(({ layer, text }, index) =>
-        sheet.text(layer, beside(spot, index + 1), text),
-      );
+      const { point, installations } = station;
+      const [spot, told] = [spots.get(point), captions.at(station)];
+      if (!spot) {
+        unplaced.push(...told);
+        continue;
+      }
+      sheet.point('points', withHeight(point));
+      for (const { kind } of installations) sheet.point(kind, withHeight(point));
+      write(spot, [
+        { ...note(point.name), layer: 'point_names' },
+        ...told,
+        ...(columns.get(spot) ?? []),
+      ]);
+      columns.delete(spot);
     }
     sheet.flush();
   });
+  for (const [spot, column] of columns) write(spot, column);
 
-  // The notes stand at opposite corners, so the drawing opens on the whole trench.
-  const bounds = boundsOf(positions);
-  const origin = { eastM: 0, northM: 0 };
-  const southWest = bounds ? project({ lat: bounds.south, lon: bounds.west }) : origin;
-  const northEast = bounds ? project({ lat: bounds.north, lon: bounds.east }) : origin;
-  sheet.text('notes', beside(southWest, MARGIN_LINES), records.trench.name);
-  sheet.text('notes', beside(southWest, MARGIN_LINES + 1), terms[language].notASurvey);
-  sheet.text('notes', beside(northEast, -MARGIN_LINES), zone.name);
+  const [southWest, northEast] = cornersAround(spots.values());
+  const about = [
+    job.title,
+    ...job.details,
+    terms[options.language].notASurvey,
+    warning ?? [],
+  ].flat();
+  const below = { ...southWest, northM: southWest.northM - 2 * LINE_PITCH_M };
+  write(below, [...about.map(note), ...unplaced]);
+  sheet.flush();
+  // The zone stands at opposite corners, so the drawing opens on the whole trench.
+  for (const corner of [southWest, northEast]) sheet.text('notes', corner, options.zone.name);
   return sheet.finish();
 }

@@ -1,78 +1,91 @@
+import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
+import snakeCase from 'lodash/snakeCase';
+import type { Language } from '@/i18n/language';
 import { formatFall } from '@/trench/fall';
-import { anchorName, installationName, pointName } from '@/trench/names';
-import type { Tables } from '@/trench/records';
-import type * as Records from '@/trench/schema';
+import { anchorName, lineName, nameInTrench, pointName } from '@/trench/names';
+import { kindOf, type Row, type Table, type TrenchRecords } from '@/trench/records';
+import { trenchFactNames, type Anchor } from '@/trench/schema';
 
-/** A record in the untranslated names and codes that CSV and GeoJSON share. */
-export type Facts = Record<string, string | number | boolean | undefined>;
+export type Fact = string | number | boolean | undefined | Facts | Fact[];
+/** A record under the untranslated names of its kind's `facts`. Every export is made from these. */
+export interface Facts {
+  [name: string]: Fact;
+}
 
 /** Eight decimals are a millimetre, so a taped figure keeps its shape. */
 export const roundDegrees = (degrees: number): number => Math.round(degrees * 1e8) / 1e8;
 
-export function pointFacts({ source, accuracyM, createdAt }: Records.Point): Facts {
+/** Fields that are not exported as they are stored. */
+const tidied: Record<string, (value: never) => Fact> = {
+  lat: roundDegrees,
+  lon: roundDegrees,
   // A phone that does not know its accuracy says 0.
-  const accuracy = accuracyM ? Math.round(accuracyM * 100) / 100 : undefined;
-  return { source, accuracy_m: accuracy, recorded_at: createdAt };
+  accuracyM: (metres: number) => Math.round(metres * 1000) / 1000 || undefined,
+  warningTape: (tape: string | boolean) => (tape === true ? 'yes' : tape || 'no'),
+};
+
+/** A field inside a record is named as a point's is, if a point has it, as a corner's are. */
+const innerName = memoize((field: string): string | null => {
+  const name = kindOf('points').facts[field];
+  return name === undefined ? snakeCase(field.replace(/Id$/, '')) : name;
+});
+
+export interface FactReader {
+  of<T extends Table>(table: T, row: Row<T>): Facts;
+  ofTrench(): Facts;
+  nameOf(table: Table, id: string): string | undefined;
 }
 
-export function tieFacts({ from, distanceM }: Records.Tie): Facts {
-  return { from, distance_m: distanceM };
-}
+/** A reference becomes the name of what it refers to, in `language`. */
+export function factReader(records: TrenchRecords, language: Language): FactReader {
+  const namesIn = memoize((table: Table): Map<string, string> => {
+    const named = <R extends { id: string }>(
+      rows: readonly R[],
+      name: (row: R) => string,
+    ): Map<string, string> => new Map(rows.map((row) => [row.id, name(row)]));
+    if (table === 'lines') return named(records.lines, (line) => lineName(line, language));
+    if (table === 'backfillStretches') return named(records[table], ({ name }) => name);
+    const installations = records[table as 'pointInstallations'];
+    return named(installations, (each) => nameInTrench(records, each, language));
+  });
 
-export function measurementFacts(records: Tables, measurement: Records.Measurement): Facts {
-  const { from, distanceM, turnDeg } = measurement;
-  return { from: anchorName(records, from, 'en'), distance_m: distanceM, turn_deg: turnDeg };
-}
+  const nameOf = (table: Table, id: string): string | undefined =>
+    table === 'points' ? pointName(records, id) : namesIn(table).get(id);
 
-export function areaFacts({ kind, label, taped, note }: Records.Area): Facts {
-  return { kind, label, taped_wall_m: taped?.wallM, taped_depth_m: taped?.depthM, note };
-}
+  function valueOf(field: string, value: unknown): Fact {
+    if (value === undefined || value === '') return undefined;
+    if (field === 'pointId') return pointName(records, value as string);
+    if (tidied[field]) return tidied[field](value as never);
+    if (typeof value !== 'object') return value as Fact;
+    if (Array.isArray(value)) return value.map((item) => valueOf('', item));
+    if ('areaId' in value! || Object.keys(value!).join() === 'pointId')
+      return anchorName(records, value as Anchor, language);
+    const names = mapValues(value as Record<string, unknown>, (_, inner) => innerName(inner));
+    return factsFrom(value!, names);
+  }
 
-export function linearFacts(records: Tables, installation: Records.LinearInstallation): Facts {
+  function factsFrom(row: object, names: Record<string, string | null>, table?: Table): Facts {
+    const facts: Facts = {};
+    const references = table && kindOf(table).references;
+    for (const field in names) {
+      const [name, stored] = [names[field], row[field as keyof typeof row] as unknown];
+      if (!name || stored === undefined) continue;
+      const to = references?.[field]?.to ?? 'anchors';
+      facts[name] = to === 'anchors' ? valueOf(field, stored) : nameOf(to, stored as string);
+    }
+    return facts;
+  }
+
   return {
-    kind: installation.type,
-    size_mm: installation.sizeMm,
-    material: installation.material,
-    fall_pct: installation.fallPct,
-    from_point: pointName(records, installation.fromPointId) || undefined,
-    to_point: pointName(records, installation.toPointId) || undefined,
-    fall_as_typed: formatFall(installation, 'en') || undefined,
-    warning_tape: installation.warningTape,
-    note: installation.note,
-  };
-}
-
-export function pointInstallationFacts(installation: Records.PointInstallation): Facts {
-  const { kind, sizeMm, material, note } = installation;
-  return { kind, size_mm: sizeMm, material, note };
-}
-
-export function depthFacts(records: Tables, depth: Records.Depth): Facts {
-  const installation = records.linearInstallations.find(({ id }) => id === depth.installationId);
-  return {
-    depth_cm: depth.depthCm,
-    reference: depth.reference,
-    installation: installation && installationName(installation, 'en'),
-    measured_from: depth.measuredFrom,
-    note: depth.note,
-  };
-}
-
-export function photoFacts({ takenAt, filePath, caption }: Records.Photo): Facts {
-  return { taken_at: takenAt, file: filePath, note: caption };
-}
-
-export function attachmentFacts({ kind, title, mimeType, filePath }: Records.Attachment): Facts {
-  return { kind, title, mime_type: mimeType, file: filePath };
-}
-
-/** `index` counts from the bottom layer, at 0. */
-export function layerFacts(layer: Records.BackfillLayer, index: number): Facts {
-  return {
-    seq: index + 1,
-    material: layer.material,
-    thickness_cm: layer.thicknessCm,
-    warning_tape: layer.warningTape ? 'yes' : 'no',
-    compaction: layer.compaction,
+    of(table, row) {
+      const facts = factsFrom(row, kindOf(table).facts, table);
+      if ('fallPct' in row) facts.fall_as_typed = formatFall(row, language) || undefined;
+      // The time of a picture that had no date is only when it was added.
+      if (facts.undated) [facts.added_at, facts.taken_at] = [facts.taken_at, undefined];
+      return facts;
+    },
+    ofTrench: () => factsFrom(records.trench, trenchFactNames),
+    nameOf,
   };
 }

@@ -1,3 +1,4 @@
+import { dayOf } from '@/i18n/format';
 import type { Trench } from '@/trench/schema';
 
 /** What Windows, a ZIP path or a `file://` address cannot hold, what cannot be seen, and emoji. */
@@ -24,7 +25,5 @@ export function exportFileName(
   { name, updatedAt }: Pick<Trench, 'name' | 'updatedAt'>,
   extension: string,
 ): string {
-  const edited = new Date(updatedAt);
-  const local = new Date(edited.getTime() - edited.getTimezoneOffset() * 60_000);
-  return `${safeName(name)} ${local.toISOString().slice(0, 10)}.${extension}`.trim();
+  return `${safeName(name)} ${dayOf(updatedAt)}.${extension}`.trim();
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { emptyTables } from '@/trench/records';
 import { awkwardText, fullTrench } from '~testing/fullTrench';
 import { noProgress } from '~testing/mapChecks';
 import { toGeoJson } from './geojson';
@@ -43,6 +44,10 @@ test('a point carries what was recorded at it, and the trench what has no shape'
       },
     ],
     ties: [{ from: 'Hjørne NØ', distance_m: 4.2 }],
+    readings: [
+      { kind: 'turn', from: 'P1', to: 'P4', turn_deg: 90 },
+      { kind: 'wall', along_m: 10 },
+    ],
     photos: [{ note: '@SUM(A1)' }],
   });
   expect(byId(collection).sewer.properties).toMatchObject({
@@ -53,8 +58,12 @@ test('a point carries what was recorded at it, and the trench what has no shape'
   expect(collection.trench).toMatchObject({
     address: 'Åsveien 3',
     firm: { org_no: '000 000 000' },
-    backfill_layers: [{ thickness_cm: 15 }, { thickness_cm: 30 }],
-    attachments: [{ title: 'Plan' }],
+    backfill_layers: [
+      { stretch: 'Driveway', seq: 1 },
+      { thickness_cm: 15, seq: 1 },
+      { thickness_cm: 30, seq: 2 },
+    ],
+    attachments: [{ title: 'Plan' }, { title: 'Map' }],
   });
   expect(collection.description).toContain('not a survey');
 });
@@ -62,16 +71,8 @@ test('a point carries what was recorded at it, and the trench what has no shape'
 test('one point makes no LineString, and its pipe is kept all the same', async () => {
   const { trench, lines, points, linearInstallations } = fullTrench();
   const pipe = { ...linearInstallations[1], toPointId: 'p1', changes: [] };
-  const empty = {
-    areas: [],
-    pointInstallations: [],
-    depths: [],
-    photos: [],
-    attachments: [],
-    backfillLayers: [],
-  };
   const collection = await read({
-    ...empty,
+    ...emptyTables,
     trench,
     lines: [lines[1]],
     points: [points[1]],
@@ -79,4 +80,43 @@ test('one point makes no LineString, and its pipe is kept all the same', async (
   });
   expect(collection.features.map(({ geometry }) => geometry.type)).toEqual(['Point']);
   expect(collection.trench.unplaced_installations).toMatchObject([{ kind: 'sewer', size_mm: 110 }]);
+});
+
+test('corners that bound no area are the line round them, and repeated ones are given once', async () => {
+  const records = fullTrench();
+  const [a, b, c, d] = records.areas[0].corners;
+  const area = (id, corners) => ({ ...records.areas[0], id, corners });
+  records.areas.push(
+    area('bowTie', [a, c, b, d]),
+    area('twice', [a, b, b, c, a]),
+    area('spot', [a, a, a]),
+  );
+  const collection = await read(records);
+  const { bowTie, twice, kerb } = byId(collection);
+  expect([bowTie, twice, kerb].map(({ geometry }) => geometry.type)).toEqual([
+    'LineString',
+    'Polygon',
+    'LineString',
+  ]);
+  expect(bowTie.geometry.coordinates).toHaveLength(5);
+  expect(twice.geometry.coordinates[0]).toHaveLength(4);
+  expect(collection.trench.unplaced_areas).toMatchObject([{ id: 'spot', label: 'Bryggerhus ÆØÅ' }]);
+});
+
+test('a line is cut where it crosses 180°', async () => {
+  const { main } = byId(await read(fullTrench({ lat: -17, lon: 179.99995 })));
+  expect(main.geometry.type).toBe('MultiLineString');
+  const [west, east] = main.geometry.coordinates;
+  expect([west.at(-1), east[0]]).toEqual([
+    [180, -17],
+    [-180, -17],
+  ]);
+});
+
+test('a photo with no date of its own is not said to be taken on the day it was added', async () => {
+  const records = fullTrench();
+  records.photos[0].undated = true;
+  const [photo] = byId(await read(records)).p2.properties.photos;
+  expect(photo.added_at).toBe(records.photos[0].takenAt);
+  expect(photo).not.toHaveProperty('taken_at');
 });

@@ -1,84 +1,58 @@
-import type { Feature, Geometry } from 'geojson';
+import type { Geometry } from 'geojson';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
-import { layoutOf, routeOf, type LaidLine } from '@/trench/layout';
-import { lineName, pointName } from '@/trench/names';
+import { stretchesOf } from '@/trench/backfill';
+import { cornerLetter } from '@/trench/names';
 import type { Progress } from '@/trench/Progress';
-import { layersOf } from '@/trench/backfill';
-import { type TrenchRecords } from '@/trench/records';
-import type { LinearInstallation } from '@/trench/schema';
-import * as facts from './facts';
-import { lineThrough, pointAt, polygonOf } from './geometries';
+import type { TrenchRecords } from '@/trench/records';
+import type { Reading } from '@/trench/schema';
+import { factReader, type FactReader, type Facts } from './facts';
 import { inBatches } from './inBatches';
-import { stationsOf, type Station } from './stations';
+import { geometryOf, pointAt, shapedIn, type Shaped } from './shapes';
+import { readingsByPlace, stationsOf, type Station } from './stations';
 
-function featureOf(type: string, id: string, geometry: Geometry, properties: object): Feature {
-  return { type: 'Feature', id, geometry, properties: { record_type: type, ...properties } };
-}
+/** Each one's `record_type`, and the list in `trench` that it goes to when it has no length. */
+const shapeTypes = {
+  lines: ['line', 'unplaced_lines'],
+  linearInstallations: ['linear_installation', 'unplaced_installations'],
+  backfillStretches: ['backfill_stretch', 'unplaced_stretches'],
+  areas: ['area', 'unplaced_areas'],
+} as const;
 
-function lineFeature(records: TrenchRecords, { line, path }: LaidLine): Feature {
-  return featureOf('line', line.id, lineThrough(path), {
-    name: lineName(line, 'en'),
-    kind: line.kind,
-    branches_from: pointName(records, line.parentPointId) || undefined,
-    ring: line.ring ?? false,
+function feature(type: string, id: string, geometry: Geometry, facts: Facts): string {
+  return JSON.stringify({
+    type: 'Feature',
+    id,
+    geometry,
+    properties: { record_type: type, ...facts },
   });
 }
 
-function linearProperties(records: TrenchRecords, installation: LinearInstallation): object {
-  const changes = installation.changes.map(({ pointId, note }) => ({
-    point: pointName(records, pointId),
-    note,
-  }));
-  return { ...facts.linearFacts(records, installation), changes };
+function shapeFacts(facts: FactReader, { table, row }: Shaped, readings: Reading[] = []): Facts {
+  const own = facts.of(table, row);
+  if (table === 'lines') return { name: facts.nameOf(table, row.id), ...own, ring: !!row.ring };
+  if (table !== 'areas') return own;
+  return {
+    ...own,
+    corners: (own.corners as Facts[]).map((corner, i) => ({ corner: cornerLetter(i), ...corner })),
+    readings: readings.map((reading) => facts.of('readings', reading)),
+  };
 }
 
-function pointFeature(records: TrenchRecords, station: Station): Feature {
-  const { point, line, seq, installations, depths, photos } = station;
-  return featureOf('point', point.id, pointAt(point), {
-    name: point.name,
-    line: lineName(line, 'en'),
+function pointFeature(facts: FactReader, { point, seq, ...station }: Station): string {
+  const { lat: _lat, lon: _lon, ...own } = facts.of('points', point);
+  return feature('point', point.id, pointAt(point), {
+    ...own,
     seq,
-    ...facts.pointFacts(point),
-    installations: installations.map(facts.pointInstallationFacts),
-    depths: depths.map((depth) => ({
-      ...facts.depthFacts(records, depth),
+    installations: station.installations.map((part) => facts.of('pointInstallations', part)),
+    depths: station.depths.map((depth) => ({
+      ...facts.of('depths', depth),
       installation_id: depth.installationId,
     })),
-    ties: (point.ties ?? []).map(facts.tieFacts),
-    measurements: (point.measurements ?? []).map((it) => facts.measurementFacts(records, it)),
-    photos: photos.map(facts.photoFacts),
+    ties: own.ties ?? [],
+    readings: station.readings.map((reading) => facts.of('readings', reading)),
+    photos: station.photos.map((photo) => facts.of('photos', photo)),
   });
-}
-
-/** What has no shape of its own. `unplaced` are the installations that have no length yet. */
-function trenchMember(records: TrenchRecords, unplaced: LinearInstallation[]): object {
-  const { trench } = records;
-  const { firm } = trench;
-  return {
-    id: trench.id,
-    name: trench.name,
-    purpose: trench.purpose,
-    status: trench.status,
-    note: trench.note,
-    job_ref: trench.jobRef,
-    address: trench.address,
-    property_no: trench.propertyNo,
-    firm: firm && {
-      name: firm.name,
-      org_no: firm.orgNo,
-      phone: firm.phone,
-      recorded_by: firm.recordedBy,
-    },
-    country_code: trench.countryCode,
-    example: trench.example,
-    created_at: trench.createdAt,
-    updated_at: trench.updatedAt,
-    closed_at: trench.closedAt,
-    backfill_layers: layersOf(records).map(facts.layerFacts),
-    attachments: records.attachments.map(facts.attachmentFacts),
-    unplaced_installations: unplaced.map((it) => ({ id: it.id, ...linearProperties(records, it) })),
-  };
 }
 
 /** An RFC 7946 FeatureCollection with every recorded fact, one feature a line. */
@@ -87,37 +61,38 @@ export async function toGeoJson(
   language: Language,
   progress: Progress,
 ): Promise<string> {
+  const facts = factReader(records, 'en');
   const stations = [...(await stationsOf(records, progress)).values()];
+  const readings = readingsByPlace(records);
   const features: string[] = [];
-  const add = (feature: Feature): unknown => features.push(JSON.stringify(feature));
-  const unplaced: LinearInstallation[] = [];
+  const unplaced = Object.fromEntries(
+    Object.values(shapeTypes).map(([, list]) => [list, [] as Facts[]]),
+  );
 
-  for (const laid of layoutOf(records).lines) {
+  for (const shaped of shapedIn(records)) {
     await progress(0);
-    if (laid.path.length > 1) add(lineFeature(records, laid));
-  }
-  for (const it of records.linearInstallations) {
-    await progress(0);
-    const route = routeOf(records, it);
-    if (route.length < 2) unplaced.push(it);
-    else
-      add(
-        featureOf('linear_installation', it.id, lineThrough(route), linearProperties(records, it)),
-      );
-  }
-  for (const area of records.areas) {
-    await progress(0);
-    add(featureOf('area', area.id, polygonOf(area.corners), facts.areaFacts(area)));
+    const [{ id }, [type, list]] = [shaped.row, shapeTypes[shaped.table]];
+    const [geometry, own] = [geometryOf(shaped), shapeFacts(facts, shaped, readings.get(id))];
+    if (geometry) features.push(feature(type, id, geometry, own));
+    else unplaced[list]!.push({ id, ...own });
   }
   const points = await inBatches(stations, progress, (batch) =>
-    batch.map((it) => JSON.stringify(pointFeature(records, it))).join(',\n'),
+    batch.map((station) => pointFeature(facts, station)).join(',\n'),
   );
 
   const head = JSON.stringify({
     type: 'FeatureCollection',
     name: records.trench.name,
     description: terms[language].notASurvey,
-    trench: trenchMember(records, unplaced),
+    trench: {
+      id: records.trench.id,
+      ...facts.ofTrench(),
+      backfill_layers: stretchesOf(records).flatMap(({ layers }) =>
+        layers.map((layer, i) => ({ ...facts.of('backfillLayers', layer), seq: i + 1 })),
+      ),
+      attachments: records.attachments.map((each) => facts.of('attachments', each)),
+      ...unplaced,
+    },
   });
   return `${head.slice(0, -1)},"features":[\n${features.concat(points).join(',\n')}\n]}\n`;
 }

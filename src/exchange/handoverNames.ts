@@ -1,13 +1,10 @@
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
-import type { Attachment, StoredFile } from '@/trench/schema';
+import type { Progress } from '@/trench/Progress';
+import type { Tables } from '@/trench/records';
+import type { StoredFile } from '@/trench/schema';
 import { safeName } from './fileName';
-import type { Station } from './stations';
-
-export interface NamedFile {
-  name: string;
-  file: StoredFile;
-}
+import { stationsOf } from './stations';
 
 const extensions: Record<string, string> = {
   'application/pdf': '.pdf',
@@ -28,33 +25,35 @@ function uniqueNames(): (nameWith: (number: number) => string) => string {
   };
 }
 
-/** "Photos/P7 stop valve 1.jpg": the point, what is installed there, and a count. */
-export function namedPhotos(stations: Iterable<Station>, language: Language): NamedFile[] {
-  const { section, pointKind } = terms[language];
+/** Each photo's and attachment's path in the hand-over ZIP. */
+export async function handoverNames(
+  records: Tables,
+  language: Language,
+  progress: Progress,
+): Promise<Map<StoredFile, string>> {
+  const { section, pointKind, attachmentKind } = terms[language];
   const unique = uniqueNames();
-  const named: NamedFile[] = [];
-  for (const { point, installations, photos } of stations) {
+  const names = new Map<StoredFile, string>();
+  // "Photos/P7 stop valve 1.jpg": the point, what is installed there, and a count.
+  for (const { point, installations, photos } of (await stationsOf(records, progress)).values()) {
     if (photos.length === 0) continue;
     const kinds = new Set(installations.map(({ kind }) => pointKind[kind].toLowerCase()));
-    const stem = safeName(`${point.name} ${[...kinds].join(', ')}`);
-    for (const file of photos) {
-      named.push({ file, name: unique((number) => `${section.photos}/${stem} ${number}.jpg`) });
-    }
+    const stem = `${section.photos}/${safeName(`${point.name} ${[...kinds].join(', ')}`)}`;
+    for (const photo of photos)
+      names.set(
+        photo,
+        unique((number) => `${stem} ${number}.jpg`),
+      );
   }
-  return named;
-}
-
-/** "Attachments/Site plan.pdf", and then "Attachments/Site plan 2.pdf". */
-export function namedAttachments(files: readonly Attachment[], language: Language): NamedFile[] {
-  const { section, attachmentKind } = terms[language];
-  const unique = uniqueNames();
-  return files.map((file) => {
+  // "Attachments/Site plan.pdf", and then "Attachments/Site plan 2.pdf".
+  for (const file of records.attachments) {
     const title = safeName(file.title.replace(/\.(pdf|jpe?g|png|heic|webp)$/i, ''));
     const stem = `${section.attachments}/${title || attachmentKind[file.kind]}`;
     const extension = extensions[file.mimeType] ?? '';
-    return {
+    names.set(
       file,
-      name: unique((number) => `${stem}${number > 1 ? ` ${number}` : ''}${extension}`),
-    };
-  });
+      unique((number) => `${stem}${number > 1 ? ` ${number}` : ''}${extension}`),
+    );
+  }
+  return names;
 }

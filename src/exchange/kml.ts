@@ -1,53 +1,65 @@
 import { foldersToKML, toKML } from '@placemarkio/tokml';
-import type { Feature, Geometry } from 'geojson';
+import type { Geometry } from 'geojson';
 import escapeHtml from 'lodash/escape';
-import { formatNumber, joined, lines } from '@/i18n/format';
+import { inks } from '@/drawing/inks';
+import { linearStyles } from '@/drawing/installationStyle';
+import { lines } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
-import { layoutOf, routeOf } from '@/trench/layout';
-import { areaName, lineName, pointName } from '@/trench/names';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
-import type { LinearInstallation } from '@/trench/schema';
-import { captionsAt, linearCaption } from './captions';
-import { lineThrough, pointAt, polygonOf } from './geometries';
+import { captionsOf, captionText, type Caption } from './captions';
 import { inBatches } from './inBatches';
-import { stationsOf, type Station } from './stations';
+import { geometryOf, pointAt, shapedIn } from './shapes';
+import { stationsOf } from './stations';
+
+/** KML writes a colour as opacity, blue, green, red. */
+const kmlColour = (hex: string, opacity = 'ff'): string =>
+  hex.toLowerCase().replace(/#(..)(..)(..)/, `${opacity}$3$2$1`);
+
+const pen = (colour: string, width: number, opacity?: string): string =>
+  `<LineStyle><color>${kmlColour(colour, opacity)}</color><width>${width}</width></LineStyle>`;
+const penAndFill = (colour: string): string =>
+  `${pen(colour, 2)}<PolyStyle><color>${kmlColour(colour, '40')}</color></PolyStyle>`;
+
+/**
+ * By the captions' layers. Pipes in one trench lie on top of each other, so each type is drawn
+ * thinner than the one before, and they show as stripes.
+ */
+function stylesFor({ linearInstallations }: TrenchRecords): { xml: string; order: string[] } {
+  const types = [...new Set(linearInstallations.map(({ type }) => type))];
+  const widest = 3 * types.length;
+  const styles = [
+    ['backfill', pen(inks.marker, widest + 9, '80')],
+    ['trench', pen(types.length > 0 ? inks.rule : inks.ink, widest + 3)],
+    ...types.map((type, i) => [type, pen(linearStyles[type].color, widest - 3 * i)]),
+    ['dug_out', penAndFill(inks.blue)],
+    ['outline', penAndFill(inks.pencil)],
+    ['existing', pen(inks.pencil, 2)],
+    [
+      'point_facts',
+      '<IconStyle><scale>0.6</scale></IconStyle><LabelStyle><scale>0.8</scale></LabelStyle>',
+    ],
+  ];
+  return {
+    xml: styles.map(([id, style]) => `\n<Style id="${id}">${style}</Style>`).join(''),
+    order: styles.map(([id]) => id!),
+  };
+}
 
 /** Viewers show a description as HTML, so the user's text is escaped for that as well as for XML. */
-const asHtml = (parts: (string | undefined)[]): string =>
-  escapeHtml(lines(parts)).replace(/\r?\n/g, '<br>');
+const asHtml = (parts: string[]): string => escapeHtml(lines(parts)).replace(/\r?\n/g, '<br>');
 
-function placemark(geometry: Geometry, name: string, parts: (string | undefined)[]): Feature {
-  return { type: 'Feature', geometry, properties: { name, description: asHtml(parts) } };
-}
-
-/** The library writes only whole documents, and one of 10,000 points would freeze the screen. */
-function xmlOf(features: Feature[]): string {
-  const xml = toKML({ type: 'FeatureCollection', features });
-  return xml.slice(xml.indexOf('<Placemark'), xml.lastIndexOf('</Document>'));
-}
-
-function pointPlacemark(records: TrenchRecords, station: Station, language: Language): Feature {
-  const { name, source, accuracyM } = station.point;
-  const accuracy = accuracyM ? `±${formatNumber(accuracyM, language, 1)} m` : undefined;
-  return placemark(pointAt(station.point), name, [
-    ...captionsAt(records, station, language).map(({ text, note }) => joined([text, note])),
-    joined([terms[language].source[source], accuracy]),
-  ]);
-}
-
-function linearDetails(
-  records: TrenchRecords,
-  it: LinearInstallation,
-  language: Language,
-): string[] {
-  const { field, warningTape } = terms[language];
-  return [
-    `${field.warningTape}: ${warningTape[it.warningTape]}`,
-    ...it.changes.map(({ pointId, note }) => `${pointName(records, pointId)}: ${note}`),
-    it.note ?? '',
-  ];
+/** The library writes whole documents with no styles, and 10,000 points would freeze the screen. */
+function placemark(geometry: Geometry, { layer, title }: Caption, description: string[]): string {
+  const properties = { name: title, description: asHtml(description) };
+  const xml = toKML({
+    type: 'FeatureCollection',
+    features: [{ type: 'Feature', geometry, properties }],
+  });
+  return xml
+    .slice(xml.indexOf('<Placemark'), xml.lastIndexOf('</Document>'))
+    .replace('<ExtendedData></ExtendedData>', `<styleUrl>#${layer}</styleUrl>`);
 }
 
 /** One folder of placemarks, in the reader's language, for Google Earth and its like. */
@@ -57,35 +69,34 @@ export async function toKml(
   progress: Progress,
 ): Promise<string> {
   const stations = [...(await stationsOf(records, progress)).values()];
-  const shapes: string[] = [];
-  const add = (...shape: Parameters<typeof placemark>): Promise<void> => {
-    shapes.push(xmlOf([placemark(...shape)]));
-    return progress(0);
-  };
-  for (const { line, path } of layoutOf(records).lines) {
-    if (path.length > 1) await add(lineThrough(path), lineName(line, language), []);
-  }
-  for (const it of records.linearInstallations) {
-    const route = routeOf(records, it);
-    if (route.length < 2) continue;
-    await add(
-      lineThrough(route),
-      linearCaption(it, language),
-      linearDetails(records, it, language),
-    );
-  }
-  for (const area of records.areas) {
-    await add(polygonOf(area.corners), areaName(area, language), [area.note]);
+  const captions = captionsOf(records, language);
+  const styles = stylesFor(records);
+  const [job, ...unplaced] = captions.ofJob();
+  const shapes = new Map(styles.order.map((layer) => [layer, [] as string[]]));
+  for (const shaped of shapedIn(records)) {
+    await progress(0);
+    const [geometry, [own, ...more]] = [geometryOf(shaped), captions.along(shaped)];
+    if (!geometry) unplaced.push(own, ...more);
+    else
+      shapes
+        .get(own.layer)!
+        .push(placemark(geometry, own, [...own.details, ...more.map(captionText)]));
   }
   const points = await inBatches(stations, progress, (batch) =>
-    xmlOf(batch.map((station) => pointPlacemark(records, station, language))),
+    batch
+      .map((station) => {
+        const [own, ...more] = captions.at(station);
+        return placemark(pointAt(station.point), own, [...more.map(captionText), ...own.details]);
+      })
+      .join('\n'),
   );
 
-  const { name, address } = records.trench;
-  const meta = { name, description: asHtml([address, terms[language].notASurvey]) };
+  const about = [...job.details, ...unplaced.map(captionText), terms[language].notASurvey];
+  const meta = { name: job.title, description: asHtml(about) };
   const frame = foldersToKML({ type: 'root', children: [{ type: 'folder', meta, children: [] }] });
-  const [start, end] = frame.split('</Folder>');
-  const xml = `<?xml version="1.0" encoding="UTF-8"?>\n${start}${shapes.concat(points).join('\n')}</Folder>${end}\n`;
+  const [start, end] = frame.replace('<Document>', `$&${styles.xml}`).split('</Folder>');
+  const placemarks = [...shapes.values(), points].flat().join('\n');
+  const xml = `<?xml version="1.0" encoding="UTF-8"?>\n${start}${placemarks}</Folder>${end}\n`;
   // XML forbids these in text, and the library lets them through.
   return xml.replace(/[\ufffe\uffff]/g, '').replace(/]]>/g, ']]&gt;');
 }

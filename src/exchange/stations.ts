@@ -1,7 +1,8 @@
-import { layoutOf } from '@/trench/layout';
+import groupBy from 'lodash/groupBy';
+import { anchorId, layoutOf } from '@/trench/layout';
 import type { Progress } from '@/trench/Progress';
-import type { TrenchRecords } from '@/trench/records';
-import type { Depth, Line, Photo, Point, PointInstallation } from '@/trench/schema';
+import type { Tables } from '@/trench/records';
+import type { Depth, Line, Photo, Point, PointInstallation, Reading } from '@/trench/schema';
 import { inBatches } from './inBatches';
 
 /** A point with all that was recorded at it. */
@@ -13,17 +14,27 @@ export interface Station {
   installations: readonly PointInstallation[];
   depths: readonly Depth[];
   photos: readonly Photo[];
+  readings: readonly Reading[];
 }
 
-/** Most points have nothing at them, and 30,000 empty lists are work for the garbage collector. */
+/** Most points have nothing at them, and 40,000 empty lists are work for the garbage collector. */
 const NONE = [] as const;
+
+/** A turn belongs to where it was made, and any other reading to what it was measured to. */
+export const placeOfReading = (reading: Reading): Reading['to'] =>
+  reading.kind === 'turn' ? reading.at : reading.to;
+
+/** By the id of the point or the area that each belongs to. */
+export const readingsByPlace = ({ readings }: Tables): Map<string, Reading[]> =>
+  new Map(Object.entries(groupBy(readings, (reading) => anchorId(placeOfReading(reading)))));
 
 /** By point id, in order along the trench. */
 export async function stationsOf(
-  records: TrenchRecords,
+  records: Tables,
   progress: Progress,
 ): Promise<Map<string, Station>> {
   const stations = new Map<string, Station>();
+  const readings = readingsByPlace(records);
   const each = <Item>(items: readonly Item[], work: (item: Item) => unknown): Promise<unknown> =>
     inBatches(
       items,
@@ -41,6 +52,7 @@ export async function stationsOf(
         installations: NONE,
         depths: NONE,
         photos: NONE,
+        readings: readings.get(point.id) ?? NONE,
       }),
     );
   }

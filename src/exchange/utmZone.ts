@@ -1,5 +1,8 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { countryOf } from '@/basemap/countryOf';
+import { distanceM } from '@/trench/geometry';
+import { layoutOf } from '@/trench/layout';
+import type { Tables } from '@/trench/records';
 import type { Position } from '@/trench/schema';
 import { eurefUtm, gridName, worldUtm, type Grid } from './coordinates/grids';
 
@@ -47,4 +50,16 @@ export function utmZoneAt(position: Position): UtmZone {
   if (lon < 0) return norwegianZone(JAN_MAYEN_ZONE);
   if (isIn(southOfNordland)) return norwegianZone(32);
   return norwegianZone(isIn(finnmark) ? 35 : 33);
+}
+
+const STRAY_M = 100_000;
+
+/** The zone where the trench begins. A stray first point does not take the rest out of theirs. */
+export function ownZoneOf(records: Tables): UtmZone {
+  const first: Position[] = layoutOf(records).points.slice(0, 4);
+  first.push(...(records.areas[0]?.corners.slice(0, 2) ?? []));
+  const hasNeighbour = (one: Position): boolean =>
+    first.some((other) => other !== one && distanceM(one, other) < STRAY_M);
+  const start = first.find(hasNeighbour) ?? first.find(countryOf) ?? first[0];
+  return start ? utmZoneAt(start) : norwegianZone(32);
 }

@@ -82,3 +82,23 @@ const datum = /\b(?:EU(?:REF)?|ETRS|WGS)[ _-]?(?:19)?8[49]\b|\bNN ?2000\b|\b[UN]
 const systemNames = RegExp([epsg, zoned, datum].map(({ source }) => source).join('|'), 'gi');
 
 export const withoutSystemNames = (text: string): string => text.replace(systemNames, ' ');
+
+/** KOF names a system by its number in SOSI: this much more than the zone's. */
+const kofCodes = [
+  { base: EUREF_UTM, more: -10, zones: range(29, 37) },
+  { base: NORTH_UTM, more: 30, zones: range(29, 37) },
+  { base: NTM, more: 200, zones: range(5, 31) },
+].flatMap(({ base, more, zones }) =>
+  zones.map((zone) => ({ grid: base + zone, code: zone + more })),
+);
+
+export const kofCodeOf = (grid: Grid): number | undefined =>
+  kofCodes.find((each) => each.grid === grid)?.code;
+
+/** 0 and 99 say nothing, and 84 and 184 are degrees. */
+export function statedByKofCode(code: number): Stated | undefined {
+  if ([0, 99, 84, 184].includes(code)) return undefined;
+  const grid = kofCodes.find((each) => each.code === code)?.grid;
+  if (grid) return { grid };
+  return { other: code < 10 ? 'NGO1948' : code > 30 && code < 37 ? 'ED50' : `KOF ${code}` };
+}

@@ -1,6 +1,7 @@
 import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import Earth from 'lucide-react-native/icons/earth';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
+import LandPlot from 'lucide-react-native/icons/land-plot';
 import Sheet from 'lucide-react-native/icons/sheet';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import type { HandoverOptions } from '@/actions/exportEverything';
 import type { DataFormat } from '@/actions/exports';
 import { shareFile } from '@/device/share';
+import { lines } from '@/i18n/format';
 import { exportTexts } from '@/i18n/texts/exports';
 import type { TrenchRecords } from '@/trench/records';
 import { Button } from '@/ui/Button';
@@ -27,6 +29,7 @@ const icons: Record<DataFormat, Glyph> = {
   geojson: Waypoints,
   kml: Earth,
   dxf: DraftingCompass,
+  kof: LandPlot,
 };
 
 interface Props {
@@ -53,10 +56,13 @@ export function ExportButtons({ records, makePdf }: Props): ReactElement {
     handoverJob.run(async (progress) => {
       const { exportEverything } = await import('@/actions/exportEverything');
       const file = await exportEverything(core, records, { language, makePdf }, progress);
-      const { missing } = file;
-      const question = { title: t.missing(missing.length), text: t.leftOut(missing) };
-      if (missing.length > 0 && !(await confirm({ ...question, confirmLabel: t.shareAnyway })))
-        return;
+      const { missing, damaged } = file;
+      const title = lines([
+        missing.length > 0 && t.missing(missing.length),
+        damaged.length > 0 && t.damaged(damaged.length),
+      ]);
+      const question = { title, text: t.leftOut([...missing, ...damaged]) };
+      if (title && !(await confirm({ ...question, confirmLabel: t.shareAnyway }))) return;
       await shareFile(file.path, file);
     });
 

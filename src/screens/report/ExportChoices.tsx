@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import {
   csvDialectOf,
   csvDialectPreference,
-  ownZoneOf,
   utmZoneOf,
   utmZonePreference,
 } from '@/actions/exportChoices';
 import { savePreference } from '@/actions/preferences';
-import { mainlandZones } from '@/exchange/utmZone';
+import { mainlandZones, ownZoneOf } from '@/exchange/utmZone';
 import { exportTexts } from '@/i18n/texts/exports';
 import type { TrenchRecords } from '@/trench/records';
 import { Choices, choicesOf } from '@/ui/Choices';
+import { Fold } from '@/ui/Fold';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { useAttempt } from '../shared/useAction';
 import { useCore, useCoreState } from '../shared/useCore';
@@ -25,7 +25,7 @@ export function ExportChoices({ records }: { records: TrenchRecords }): ReactEle
   const zone = useCoreState((state) => utmZoneOf(state, records).number);
   const own = ownZoneOf(records);
   return (
-    <>
+    <Fold label={own.inNorway ? t.choices : t.dialect}>
       <Choices
         label={t.dialect}
         choices={choicesOf(t.dialects)}
@@ -45,6 +45,6 @@ export function ExportChoices({ records }: { records: TrenchRecords }): ReactEle
           }
         />
       )}
-    </>
+    </Fold>
   );
 }

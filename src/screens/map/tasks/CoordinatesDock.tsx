@@ -34,8 +34,11 @@ export function CoordinatesDock({ task }: TaskProps<'coordinates'>): ReactElemen
   const addPoint = useAddPoint(editor);
   const [tried, setTried] = useState(false);
 
+  const { status } = editor.gps;
+  const near = positionsOf(editor.records)[0] ?? (status.kind === 'fix' ? status.fix : undefined);
+
   function understand({ text, zone }: Typed): Understood {
-    const typed = readTyped(text, positionsOf(editor.records)[0] ?? editor.gps.currentFix());
+    const typed = readTyped(text, near);
     if (typeof typed === 'string') return { fault: typed, candidates: [] };
     return { ...typed, read: typed.candidates.find(({ system }) => system === zone) ?? typed.read };
   }

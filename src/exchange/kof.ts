@@ -1,0 +1,134 @@
+import { dayOf, joined } from '@/i18n/format';
+import { factTexts } from '@/i18n/texts/facts';
+import { terms } from '@/i18n/texts/terms';
+import { cornerLetter } from '@/trench/names';
+import { partOf } from '@/trench/partOf';
+import type { Progress } from '@/trench/Progress';
+import type { TrenchRecords } from '@/trench/records';
+import type { Corner } from '@/trench/schema';
+import { captionsOf } from './captions';
+import { kofCodeOf } from './coordinates/grids';
+import { inBatches } from './inBatches';
+import { onGrid, type GridOptions } from './onGrid';
+import { shapedIn } from './shapes';
+import { stationsOf } from './stations';
+
+const [NAME_WIDTH, CODE_WIDTH, COMMENT_WIDTH] = [10, 8, 76];
+
+/** Surveyors' programs count a row's columns in bytes, so the file is Latin-1. */
+const inLatin1 = (text: string): string =>
+  text
+    .normalize('NFC')
+    .replace(/[\s\u0000-\u001f]+/g, ' ')
+    .replace(/[–—]/g, '-')
+    .replace(
+      /[^ -~\u00a1-\u00ff]/g,
+      (letter) => letter.normalize('NFD').replace(/[^ -~].*/s, '') || '?',
+    );
+
+const field = (text: string, width: number): string =>
+  inLatin1(text).trim().replace(/ /g, '_').slice(0, width);
+
+const commentLines = RegExp(`\\S.{0,${COMMENT_WIDTH - 1}}(?= |$)|\\S{${COMMENT_WIDTH}}`, 'g');
+const comment = (text: string): string[] =>
+  (inLatin1(text).match(commentLines) ?? []).map((line) => ` 00 ${line}`);
+
+/** Points and lines for a surveyor, as the bytes of a KOF file with north first. */
+export async function toKof(
+  records: TrenchRecords,
+  options: GridOptions,
+  progress: Progress,
+): Promise<Uint8Array> {
+  const { language, zone } = options;
+  const stations = await stationsOf(records, progress);
+  const { spots, outlineOf, warning } = await onGrid(records, options, partOf(progress, 0, 0.4));
+  const captions = captionsOf(records, language);
+  const names = new Map<Corner, string>();
+  const taken = new Set<string>();
+
+  /** A name that is too long is cut, and numbered if another is cut to the same. */
+  function shortName(name: string): string {
+    let short = field(name, NAME_WIDTH);
+    for (let n = taken.size; !short || taken.has(short); n++)
+      short = `${field(name, NAME_WIDTH - `~${n}`.length)}~${n}`;
+    taken.add(short);
+    return short;
+  }
+
+  /** What is said of a place stands before its first row. Import reads the part in brackets. */
+  function rowsOf(place: Corner & { id?: string }, fullName: string): string[] {
+    const said: string[] = [];
+    if (!names.has(place)) {
+      const name = shortName(fullName);
+      names.set(place, name);
+      const station = stations.get(place.id ?? '');
+      const recorded = (station ? captions.at(station) : []).filter(
+        ({ layer }) => !['point_facts', 'photo', 'reading'].includes(layer),
+      );
+      const about = [name !== fullName && fullName, ...recorded.map(({ title }) => title)];
+      for (const text of about) if (text) said.push(...comment(`${name}: ${text}`));
+      const { source = 'crosshair', accuracyM } = place;
+      const facts = joined(
+        [`source=${source}`, accuracyM && `accuracy_m=${+accuracyM.toFixed(3)}`],
+        ' ',
+      );
+      const standing =
+        source === 'survey' ? terms[language].source.survey : factTexts[language].notSurveyed;
+      if (source !== 'survey' || accuracyM) said.push(` 00 ${name}: ${standing} [${facts}]`);
+    }
+    const { northM, eastM } = spots.get(place)!;
+    const columns = [
+      names.get(place)!.padEnd(NAME_WIDTH),
+      field(place.code ?? '', CODE_WIDTH).padEnd(CODE_WIDTH),
+      northM.toFixed(3).padStart(12),
+      eastM.toFixed(3).padStart(11),
+      place.heightM?.toFixed(3).padStart(8),
+    ];
+    return [...said, ` 05 ${joined(columns, ' ')}`];
+  }
+
+  const { trench } = records;
+  const [year, month, day] = dayOf(trench.updatedAt).split('-');
+  const system = String(kofCodeOf(zone.grid) ?? '').padStart(7);
+  const blocks = [
+    [
+      ` 00 ${zone.name}, EPSG:${zone.grid}`,
+      ...[trench.name, trench.address, terms[language].notASurvey, warning].flatMap((text) =>
+        comment(text ?? ''),
+      ),
+      ` 01 ${field(trench.name, 12).padEnd(12)} ${day}${month}${year}   2 ${system}      $11100000000`,
+    ].join('\r\n'),
+  ];
+  let areaNo = 0;
+  for (const shaped of shapedIn(records)) {
+    if (shaped.table !== 'lines' && shaped.table !== 'areas') continue;
+    if (shaped.table === 'areas') areaNo++;
+    const path = shaped.path();
+    const named = path.map((place, i) => ({
+      place,
+      name: place.name ?? `${cornerLetter(i)}${areaNo}`,
+    }));
+    const placed = named.filter(({ place }) => spots.has(place));
+    const rows = await inBatches(
+      placed,
+      () => progress(0.7),
+      (batch) => batch.flatMap(({ place, name }) => rowsOf(place, name)).join('\r\n'),
+    );
+    if (placed.length < 2) {
+      blocks.push(...rows);
+      continue;
+    }
+    const [{ title }] = captions.along(shaped);
+    const end = shaped.closed && outlineOf(shaped)?.ring ? ' 09_96' : ' 09_99';
+    blocks.push(
+      ` 00 ${inLatin1(title).slice(0, 55)} [kind=${shaped.row.kind}]`,
+      ' 09_91',
+      ...rows,
+      end,
+    );
+  }
+  const text = `${blocks.join('\r\n')}\r\n`;
+  const bytes = new Uint8Array(text.length);
+  for (let i = 0; i < text.length; i++) bytes[i] = text.charCodeAt(i);
+  return bytes;
+}
