@@ -1,0 +1,4 @@
+import { ImportScreen } from '@/screens/importPoints/ImportScreen';
+import { trenchRoute } from '@/screens/shared/trenchRoute';
+
+export default trenchRoute(ImportScreen);

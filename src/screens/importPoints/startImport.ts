@@ -1,0 +1,19 @@
+import { create } from 'zustand';
+import { pickFile } from '@/device/pickFile';
+import type { PickedFile } from '@/storage/Files';
+import { openPage } from '../shared/routes';
+
+/** A file on its way from the picker to the Import screen. */
+export const useChosenFile = create<{ picked?: PickedFile }>(() => ({}));
+
+/** Any file is offered: no system knows KOF's type, and a file is judged by its bytes. */
+export async function chooseFile(): Promise<boolean> {
+  const picked = await pickFile(['*/*']);
+  useChosenFile.setState({ picked });
+  return !!picked;
+}
+
+/** A browser opens its picker only from a tap, so the file is chosen before the screen opens. */
+export async function startImport(trenchId: string): Promise<void> {
+  if (await chooseFile()) openPage(trenchId, 'import');
+}
