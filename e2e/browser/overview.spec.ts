@@ -2,7 +2,7 @@ import { seededTrench } from '../../testing/seededTrench';
 import { photoFromCamera, spot } from '../acceptance/givens';
 import { expect, test } from '../chromium/fixtures';
 
-test('a lost database comes back from the second copy, and a later photo is offered', async ({
+test('a damaged database comes back from the second copy, and a later photo is offered', async ({
   app,
   driver,
   page,
@@ -36,11 +36,17 @@ test('a lost database comes back from the second copy, and a later photo is offe
     () => (FileSystemFileHandle.prototype.createWritable = () => new Promise(() => {})),
   );
   await driver.launch('/manifest.webmanifest');
-  await expect(() =>
-    page.evaluate(async () =>
-      (await navigator.storage.getDirectory()).removeEntry('expo-sqlite', { recursive: true }),
-    ),
-  ).toPass();
+  // Each file in SQLite's pool has its name in a header of 4 kB. The database's own comes after.
+  const spoilHeaders = async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    for await (const file of pool.values()) {
+      const stream = await file.createWritable({ keepExistingData: true });
+      if ((await file.getFile()).size > 4096)
+        await stream.write({ type: 'write', position: 4096, data: 'X' });
+      await stream.close();
+    }
+  };
+  await expect(() => page.evaluate(spoilHeaders)).toPass();
   await driver.launch('/');
   await driver.sees(/“Lost and found” was recovered from its copy of \d+ \w+ \d{4} \d\d:\d\d/);
   await driver.tap('Got it');
@@ -48,7 +54,8 @@ test('a lost database comes back from the second copy, and a later photo is offe
   await driver.tap('Show');
   await driver.tap('Add to a trench');
   await driver.tap(/Lost and found/);
-  await driver.tap(/^Save (at|to) P1/);
+  await driver.sees('Where is this photo from?');
+  await driver.tap('Save');
   await driver.sees(/^Photo saved/);
   const { points, photos } = await app.stored();
   expect([points.length, photos.length]).toEqual([1, 2]);

@@ -1,9 +1,9 @@
 import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from '../chromium/fixtures';
 
-const topRoutes = ['/', '/new', '/settings', '/backup', '/subscribe', '/nowhere'];
+const topRoutes = ['/', '/new', '/settings', '/backup', '/subscribe', '/strays', '/nowhere'];
 const trenchPages =
-  'map checklist installations installation depths depth ties backfill layer details photos attachments report find';
+  'map checklist installations installation depths depth ties backfill layer details photos attachments report find lengths pipes stretch join import';
 
 /** Text that is cut off by its box or by the screen's edge, and controls too small for a glove. */
 function layoutFaults(page: Page): Promise<string[]> {

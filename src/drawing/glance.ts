@@ -121,9 +121,9 @@ export function planAtAGlance(records: Tables, size: Size): Drawing | undefined 
     shapes.push(
       text(
         point.name.slice(0, 8),
-        [x + 10, y - 9],
+        isTurned ? [x, y - 13] : [x + 10, y - 11],
         lettering(12, 'mono'),
-        x > size.width - 50 ? 'end' : 'start',
+        'middle',
       ),
     );
   }

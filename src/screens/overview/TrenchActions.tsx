@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import FileInput from 'lucide-react-native/icons/file-input';
 import Lock from 'lucide-react-native/icons/lock';
 import LockOpen from 'lucide-react-native/icons/lock-open';
 import Merge from 'lucide-react-native/icons/merge';
@@ -11,6 +12,7 @@ import { deleteTrench, setStatus } from '@/actions/trenches';
 import { backupTexts } from '@/i18n/texts/backup';
 import { controlTexts } from '@/i18n/texts/controls';
 import { editorTexts } from '@/i18n/texts/editor';
+import { importPointTexts } from '@/i18n/texts/importPoints';
 import { trenchTexts } from '@/i18n/texts/trenches';
 import { lossesBetween } from '@/trench/edits/deletion';
 import { emptyTables } from '@/trench/records';
@@ -19,8 +21,9 @@ import { confirm, toast } from '@/ui/messages';
 import { Across } from '@/ui/Stack';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { SendToColleague } from '../backup/SendToColleague';
+import { startImport } from '../importPoints/startImport';
 import { openPage } from '../shared/routes';
-import { useAction } from '../shared/useAction';
+import { useAction, useAttempt } from '../shared/useAction';
 import { useCore } from '../shared/useCore';
 import { describeLosses } from '../shared/useDeletion';
 import { useRecording } from '../shared/useRecording';
@@ -51,6 +54,7 @@ export function TrenchActions({ records }: Pick<LoadedTrench, 'records'>): React
   const [t, controls] = [trenchTexts[language], controlTexts[language]];
   const { entitled, record } = useRecording();
   const { run } = useAction();
+  const attempt = useAttempt();
   const unfinished = useUnfinished(records).map(({ title }) => title);
   const open = status === 'open';
 
@@ -90,6 +94,13 @@ export function TrenchActions({ records }: Pick<LoadedTrench, 'records'>): React
         onPress={toggleStatus}
       />
       <SendToColleague trenchId={id} />
+      <Button
+        grow
+        icon={FileInput}
+        label={importPointTexts[language].title}
+        disabled={!entitled}
+        onPress={() => attempt(() => startImport(id))}
+      />
       <Button
         grow
         icon={Merge}

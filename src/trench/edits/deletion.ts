@@ -90,11 +90,7 @@ export function withDeletionsNoted(after: TrenchRecords, before: Tables): Trench
 const counters = {
   points: {
     points: (records) => records.points.length,
-    ties: (records) =>
-      sumBy(
-        records.points,
-        (point) => (point.ties?.length ?? 0) + (point.measurements?.length ?? 0),
-      ),
+    ties: (records) => sumBy(records.points, (point) => point.ties?.length ?? 0),
   },
   lines: { branches: (records) => records.lines.filter((line) => line.kind === 'branch').length },
   areas: { areas: (records) => records.areas.length },
