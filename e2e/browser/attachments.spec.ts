@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import PDFDocument from 'pdfkit';
+import { cameraJpeg } from '../../testing/pictures';
 import { seededTrench } from '../../testing/seededTrench';
 import { expect, expectAccessible, test } from '../chromium/fixtures';
 
@@ -27,13 +28,25 @@ test('a locked PDF is added, titled, opened with its password, shared unchanged 
   await driver.sees(/^Locating survey · PDF/);
   await expectAccessible(page);
 
+  const viewerMayLoad = Promise.withResolvers();
+  await page.route('**/vendor/pdf.mjs', (route) =>
+    viewerMayLoad.promise.then(() => route.fallback()),
+  );
   await driver.tap(/^Påvisning/);
+  await driver.sees('Opening the PDF…');
+  viewerMayLoad.resolve(undefined);
   await driver.type('Password', 'shovel');
   await driver.tap('Open');
   await driver.sees('That is not the password.');
   await driver.type('Password', 'spade');
   await driver.tap('Open');
-  await expect(page.getByRole('img', { name: /^Påvisning/ }).locator('canvas')).toBeVisible();
+  const canvas = page.getByRole('img', { name: /^Påvisning/ }).locator('canvas');
+  await expect(canvas).toBeVisible();
+  const drawnPx = () => canvas.evaluate(({ width }: HTMLCanvasElement) => width);
+  const [shown, drawn] = [(await canvas.boundingBox()).width, await drawnPx()];
+  await driver.tap('Zoom in');
+  await expect.poll(drawnPx).toBeGreaterThan(drawn * 1.9);
+  expect((await canvas.boundingBox()).width).toBeCloseTo(shown * 2, 0);
   expect(await driver.shared(() => driver.tap('Share'))).toEqual({
     name: 'Påvisning nord sør.pdf',
     bytes,
@@ -45,4 +58,51 @@ test('a locked PDF is added, titled, opened with its password, shared unchanged 
   await driver.sees(/^Delete “Påvisning/);
   await driver.tap('Delete');
   await driver.sees('No attachments yet');
+});
+
+test('Cancel keeps no attachment, and a site map is pinned to a point and a spot', async ({
+  app,
+  driver,
+  page,
+}) => {
+  const trench = seededTrench(1, { bare: true });
+  const route = `/trench/${await app.seed(trench)}/attachments`;
+  await driver.launch(route);
+  const file = { name: 'site.jpg', bytes: await cameraJpeg({ width: 800, height: 400 }) };
+  await driver.giving(file, () => driver.tap('Add attachment'));
+  await driver.seesValue('Title', 'site');
+  await driver.tap('Cancel');
+  await driver.sees('No attachments yet');
+
+  await driver.giving(file, () => driver.tap('Add attachment'));
+  await driver.tap('Site map', 'radio');
+  await driver.tap('Lay under the map');
+  async function tapPicture(x, y) {
+    const picture = driver.control('site');
+    await expect(picture.locator('img')).toBeVisible();
+    const { width, height } = await picture.boundingBox();
+    await picture.click({ position: { x: x * width, y: y * height } });
+    await driver.tap('Next');
+  }
+  await tapPicture(0.2, 0.75);
+  await expectAccessible(page);
+  await driver.tap('Choose point or corner');
+  await driver.tap('P1');
+  await driver.sees('Place 2 on the picture');
+  await page.reload();
+  await tapPicture(0.6, 0.25);
+  await driver.dragMap([40, 0]);
+  await driver.tap('Use the crosshair');
+  await driver.seesControl('Change place 2');
+  await driver.tap('Save');
+  await driver.sees('The picture lies under the map');
+
+  const near = (x, y) => ({ x: expect.closeTo(x, 2), y: expect.closeTo(y, 1) });
+  const pins = [
+    { ...near(0.2, 0.75), anchor: { pointId: trench.records.points[0].id } },
+    near(0.6, 0.25),
+  ];
+  expect((await app.stored()).attachments).toMatchObject([
+    { underlay: { widthPx: 800, heightPx: 400, pins } },
+  ]);
 });

@@ -119,6 +119,8 @@ test('real photos are stored upright, and exiftool finds nothing in them', async
   const takenAt = (name) => photos[names.indexOf(name)].takenAt;
   expect(takenAt('ultrahdr-pixel6pro.jpg')).toBe('2023-10-06T17:26:23.000Z');
   expect(takenAt('gps-iphone5-upside-down.jpg')).toBe('2012-09-29T14:11:25.000Z');
+  expect(takenAt('dated-in-xmp.jpg')).toBe('2026-05-14T11:30:00.000Z');
+  expect(photos[names.indexOf('undated.jpg')].undated).toBe(true);
   expect(takenAt('xmp-iptc-gps.jpg')).toBe('2022-01-10T19:15:44.000Z');
 });
 
@@ -173,4 +175,98 @@ test('a photo is captioned, moved to another point and deleted', async ({ app, d
   await driver.sees('Delete the photo at P2?');
   await driver.tap('Delete');
   await driver.sees('No photos yet');
+});
+
+test('the chosen point outlasts a cancelled camera, and one tap gives the stage', async ({
+  app,
+  driver,
+  page,
+}) => {
+  const { points } = await openGallery(app, driver);
+  await driver.sees(/^Nearest point: P1/);
+  await driver.tap(/^Next photo goes to/);
+  await driver.tap(/^P3/);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), driver.tap('Take photo')]);
+  await chooser.element().dispatchEvent('cancel');
+  await driver.giving({ name: 'a.jpg', bytes: await cameraJpeg() }, () => driver.tap('Take photo'));
+  await driver.tap('Covered', 'radio');
+  await driver.seesControl(/^Photo at P3, Covered/);
+  await driver.seesControl('Next photo goes to: P1');
+  expect((await app.stored()).photos).toMatchObject([{ pointId: points[2].id, stage: 'covered' }]);
+});
+
+test('library photos go to different points in one pass, on site and at the office', async ({
+  app,
+  driver,
+  page,
+}) => {
+  const { points } = await openGallery(app, driver);
+  const jpeg = await cameraJpeg();
+  const three = { 'a.jpg': jpeg, 'b.jpg': jpeg, 'c.jpg': jpeg };
+  const stepOn = (photo) =>
+    page
+      .getByRole('group', { name: `Photo ${photo}` })
+      .getByRole('button', { name: 'Next point' })
+      .click();
+  await driver.sees(/^Nearest point: P1/);
+  await chooseAll(page, three);
+  await driver.tap('Choose a point for each');
+  await stepOn(2);
+  await driver.tap('Save');
+  await driver.seesControl(/^Photo at P2, Added/);
+
+  await driver.moveTo({ ...oslo, lat: oslo.lat + 0.01 });
+  await driver.sees(/^Nearest point: P\d, \d{4} m/);
+  await chooseAll(page, three);
+  await stepOn(2);
+  await stepOn(3);
+  await expectAccessible(page);
+  await driver.tap('Save');
+  await driver.sees('3 photos saved at P1, P2, P3');
+  const { photos } = await app.stored();
+  expect(photos.map(({ pointId }) => pointId)).toEqual([0, 1, 1, 0, 1, 2].map((i) => points[i].id));
+});
+
+test('an undated photo gets a time, an arrow and a ring, and its file stays as it was', async ({
+  app,
+  driver,
+  page,
+}) => {
+  const { route } = await openGallery(app, driver);
+  await driver.sees(/^Nearest point: P1/);
+  await chooseAll(page, { 'chat.jpg': await cameraJpeg() });
+  await driver.seesControl(/^Photo at P1, Added/);
+  const [before] = await storedPhotos(app);
+  await driver.launch(route);
+  await driver.tap(/^Photo at P1/);
+  await driver.type('Taken', '14.05.2207 13:30');
+  await driver.tap('Save');
+  await driver.sees(/14 May 2207 has not come yet/);
+  await driver.type('Taken', '14. mai 2026 13:30');
+
+  await driver.tap('Draw arrow or ring');
+  const board = page.getByRole('img', { name: 'Photo to draw on' });
+  await expect(board.locator('img')).toBeVisible();
+  const { width, height } = await board.boundingBox();
+  const at = (x, y) => ({ x: x * width, y: y * height });
+  await board.dragTo(board, { sourcePosition: at(0.1, 0.9), targetPosition: at(0.5, 0.5) });
+  await driver.tap('Ring');
+  await board.click({ position: at(0.3, 0.3) });
+  await driver.tap('Remove last');
+  await board.click({ position: at(0.75, 0.25) });
+  await expectAccessible(page);
+  await driver.tap('Save');
+  await driver.route(/photo$/);
+  await driver.tap('Save');
+  const tile = driver.control('Photo at P1, 14 May 2026 13:30');
+  await expect(tile.locator('svg path')).toHaveCount(2);
+
+  const [after] = await storedPhotos(app);
+  const near = (x, y) => ({ x: expect.closeTo(x, 2), y: expect.closeTo(y, 2) });
+  expect(after.marks).toMatchObject([
+    { kind: 'arrow', from: near(0.1, 0.9), to: near(0.5, 0.5) },
+    { kind: 'ring', from: near(0.75, 0.25) },
+  ]);
+  expect([after.takenAt, after.undated]).toEqual(['2026-05-14T11:30:00.000Z', undefined]);
+  expect(after.bytes.equals(before.bytes)).toBe(true);
 });

@@ -4,6 +4,7 @@ import { documentPicker, sharing } from './documents';
 import { fileSystem } from './fileSystem';
 import { location } from './location';
 import { mockNativeViews } from './views';
+import { pdfView } from './pdf';
 import { imageManipulator, imagePicker } from './pictures';
 import { sqlite } from './sqlite';
 
@@ -48,6 +49,7 @@ export function installNativeModules(app: AppProcess): void {
     core[lookUp] = (name: string) => modules[name] ?? presetLookUp(name);
   }
   mockNativeViews(app);
+  jest.doMock('react-native-pdf', () => pdfView(app));
   // Nothing leaves the test: neither a request for tiles, nor expo-sqlite's call to a debugger.
   globalThis.fetch = () => Promise.reject(new TypeError('Network request failed'));
   jest.doMock('expo/devtools', () => ({

@@ -98,7 +98,13 @@ function withPinsLeftInPlace(attachment: Attachment, { before, holds }: Loss): A
 export const attachmentKind: Kind<typeof attachmentSchema> = {
   schema: attachmentSchema,
   references: { underlay: { to: 'anchors', whenGone: withPinsLeftInPlace } },
-  facts: { kind: 'kind', title: 'title', ...fileFacts, mimeType: 'mime_type', underlay: 'pins' },
+  facts: {
+    kind: 'kind',
+    title: 'title',
+    ...fileFacts,
+    mimeType: 'mime_type',
+    underlay: 'underlay',
+  },
 };
 
 export type StoredFile = z.infer<typeof storedFileSchema>;
