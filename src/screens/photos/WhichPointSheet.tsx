@@ -17,6 +17,7 @@ import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { useLanguage } from '@/ui/useTexts';
+import { askIfFar } from '../placing/askIfFar';
 import { GpsBadge } from '../shared/GpsBadge';
 import { openPage } from '../shared/routes';
 import { useAction } from '../shared/useAction';
@@ -76,6 +77,7 @@ export function WhichPointSheet({ records, photos }: Props): ReactElement {
   async function saveAtNewPoint(): Promise<void> {
     const fix = currentFix();
     if (!fix) return;
+    await askIfFar(records, fix, language);
     const point = await addNextPoint(core, trench.id, { ...fix, source: 'gps' });
     announce(await saveAtPoints(core, camera, pointsInTurn(photos, point.id, {})));
   }

@@ -30,12 +30,16 @@ function msOf(written: string): number {
 export async function pictureDate(bytes: Uint8Array, now: string): Promise<string | undefined> {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   const { exif, xmp, iptc } = (await reader.load(view).catch(() => undefined)) ?? {};
+  const iptcDay = iptc?.['Date Created']?.description;
+  const iptcTime = iptc?.['Time Created']?.description;
   const takenMs = [
     `${exif?.DateTimeOriginal?.description}${exif?.OffsetTimeOriginal?.description}`,
     `${xmp?.DateTimeOriginal?.value}`,
+    // IPTC's time has its offset, which an editor often leaves out of the same time in XMP.
+    iptcTime ? `${iptcDay} ${iptcTime}` : '',
     `${xmp?.DateCreated?.value}`,
-    `${iptc?.['Date Created']?.description} ${iptc?.['Time Created']?.description}`,
     `${xmp?.CreateDate?.value}`,
+    `${iptcDay}`,
   ]
     .map(msOf)
     .find((ms) => ms >= EARLIEST_MS && ms <= Date.parse(now) + AHEAD_MS);

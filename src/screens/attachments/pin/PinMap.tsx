@@ -12,7 +12,7 @@ import type { Tables } from '@/trench/records';
 import type { Anchor, Position } from '@/trench/schema';
 import { IconButton } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
-import { space } from '@/ui/tokens';
+import { size, space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { trenchShapes } from '../../map/content/trenchShapes';
 import { layerPreference } from '../../map/view/LayerButton';
@@ -93,6 +93,7 @@ export function PinMap({ records, including, phone, map, onMap, onAnchor }: Prop
         language={useLanguage()}
         phone={phone}
         underlay={useUnderlay(records)}
+        insetsDp={{ right: size.touch + space.m }}
         crosshair={!!onAnchor}
         onTap={tap}
       />
