@@ -3,6 +3,7 @@ import type { Language } from '@/i18n/language';
 import { editorTexts } from '@/i18n/texts/editor';
 import type { Slot } from '@/trench/edits/points';
 import { anchorPosition, laidLine } from '@/trench/layout';
+import { anchorName } from '@/trench/names';
 import type { Tables, TrenchRecords } from '@/trench/records';
 import { anchorSchema, areaSchema, cornerSchema, positionSchema } from '@/trench/schema';
 import type { Core, CoreState } from './Core';
@@ -10,6 +11,7 @@ import { preferenceIn, readPreference, savePreference, type Preference } from '.
 
 /** Lengths and angles are kept as typed. */
 const typed = z.string();
+const side = z.enum(['left', 'right']);
 const distance = z.object({ from: anchorSchema.optional(), length: typed });
 
 /** Something begun on the map, which has the controls until it is finished or cancelled. */
@@ -35,17 +37,40 @@ const taskSchema = z.discriminatedUnion('kind', [
   }),
   z.object({
     kind: z.literal('tape'),
-    /** The point to correct. Without it, points are added. */
+    /** What is measured to. Without it, points are added. */
+    to: anchorSchema.optional(),
+    /** The point that version 1 was correcting. */
     pointId: z.string().optional(),
-    method: z.enum(['turn', 'distances']),
+    method: z.enum(['turn', 'distances', 'wall']),
     length: typed,
     turn: z.enum(['straight', 'left', 'right', 'back']),
     angle: typed,
+    /** What a first leg is reckoned from. */
+    way: z.enum(['out', 'along', 'back', 'compass']).optional(),
     first: distance,
     second: distance,
-    side: z.enum(['left', 'right']),
+    /** The distance whose place the last tap on the map chose. */
+    tapped: z.enum(['first', 'second']).optional(),
+    side: side.optional(),
+    wall: z.object({ from: anchorSchema, toward: anchorSchema }).optional(),
+    along: typed.default(''),
+    out: typed.default(''),
   }),
-  z.object({ kind: z.literal('house'), wall: typed, depth: typed, headingDeg: z.number() }),
+  /** Corrects one reading, or all that lead to `anchor`. Only what has been changed is in `typed`. */
+  z.object({
+    kind: z.literal('correct'),
+    anchor: anchorSchema,
+    readingId: z.string().optional(),
+    typed: z.record(z.string(), typed),
+  }),
+  z.object({
+    kind: z.literal('house'),
+    /** `turn` and `angle` lead into the wall. */
+    walls: z.array(z.object({ length: typed, turn: side, angle: typed.optional() })),
+    headingDeg: z.number(),
+    /** A building from the map, which takes the place of the walls. */
+    traced: z.object({ corners: z.array(positionSchema), lengths: z.array(typed) }).optional(),
+  }),
   /** Slides a figure until `anchor` is under the crosshair, and turns it about there. */
   z.object({ kind: z.literal('figure'), anchor: anchorSchema, turnDeg: z.number() }),
   z.object({ kind: z.literal('rename'), lineId: z.string(), text: typed.optional() }),
@@ -53,6 +78,13 @@ const taskSchema = z.discriminatedUnion('kind', [
 
 export type Task = z.infer<typeof taskSchema>;
 export type TaskOf<Kind extends Task['kind']> = Extract<Task, { kind: Kind }>;
+
+/** Version 1 drew only rectangles. */
+const rectangleSchema = z
+  .object({ kind: z.literal('house'), wall: typed, depth: typed, headingDeg: z.number() })
+  .transform(({ kind, wall, depth, headingDeg }): Task => {
+    return { kind, headingDeg, walls: [wall, depth].map((length) => ({ length, turn: 'right' })) };
+  });
 
 const slotSchema: z.ZodType<Slot> = z.union([
   z.object({ at: z.enum(['end', 'start']), lineId: z.string() }),
@@ -64,8 +96,11 @@ const editorSchema = z.object({
   /** Where points have been going, the latest last. Undo falls back along it. */
   slots: z.array(slotSchema).catch([]),
   crosshair: z.boolean().catch(false),
+  /** The last two that were measured from. */
+  places: z.array(anchorSchema).optional().catch(undefined),
+  lengthsOffered: z.boolean().optional().catch(undefined),
   hidesSiteMap: z.boolean().optional().catch(undefined),
-  task: taskSchema.optional().catch(undefined),
+  task: z.union([taskSchema, rectangleSchema]).optional().catch(undefined),
 });
 
 export type EditorState = z.infer<typeof editorSchema>;
@@ -85,7 +120,11 @@ export function updateEditor(core: Core, trenchId: string, changes: Partial<Edit
 
 /** A task ends by itself when the point, area or line that it is about is deleted or undone. */
 export function isStillPossible(records: Tables, task: Task): boolean {
+  if (task.kind === 'correct' && task.readingId) {
+    return records.readings.some(({ id }) => id === task.readingId);
+  }
   if ('anchor' in task) return !!anchorPosition(records, task.anchor);
+  if (task.kind === 'tape' && task.to) return !!anchorPosition(records, task.to);
   if ('lineId' in task) return !!laidLine(records, task.lineId);
   const pointId = 'pointId' in task && task.pointId;
   return !pointId || !!anchorPosition(records, { pointId });
@@ -101,9 +140,11 @@ export function holdsWork(task: Task): boolean {
     case 'rename':
       return !!task.text;
     case 'tape':
-      return task.length + task.first.length + task.second.length !== '';
+      return !!(task.length || task.first.length || task.second.length || task.along || task.out);
+    case 'correct':
+      return Object.keys(task.typed).length > 0;
     case 'house':
-      return task.wall + task.depth !== '';
+      return task.walls.some(({ length }) => length) || !!task.traced?.lengths.some(Boolean);
     default:
       return false;
   }
@@ -119,6 +160,8 @@ export function unfinishedTask(
   if (!task || !holdsWork(task) || !isStillPossible(records, task)) return undefined;
   const { unfinished, corners } = editorTexts[language];
   if (task.kind === 'area') return unfinished.area(corners(task.corners.length));
+  if (task.kind === 'correct')
+    return unfinished.correct(anchorName(records, task.anchor, language));
   const { kind } = task;
   return kind === 'house' || kind === 'coordinates' || kind === 'rename'
     ? unfinished[kind]

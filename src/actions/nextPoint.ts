@@ -2,10 +2,12 @@ import { mainLineEnd, slotAfter, type Placement, type Slot } from '@/trench/edit
 import { laidLine, layoutOf, type LaidLine } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
+import type { Taping } from '@/trench/taped';
 import type { Core } from './Core';
 import { editorPreference, updateEditor } from './editorState';
 import { addPoint } from './points';
 import { readPreference } from './preferences';
+import { addTapedPoint } from './readings';
 import { readTrench } from './readTrench';
 
 /** Longer than Undo reaches. */
@@ -27,17 +29,26 @@ export function activeSlot(records: TrenchRecords, slots: readonly Slot[]): Slot
   return slots.findLast(usable) ?? mainLineEnd(records);
 }
 
-/** Adds a point to the line that gets the next one. After a branch's first point, that is the branch. */
-export async function addNextPoint(
+export type Placing = Placement | Taping;
+
+export function addPointAt(
   core: Core,
   trenchId: string,
-  placement: Placement,
+  slot: Slot,
+  placing: Placing,
 ): Promise<Point> {
+  return 'method' in placing
+    ? addTapedPoint(core, trenchId, slot, placing)
+    : addPoint(core, trenchId, slot, placing);
+}
+
+/** Adds a point to the line that gets the next one. After a branch's first point, that is the branch. */
+export async function addNextPoint(core: Core, trenchId: string, placing: Placing): Promise<Point> {
   const records =
     core.state.getState().trenches.get(trenchId)?.records ?? (await readTrench(core, trenchId))!;
   const { slots } = readPreference(core, editorPreference(trenchId));
   const slot = activeSlot(records, slots);
-  const point = await addPoint(core, trenchId, slot, placement);
+  const point = await addPointAt(core, trenchId, slot, placing);
   if (slot.at === 'branch') {
     updateEditor(core, trenchId, { slots: [...slots, slotAfter(slot, point)].slice(-SLOTS_KEPT) });
   }

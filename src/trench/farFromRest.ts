@@ -3,7 +3,7 @@ import { positionsOf } from './layout';
 import type { Tables } from './records';
 import type { Position } from './schema';
 
-const FAR_M = 1000;
+export const FAR_M = 1000;
 
 /** The metres to the nearest point or corner, when that is so far that it may be another site. */
 export function farFromRest(records: Tables, position: Position): number | undefined {

@@ -1,5 +1,5 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { memo, useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { terms } from '@/i18n/texts/terms';
 import type { MapHandle } from '@/map/MapViewProps';
@@ -14,6 +14,7 @@ import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
 import { usesGps } from './aim';
 import { Controls } from './controls/Controls';
+import { LengthsOffer } from './controls/LengthsOffer';
 import { StatusStrip } from './controls/StatusStrip';
 import { EditorContext, useEditor } from './useEditor';
 import { useEditorOf } from './useEditorOf';
@@ -47,7 +48,7 @@ interface FrameProps {
 }
 
 /** The map, with its controls below or beside it. Turning the device remounts neither. */
-const Frame = memo(function Frame({ trenchId, name, busy, mapRef }: FrameProps): ReactElement {
+function Frame({ trenchId, name, busy, mapRef }: FrameProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const [bodyDp, setBodyDp] = useState(0);
   const beside = useWide() || (width > height && width >= LYING_PHONE_DP);
@@ -76,6 +77,7 @@ const Frame = memo(function Frame({ trenchId, name, busy, mapRef }: FrameProps):
           <StatusStrip />
           <ScrollView style={styles.notices}>
             <EntitlementNotice pinned />
+            <LengthsOffer />
             <GpsTrouble hasRoom={roomy || !busy} />
           </ScrollView>
           <EditorMap mapRef={mapRef} />
@@ -86,7 +88,7 @@ const Frame = memo(function Frame({ trenchId, name, busy, mapRef }: FrameProps):
       </View>
     </Screen>
   );
-});
+}
 
 export function MapScreen({ params, ...trench }: TrenchScreenProps): ReactElement {
   const { id, name } = trench.records.trench;

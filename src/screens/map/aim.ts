@@ -43,7 +43,7 @@ const mainButtonAims = ({ task }: Editor): boolean => !task || task.kind === 'ar
 
 /** These tasks place something at the crosshair, whether or not Crosshair mode is on. */
 const needsCrosshair = (task: Task | undefined): boolean =>
-  task?.kind === 'move' || task?.kind === 'figure' || task?.kind === 'house';
+  task?.kind === 'move' || task?.kind === 'figure' || (task?.kind === 'house' && !task.traced);
 
 export const usesGps = (editor: Editor): boolean => mainButtonAims(editor) && !editor.byCrosshair;
 

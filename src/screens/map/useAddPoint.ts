@@ -1,17 +1,15 @@
 import { useRef } from 'react';
-import { addPoint } from '@/actions/points';
+import { addNextPoint, addPointAt, type Placing } from '@/actions/nextPoint';
 import { editorTexts } from '@/i18n/texts/editor';
-import type { Placement } from '@/trench/edits/points';
 import type { Point } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { useCore } from '../shared/useCore';
-import { addNextPoint } from '@/actions/nextPoint';
 import { askIfFar } from './aim';
 import type { Editor } from './useEditor';
 
 /** `repeatable` makes a point of each tap; otherwise a double tap makes one. */
 export type AddPoint = (
-  place: () => Promise<Placement> | Placement,
+  place: () => Promise<Placing> | Placing,
   options?: { repeatable: boolean },
 ) => Promise<Point | undefined>;
 
@@ -23,13 +21,12 @@ export function useAddPoint(editor: Editor): AddPoint {
   const previous = useRef<Promise<unknown>>(undefined);
 
   // Where a point goes depends on the one before it, which may still be on its way to the disk.
-  async function addAfter(before: unknown, placed: Promise<Placement> | Placement): Promise<Point> {
-    const [placement] = await Promise.all([placed, before]);
-    await askIfFar(core.state.getState().trenches.get(trenchId)!.records, placement, language);
+  async function addAfter(before: unknown, placed: Promise<Placing> | Placing): Promise<Point> {
+    const [placing] = await Promise.all([placed, before]);
+    const { records } = core.state.getState().trenches.get(trenchId)!;
+    if ('lat' in placing) await askIfFar(records, placing, language);
     const slot = editor.insertion();
-    return slot
-      ? addPoint(core, trenchId, slot, placement)
-      : addNextPoint(core, trenchId, placement);
+    return slot ? addPointAt(core, trenchId, slot, placing) : addNextPoint(core, trenchId, placing);
   }
 
   return (place, options) =>

@@ -8,7 +8,8 @@ import type { Undo } from '../shared/useUndo';
 import type { EditorState, Task, TaskOf } from '@/actions/editorState';
 
 /** What every part of the map editor works with. */
-export interface Editor extends Recording {
+export interface Editor
+  extends Recording, Pick<EditorState, 'places' | 'hidesSiteMap' | 'lengthsOffered'> {
   records: TrenchRecords;
   /** Absent until the map is mounted. */
   map: MapHandle | null;
@@ -22,7 +23,6 @@ export interface Editor extends Recording {
   /** Whether new points and corners come from the crosshair, by choice or for want of a position. */
   byCrosshair: boolean;
   gpsUsable: boolean;
-  hidesSiteMap: boolean;
   select(id: string | undefined): void;
   /** The state as it is this instant, which quick taps may have changed since the last render. */
   read(): EditorState;

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { LoadedTrench } from '@/actions/Core';
 import {
   editorPreference,
@@ -17,6 +17,7 @@ import { useCore, usePreference } from '../shared/useCore';
 import { useGps } from '../shared/useGps';
 import { useRecording } from '../shared/useRecording';
 import { useUndo } from '../shared/useUndo';
+import { withoutVersion1 } from './tape/correction';
 import type { Editor } from './useEditor';
 
 /** It is not stored, so it ends with the visit to the map. */
@@ -39,10 +40,7 @@ export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId
   const preference = editorPreference(trenchId);
   const state = usePreference(preference);
   const [insertion, setInsertion] = useState<Insertion>();
-  const slot = useMemo(
-    () => waiting(insertion, records) ?? activeSlot(records, state.slots),
-    [insertion, records, state.slots],
-  );
+  const slot = waiting(insertion, records) ?? activeSlot(records, state.slots);
   const [selection, setSelection] = useState({ id: pointId, linkedId: pointId });
   const wantedId = selection.linkedId === pointId ? selection.id : pointId;
   const exists =
@@ -74,11 +72,16 @@ export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId
     gps,
     undo: useUndo(trench),
     slot,
-    task: state.task && isStillPossible(records, state.task) ? state.task : undefined,
+    task:
+      state.task && isStillPossible(records, state.task)
+        ? withoutVersion1(records, state.task)
+        : undefined,
     selectedId: exists ? wantedId : undefined,
     byCrosshair: state.crosshair || !gpsUsable,
     gpsUsable,
-    hidesSiteMap: !!state.hidesSiteMap,
+    places: state.places,
+    hidesSiteMap: state.hidesSiteMap,
+    lengthsOffered: state.lengthsOffered,
     select,
     read: () => readPreference(core, preference),
     update,

@@ -3,14 +3,20 @@ import { pointSymbols } from '@/drawing/installationStyle';
 import { mainLineEnd } from '@/trench/edits/points';
 import { distanceM } from '@/trench/geometry';
 import { seededTrench } from '~testing/seededTrench';
-import { blankTape } from '../state/tasks';
+import { blankTape } from '../tape/readTape';
 import { editorShapes } from './editorShapes';
 
 const { records } = seededTrench(1, { points: 4 });
 const [water, sewer] = records.linearInstallations;
 const [p1, p2, , p4] = records.points;
-const shapes = (scene = {}) =>
-  editorShapes({ records, slot: mainLineEnd(records), entitled: true, ...scene });
+const shapes = (situation = {}) =>
+  editorShapes({
+    records,
+    slot: mainLineEnd(records),
+    entitled: true,
+    language: 'en',
+    ...situation,
+  });
 const names = (points, flag) => points.filter((point) => point[flag]).map(({ name }) => name);
 
 it('draws pipes side by side only where they share the trench', () => {

@@ -2,6 +2,7 @@ import { linearPaint, pointSymbols } from '@/drawing/installationStyle';
 import { strandsOf, type Strand } from '@/drawing/strands';
 import type { MapArea, MapLine, MapPoint, MapShapes } from '@/map/MapViewProps';
 import { crossingsOf } from '@/trench/crossings';
+import { circleM, holdOf } from '@/trench/fit/holds';
 import { layoutOf, routeOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
 import type { Area } from '@/trench/schema';
@@ -18,6 +19,8 @@ export interface Emphasis {
   draggable: boolean;
   /** The line that gets the next point. */
   lineId?: string;
+  /** Points that keep their names in a crowd. */
+  namedIds?: ReadonlySet<string>;
 }
 
 const isExisting = ({ kind }: Area): boolean => kind === 'existing';
@@ -88,15 +91,17 @@ function pointShapes(records: Tables, emphasis: Emphasis): MapPoint[] {
   return records.points.map((point) => {
     const kind = kinds.get(point.id);
     const selected = point.id === emphasis.pointId;
-    const draggable = selected && emphasis.draggable;
-    const symbol = kind && pointSymbols[kind];
+    const anchor = { pointId: point.id };
     return {
       id: point.id,
       position: point,
       name: point.name,
-      symbol,
+      symbol: kind && pointSymbols[kind],
       selected,
-      draggable,
+      draggable: selected && emphasis.draggable,
+      keepsName: emphasis.namedIds?.has(point.id),
+      fixed: holdOf(records, anchor) === 'fixed',
+      accuracyM: circleM(records, anchor),
       bar: bars.get(point),
     };
   });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { layoutOf } from '@/trench/layout';
 import { AreaDock } from '../selection/AreaDock';
 import { PointDock } from '../selection/PointDock';
+import { CorrectDock } from '../tape/CorrectDock';
 import { FigureDock } from '../tape/FigureDock';
 import { HouseDock } from '../tape/HouseDock';
 import { TapeDock } from '../tape/TapeDock';
@@ -23,6 +24,8 @@ export function Controls({ roomy }: { roomy: boolean }): ReactElement {
       return <BranchDock task={task} />;
     case 'coordinates':
       return <CoordinatesDock task={task} />;
+    case 'correct':
+      return <CorrectDock task={task} />;
     case 'figure':
       return <FigureDock task={task} />;
     case 'house':

@@ -1,7 +1,7 @@
 import House from 'lucide-react-native/icons/house';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Rows3 from 'lucide-react-native/icons/rows-3';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
 import type { Point } from '@/trench/schema';
@@ -13,11 +13,10 @@ import { useLargeText } from '@/ui/useLargeText';
 import { useTexts } from '@/ui/useTexts';
 import { useDepthAgain } from '../../depths/useDepthAgain';
 import { openPage } from '../../shared/routes';
-import { blankHouse } from '../state/tasks';
+import { blankHouse } from '../tape/readHouse';
 import { useEditor } from '../useEditor';
 import { Dock } from './Dock';
 import { LinesAndAreas } from './LinesAndAreas';
-import { SteadyButton } from './steady';
 import { AddPointButton, PointTools, Tool, Toolbar, ToolRow } from './tools';
 
 function NewestPoint({ point }: { point: Point }): ReactElement {
@@ -31,7 +30,7 @@ function NewestPoint({ point }: { point: Point }): ReactElement {
       </Touch>
       <PointTools pointId={point.id} />
       {depthAgain ? (
-        <SteadyButton grow kind="choice" layout="stacked" icon={Repeat} {...depthAgain} />
+        <Button grow kind="choice" layout="stacked" icon={Repeat} {...depthAgain} />
       ) : (
         records.linearInstallations.length === 0 && (
           <Tool
@@ -75,7 +74,7 @@ interface Props {
 }
 
 /** The controls while nothing is selected or under way. */
-export const RecordingDock = memo(function RecordingDock({ roomy }: Props): ReactElement {
+export function RecordingDock({ roomy }: Props): ReactElement {
   const t = useTexts(editorTexts);
   // In large text the rows scroll, and Depth and Photo are the ones to keep in sight.
   const largeText = useLargeText();
@@ -99,7 +98,7 @@ export const RecordingDock = memo(function RecordingDock({ roomy }: Props): Reac
       {roomy ? <LinesAndAreas /> : tools}
     </Dock>
   );
-});
+}
 
 const styles = StyleSheet.create({
   start: {

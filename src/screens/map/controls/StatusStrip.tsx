@@ -11,6 +11,7 @@ import { editorTexts } from '@/i18n/texts/editor';
 import { terms } from '@/i18n/texts/terms';
 import { mainLineEnd } from '@/trench/edits/points';
 import { cornerLetter, lineName, pointName } from '@/trench/names';
+import { Button } from '@/ui/Button';
 import { Icon, type Glyph } from '@/ui/Icon';
 import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
@@ -19,7 +20,6 @@ import { Touch } from '@/ui/Touch';
 import { useLanguage } from '@/ui/useTexts';
 import { useEditor, type Editor } from '../useEditor';
 import { LinesAndAreas } from './LinesAndAreas';
-import { steady, SteadyButton } from './steady';
 
 interface CellProps {
   /** Left out where the strip is crowded. */
@@ -32,7 +32,7 @@ interface CellProps {
 }
 
 /** A button that also says how things stand. */
-const Cell = steady(function Cell(props: CellProps): ReactElement {
+function Cell(props: CellProps): ReactElement {
   const { icon, label, value } = props;
   const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
   return (
@@ -55,7 +55,7 @@ const Cell = steady(function Cell(props: CellProps): ReactElement {
       </View>
     </Touch>
   );
-});
+}
 
 function slotName({ records, slot }: Editor, language: Language): string {
   const t = editorTexts[language];
@@ -89,8 +89,7 @@ export function StatusStrip(): ReactElement | null {
       </View>
     );
   }
-  const addsPoints =
-    !task || task.kind === 'coordinates' || (task.kind === 'tape' && !task.pointId);
+  const addsPoints = !task || task.kind === 'coordinates' || (task.kind === 'tape' && !task.to);
   if (!addsPoints) return null;
 
   const elsewhere = slot.at !== 'end' || lineOfSlot(records, slot)?.line.kind !== 'main';
@@ -104,7 +103,7 @@ export function StatusStrip(): ReactElement | null {
         onPress={() => setListing(true)}
       />
       {elsewhere && (
-        <SteadyButton
+        <Button
           kind="quiet"
           layout={undo.redoStep ? 'icon' : 'stacked'}
           icon={CornerUpLeft}
@@ -121,7 +120,7 @@ export function StatusStrip(): ReactElement | null {
         onPress={undo.undo}
       />
       {!!undo.redoStep && (
-        <SteadyButton
+        <Button
           kind="quiet"
           layout="icon"
           icon={Redo2}

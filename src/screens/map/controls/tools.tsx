@@ -9,11 +9,12 @@ import Pentagon from 'lucide-react-native/icons/pentagon';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { lineOfSlot } from '@/actions/nextPoint';
 import { editorTexts } from '@/i18n/texts/editor';
 import { photoTexts } from '@/i18n/texts/photos';
 import { layoutOf, type LaidLine } from '@/trench/layout';
+import type { Anchor } from '@/trench/schema';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Across } from '@/ui/Stack';
 import { space } from '@/ui/tokens';
@@ -21,18 +22,20 @@ import { useTexts } from '@/ui/useTexts';
 import { usePhotoCapture } from '../../photos/usePhotoCapture';
 import { openPage } from '../../shared/routes';
 import { aim, canAim } from '../aim';
+import { blankTape } from '../tape/readTape';
 import { TapeMenu } from '../tape/TapeMenu';
 import { useAddPoint } from '../useAddPoint';
 import { useEditor, type Editor } from '../useEditor';
 import { bringIntoView } from '../view/bringIntoView';
-import { steady, SteadyButton } from './steady';
+
+const NARROW_DP = 360;
 
 interface ToolProps extends Omit<ButtonProps, 'label'> {
   name: keyof typeof editorTexts.en.tool;
 }
 
 /** An icon over one word. A screen reader hears the whole command. */
-export const Tool = steady(function Tool({ name, ...button }: ToolProps): ReactElement {
+export function Tool({ name, ...button }: ToolProps): ReactElement {
   const [label, spokenLabel] = useTexts(editorTexts).tool[name];
   return (
     <Button
@@ -40,14 +43,15 @@ export const Tool = steady(function Tool({ name, ...button }: ToolProps): ReactE
       layout="stacked"
       label={label}
       spokenLabel={spokenLabel}
-      style={button.kind === 'quiet' && styles.tight}
+      style={styles.tight}
       {...button}
     />
   );
-});
+}
 
 export function ToolRow({ children }: { children: ReactNode }): ReactElement {
-  return <Across style={styles.row}>{children}</Across>;
+  const narrow = useWindowDimensions().width < NARROW_DP;
+  return <Across style={narrow ? styles.narrowRow : styles.row}>{children}</Across>;
 }
 
 export function CrosshairTool({ kind }: Pick<ButtonProps, 'kind'>): ReactElement {
@@ -106,6 +110,12 @@ export function Toolbar(): ReactElement {
   );
 }
 
+export function MeasureTool({ to }: { to: Anchor }): ReactElement {
+  const { entitled, begin } = useEditor();
+  const measure = (): void => begin({ ...blankTape('distances'), to });
+  return <Tool name="measure" icon={Ruler} disabled={!entitled} onPress={measure} />;
+}
+
 /** Depth, Photo and Installation for one point, each one tap away. */
 export function PointTools({ pointId }: { pointId: string }): ReactElement {
   const { records, entitled } = useEditor();
@@ -138,7 +148,7 @@ export function AddPointButton(): ReactElement {
   }
 
   return (
-    <SteadyButton
+    <Button
       repeats
       kind="main"
       icon={editor.byCrosshair ? Crosshair : MapPinPlus}
@@ -151,6 +161,7 @@ export function AddPointButton(): ReactElement {
 
 const styles = StyleSheet.create({
   row: { gap: space.xs },
+  narrowRow: { gap: 2, marginHorizontal: -6 },
   // Five words in Bokmål take all of a small phone's width.
   toolbar: { gap: 0, marginHorizontal: -space.s },
   tight: { paddingHorizontal: 0 },

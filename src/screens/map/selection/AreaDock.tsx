@@ -2,7 +2,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { editorTexts } from '@/i18n/texts/editor';
-import { figureOf } from '@/trench/edits/figure';
+import { readingsNaming } from '@/trench/fit/figures';
 import { areaName, cornerLetter } from '@/trench/names';
 import type { Area } from '@/trench/schema';
 import { Button } from '@/ui/Button';
@@ -12,9 +12,10 @@ import { Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { openPage } from '../../shared/routes';
 import { useDeletion } from '../../shared/useDeletion';
-import { FigureButton } from '../tape/FigureButton';
+import { FigureButton } from '../tape/FigureDock';
 import { beginMove } from '../tasks/MoveDock';
 import { useEditor } from '../useEditor';
+import { Readings } from './Readings';
 import { SelectionDock } from './SelectionDock';
 
 export function AreaDock({ area, roomy }: { area: Area; roomy: boolean }): ReactElement {
@@ -22,7 +23,7 @@ export function AreaDock({ area, roomy }: { area: Area; roomy: boolean }): React
   const t = useTexts(editorTexts);
   const remove = useDeletion(editor.records);
   const name = areaName(area, useLanguage());
-  const taped = !!area.taped || figureOf(editor.records, area.id).size > 1;
+  const anchor = { areaId: area.id, corner: 0 };
   return (
     <SelectionDock roomy={roomy} title={name}>
       {!!area.note && <Text>{area.note}</Text>}
@@ -32,13 +33,13 @@ export function AreaDock({ area, roomy }: { area: Area; roomy: boolean }): React
         disabled={!editor.entitled}
         onPress={() => openPage(area.trenchId, 'area', { record: area.id })}
       />
-      {taped && <FigureButton anchor={{ areaId: area.id, corner: 0 }} />}
       <Field label={t.moveCorners}>
         <Across>
           {area.corners.map((_, corner) => (
             <Button
               key={corner}
               grow
+              kind="choice"
               label={cornerLetter(corner)}
               spokenLabel={t.editCorner(cornerLetter(corner))}
               onPress={() => beginMove(editor, { areaId: area.id, corner })}
@@ -46,6 +47,8 @@ export function AreaDock({ area, roomy }: { area: Area; roomy: boolean }): React
           ))}
         </Across>
       </Field>
+      <FigureButton anchor={anchor} />
+      <Readings anchor={anchor} readings={readingsNaming(editor.records, area.id)} />
       <Button
         kind="danger"
         icon={Trash}

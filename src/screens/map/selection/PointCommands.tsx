@@ -10,7 +10,6 @@ import { View } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
 import { photoTexts } from '@/i18n/texts/photos';
 import { tapeTexts } from '@/i18n/texts/tape';
-import { figureOf } from '@/trench/edits/figure';
 import type { Slot } from '@/trench/edits/points';
 import { layoutOf } from '@/trench/layout';
 import { lineName } from '@/trench/names';
@@ -22,8 +21,8 @@ import { useLanguage, useTexts } from '@/ui/useTexts';
 import { usePhotoCapture } from '../../photos/usePhotoCapture';
 import { openPage } from '../../shared/routes';
 import { useDeletion } from '../../shared/useDeletion';
-import { correctionOf } from '../tape/correction';
-import { FigureButton } from '../tape/FigureButton';
+import { readingsTo } from '../tape/correction';
+import { FigureButton } from '../tape/FigureDock';
 import { beginMove } from '../tasks/MoveDock';
 import { useEditor } from '../useEditor';
 
@@ -74,7 +73,6 @@ export function PointCommands({ point }: { point: Point }): ReactElement {
   const t = useTexts(editorTexts);
   const libraryLabel = useTexts(photoTexts).chooseFromLibrary;
   const language = useLanguage();
-  const correction = correctionOf(records, point, language);
   const remove = useDeletion(records);
   const { chooseFromLibrary, cameraAllowed } = usePhotoCapture(records);
   const [anchor, disabled] = [{ pointId: point.id }, !editor.entitled];
@@ -82,12 +80,12 @@ export function PointCommands({ point }: { point: Point }): ReactElement {
     openPage(records.trench.id, page, { point: point.id });
   return (
     <>
-      {correction && (
+      {readingsTo(records, anchor).length > 0 && (
         <Button
           icon={Pencil}
           label={tapeTexts[language].correct(point.name)}
           disabled={disabled}
-          onPress={() => editor.begin(correction)}
+          onPress={() => editor.begin({ kind: 'correct', anchor, typed: {} })}
         />
       )}
       <Button icon={Ruler} label={t.addTie} disabled={disabled} onPress={open('ties')} />
@@ -105,7 +103,7 @@ export function PointCommands({ point }: { point: Point }): ReactElement {
         disabled={disabled}
         onPress={() => beginMove(editor, anchor)}
       />
-      {figureOf(records, point.id).size > 1 && <FigureButton anchor={anchor} />}
+      <FigureButton anchor={anchor} />
       <InsertButton point={point} />
       <Button icon={Navigation} label={t.find} onPress={open('find')} />
       <Button

@@ -4,35 +4,37 @@ import GitBranch from 'lucide-react-native/icons/git-branch';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
-import { terms } from '@/i18n/texts/terms';
+import { readingTexts } from '@/i18n/texts/readings';
+import { holdOf } from '@/trench/fit/holds';
 import { laidLine, layoutOf } from '@/trench/layout';
 import { lineName } from '@/trench/names';
+import { sourceText } from '@/trench/planWording';
+import { readingsAt } from '@/trench/readings';
 import type { Point } from '@/trench/schema';
-import { accuracyText, positionText } from '@/trench/wording';
+import { positionText } from '@/trench/wording';
 import { IconButton, type ButtonProps } from '@/ui/Button';
 import { Across } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { colour, space } from '@/ui/tokens';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { PointTools, Tool, ToolRow } from '../controls/tools';
+import { MeasureTool, PointTools, Tool, ToolRow } from '../controls/tools';
 import { useEditor } from '../useEditor';
 import { PointCommands } from './PointCommands';
 import { PointRecords } from './PointRecords';
+import { FlipButton, Readings } from './Readings';
 import { SelectionDock } from './SelectionDock';
 
 /** Where a point is, and how that was found. */
 function PointFacts({ point }: { point: Point }): ReactElement {
   const language = useLanguage();
-  const accuracy = accuracyText(point, language);
+  const hold = holdOf(useEditor().records, { pointId: point.id });
   return (
     <Across style={styles.facts}>
       <Text selectable variant="smallFigure">
         {positionText(point)}
       </Text>
-      <Across>
-        <Text variant="label">{terms[language].source[point.source]}</Text>
-        {!!accuracy && <Text variant="smallFigure">{accuracy}</Text>}
-      </Across>
+      <Text variant="label">{sourceText(point, language)}</Text>
+      {hold !== 'hand' && <Text variant="small">{readingTexts[language].hold[hold]}</Text>}
     </Across>
   );
 }
@@ -48,6 +50,7 @@ export function PointDock({ point, roomy }: Props): ReactElement {
   const language = useLanguage();
   const t = useTexts(controlTexts);
   const { points } = layoutOf(records);
+  const anchor = { pointId: point.id };
   const stepTo = (step: number): Omit<ButtonProps, 'label' | 'icon'> => {
     const other = points[points.indexOf(point) + step];
     return { repeats: true, disabled: !other, onPress: () => editor.select(other!.id) };
@@ -65,6 +68,7 @@ export function PointDock({ point, roomy }: Props): ReactElement {
     >
       <ToolRow>
         <PointTools pointId={point.id} />
+        <MeasureTool to={anchor} />
         <Tool
           name="branch"
           icon={GitBranch}
@@ -72,7 +76,9 @@ export function PointDock({ point, roomy }: Props): ReactElement {
           onPress={() => editor.continueAt({ at: 'branch', pointId: point.id })}
         />
       </ToolRow>
+      <FlipButton anchor={anchor} />
       <PointFacts point={point} />
+      <Readings anchor={anchor} readings={readingsAt(records, anchor)} />
       <PointRecords records={records} point={point} />
       <PointCommands point={point} />
     </SelectionDock>
@@ -80,5 +86,10 @@ export function PointDock({ point, roomy }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  facts: { justifyContent: 'space-between', padding: space.s, backgroundColor: colour.wash },
+  facts: {
+    justifyContent: 'space-between',
+    rowGap: 0,
+    padding: space.s,
+    backgroundColor: colour.wash,
+  },
 });

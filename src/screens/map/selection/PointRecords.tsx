@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { readingsOf } from '@/trench/wording';
-import { routeOf } from '@/trench/layout';
+import { formatTaped } from '@/i18n/format';
+import { pipesAt } from '@/trench/depths';
 import { nameInTrench } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
@@ -18,9 +18,7 @@ export function PointRecords(props: { records: TrenchRecords; point: Point }): R
   const language = useLanguage();
   const trenchId = records.trench.id;
   const here = ({ pointId }: { pointId: string }): boolean => pointId === point.id;
-  const pipes = records.linearInstallations.filter((pipe) =>
-    routeOf(records, pipe).includes(point),
-  );
+  const pipes = pipesAt(records, point.id);
   const photos = records.photos.filter(here);
   const openTies = (): void => openPage(trenchId, 'ties', { point: point.id });
 
@@ -44,13 +42,12 @@ export function PointRecords(props: { records: TrenchRecords; point: Point }): R
             onPress={() => openPage(trenchId, 'installation', { record: each.id })}
           />
         ))}
-        {readingsOf(records, point, language).map(({ from, distance, turn }, index) => (
+        {point.ties?.map(({ from, distanceM }, index) => (
           <Row
             key={index}
             title={from}
-            details={[turn]}
-            figure={`${distance} m`}
-            onPress={index < (point.ties?.length ?? 0) ? openTies : undefined}
+            figure={`${formatTaped(distanceM, language)} m`}
+            onPress={openTies}
           />
         ))}
       </View>

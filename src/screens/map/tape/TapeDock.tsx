@@ -1,74 +1,97 @@
+import BrickWall from 'lucide-react-native/icons/brick-wall';
+import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
-import { retapePoint } from '@/actions/points';
+import { saveReadings } from '@/actions/readings';
 import { controlTexts } from '@/i18n/texts/controls';
 import { editorTexts } from '@/i18n/texts/editor';
 import { tapeTexts } from '@/i18n/texts/tape';
-import { anchorPosition } from '@/trench/layout';
-import { pointName } from '@/trench/names';
-import { Notice } from '@/ui/Notice';
-import { useLanguage, useTexts } from '@/ui/useTexts';
+import { withReadings } from '@/trench/edits/readings';
+import { anchorId } from '@/trench/layout';
+import { anchorName } from '@/trench/names';
+import { Cancelled } from '@/trench/Progress';
+import type { Anchor } from '@/trench/schema';
+import { withTapedPoint } from '@/trench/taped';
+import { Button } from '@/ui/Button';
+import { useLanguage } from '@/ui/useTexts';
+import { useReadingQuestions } from '../../lengths/useReadingQuestions';
 import { useCore } from '../../shared/useCore';
-import type { TapeTask } from '../state/tasks';
-import { blankTape } from '../state/tasks';
 import { TaskDock } from '../tasks/TaskDock';
 import { useAddPoint } from '../useAddPoint';
 import { useEditor, type TaskProps } from '../useEditor';
-import { tapeSetting } from './correction';
-import { DistanceFields } from './DistanceFields';
-import { readTape } from './readTape';
-import { TurnFields } from './TurnFields';
+import { wallsOf } from './places';
+import { blankTape, readingsOf, tapeForm, tapingOf, type TapeTask } from './readTape';
+import { DistanceFields, TurnFields, WallFields } from './TapeFields';
 
-/** Adds one taped point after another, or corrects one, previewed on the map before it is saved. */
+const fieldsOf = { turn: TurnFields, distances: DistanceFields, wall: WallFields };
+
+/** Measures to a point or a corner, or adds one taped point after another. */
 export function TapeDock({ task }: TaskProps<'tape'>): ReactElement {
   const editor = useEditor();
   const { records, slot } = editor;
-  const { pointId } = task;
+  const { to, method } = task;
   const core = useCore();
   const language = useLanguage();
-  const t = useTexts(tapeTexts);
+  const t = tapeTexts[language];
   const addPoint = useAddPoint(editor);
+  const mayBeSaved = useReadingQuestions(records);
   const [tried, setTried] = useState(false);
-  const { placement, refusal } = readTape(records, slot, task);
+  const form = tapeForm(editor, task);
+  const set = (changes: Partial<TapeTask>): void =>
+    editor.update({ task: { ...task, ...changes } });
 
-  function set(changes: Partial<TapeTask>): void {
-    const changed = { ...task, ...changes };
-    editor.update({ task: changed });
-    const next = readTape(records, slot, changed).placement;
-    const held = next?.measurements?.map(({ from }) => anchorPosition(records, from)!) ?? [];
-    if (next) editor.map?.fit([next, ...held]);
+  function rememberPlaces(): void {
+    const { places, wall } = form;
+    const used = method === 'wall' ? [wall!.from, wall!.toward] : places;
+    if (used.length > 0) editor.update({ places: used });
   }
 
   async function add(): Promise<void> {
-    setTried(!placement);
-    if (!placement || !(await addPoint(() => placement))) return;
-    const [first, second] = [task.first, task.second].map(({ from }) => ({ from, length: '' }));
-    editor.begin({ ...blankTape(task.method), first: first!, second: second!, side: task.side });
+    const taping = tapingOf(form);
+    setTried(!taping);
+    if (!taping) return;
+    const added = await addPoint(async () => {
+      if (await mayBeSaved((old, stamp) => withTapedPoint(old, slot, taping, stamp))) return taping;
+      throw new Cancelled();
+    });
+    if (!added) return;
+    rememberPlaces();
+    editor.begin({ ...blankTape(method), wall: task.wall, side: task.side });
   }
 
-  async function correct(id: string): Promise<void> {
-    setTried(!placement);
-    if (!placement) return;
-    const saved = editorTexts[language].saved(pointName(records, id));
-    const save = (): Promise<unknown> => retapePoint(core, records.trench.id, id, placement);
-    if (await editor.record(save, { saved })) editor.returnTo(id);
+  async function measure(subject: Anchor): Promise<void> {
+    const put = readingsOf(records, form, subject);
+    setTried(put.length === 0);
+    if (put.length === 0) return;
+    const saved = await editor.record(async () => {
+      if (!(await mayBeSaved((old, stamp) => withReadings(old, { put }, stamp))))
+        throw new Cancelled();
+      return saveReadings(core, records.trench.id, { put });
+    });
+    if (!saved) return;
+    rememberPlaces();
+    editor.returnTo(anchorId(subject));
   }
 
-  const main = pointId
-    ? { label: controlTexts[language].save, onPress: () => correct(pointId) }
+  const otherWay = to && wallsOf(records, to).length > 0 && (
+    <Button
+      kind="quiet"
+      layout="stacked"
+      icon={method === 'wall' ? Ruler : BrickWall}
+      label={method === 'wall' ? t.byDistances : t.byWall}
+      onPress={() => set({ method: method === 'wall' ? 'distances' : 'wall' })}
+    />
+  );
+  const main = to
+    ? { label: controlTexts[language].save, onPress: () => measure(to) }
     : { label: editorTexts[language].addPoint, onPress: add };
-  const Fields = task.method === 'turn' ? TurnFields : DistanceFields;
+  const Fields = fieldsOf[method];
   return (
     <TaskDock
-      title={pointId ? t.correct(pointName(records, pointId)) : t.method[task.method]}
-      notice={tried && refusal && <Notice tone="error" text={refusal.words[language]} />}
+      title={to ? t.measureTo(anchorName(records, to, language)) : t.method[method]}
+      actions={otherWay}
       main={main}
     >
-      <Fields
-        editor={{ ...editor, ...tapeSetting(records, slot, task) }}
-        task={task}
-        tried={tried}
-        set={set}
-      />
+      <Fields form={form} tried={tried} set={set} />
     </TaskDock>
   );
 }

@@ -1,23 +1,27 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import type { Task } from '@/actions/editorState';
 import { tapeTexts } from '@/i18n/texts/tape';
 import { positionsOf } from '@/trench/layout';
-import { tapeStart } from '@/trench/tape';
+import { tapeStart } from '@/trench/taped';
 import { Row } from '@/ui/Row';
 import { Sheet } from '@/ui/Sheet';
 import { useTexts } from '@/ui/useTexts';
-import type { Task } from '@/actions/editorState';
-import { blankTape } from '../state/tasks';
 import { useEditor } from '../useEditor';
+import { blankHouse } from './readHouse';
+import { blankTape } from './readTape';
 
 export function TapeMenu({ onClose }: { onClose(): void }): ReactElement {
   const editor = useEditor();
   const t = useTexts(tapeTexts);
   const { records, slot } = editor;
+  const newest = records.points.at(-1);
+  const hasTwo = positionsOf(records).length > 1;
   const ways: [keyof typeof t.method, Task, string | false][] = [
+    ['house', blankHouse, false],
+    ['wall', blankTape('wall'), records.areas.length === 0 && t.needsWall],
+    ['distances', blankTape('distances'), !hasTwo && t.needsPlaces],
     ['turn', blankTape('turn'), !tapeStart(records, slot) && t.needsPoint],
-    ['distances', blankTape('distances'), positionsOf(records).length < 2 && t.needsPlaces],
-    ['house', { kind: 'house', wall: '', depth: '', headingDeg: 90 }, false],
   ];
   const choose = (task: Task) => (): void => {
     onClose();
@@ -26,6 +30,13 @@ export function TapeMenu({ onClose }: { onClose(): void }): ReactElement {
   return (
     <Sheet title={t.title} onClose={onClose}>
       <View>
+        {newest && hasTwo && (
+          <Row
+            title={t.measureTo(newest.name)}
+            details={[t.about.measure]}
+            onPress={choose({ ...blankTape('distances'), to: { pointId: newest.id } })}
+          />
+        )}
         {ways.map(([way, task, lacking]) => (
           <Row
             key={way}

@@ -4,12 +4,15 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 import { editCorner } from '@/actions/areas';
 import { movePoint } from '@/actions/points';
-import { formatNumber } from '@/i18n/format';
+import { formatNumber, joined } from '@/i18n/format';
 import { editorTexts } from '@/i18n/texts/editor';
 import { withCornerEdited } from '@/trench/edits/areas';
+import { movedBetween, withPlaceMoved } from '@/trench/edits/moves';
+import { previewOf } from '@/trench/edits/settled';
 import { distanceM } from '@/trench/geometry';
 import { anchorId, anchorPosition } from '@/trench/layout';
 import { anchorName, cornerLetter } from '@/trench/names';
+import { movedText } from '@/trench/planWording';
 import { Cancelled } from '@/trench/Progress';
 import type { Anchor, Position } from '@/trench/schema';
 import { Button } from '@/ui/Button';
@@ -19,7 +22,8 @@ import { useLanguage } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
 import { useRemoval } from '../../shared/useDeletion';
 import { askIfFar, underCrosshair } from '../aim';
-import { ToolRow } from '../controls/tools';
+import { MeasureTool, ToolRow } from '../controls/tools';
+import { FlipButton } from '../selection/Readings';
 import { useEditor, type Editor, type TaskProps } from '../useEditor';
 import { TaskDock } from './TaskDock';
 
@@ -46,12 +50,19 @@ export function useMove(editor: Editor): MoveByHand {
     const name = anchorName(records, anchor, language);
     const metres = formatNumber(distanceM(anchorPosition(records, anchor)!, to), language, 2);
     async function move(): Promise<unknown> {
+      const moved = movedBetween(
+        records,
+        previewOf(records, (old) => withPlaceMoved(old, anchor, to)),
+      );
+      const follows =
+        moved.points + moved.corners > 1 && t.figureFollows(movedText(moved, language));
+      const title = t.moveQuestion(name, metres);
       const question = {
-        title: t.moveQuestion(name, metres),
-        text: t.moveConsequence,
+        title,
+        text: joined([follows, t.moveConsequence], ' '),
         confirmLabel: t.move,
       };
-      if (options?.alwaysAsks && !(await confirm(question))) throw new Cancelled();
+      if ((follows || options?.alwaysAsks) && !(await confirm(question))) throw new Cancelled();
       await askIfFar(records, to, language);
       if ('pointId' in anchor) return movePoint(core, records.trench.id, anchor.pointId, to);
       return editCorner(core, records.trench.id, { ...anchor, kind: 'move', to });
@@ -90,6 +101,7 @@ function CornerCommands({ anchor }: { anchor: { areaId: string; corner: number }
 
   return (
     <ToolRow>
+      <MeasureTool to={anchor} />
       <Button
         grow
         layout="stacked"
@@ -127,7 +139,10 @@ export function MoveDock({ task: { anchor } }: TaskProps<'move'>): ReactElement 
       main={{ icon: Move, label: t.moveHere(name), onPress: moveHere }}
     >
       {'corner' in anchor ? (
-        <CornerCommands anchor={anchor} />
+        <>
+          <CornerCommands anchor={anchor} />
+          <FlipButton anchor={anchor} />
+        </>
       ) : (
         <Text tone="pencil">{t.moveHint(name)}</Text>
       )}

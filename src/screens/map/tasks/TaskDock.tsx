@@ -12,13 +12,13 @@ import { useEditor } from '../useEditor';
 interface Props {
   title: string;
   main: ButtonProps;
-  /** Said right above the main action, where it cannot be scrolled away. */
-  notice?: ReactNode;
+  /** Beside the title. */
+  actions?: ReactNode;
   children: ReactNode;
 }
 
 /** The controls of a task. Cancel asks before it throws anything away. */
-export function TaskDock({ title, main, notice, children }: Props): ReactElement {
+export function TaskDock({ title, main, actions, children }: Props): ReactElement {
   const editor = useEditor();
   const t = useTexts(controlTexts);
   const { discardCorners } = useTexts(editorTexts);
@@ -35,13 +35,15 @@ export function TaskDock({ title, main, notice, children }: Props): ReactElement
   }
 
   const footer = (
-    <>
-      {notice}
-      <Button kind="main" icon={Check} {...main} disabled={!editor.entitled || main.disabled} />
-    </>
+    <Button kind="main" icon={Check} {...main} disabled={!editor.entitled || main.disabled} />
   );
   return (
-    <Dock title={title} close={{ label: t.cancel, onPress: cancel }} footer={footer}>
+    <Dock
+      title={title}
+      actions={actions}
+      close={{ label: t.cancel, onPress: cancel }}
+      footer={footer}
+    >
       {children}
     </Dock>
   );

@@ -1,17 +1,21 @@
-import { useEffect, useEffectEvent, useMemo, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { holdsWork } from '@/actions/editorState';
 import { joined } from '@/i18n/format';
 import { editorTexts } from '@/i18n/texts/editor';
+import { tapeTexts } from '@/i18n/texts/tape';
 import { MapView } from '@/map/MapView';
-import type { MapHandle, MapUnderlay } from '@/map/MapViewProps';
-import { underlaysOf } from '@/trench/underlay';
+import type { MapHandle } from '@/map/MapViewProps';
+import { planeAt } from '@/trench/geometry';
+import type { Position } from '@/trench/schema';
 import { positionText } from '@/trench/wording';
 import { Text } from '@/ui/Text';
 import { colour, size, space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
+import { useUnderlay } from '../../photos/useStoredPicture';
 import { usePreference } from '../../shared/useCore';
 import { usesCrosshair, usesGps } from '../aim';
-import { editorShapes, placesAskedAbout } from '../content/editorShapes';
+import { editorShapes } from '../content/editorShapes';
 import { useEditor } from '../useEditor';
 import { isFarOut } from './bringIntoView';
 import { layerPreference } from './LayerButton';
@@ -21,44 +25,63 @@ import { buttonsThatFit, ViewButtons } from './ViewButtons';
 
 /** Lets the platform's map learn its new size. */
 const RESIZE_MS = 100;
+const NAME_DP = 36;
 const BESIDE_BUTTONS = { right: size.touch };
 const NO_INSETS = {};
+
+/** The metres per dp at which all of them, with their names, are clear of the edges and the buttons. */
+function scaleShowing(
+  positions: Position[],
+  centre: Position,
+  width: number,
+  height: number,
+): number {
+  const acrossDp = Math.max(width / 2 - size.touch - NAME_DP, NAME_DP);
+  const upDp = Math.max(height / 2 - NAME_DP, NAME_DP);
+  return positions
+    .map(planeAt(centre).toOffset)
+    .reduce(
+      (most, { eastM, northM }) =>
+        Math.max(most, Math.abs(eastM) / acrossDp, Math.abs(northM) / upDp),
+      0,
+    );
+}
 
 /** The map with the trench on it. Only the zoom buttons and a hint lie over it. */
 export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement {
   const editor = useEditor();
-  const { records, slot, task, selectedId, entitled, gps, hidesSiteMap } = editor;
+  const { records, slot, task, selectedId, entitled, places, gps, hidesSiteMap } = editor;
   const language = useLanguage();
   const t = editorTexts[language];
-  const [heightDp, setHeightDp] = useState(0);
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const { start, camera, onCamera, guess } = useMapCamera(editor);
   const crosshair = usesCrosshair(editor);
   const centre = task?.kind === 'house' || task?.kind === 'figure' ? camera?.centre : undefined;
-  const shapes = useMemo(
-    () => editorShapes({ records, slot, task, selectedId, entitled, centre, language }),
-    [records, slot, task, selectedId, entitled, centre, language],
-  );
-  const siteMap = hidesSiteMap ? undefined : underlaysOf(records).at(-1);
-  const underlay: MapUnderlay | undefined = siteMap && {
-    filePath: siteMap.attachment.filePath,
-    corners: siteMap.corners,
-  };
+  const situation = { records, slot, task, selectedId, entitled, places, centre, language };
+  const { asked, ...shapes } = editorShapes(situation);
+  const siteMap = useUnderlay(records);
 
-  // Controls take room from the map, and must not push out what they are about. An aimed map stays put.
-  const asked = crosshair ? [] : placesAskedAbout({ records, slot, task, selectedId });
-  const askedKey = asked.map(({ lat, lon }) => `${lat} ${lon}`).join();
+  // Controls take room from the map, and must not push out what they ask about.
   const showAsked = useEffectEvent(() => {
-    if (asked.length > 1) editor.map?.fit(asked);
-    else if (asked[0]) editor.map?.reveal(asked[0]);
+    const { map } = editor;
+    if (!crosshair && asked.length > 1) map?.fit(asked);
+    else if (!crosshair && asked[0]) map?.reveal(asked[0]);
+    // An aimed map stays put, but makes room for a house as it grows from the crosshair.
+    else if (task?.kind === 'house' && camera) {
+      const needed = scaleShowing(asked, camera.centre, width, height);
+      if (needed > camera.metresPerDp) map?.centreOn(camera.centre, needed);
+    }
   });
+  const askedKey = crosshair ? task : asked.map(({ lat, lon }) => `${lat} ${lon}`).join();
   useEffect(() => {
     const timer = setTimeout(() => showAsked(), RESIZE_MS);
     return () => clearTimeout(timer);
-  }, [askedKey, heightDp]);
+  }, [askedKey, width, height]);
 
   const idle = entitled && !selectedId && !task;
   const hint =
     (crosshair && camera && isFarOut(camera) && t.zoomHint) ||
+    (task?.kind === 'house' && !holdsWork(task) && !task.traced && tapeTexts[language].houseHint) ||
     (idle &&
       guess &&
       camera &&
@@ -67,9 +90,9 @@ export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement 
         ' ',
       )) ||
     (entitled && !selectedId && usesGps(editor) && gps.status.kind === 'searching' && t.waiting);
-  const buttons = buttonsThatFit(heightDp);
+  const buttons = buttonsThatFit(height);
   return (
-    <View style={styles.map} onLayout={({ nativeEvent }) => setHeightDp(nativeEvent.layout.height)}>
+    <View style={styles.map} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       <MapView
         ref={mapRef}
         {...shapes}
@@ -79,8 +102,8 @@ export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement 
         layer={usePreference(layerPreference)}
         language={language}
         phone={gps.status.kind === 'fix' ? gps.status.fix : undefined}
-        underlay={underlay}
-        insetsDp={buttons > 0 || heightDp === 0 ? BESIDE_BUTTONS : NO_INSETS}
+        underlay={hidesSiteMap ? undefined : siteMap}
+        insetsDp={buttons > 0 || height === 0 ? BESIDE_BUTTONS : NO_INSETS}
         crosshair={crosshair}
       />
       {!!hint && (

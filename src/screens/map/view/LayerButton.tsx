@@ -16,7 +16,6 @@ import { useLanguage } from '@/ui/useTexts';
 import { openPage } from '../../shared/routes';
 import { useAttempt } from '../../shared/useAction';
 import { useCore, usePreference } from '../../shared/useCore';
-import { SteadyButton } from '../controls/steady';
 import { useEditor } from '../useEditor';
 
 export const layerPreference: Preference<MapLayer> = {
@@ -45,7 +44,7 @@ export function LayerButton(): ReactElement {
     closeAnd(() => attempt(() => savePreference(core, layerPreference, chosen)));
   return (
     <>
-      <SteadyButton kind="quiet" layout="icon" icon={Layers} label={t.layers} onPress={open} />
+      <Button kind="quiet" layout="icon" icon={Layers} label={t.layers} onPress={open} />
       {centre && (
         <Sheet title={t.layers} onClose={() => closeAnd()}>
           {underlaysOf(records).length > 0 ? (

@@ -2,16 +2,16 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { editorTexts } from '@/i18n/texts/editor';
 import { WORKING_METRES_PER_DP } from '@/map/camera';
 import type { MapCamera } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
 import { positionsOf } from '@/trench/layout';
+import { Button } from '@/ui/Button';
 import { colour, size } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
-import { SteadyButton } from '../controls/steady';
 import { useEditor } from '../useEditor';
 import { isFarOut } from './bringIntoView';
 
@@ -20,7 +20,7 @@ function ZoomButton({ steps }: { steps: 1 | -1 }): ReactElement {
   const t = useTexts(editorTexts);
   const look = steps > 0 ? { icon: Plus, label: t.zoomIn } : { icon: Minus, label: t.zoomOut };
   return (
-    <SteadyButton
+    <Button
       repeats
       layout="icon"
       style={styles.button}
@@ -47,7 +47,7 @@ function ShowButton({ camera }: { camera: MapCamera }): ReactElement {
           disabled: empty,
           onPress: () => map?.fit(positionsOf(records)),
         };
-  return <SteadyButton layout="icon" style={styles.button} {...button} />;
+  return <Button layout="icon" style={styles.button} {...button} />;
 }
 
 interface Props {
@@ -59,7 +59,7 @@ export const buttonsThatFit = (heightDp: number): number =>
   heightDp < 2 * size.touch ? 0 : Math.floor(heightDp / size.touch);
 
 /** Gloves cannot pinch. They stand along the edge, where `fit` and `reveal` put nothing. */
-export const ViewButtons = memo(function ViewButtons({ camera, zoomOnly }: Props): ReactElement {
+export function ViewButtons({ camera, zoomOnly }: Props): ReactElement {
   return (
     // A disabled button lets taps through, and the map beneath would take them for corners.
     <View collapsable={false} style={styles.column}>
@@ -68,7 +68,7 @@ export const ViewButtons = memo(function ViewButtons({ camera, zoomOnly }: Props
       {!zoomOnly && <ShowButton camera={camera} />}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   column: { position: 'absolute', top: 0, right: 0, pointerEvents: 'auto' },

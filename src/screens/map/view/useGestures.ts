@@ -1,11 +1,15 @@
 import booleanPointInPolygon from '@turf/boolean-point-in-polygon';
-import CheapRuler from 'cheap-ruler';
+import { tapeTexts } from '@/i18n/texts/tape';
 import type { MapCamera, MapViewProps } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
-import { fewestCorners, type Area, type Position } from '@/trench/schema';
+import { fewestCorners, type Anchor, type Area, type Position } from '@/trench/schema';
+import { toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useCore } from '../../shared/useCore';
 import { anchorOfMark } from '../content/editorShapes';
+import { distanceToPathM, wallTapped, withPlaceTapped } from '../tape/places';
+import { blankHouse, withBuilding } from '../tape/readHouse';
+import { tapeForm, type TapeTask } from '../tape/readTape';
 import { addCorner, finishDrawing } from '../tasks/DrawDock';
 import { beginMove, useMove } from '../tasks/MoveDock';
 import type { Editor } from '../useEditor';
@@ -14,16 +18,25 @@ import type { Editor } from '../useEditor';
 const CLOSING_DP = 20;
 const LINE_REACH_DP = 20;
 
-const xy = ({ lat, lon }: Position): [number, number] => [lon, lat];
-
 function isHit({ kind, corners }: Area, tap: Position, metresPerDp: number): boolean {
-  const path = corners.map(xy);
-  if (kind !== 'existing') {
-    return booleanPointInPolygon(xy(tap), { type: 'Polygon', coordinates: [[...path, path[0]!]] });
-  }
-  const ruler = new CheapRuler(tap.lat, 'meters');
-  const { point } = ruler.pointOnLine(path, xy(tap));
-  return ruler.distance(point, xy(tap)) < LINE_REACH_DP * metresPerDp;
+  if (kind === 'existing') return distanceToPathM(tap, corners) < LINE_REACH_DP * metresPerDp;
+  const ring = [...corners, corners[0]!].map(({ lat, lon }) => [lon, lat]);
+  return booleanPointInPolygon([tap.lon, tap.lat], { type: 'Polygon', coordinates: [ring] });
+}
+
+/** A tap chooses what a tape form measures from. */
+function tapeTapped(
+  editor: Editor,
+  task: TapeTask,
+  tap: Position,
+  anchor: Anchor | undefined,
+): TapeTask {
+  const { places, wall, way } = tapeForm(editor, task);
+  if (task.method === 'distances') return anchor ? withPlaceTapped(task, places, anchor) : task;
+  // What has been typed belongs to the wall that it was typed for.
+  const mayChange =
+    wall && (task.method === 'wall' ? !task.along : way !== 'compass' && !task.length);
+  return mayChange ? { ...task, wall: wallTapped(editor.records, task, tap) } : task;
 }
 
 /** What a tap and a drag on the map mean. */
@@ -35,7 +48,16 @@ export function useGestures(
   const core = useCore();
   const language = useLanguage();
   const move = useMove(editor);
+  const isEmpty = records.points.length + records.areas.length === 0;
   const metresPerDp = camera?.metresPerDp ?? 0;
+
+  async function startFromBuilding(tap: Position): Promise<void> {
+    const corners = await editor.map?.buildingAt(tap).catch(() => undefined);
+    const house = editor.read().task ?? blankHouse;
+    if (house.kind !== 'house') return;
+    if (corners) editor.begin(withBuilding(house, corners));
+    else if (task) toast(tapeTexts[language].noBuilding);
+  }
 
   function onTap(position: Position, markId = ''): void {
     const anchor = anchorOfMark(records, markId);
@@ -48,6 +70,10 @@ export function useGestures(
       } else addCorner(editor, position, language);
     } else if (task?.kind === 'branch') {
       if (pointId) editor.update({ task: { ...task, pointId } });
+    } else if (task?.kind === 'tape') {
+      editor.update({ task: tapeTapped(editor, task, position, anchor) });
+    } else if (task?.kind === 'house' || (!task && isEmpty)) {
+      if (editor.entitled) void startFromBuilding(position);
     } else if (!task) {
       if (anchor && !pointId) return beginMove(editor, anchor);
       // A tap on nothing closes nothing: rain makes them too.

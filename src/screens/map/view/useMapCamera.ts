@@ -6,6 +6,7 @@ import type { MapCamera, MapViewProps } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
 import { useCore } from '../../shared/useCore';
 import type { Editor } from '../useEditor';
+import { isFarOut } from './bringIntoView';
 import { lastViewPreference, openingView, type LastView } from './openingView';
 
 const REST_MS = 500;
@@ -42,8 +43,10 @@ export function useMapCamera(editor: Editor): FollowedCamera {
     if (!opening.awaitsPosition || !camera || untouched.current === 'left') return;
     untouched.current ??= camera;
     const movedDp = distanceM(untouched.current.centre, camera.centre) / camera.metresPerDp;
-    if (movedDp > 2 || fix) untouched.current = 'left';
-    if (movedDp <= 2 && fix) map?.centreOn(fix, WORKING_METRES_PER_DP);
+    // The view of all Norway shifts by itself as the map is laid out.
+    const isMoved = movedDp > 2 && !isFarOut(camera);
+    if (isMoved || fix) untouched.current = 'left';
+    if (!isMoved && fix) map?.centreOn(fix, WORKING_METRES_PER_DP);
   }, [opening, camera, fix, map]);
 
   const isEmpty = records.points.length + records.areas.length === 0;
