@@ -12,13 +12,15 @@ import { useEditor } from '../useEditor';
 interface Props {
   title: string;
   main: ButtonProps;
+  /** Said right above the main action, where it cannot be scrolled away. */
+  notice?: ReactNode;
   /** Beside the title. */
   actions?: ReactNode;
   children: ReactNode;
 }
 
 /** The controls of a task. Cancel asks before it throws anything away. */
-export function TaskDock({ title, main, actions, children }: Props): ReactElement {
+export function TaskDock({ title, main, notice, actions, children }: Props): ReactElement {
   const editor = useEditor();
   const t = useTexts(controlTexts);
   const { discardCorners } = useTexts(editorTexts);
@@ -35,7 +37,10 @@ export function TaskDock({ title, main, actions, children }: Props): ReactElemen
   }
 
   const footer = (
-    <Button kind="main" icon={Check} {...main} disabled={!editor.entitled || main.disabled} />
+    <>
+      {notice}
+      <Button kind="main" icon={Check} {...main} disabled={!editor.entitled || main.disabled} />
+    </>
   );
   return (
     <Dock

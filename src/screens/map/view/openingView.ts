@@ -42,7 +42,8 @@ export function openingView(editor: Editor, lastView: LastView | undefined): Ope
   const start =
     (task?.kind === 'house' && lastView?.trench?.id === records.trench.id && lastView) ||
     (subject && at(subject)) ||
-    (positions.length > 0 && positions) ||
+    (positions.length > 1 && positions) ||
+    (positions[0] && at(positions[0])) ||
     (fix && at(fix));
   return { start: start || (lastView ?? []), awaitsPosition: !start };
 }
