@@ -30,6 +30,28 @@ export function planeAt(origin: Position): LocalPlane {
   };
 }
 
+const EARTH_RADIUS_M = 6_390_000;
+
+/** As `planeAt`, but the meridians draw together, so lengths and angles hold over kilometres. */
+export function tangentPlaneAt(origin: Position): LocalPlane {
+  const flat = planeAt(origin);
+  const bend = Math.tan((Math.max(-85, Math.min(85, origin.lat)) * Math.PI) / 180) / EARTH_RADIUS_M;
+  return {
+    toOffset(position) {
+      const { eastM, northM } = flat.toOffset(position);
+      return { eastM: eastM * (1 - northM * bend), northM: northM + (eastM * eastM * bend) / 2 };
+    },
+    toPosition(offset) {
+      let { eastM, northM } = offset;
+      for (let round = 0; round < 3; round++) {
+        eastM = offset.eastM / (1 - northM * bend);
+        northM = offset.northM - (eastM * eastM * bend) / 2;
+      }
+      return flat.toPosition({ eastM, northM });
+    },
+  };
+}
+
 export function distanceM(a: Position, b: Position): number {
   return rulerAt((a.lat + b.lat) / 2).distance([a.lon, a.lat], [b.lon, b.lat]);
 }

@@ -1,4 +1,5 @@
 import { holdOf } from './fit/holds';
+import { UNKNOWN_ACCURACY_M } from './fit/net';
 import { distanceM } from './geometry';
 import { layoutOf } from './layout';
 import { distanceBetween, turnBetween } from './readings';
@@ -11,13 +12,12 @@ export interface Length {
   isMeasured: boolean;
 }
 
-/** What a phone that names no accuracy is taken to have. */
-export const UNKNOWN_ACCURACY_M = 10;
-
 const anchorOf = ({ id }: Point): Anchor => ({ pointId: id });
 
 function doubtM(records: Tables, point: Point): number {
-  return holdOf(records, anchorOf(point)) === 'gps' ? (point.accuracyM ?? UNKNOWN_ACCURACY_M) : 0;
+  return point.source === 'gps' && holdOf(records, anchorOf(point)) === 'gps'
+    ? (point.accuracyM ?? UNKNOWN_ACCURACY_M)
+    : 0;
 }
 
 function stretchLength(records: Tables, a: Point, b: Point): Length | undefined {

@@ -1,28 +1,11 @@
-import { anchorsOfReading, figureOf, readingsNaming } from '../fit/figures';
+import { anchorsOfReading, awaitsFit, figureOf, readingsNaming, withPlaces } from '../fit/figures';
 import { withFigureFitted } from '../fit/fit';
 import { bearingDeg, distanceM, planeAt } from '../geometry';
 import { anchorId, anchorKey, anchorPosition, layoutOf } from '../layout';
 import { isSame } from '../readings';
 import type { Tables, TrenchRecords } from '../records';
 import type { Anchor, Corner, Position } from '../schema';
-import { existing, revise } from './rows';
-
-/** Changes points, and corners of areas, that have these ids. */
-export function withPlaces(
-  records: TrenchRecords,
-  ids: ReadonlySet<string>,
-  change: <Place extends Corner>(place: Place, anchor: Anchor) => Place,
-): TrenchRecords {
-  const points = revise(records.points, (point) =>
-    ids.has(point.id) ? change(point, { pointId: point.id }) : point,
-  );
-  const areas = revise(records.areas, (area) => {
-    if (!ids.has(area.id)) return area;
-    const corners = area.corners.map((each, corner) => change(each, { areaId: area.id, corner }));
-    return corners.every((each, i) => each === area.corners[i]) ? area : { ...area, corners };
-  });
-  return { ...records, points, areas };
-}
+import { existing } from './rows';
 
 /** The points and corners that move with this point or area, itself included. */
 export function membersOf(records: Tables, memberId: string): Anchor[] {
@@ -122,7 +105,7 @@ export function withPlaceMoved(
       (other, i) =>
         anchorId(other) === id && (places[i]!.source === 'tape' || from.source === 'tape'),
     );
-  if (holds.length > 0 && !isTapedCorner) {
+  if (holds.length > 0 && !isTapedCorner && !awaitsFit(figureOf(records, id)!)) {
     // The readings may let it go there with the other holds left where they are.
     const fitted = withFigureFitted(alone, figureOf(alone, id)!);
     const shortM = distanceM(anchorPosition(fitted, anchor)!, to);

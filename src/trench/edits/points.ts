@@ -5,6 +5,7 @@ import { laidLine, layoutOf } from '../layout';
 import { limits } from '../limits';
 import type { TrenchRecords } from '../records';
 import type { Point, Position, Tie } from '../schema';
+import { withFitAgreed } from './readings';
 import { existing, putRow, revise, rowById, type Stamp } from './rows';
 
 /** Where in the trench the next point goes. A branch comes into being with its first point. */
@@ -17,7 +18,7 @@ export function mainLineEnd(records: TrenchRecords): Slot {
   return { at: 'end', lineId: existing(layoutOf(records).lines[0]).line.id };
 }
 
-const highestNumber = (names: readonly string[]): number =>
+export const highestNumber = (names: readonly string[]): number =>
   names.reduce((most, name) => Math.max(most, Number(/^P?(\d{1,9})$/.exec(name)?.[1] ?? 0)), 0);
 
 function nextPointNo(records: TrenchRecords): number {
@@ -104,7 +105,7 @@ export function withPointsSurveyed(
       ? { ...point, ...given, found: { lat, lon } }
       : { ...point, ...given, lat, lon };
   });
-  return { ...records, points };
+  return withFitAgreed({ ...records, points }, [...surveys.keys()]);
 }
 
 export function withTies(

@@ -1,10 +1,11 @@
+import { withFiguresFitted } from '../fit/fit';
 import type { TrenchRecords } from '../records';
 import { withEndsFollowingLines } from './installations';
 import type { Stamp } from './rows';
 
 /** What follows from any edit by itself. The write path applies it, so no edit can forget to. */
-export function settled(after: TrenchRecords, _before: TrenchRecords): TrenchRecords {
-  return withEndsFollowingLines(after);
+export function settled(after: TrenchRecords, before: TrenchRecords): TrenchRecords {
+  return withFiguresFitted(withEndsFollowingLines(after), before);
 }
 
 export type PureEdit = (records: TrenchRecords, stamp: Stamp) => TrenchRecords;

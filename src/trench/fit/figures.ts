@@ -1,6 +1,7 @@
+import { revise } from '../edits/rows';
 import { anchorId } from '../layout';
-import type { Tables } from '../records';
-import type { Anchor, Reading } from '../schema';
+import type { Tables, TrenchRecords } from '../records';
+import type { Anchor, Corner, Reading } from '../schema';
 
 /** What readings join. An area is in it with all its corners. */
 export interface Figure {
@@ -61,3 +62,20 @@ export function figureOf(records: Tables, memberId: string): Figure | undefined 
 
 /** It came from version 1 at odds with its readings. No fit moves it until the user agrees. */
 export const awaitsFit = ({ readings }: Figure): boolean => readings.some((each) => each.unfitted);
+
+/** Changes the corners of the areas that have these ids, and then the points, each in its order. */
+export function withPlaces(
+  records: TrenchRecords,
+  ids: ReadonlySet<string>,
+  change: <Place extends Corner>(place: Place, anchor: Anchor) => Place,
+): TrenchRecords {
+  const areas = revise(records.areas, (area) => {
+    if (!ids.has(area.id)) return area;
+    const corners = area.corners.map((each, corner) => change(each, { areaId: area.id, corner }));
+    return corners.every((each, i) => each === area.corners[i]) ? area : { ...area, corners };
+  });
+  const points = revise(records.points, (point) =>
+    ids.has(point.id) ? change(point, { pointId: point.id }) : point,
+  );
+  return { ...records, points, areas };
+}

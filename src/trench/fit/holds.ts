@@ -1,11 +1,162 @@
-import { anchorPosition } from '../layout';
+import { anchorId, anchorKey, anchorPosition } from '../layout';
 import type { Tables } from '../records';
 import type { Anchor } from '../schema';
+import { costOf, standardErrorsM } from './adjust';
+import type { Step } from './construct';
+import { awaitsFit, figureOf, type Figure } from './figures';
+import {
+  apart,
+  netOf,
+  placesOf,
+  Rank,
+  residual,
+  withLinks,
+  type Link,
+  type Net,
+  type Xy,
+} from './net';
+import { choicesBehind, solve, solveFlipped, TELLING_COST, triesFor, type Solution } from './solve';
 
 /** What a position rests on: readings or a survey (`fixed`), a phone's fix, or the user's eye. */
 export type Hold = 'fixed' | 'gps' | 'hand';
 
+/** At this standard error, half a metre off is rare. */
+const FIXED_WITHIN_M = 0.17;
+/** A reading that is further off than this puts its ends in doubt. */
+const DOUBTFUL_M = 0.15;
+/** Two spots closer than this are one. */
+const SAME_PLACE_M = 0.3;
+
+interface Analysis {
+  /** The tables that it is known to hold for. */
+  checked: Pick<Tables, 'points' | 'areas'>;
+  net: Net;
+  solution: Solution;
+  indexes: Map<string, number>;
+  holds: Hold[];
+  flipped: Map<Step, Solution>;
+}
+
+const shiftM = (one: Xy, other: Xy, m: number): number =>
+  Math.hypot(one[2 * m]! - other[2 * m]!, one[2 * m + 1]! - other[2 * m + 1]!);
+
+function flippedAt({ net, solution, flipped }: Analysis, step: Step): Solution {
+  if (!flipped.has(step)) flipped.set(step, solveFlipped(net, solution, step));
+  return flipped.get(step)!;
+}
+
+/** What the rest is fixed to: the house, or with no house whatever was put in place by hand. */
+function isDatum({ members, houses }: Net, { member, isFree }: Step): boolean {
+  const { rank } = members[member]!;
+  if (rank <= Rank.receiver) return true;
+  return houses[0] ? houses[0].includes(member) : isFree && rank < Rank.gps;
+}
+
+/** The members that go on from any of these, in the order of setting out. */
+function followers(
+  steps: readonly Step[],
+  isStart: (step: Step) => boolean,
+  datum: ReadonlySet<number>,
+): Set<number> {
+  const found = new Set<number>();
+  for (const step of steps) {
+    if (datum.has(step.member)) continue;
+    if (step.needs.some((m) => found.has(m)) || isStart(step)) found.add(step.member);
+  }
+  return found;
+}
+
+const endsOf = ({ a, b, c, d }: Link): number[] => [a, b, c, d];
+
+function holdsOf(net: Net, { xy, steps, sides }: Solution): Hold[] {
+  const { members, links } = net;
+  const datum = new Set(steps.filter((step) => isDatum(net, step)).map(({ member }) => member));
+  const isOnGps = ({ member, isFree }: Step): boolean =>
+    isFree && members[member]!.rank === Rank.gps;
+  const [onGps, loose] = [
+    followers(steps, isOnGps, datum),
+    followers(steps, (step) => step.isFree, datum),
+  ];
+
+  const strained = new Set(
+    links
+      .filter((link) => {
+        const error =
+          link.role === 'reading' || link.role === 'own' ? Math.abs(residual(xy, link)) : 0;
+        return (
+          error > 3 * link.sigma &&
+          error * (link.isTurn ? apart(xy, link.c, link.d) : 1) > DOUBTFUL_M
+        );
+      })
+      .flatMap(endsOf),
+  );
+  // What is loose could have lain elsewhere, so it is no evidence for a side.
+  let firm: { net: Net; cost: number } | undefined;
+  let triesLeft = 2 * triesFor(net);
+  function hasOtherSide({ member, choice }: Step): boolean {
+    if (!choice || choice.isSure) return false;
+    if ((triesLeft -= 3) < 0) return true;
+    if (!firm) {
+      const part = withLinks(
+        net,
+        links.filter((link) => !endsOf(link).some((m) => loose.has(m))),
+      );
+      firm = { net: part, cost: costOf(part, xy) };
+    }
+    const other = solve(firm.net, new Map(sides).set(member, 1 - choice.side), 3);
+    return other.cost < firm.cost + 2 * TELLING_COST && shiftM(xy, other.xy, member) > SAME_PLACE_M;
+  }
+  const doubted = followers(
+    steps,
+    (step) => step.isFree || strained.has(step.member) || hasOtherSide(step),
+    datum,
+  );
+
+  const anyFirm = datum.size + doubted.size < steps.length;
+  const errorsM = anyFirm ? standardErrorsM(net, xy, (m) => datum.has(m)) : [];
+  return members.map(({ place, links: own }, m) => {
+    if (place.source === 'survey') return 'fixed';
+    const isFixed = datum.has(m)
+      ? own.some(({ role }) => role === 'own')
+      : own.length > 0 && !doubted.has(m) && errorsM[m]! < FIXED_WITHIN_M;
+    if (isFixed) return 'fixed';
+    return place.source === 'gps' || (place.source === 'tape' && onGps.has(m)) ? 'gps' : 'hand';
+  });
+}
+
+const analyses = new WeakMap<Figure, Analysis>();
+
+function analysisOf(records: Tables, anchor: Anchor): Analysis | undefined {
+  const figure = figureOf(records, anchorId(anchor));
+  if (!figure) return undefined;
+  const { points, areas } = records;
+  const known = analyses.get(figure);
+  if (known?.checked.points === points && known.checked.areas === areas) return known;
+  if (awaitsFit(figure)) return undefined;
+  const places = placesOf(records, figure);
+  const members = known?.net.members;
+  if (members?.length === places.length && members.every(({ place }, m) => place === places[m])) {
+    known!.checked = { points, areas };
+    return known;
+  }
+  const net = netOf(records, figure);
+  const solution = solve(net);
+  const analysis: Analysis = {
+    checked: { points, areas },
+    net,
+    solution,
+    indexes: new Map(net.members.map((member, m) => [anchorKey(member.anchor), m])),
+    holds: holdsOf(net, solution),
+    flipped: new Map(),
+  };
+  analyses.set(figure, analysis);
+  return analysis;
+}
+
 export function holdOf(records: Tables, anchor: Anchor): Hold {
+  const analysis = analysisOf(records, anchor);
+  const hold = analysis?.holds[analysis.indexes.get(anchorKey(anchor))!];
+  if (hold) return hold;
   const source = anchorPosition(records, anchor)?.source;
   return source === 'gps' ? 'gps' : source === 'survey' ? 'fixed' : 'hand';
 }
@@ -16,7 +167,28 @@ export function circleM(records: Tables, anchor: Anchor): number | undefined {
   return accuracyM && holdOf(records, anchor) === 'gps' ? accuracyM : undefined;
 }
 
-/** Whether another place fits its readings as well. It takes a fit, so ask of one at a time. */
-export function canFlip(_records: Tables, _anchor: Anchor): boolean {
-  return false;
+/** The figure with this member on its other side, and the member whose choice of side that is. */
+export function flipOf(
+  records: Tables,
+  anchor: Anchor,
+): { net: Net; xy: Xy; member: number } | undefined {
+  const analysis = analysisOf(records, anchor);
+  const m = analysis?.indexes.get(anchorKey(anchor));
+  if (!analysis || m === undefined) return undefined;
+  const { net, solution, holds } = analysis;
+  // One that only follows another's side flips that other, unless there is no doubt of it.
+  const step = choicesBehind(solution, [m]).find(
+    ({ member, choice }) =>
+      !choice!.isForced &&
+      (member === m || holds[m] !== 'fixed' || net.members[member]!.place.sideChosen),
+  );
+  if (!step) return undefined;
+  const { xy, cost } = flippedAt(analysis, step);
+  const fitsAsWell =
+    cost < solution.cost + TELLING_COST && shiftM(solution.xy, xy, m) > SAME_PLACE_M;
+  return fitsAsWell ? { net, xy, member: step.member } : undefined;
 }
+
+/** Whether another place fits its readings as well. It takes a fit, so ask of one at a time. */
+export const canFlip = (records: Tables, anchor: Anchor): boolean =>
+  Boolean(flipOf(records, anchor));

@@ -1,0 +1,89 @@
+import { handedness, missOf, type Locus, type Meeting, type Spot } from './loci';
+import { Rank, type Net, type Xy } from './net';
+
+/** Which of two mirrored spots a member took. */
+export interface Choice {
+  side: number;
+  /** Its other readings rule out the other spot. */
+  isForced: boolean;
+  /** There is no real doubt of it, even if the readings allow the other spot too. */
+  isSure: boolean;
+  /** How clearly its fix lies nearer to one of them. */
+  clearness: number;
+}
+
+/** With less between them, the other readings cannot tell the spots apart before they are fitted. */
+const TELLING_MISS_M = 0.3;
+const FORCING_MISS_M = 2;
+/** A point this near a wall is not inside the house. */
+const WALL_M = 0.15;
+/** In squared standard errors. A fix that favours a spot by this much is wrong once in thousands. */
+const SURE_GAP = 14;
+const LIKELY_GAP = 3;
+
+function isInside(corners: readonly number[], xy: Xy, [x, y]: Spot): boolean {
+  let inside = false;
+  for (let i = 0, last = corners.at(-1)!; i < corners.length; last = corners[i++]!) {
+    const [fromX, fromY] = [xy[2 * last]!, xy[2 * last + 1]!];
+    const [wallX, wallY] = [xy[2 * corners[i]!]! - fromX, xy[2 * corners[i]! + 1]! - fromY];
+    const [toX, toY] = [x - fromX, y - fromY];
+    const share = Math.max(0, Math.min(1, (toX * wallX + toY * wallY) / (wallX ** 2 + wallY ** 2)));
+    if ((toX - share * wallX) ** 2 + (toY - share * wallY) ** 2 < WALL_M ** 2) return false;
+    if (toY < 0 !== toY < wallY && toX < (toY / wallY) * wallX) inside = !inside;
+  }
+  return inside;
+}
+
+/**
+ * The other readings decide if they can. Else it is the side that the user chose, else the one
+ * outside the house, else the one nearer to where the member was found.
+ */
+export function chooseSide(
+  net: Net,
+  m: number,
+  meeting: Meeting,
+  loci: readonly Locus[],
+  xy: Xy,
+  placed: Uint8Array,
+): Choice {
+  const { spots, pair } = meeting;
+  const { place, rank, sigmaM } = net.members[m]!;
+  const { aims, drawn } = net;
+  /** How much more of it the second spot has, so that above 0 speaks for the first. */
+  const gap = (measure: (spot: Spot) => number): number => measure(spots[1]!) - measure(spots[0]!);
+  const sideBy = (amount: number): number => (amount < 0 ? 1 : 0);
+
+  const miss = loci.length > 2 ? gap((spot) => missOf(loci, xy, spot)) : 0;
+  if (Math.abs(miss) > FORCING_MISS_M)
+    return { side: sideBy(miss), isForced: true, isSure: true, clearness: 0 };
+
+  const isChosen = place.sideChosen || rank === Rank.tape;
+  const asDrawn = isChosen ? handedness(meeting, drawn, [drawn[2 * m]!, drawn[2 * m + 1]!]) : 0;
+  const chosen = asDrawn * handedness(meeting, xy, spots[0]!);
+  const houses = chosen
+    ? []
+    : net.houses.filter((corners) => corners.every((each) => placed[each]));
+  const isIndoors = (spot: Spot): boolean => houses.some((corners) => isInside(corners, xy, spot));
+  const indoors = gap((spot) => Number(isIndoors(spot)));
+  const fix = gap(([x, y]) => (x - aims[2 * m]!) ** 2 + (y - aims[2 * m + 1]!) ** 2) / sigmaM ** 2;
+
+  const liked = sideBy(chosen || indoors || fix);
+  const side = Math.abs(miss) > TELLING_MISS_M ? sideBy(miss) : liked;
+  const choice = { side, isForced: false, isSure: false, clearness: Math.abs(fix) };
+  if (side !== liked) return choice;
+  if (chosen || indoors || choice.clearness > SURE_GAP) return { ...choice, isSure: true };
+
+  // No tape is pulled through a house.
+  const isBehind = ([x, y]: Spot): boolean =>
+    pair.some(({ from }) =>
+      [0.1, 0.25, 0.5].some((share) =>
+        isIndoors([
+          x * share + xy[2 * from]! * (1 - share),
+          y * share + xy[2 * from + 1]! * (1 - share),
+        ]),
+      ),
+    );
+  const isSure =
+    choice.clearness > LIKELY_GAP && isBehind(spots[1 - side]!) && !isBehind(spots[side]!);
+  return { ...choice, isSure };
+}

@@ -1,0 +1,172 @@
+import { adjusted, costOf, HELD } from './adjust';
+import { construct, type Step } from './construct';
+import { Rank, residual, wayOf, type Member, type Net, type Xy } from './net';
+
+export interface Solution {
+  xy: Xy;
+  steps: Step[];
+  /** The choices between two spots that were overruled to reach it. */
+  sides: ReadonlyMap<number, number>;
+  cost: number;
+}
+
+/** The turn that best lays these members on their aims, about the two centres. */
+function bestTurn(
+  net: Net,
+  xy: Xy,
+  group: readonly number[],
+  [x, y, aimX, aimY]: Centres,
+): number | undefined {
+  let [cross, dot] = [0, 0];
+  for (const m of group) {
+    const weight = weightOf(net.members[m]!);
+    const [east, north] = [xy[2 * m]! - x, xy[2 * m + 1]! - y];
+    const [toEast, toNorth] = [net.aims[2 * m]! - aimX, net.aims[2 * m + 1]! - aimY];
+    cross += weight * (north * toEast - east * toNorth);
+    dot += weight * (east * toEast + north * toNorth);
+  }
+  return Math.hypot(cross, dot) > 1e-8 ? Math.atan2(cross, dot) : undefined;
+}
+
+type Centres = [x: number, y: number, aimX: number, aimY: number];
+
+const weightOf = ({ sigmaM }: Member): number => 1 / (sigmaM * sigmaM);
+
+function centresOf({ members, aims }: Net, xy: Xy, group: readonly number[]): Centres {
+  const total = group.reduce((sum, m) => sum + weightOf(members[m]!), 0);
+  const mean = (of: Xy, axis: number): number =>
+    group.reduce((sum, m) => sum + weightOf(members[m]!) * of[2 * m + axis]!, 0) / total;
+  return [mean(xy, 0), mean(xy, 1), mean(aims, 0), mean(aims, 1)];
+}
+
+/** A house keeps the way that it was turned by hand, wherever a surveyed point may pull it. */
+function houseTurn(net: Net, xy: Xy, corners: readonly number[]): number | undefined {
+  const first = corners[0]!;
+  const { area } = net.members[first]!;
+  const isTyped = corners.every((m) => m === first || net.members[m]!.area !== area);
+  if (!isTyped) return bestTurn(net, xy, corners, centresOf(net, xy, corners));
+  const next = net.members.findIndex((other) => other.area === area && other.rank === Rank.tape);
+  return next < 0 ? undefined : wayOf(net.drawn, first, next) - wayOf(xy, first, next);
+}
+
+/** Slides the whole onto its firmest members, and turns it by the firmest that give a direction. */
+function aligned(net: Net, xy: Xy, steps: readonly Step[]): Xy {
+  const byRank: number[][] = [];
+  for (const { member } of steps) (byRank[net.members[member]!.rank] ??= []).push(member);
+  const groups = byRank.slice(0, Rank.tape).filter(Boolean);
+  if (groups.length === 0) return xy;
+  const centres = centresOf(net, xy, groups[0]!);
+  let turn: number | undefined;
+  for (const group of groups) {
+    turn ??=
+      group === byRank[Rank.house] ? houseTurn(net, xy, group) : bestTurn(net, xy, group, centres);
+  }
+  const [sin, cos, [fromX, fromY, toX, toY]] = [Math.sin(turn ?? 0), Math.cos(turn ?? 0), centres];
+  const result = xy.slice();
+  for (const { member: m } of steps) {
+    const x = xy[2 * m]! - fromX;
+    const y = xy[2 * m + 1]! - fromY;
+    const isSurveyed = net.members[m]!.rank === Rank.survey;
+    result[2 * m] = isSurveyed ? net.aims[2 * m]! : toX + x * cos + y * sin;
+    result[2 * m + 1] = isSurveyed ? net.aims[2 * m + 1]! : toY + y * cos - x * sin;
+  }
+  return result;
+}
+
+/** Lets what the readings leave free swing towards its fixes. */
+function relaxed(net: Net, start: Xy, steps: readonly Step[]): Xy {
+  const { members, aims } = net;
+  const isFreeFix = ({ member, isFree }: Step): boolean =>
+    isFree && members[member]!.rank === Rank.gps;
+  // The first two only say where the whole lies and which way it faces.
+  if (!steps.slice(2).some(isFreeFix)) return start;
+  const isAdrift = members[steps[0]!.member]!.rank === Rank.gps;
+  const swings = new Uint8Array(members.length);
+  for (const step of steps) {
+    const follows = isAdrift || isFreeFix(step) || step.needs.some((m) => swings[m]);
+    swings[step.member] = Number(follows && members[step.member]!.rank >= Rank.gps);
+  }
+  const pulls = members.map((member, m) =>
+    swings[m] && member.rank === Rank.gps ? weightOf(member) : 0,
+  );
+  const isOffAim = (m: number): boolean =>
+    Math.hypot(start[2 * m]! - aims[2 * m]!, start[2 * m + 1]! - aims[2 * m + 1]!) > 0.01;
+  if (!pulls.some((pull, m) => pull && isOffAim(m))) return start;
+  const usual = pulls.reduce((most, pull) => Math.max(most, pull));
+  const damping = pulls.map((pull, m) => (swings[m] ? pull || usual / 100 : HELD));
+  const rounds = members.length > 300 ? 3 : 6;
+  return [1 / 5, 1 / 25].reduce(
+    (xy, share) => adjusted(net, xy, { damping, pulls, slackM: share / Math.sqrt(usual), rounds }),
+    start,
+  );
+}
+
+/** Who gives way when the readings are made to hold. Only the ratios matter. */
+function dampingOf(member: Member): number {
+  if (member.rank === Rank.gps) return Math.min(1e-4, 2.5e-4 * weightOf(member));
+  if (member.rank === Rank.tape) return member.area ? 0.1 : 1e-6;
+  return [HELD, 10, 0.1, 1e-2, 1e-3][member.rank]!;
+}
+
+export function solveWith(net: Net, sides: Solution['sides']): Solution {
+  const { xy: setOut, steps } = construct(net, sides);
+  const start = relaxed(net, aligned(net, setOut, steps), steps);
+  const rounds = net.members.length > 300 ? 12 : 40;
+  const met = adjusted(net, start, { damping: net.members.map(dampingOf), slackM: 0, rounds });
+  const xy = aligned(net, met, steps);
+  return { xy, steps, sides, cost: costOf(net, xy) };
+}
+
+/** The same, with the other spot taken at this step. */
+export function solveFlipped(net: Net, { sides }: Solution, { member, choice }: Step): Solution {
+  return solveWith(net, new Map(sides).set(member, 1 - choice!.side));
+}
+
+/** The steps with a choice that these members were set out from, the nearest first. */
+export function choicesBehind({ steps }: Solution, members: readonly number[]): Step[] {
+  const stepOf = new Map(steps.map((step) => [step.member, step]));
+  const behind = new Set(members);
+  for (const m of behind) for (const need of stepOf.get(m)?.needs ?? []) behind.add(need);
+  return [...behind].flatMap((m) => stepOf.get(m) ?? []).filter(({ choice }) => choice);
+}
+
+function fixCost({ members, aims }: Net, xy: Xy): number {
+  return members.reduce((sum, member, m) => {
+    const squared = (xy[2 * m]! - aims[2 * m]!) ** 2 + (xy[2 * m + 1]! - aims[2 * m + 1]!) ** 2;
+    return member.rank === Rank.gps ? sum + squared * weightOf(member) : sum;
+  }, 0);
+}
+
+/** A cost that is less by this much is no chance of the tape's. */
+export const TELLING_COST = 10;
+
+/** How many more solutions there is time to try. */
+export const triesFor = ({ members }: Net): number => Math.floor(400 / members.length);
+
+/** A side taken early can be wrong, and only a later reading shows it. Then the other is tried. */
+export function solve(
+  net: Net,
+  sides: Solution['sides'] = new Map(),
+  tries = triesFor(net),
+): Solution {
+  let best = solveWith(net, sides);
+  const tried = new Set(sides.keys());
+  while (best.cost > TELLING_COST && tried.size < sides.size + tries) {
+    const { xy } = best;
+    const strained = net.links
+      .map((link) => ({ link, error: Math.abs(residual(xy, link)) / link.sigma }))
+      .filter(({ error }) => error > 2)
+      .sort((one, other) => other.error - one.error)
+      .flatMap(({ link }) => [link.d, link.c, link.b, link.a]);
+    const step = choicesBehind(best, strained).find(
+      ({ member, choice }) => !choice!.isForced && !tried.has(member),
+    );
+    if (!step) break;
+    tried.add(step.member);
+    const other = solveFlipped(net, best, step);
+    // A slip of the tape is a little less wrong on one side, which is no reason to go there.
+    const cost = other.cost + Math.max(0, fixCost(net, other.xy) - fixCost(net, xy));
+    if (cost < Math.min(best.cost - TELLING_COST, best.cost * 0.7)) best = other;
+  }
+  return best;
+}
