@@ -2,12 +2,12 @@ import { exportFileName } from '@/exchange/fileName';
 import type { Language } from '@/i18n/language';
 import { bundledBackground } from '@/report/bundledBackground';
 import { writeReport, type ReportSources } from '@/report/writeReport';
-import { fillFile, readFile } from '@/storage/storeFile';
+import { fillFile } from '@/storage/storeFile';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { Core } from './Core';
 import { csvDialectOf, utmZoneOf } from './exportChoices';
-import { photoCopy } from './photoCopies';
+import { readCopy } from './photos/copies';
 
 export interface MadeReport {
   path: string;
@@ -31,10 +31,7 @@ export async function makeReport(
     background: bundledBackground(core.assets),
     utmZone: utmZoneOf(state, records),
     csvDialect: csvDialectOf(state, language),
-    async readPhoto(photo) {
-      const copy = await photoCopy(core, photo, 'report');
-      return copy === undefined ? undefined : readFile(core.files, copy);
-    },
+    readPicture: (file, size) => readCopy(core, file, size),
   };
   const path = `outbox/${core.newId()}.pdf`;
   await fillFile(core.files, path, (sink) => writeReport(sources, sink, progress));

@@ -1,6 +1,6 @@
 import { inks } from './inks';
 import { rectangle, segment } from './paths';
-import { path, text, type Box, type Lettering, type Shape, type Xy } from './shapes';
+import { group, path, text, type Box, type Lettering, type Shape, type Xy } from './shapes';
 import { textWidth } from './textWidth';
 
 export interface LabelLine {
@@ -16,24 +16,30 @@ export interface Placing {
   leaderColor?: string;
 }
 
+/**
+ * What a cell holds. A label covers a thin line only if it has nowhere else to go, and never a
+ * heavy one. A leader crosses anything but what is solid.
+ */
+export const weights = { none: 0, thin: 1, heavy: 2, solid: 3 } as const;
+const { none, thin, solid } = weights;
+
 const CELL = 2;
 const LEADING = 1.2;
 const NEAR = 9;
-const [LINE, SOLID] = [1, 2];
 const D = Math.SQRT1_2;
 // prettier-ignore
-const directions: Xy[] = [[D, -D], [D, D], [-D, -D], [-D, D], [1, 0], [-1, 0], [0, -1], [0, 1]];
+const directions: Xy[] = [[D, -D], [D, D], [-D, -D], [-D, D], [0, -1], [0, 1], [1, 0], [-1, 0]];
 
 /** Knows what is drawn where, and finds each label a place that covers no other. */
 export class LabelSpace {
   private readonly columns: number;
   private readonly rows: number;
   private readonly cells: Uint8Array;
-  private readonly overMap: boolean;
+  private readonly ground: string;
 
-  /** `overMap` gives every label a backing, since a map's own lines are not kept track of. */
-  constructor(width: number, height: number, overMap = false) {
-    this.overMap = overMap;
+  /** Labels get a backing of the `ground`'s colour, since faint lines are not kept track of. */
+  constructor(width: number, height: number, ground: string) {
+    this.ground = ground;
     this.columns = Math.ceil(width / CELL);
     this.rows = Math.ceil(height / CELL);
     this.cells = new Uint8Array(this.columns * this.rows);
@@ -45,33 +51,26 @@ export class LabelSpace {
     const right = Math.min(this.columns, Math.ceil((x + width) / CELL));
     const bottom = Math.min(this.rows, Math.ceil((y + height) / CELL));
     for (let row = Math.max(0, Math.floor(y / CELL)); row < bottom && left < right; row++) {
-      this.cells.fill(SOLID, row * this.columns + left, row * this.columns + right);
+      this.cells.fill(solid, row * this.columns + left, row * this.columns + right);
     }
   }
 
-  blockAround([x, y]: Xy, radius: number): void {
-    this.block({ x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius });
+  blockAround(at: Xy, radius: number): void {
+    this.block(boxAround(at, radius));
   }
 
-  /** A label covers this line only if it has nowhere else to go. */
-  avoid(line: readonly Xy[]): void {
-    for (let i = 1; i < line.length; i++) {
-      this.walk(line[i - 1]!, line[i]!, (cell) => {
-        this.cells[cell] ||= LINE;
-        return true;
-      });
-    }
+  avoid(line: readonly Xy[], weight: number = thin): void {
+    const { cells } = this;
+    const mark = (cell: number): boolean => !!(cells[cell] = Math.max(cells[cell]!, weight));
+    for (let i = 1; i < line.length; i++) this.walk(line[i - 1]!, line[i]!, mark);
   }
 
-  isFreeAround([x, y]: Xy, radius: number, worst?: number): boolean {
-    return this.isFree(
-      { x: x - radius, y: y - radius, width: 2 * radius, height: 2 * radius },
-      worst,
-    );
+  isFreeAround(at: Xy, radius: number, worst: number): boolean {
+    return this.isFree(boxAround(at, radius), worst);
   }
 
-  /** With `worst` 0, not even a line may cross the box. */
-  isFree({ x, y, width, height }: Box, worst: number = LINE): boolean {
+  /** Whether nothing heavier than `worst` lies in the box. */
+  isFree({ x, y, width, height }: Box, worst: number): boolean {
     const left = Math.floor(x / CELL);
     const top = Math.floor(y / CELL);
     const right = Math.ceil((x + width) / CELL);
@@ -90,7 +89,8 @@ export class LabelSpace {
   place(at: Xy, lines: readonly LabelLine[], placing: Placing): Shape[] | undefined {
     const width = Math.max(...lines.map(({ words, style }) => textWidth(words, style))) + 2;
     const height = lines.reduce((sum, { style }) => sum + style.size * LEADING, 0);
-    for (const worst of [0, LINE]) {
+    const isClear = (cell: number): boolean => this.cells[cell] !== solid;
+    for (const worst of [none, thin]) {
       for (const gap of placing.gaps) {
         for (const direction of directions) {
           const dx = direction[0];
@@ -102,32 +102,60 @@ export class LabelSpace {
           const along = (reach: number): Xy => [at[0] + dx * reach, at[1] + dy * reach];
           const { leaderFrom = gap > NEAR ? 2 : undefined } = placing;
           // What the leader starts from is solid too, so only the way on from there must be clear.
-          const clearFrom = Math.max(6, 2 * (leaderFrom ?? 0) + 3);
-          const clear = (cell: number): boolean => this.cells[cell] !== SOLID;
-          if (gap > clearFrom && !this.walk(along(clearFrom), along(gap), clear)) continue;
+          const clearFrom = Math.max(6, 1.5 * (leaderFrom ?? 0) + 5);
+          if (gap > clearFrom && !this.walk(along(clearFrom), along(gap), isClear)) continue;
           const leader = leaderFrom === undefined ? [] : [along(leaderFrom), along(gap)];
-          return this.take(box, lines, leader, placing.leaderColor ?? inks.pencil, dx < 0);
+          return this.take(box, lines, leader, placing.leaderColor ?? inks.pencil);
         }
       }
     }
     return undefined;
   }
 
-  private take(
-    box: Box,
-    lines: readonly LabelLine[],
-    [from, to]: Xy[],
-    stroke: string,
-    flushRight: boolean,
-  ): Shape[] {
-    const shapes: Shape[] = [];
-    if (this.overMap || !this.isFree(box, 0))
-      shapes.push(path(rectangle(box), { fill: inks.paper }));
+  /** Writes along a line, never upside down, at the first of `offsets` to its right that is clear. */
+  along(ends: [Xy, Xy], { words, style }: LabelLine, offsets: number[]): Shape | undefined {
+    const way = ends[0][0] <= ends[1][0] ? 1 : -1;
+    const [from, to] = way > 0 ? ends : [ends[1], ends[0]];
+    const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
+    const [cos, sin] = [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
+    const width = textWidth(words, style);
+    const steps = Math.ceil(width / 3);
+    for (const offset of offsets) {
+      for (const part of [0.5, 0.3, 0.7, 0.15, 0.85]) {
+        const [x, y] = [part * length, way * offset];
+        if (Math.min(x, length - x) < width / 2) continue;
+        const letters: Xy[] = [];
+        for (let step = 0; step <= steps; step++) {
+          const run = x + (step / steps - 0.5) * width;
+          letters.push([from[0] + run * cos - y * sin, from[1] + run * sin + y * cos]);
+        }
+        if (!letters.every((at) => this.isFreeAround(at, 1.5, none))) continue;
+        for (const at of letters) this.blockAround(at, style.size / 2);
+        const box = { x: x - width / 2, y: y - style.size / 2, width, height: style.size };
+        return group(
+          [
+            this.backing(box),
+            text(words, [x, y + style.size * 0.35], style, 'middle'),
+          ],
+          { at: from, turnDeg: (Math.atan2(sin, cos) * 180) / Math.PI },
+        );
+      }
+    }
+    return undefined;
+  }
+
+  private backing(box: Box): Shape {
+    return path(rectangle(box), { fill: this.ground });
+  }
+
+  private take(box: Box, lines: readonly LabelLine[], [from, to]: Xy[], stroke: string): Shape[] {
+    const shapes: Shape[] = [this.backing(box)];
     if (from && to) {
       shapes.push(path(segment(...from, ...to), { stroke, strokeWidth: 0.4 }));
-      this.walk(from, to, (cell) => !!(this.cells[cell] = SOLID));
+      this.avoid([from, to], solid);
     }
     this.block(box);
+    const flushRight = !!from && box.x + box.width < from[0] + 1;
     const x = flushRight ? box.x + box.width - 1 : box.x + 1;
     let top = box.y;
     for (const { words, style } of lines) {
@@ -142,12 +170,17 @@ export class LabelSpace {
     const dx = to[0] - from[0];
     const dy = to[1] - from[1];
     const steps = Math.ceil(Math.hypot(dx, dy) / CELL) || 1;
+    const { columns, rows } = this;
     for (let step = 0; step <= steps; step++) {
       const column = Math.floor((from[0] + (dx * step) / steps) / CELL);
       const row = Math.floor((from[1] + (dy * step) / steps) / CELL);
-      const inside = column >= 0 && column < this.columns && row >= 0 && row < this.rows;
-      if (inside && !visit(row * this.columns + column)) return false;
+      const inside = column >= 0 && column < columns && row >= 0 && row < rows;
+      if (inside && !visit(row * columns + column)) return false;
     }
     return true;
   }
+}
+
+function boxAround(at: Xy, radius: number): Box {
+  return { x: at[0] - radius, y: at[1] - radius, width: 2 * radius, height: 2 * radius };
 }

@@ -39,6 +39,15 @@ export interface TextShape extends Lettering {
   anchor?: 'start' | 'middle' | 'end';
 }
 
+/** A JPEG that has been written to the PDF. Its size is in pixels. */
+export interface Picture {
+  id: number;
+  width: number;
+  height: number;
+  /** Faded, to lie under a drawing. */
+  pale?: boolean;
+}
+
 /** Its shapes are clipped, scaled, turned clockwise and moved to `at`, in that order. */
 export interface GroupShape {
   kind: 'group';
@@ -48,6 +57,8 @@ export interface GroupShape {
   scale?: number;
   /** A path. */
   clip?: string;
+  /** Lies under the shapes from 0,0, at a unit for each pixel. Only the PDF draws it. */
+  picture?: Picture;
 }
 
 export type Shape = PathShape | TextShape | GroupShape;
@@ -58,6 +69,9 @@ export interface Drawing {
   height: number;
   shapes: readonly Shape[];
 }
+
+/** A large drawing awaits this between its parts, so that the screen keeps moving. */
+export type Pause = () => Promise<void>;
 
 export const path = (d: string, paint: Paint): PathShape => ({ kind: 'path', d, ...paint });
 

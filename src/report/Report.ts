@@ -1,10 +1,14 @@
+import type { PlanSubject } from '@/drawing/plan/Canvas';
+import type { Picture } from '@/drawing/shapes';
 import type { UtmZone } from '@/exchange/utmZone';
 import type { Language } from '@/i18n/language';
 import type { TrenchRecords } from '@/trench/records';
-import type { Photo } from '@/trench/schema';
+import type { Area, StoredFile } from '@/trench/schema';
 import type { Flow } from './layout/Flow';
-import type { Picture } from './pdf/PdfFile';
 import type { ReportBackground } from './ReportBackground';
+
+/** A photo takes part of a page, and an attached picture all of one. */
+export type PictureSize = 'report' | 'page';
 
 export interface ReportContent {
   records: TrenchRecords;
@@ -20,8 +24,12 @@ export interface ReportContent {
 export interface Report extends ReportContent {
   inNorway: boolean;
   flow: Flow;
-  /** Writes the photo into the file. Nothing when its file is missing. */
-  pictureOf(photo: Photo): Promise<Picture | undefined>;
+  subject: PlanSubject;
+  /** Those that no plan so far has named in full. */
+  unnamedAreas: Set<Area>;
+  /** Writes the picture into the file, once. Nothing when it cannot be read. */
+  pictureOf(file: StoredFile, size: PictureSize): Promise<Picture | undefined>;
+  logo: Picture | undefined;
   /** `fraction` is how far this section has come, if it knows. */
   pause(fraction?: number): Promise<void>;
 }

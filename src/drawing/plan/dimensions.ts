@@ -1,121 +1,125 @@
 import { formatTaped } from '@/i18n/format';
-import { distanceM } from '@/trench/geometry';
-import { anchorPosition } from '@/trench/layout';
-import type { Position } from '@/trench/schema';
+import { readingTexts } from '@/i18n/texts/readings';
+import { anchorPosition, layoutOf } from '@/trench/layout';
+import { readingWords } from '@/trench/planWording';
+import type { Anchor, Reading } from '@/trench/schema';
 import { inks, lettering } from '../inks';
-import { segment } from '../paths';
-import { group, path, text, type Paint, type Shape, type Xy } from '../shapes';
-import { textWidth } from '../textWidth';
+import { offsetLine } from '../offsetLine';
+import { polyline, segment } from '../paths';
+import { path, type Paint, type Shape, type Xy } from '../shapes';
+import type { Canvas } from './Canvas';
 import { middleOf } from './planAreas';
-import { isOnPaper, type PlanView } from './PlanView';
-import type { Sheet } from './Sheet';
+import { POINTS_PER_METRE, shows } from './PlanView';
 
 export const dimensionPaint: Paint = { stroke: inks.blue, strokeWidth: 0.45 };
 
-const style = lettering(7, 'mono', inks.blue);
-/** How far a dimension stands from the wall or trench that it runs along. */
-const STAND_OFF = 16;
+const style = lettering(6.5, 'mono', inks.blue);
+/** From a line to the middle of the figure beside it. */
+const BESIDE = 6.5;
+/** How far a dimension stands from the wall that it runs along. */
+const STAND_OFF = 9;
 /** Shorter than this on paper, its two ticks would touch. */
 const SHORTEST = 10;
-/** If the ends are no longer as far apart as was measured, one of them has since been moved. */
-const SLACK_M = 0.05;
 
-/** A dimension along the x axis from 0 to `length`, standing `off` below what it measures. */
-export function dimensionPath(length: number, off: number): string {
-  const end = (x: number): string =>
-    segment(x - 2, off + 2, x + 2, off - 2) +
-    (off ? segment(x, Math.sign(off) * 3, x, off + Math.sign(off) * 3) : '');
-  return segment(0, off, length, off) + end(0) + end(length);
+/** A line with a slanted tick at each end. */
+export function dimensionPath(ends: [Xy, Xy]): string {
+  const turn = Math.atan2(ends[1][1] - ends[0][1], ends[1][0] - ends[0][0]) - Math.PI / 4;
+  const [dx, dy] = [2.8 * Math.cos(turn), 2.8 * Math.sin(turn)];
+  return polyline(ends) + ends.map(([x, y]) => segment(x - dx, y - dy, x + dx, y + dy)).join('');
 }
 
 interface Dimension {
-  lengthM: number;
-  length: number;
-  off: number;
-  from: Xy;
-  turnDeg: number;
-  /** From along and below the dimension to the sheet. */
-  onPaper(x: number, y: number): Xy;
+  ends: [Xy, Xy];
+  words: string;
+  /** Where its figure may stand, to the right of the line. */
+  offsets: number[];
+  /** A wall or a stretch of the trench is its own line. */
+  hasLine: boolean;
 }
 
-/** `standOff` is positive away from `middle`, and 0 for a line straight between the two. */
-function dimension(
-  view: PlanView,
-  ends: [Position, Position],
-  lengthM: number,
-  standOff: number,
-  middle: Xy,
-): Dimension[] {
-  const [from, to] = ends.map(view.toPaper).sort((a, b) => a[0] - b[0]) as [Xy, Xy];
-  const length = Math.hypot(to[0] - from[0], to[1] - from[1]);
-  if (length < SHORTEST || !isOnPaper(view, from) || !isOnPaper(view, to)) return [];
-  if (Math.abs(distanceM(...ends) - lengthM) > SLACK_M) return [];
-  const [cos, sin] = [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
-  const middleIsBelow = (middle[1] - from[1]) * cos - (middle[0] - from[0]) * sin > 0;
-  const onPaper = (x: number, y: number): Xy => [
-    from[0] + x * cos - y * sin,
-    from[1] + x * sin + y * cos,
-  ];
-  const turnDeg = (Math.atan2(sin, cos) * 180) / Math.PI;
-  return [{ lengthM, length, off: middleIsBelow ? -standOff : standOff, from, turnDeg, onPaper }];
-}
+/** 1 when `at` is to the right of the line, and else -1. */
+const sideOf = ([a, b]: [Xy, Xy], at: Xy): number =>
+  (b[0] - a[0]) * (at[1] - a[1]) - (b[1] - a[1]) * (at[0] - a[0]) > 0 ? 1 : -1;
 
-/** The figure stands along its line where that is clear, and else aside with a leader. */
-function drawn({ space, language }: Sheet, measured: Dimension): Shape[] {
-  const { lengthM, length, off, from, turnDeg, onPaper } = measured;
-  const words = `${formatTaped(lengthM, language)} m`;
-  const width = textWidth(words, style);
-  const lettersAt = (x: number): Xy[] =>
-    [...words].map((_, i) => onPaper(x + ((i + 0.5) / words.length - 0.5) * width, off - 6.5));
-  const x = [0.5, 0.3, 0.7]
-    .map((fraction) => fraction * length)
-    .filter((at) => Math.min(at, length - at) > width / 2 + 2)
-    .find((at) => lettersAt(at).every((letter) => space.isFreeAround(letter, 1.5, 0)));
-  const line = path(dimensionPath(length, off), dimensionPaint);
-  const placing = { at: from, turnDeg };
-  if (x !== undefined) {
-    for (const letter of lettersAt(x)) space.blockAround(letter, 4);
-    return [group([line, text(words, [x, off - 3], style, 'middle')], placing)];
-  }
-  const aside = { gaps: [8, 16, 26, 38], leaderFrom: 0, leaderColor: inks.blue };
-  // Off the middle, where two readings from the ends of one wall cross.
-  const label = space.place(
-    onPaper(length * (length > 60 ? 0.3 : 0.5), off),
-    [{ words, style }],
-    aside,
-  );
-  return label ? [group([line], placing), ...label] : [];
-}
+function dimensionsOf(canvas: Canvas, reading: Reading, reach: number): Dimension[] {
+  const { records, language, view } = canvas;
+  const { from, to } = reading;
+  const isShown = (anchor: Anchor): boolean => shows(view, anchorPosition(records, anchor)!);
+  if (reading.kind === 'turn' || !isShown(to) || !isShown(from)) return [];
+  const onPaper = (anchor: Anchor): Xy => view.toPaper(anchorPosition(records, anchor)!);
+  const area = records.areas.find(({ id }) => 'areaId' in from && id === from.areaId);
+  const inward = (line: [Xy, Xy]): number =>
+    area ? sideOf(line, middleOf(area.corners.map(view.toPaper))) : 1;
+  const ends: [Xy, Xy] = [onPaper(from), onPaper(to)];
+  const { value, onPlan } = readingWords(records, reading, language);
+  const either = [-BESIDE, BESIDE];
 
-/** The tape's readings, as dimension lines. */
-export async function dimensions(sheet: Sheet): Promise<Shape[]> {
-  const { records, view, space, pause } = sheet;
-  const all = records.areas.flatMap(({ taped, corners }) => {
-    if (!taped) return [];
-    const [a, b, c] = corners as [Position, Position, Position];
-    const middle = middleOf(corners.map(view.toPaper));
+  if (reading.kind === 'wall') {
+    // Its two figures are of no use with a third beside each. The table has them all.
+    if (onPlan) return [];
+    const [[x, y], toward] = [ends[0], onPaper(reading.toward)];
+    const part =
+      (reading.alongM * POINTS_PER_METRE) / view.scale / Math.hypot(toward[0] - x, toward[1] - y);
+    const foot: Xy = [x + (toward[0] - x) * part, y + (toward[1] - y) * part];
+    const out = -inward([ends[0], toward]);
+    const [start, end] = offsetLine([ends[0], foot], [out * STAND_OFF]);
+    const metres = (lengthM: number): string => `${formatTaped(Math.abs(lengthM), language)} m`;
+    const square = { words: metres(reading.outM), offsets: either, hasLine: true };
+    const along = { words: metres(reading.alongM), offsets: [out * BESIDE], hasLine: true };
     return [
-      ...dimension(view, [a, b], taped.wallM, -STAND_OFF, middle),
-      ...dimension(view, [b, c], taped.depthM, -STAND_OFF, middle),
+      { ...square, ends: [foot, ends[1]] },
+      ...(start && end ? [{ ...along, ends: [start, end] as [Xy, Xy] }] : []),
     ];
+  }
+
+  const words = onPlan ? `${value} (${readingTexts[language].onPlan(onPlan)})` : value;
+  if (area && 'areaId' in from && 'areaId' in to && from.areaId === to.areaId) {
+    const apart = Math.abs(from.corner - to.corner);
+    const offsets = [BESIDE + 1, -BESIDE - 1].map((offset) => offset * inward(ends));
+    const isSide = apart === 1 || (apart === area.corners.length - 1 && area.kind !== 'existing');
+    return [{ ends, words, offsets, hasLine: !isSide }];
+  }
+  if ('pointId' in from && 'pointId' in to && areNeighbours(canvas, from.pointId, to.pointId))
+    return [{ ends, words, offsets: [-reach - 5.5, reach + 5.5], hasLine: false }];
+  return [{ ends, words, offsets: either, hasLine: true }];
+}
+
+function areNeighbours({ records }: Canvas, firstId: string, secondId: string): boolean {
+  const { lines, pointById } = layoutOf(records);
+  const [first, second] = [pointById.get(firstId)!, pointById.get(secondId)!];
+  return lines.some(({ line, path: way }) => {
+    if (line.id !== first.lineId && line.id !== second.lineId) return false;
+    const [a, b] = [way.indexOf(first), way.indexOf(second)];
+    const ends = a >= 0 && b >= 0;
+    return ends && (Math.abs(a - b) === 1 || (line.ring && Math.abs(a - b) === way.length - 2));
   });
-  const middle: Xy = [view.width / 2, view.height / 2];
-  for (const point of records.points.filter(({ measurements }) => measurements)) {
-    await pause();
-    // A single reading runs along the trench; two cross the ground from fixed points.
-    const standOff = point.measurements!.length === 1 ? STAND_OFF : 0;
-    for (const { from, distanceM: lengthM } of point.measurements!) {
-      const start = anchorPosition(records, from);
-      if (start) all.push(...dimension(view, [start, point], lengthM, standOff, middle));
+}
+
+/**
+ * The tape's distances, each with the plan's own figure where that differs. `reach` is half the
+ * trench's width. One that finds no room is left to the tables.
+ */
+export async function dimensions(canvas: Canvas, reach: number): Promise<Shape[]> {
+  const { records, space, pause } = canvas;
+  const all: Dimension[] = [];
+  for (const [index, reading] of records.readings.entries()) {
+    if (index % 32 === 0) await pause();
+    for (const dimension of dimensionsOf(canvas, reading, reach)) {
+      const [from, to] = dimension.ends;
+      if (!(Math.hypot(to[0] - from[0], to[1] - from[1]) >= SHORTEST)) continue;
+      if (dimension.hasLine) space.avoid(dimension.ends);
+      all.push(dimension);
     }
   }
-  for (const { onPaper, length, off } of all) {
-    space.avoid([onPaper(0, 0), onPaper(0, off), onPaper(length, off), onPaper(length, 0)]);
-  }
-  const shapes: Shape[] = [];
-  for (const measured of all) {
+  const figures: Shape[] = [];
+  let lines = '';
+  for (const { ends, words, offsets, hasLine } of all) {
     await pause();
-    shapes.push(...drawn(sheet, measured));
+    const aside = { gaps: [13, 22, 34], leaderFrom: 0, leaderColor: inks.blue };
+    const written = space.along(ends, { words, style }, offsets);
+    const figure = written ? [written] : space.place(middleOf(ends), [{ words, style }], aside);
+    figures.push(...(figure ?? []));
+    if (figure && hasLine) lines += dimensionPath(ends);
   }
-  return shapes;
+  return [path(lines, dimensionPaint), ...figures];
 }

@@ -1,56 +1,68 @@
 import uniq from 'lodash/uniq';
-import type { Language } from '@/i18n/language';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
-import type { Tables } from '@/trench/records';
+import { circleM, holdOf } from '@/trench/fit/holds';
 import type { LinearInstallation } from '@/trench/schema';
 import { linearPaint, symbolShape } from '../installationStyle';
-import { rectangle, segment } from '../paths';
+import { circle, rectangle, segment } from '../paths';
 import { group, path, type Shape } from '../shapes';
+import type { PlanSubject } from './Canvas';
 import { dimensionPaint, dimensionPath } from './dimensions';
 import { areaPaints } from './planAreas';
-import { centreLinePaint, PIPE_WIDTH, trenchPaint } from './planLines';
-import { dotShape, SYMBOL_SIZE } from './planPoints';
+import { centreLinePaint, PIPE_WIDTH, TRENCH_TINT } from './planLines';
+import { accuracyPaint, crossingPaint, dotShape, SYMBOL_SIZE } from './planPoints';
 
-export const SAMPLE_WIDTH = 26;
+export const SAMPLE_WIDTH = 24;
 
 export interface LegendEntry {
-  /** Runs from x 0 to `SAMPLE_WIDTH`, centred on y 0. */
+  /** Runs from x 0 to `width`, centred on y 0. */
   sample: Shape;
+  width: number;
   name: string;
 }
 
 const stroke = segment(0, 0, SAMPLE_WIDTH, 0);
-const middle = [SAMPLE_WIDTH / 2, 0] as const;
+const middle = [5, 0] as const;
+const long = (sample: Shape, name: string): LegendEntry => ({ sample, name, width: SAMPLE_WIDTH });
+const short = (sample: Shape, name: string): LegendEntry => ({ sample, name, width: 10 });
 
 export function pipeSample(type: LinearInstallation['type']): Shape {
   return path(stroke, linearPaint(type, PIPE_WIDTH));
 }
 
 /** What this trench's plan shows, and nothing else. */
-export function legend(records: Tables, language: Language): LegendEntry[] {
+export function legend({ records, language, partsAt, crossings }: PlanSubject): LegendEntry[] {
   const { linearCode, linearType, pointKind, areaKind, field } = terms[language];
   const t = reportTexts[language];
-  const taped =
-    records.areas.some((area) => area.taped) || records.points.some((point) => point.measurements);
-  const band = [path(stroke, { ...trenchPaint, strokeWidth: 8 }), path(stroke, centreLinePaint)];
-  const box = rectangle({ x: 0, y: -4, width: SAMPLE_WIDTH, height: 8 });
-  const dimension = path(dimensionPath(SAMPLE_WIDTH, 0), dimensionPaint);
+  const band = [path(stroke, { stroke: TRENCH_TINT, strokeWidth: 7 }), path(stroke, centreLinePaint)];
+  const box = rectangle({ x: 0, y: -3.5, width: SAMPLE_WIDTH, height: 7 });
+  const hasDot = (isFixed: boolean): boolean =>
+    records.points.some(
+      ({ id }) => !partsAt.has(id) && (holdOf(records, { pointId: id }) === 'fixed') === isFixed,
+    );
+  const dimension = dimensionPath([
+    [2, 0],
+    [SAMPLE_WIDTH - 2, 0],
+  ]);
   return [
-    { sample: group(band, {}), name: t.trench },
-    { sample: dotShape([middle]), name: field.point },
-    ...uniq(records.linearInstallations.map(({ type }) => type)).map((type) => ({
-      sample: pipeSample(type),
-      name: `${linearCode[type]}  ${linearType[type]}`,
-    })),
-    ...uniq(records.pointInstallations.map(({ kind }) => kind)).map((kind) => ({
-      sample: symbolShape(kind, middle, SYMBOL_SIZE - 1),
-      name: pointKind[kind],
-    })),
-    ...uniq(records.areas.map(({ kind }) => kind)).map((kind) => ({
-      sample: path(box, areaPaints[kind]),
-      name: areaKind[kind],
-    })),
-    ...(taped ? [{ sample: dimension, name: t.measuredByTape }] : []),
-  ];
+    records.points.length > 1 && long(group(band, {}), t.trench),
+    ...uniq(records.linearInstallations.map(({ type }) => type)).map((type) =>
+      long(pipeSample(type), `${linearCode[type]} ${linearType[type]}`),
+    ),
+    ...uniq(crossings.map(({ part }) => part.crossingDeg !== undefined)).map((isKnown) =>
+      long(path(stroke, crossingPaint(isKnown)), isKnown ? t.crosses : t.crossesSomehow),
+    ),
+    ...uniq(records.areas.map(({ kind }) => kind)).map((kind) =>
+      long(path(kind === 'existing' ? stroke : box, areaPaints[kind]), areaKind[kind]),
+    ),
+    records.readings.some(({ kind }) => kind !== 'turn') &&
+      long(path(dimension, dimensionPaint), t.measuredByTape),
+    hasDot(true) && short(dotShape([middle], true), t.fixedPoint),
+    hasDot(false) && short(dotShape([middle], false), hasDot(true) ? t.loosePoint : field.point),
+    records.points.some(({ id }) => circleM(records, { pointId: id })) &&
+      short(path(circle(middle, 5), accuracyPaint), t.accuracyCircle),
+    ...uniq(records.pointInstallations.map(({ kind }) => kind)).map((kind) =>
+      short(symbolShape(kind, middle, SYMBOL_SIZE - 1), pointKind[kind]),
+    ),
+  ].filter((entry) => entry !== false);
 }

@@ -1,84 +1,95 @@
 import partition from 'lodash/partition';
+import { layoutOf } from '@/trench/layout';
+import type { Area, Point } from '@/trench/schema';
 import { inks, lettering } from '../inks';
 import { LabelSpace } from '../LabelSpace';
 import { polygon } from '../paths';
-import { path, type Drawing, type Paint, type Shape, type Xy } from '../shapes';
-import type { Strand } from '../strands';
+import { path, type Drawing, type Paint, type Pause, type Shape } from '../shapes';
+import type { Canvas, PlanSubject } from './Canvas';
 import { dimensions } from './dimensions';
 import { framed, furniture } from './furniture';
 import { areaLabels, areaShapes, cornerLabels } from './planAreas';
-import { planLines } from './planLines';
-import { markerShapes, pointLabels } from './planPoints';
+import { planLines, tagShapes } from './planLines';
+import { accuracyCircles, crossingShapes, markerShapes } from './planPoints';
 import type { PlanView } from './PlanView';
-import type { Sheet } from './Sheet';
+import { pointLabels } from './pointLabels';
 import { spotsIn } from './spots';
 
-export interface Inset {
-  name: string;
-  view: PlanView;
+/** What lies under a plan. */
+export interface Ground {
+  shapes: readonly Shape[];
+  /** What labels are backed with. */
+  colour: string;
 }
 
-export interface PlanContent extends Omit<Sheet, 'space'> {
-  strands: readonly Strand[];
-  /** The ground's colour, and then the street map if there is one. */
-  background: readonly Shape[];
-  /** The detail sheets to mark on this one. */
-  insets: readonly Inset[];
+export interface PlanOptions {
+  view: PlanView;
+  ground: Ground;
+  /** The details to mark on it. */
+  details?: readonly { name: string; view: PlanView }[];
+  /** The line whose depths stand in a strip under it. */
+  stripLineId?: string;
 }
 
 export interface Plan extends Drawing {
-  /** False where points lie too close for each to have its name. */
-  allNamed: boolean;
+  /** The points that had no room for a marker or for their whole label, along the trench. */
+  cramped: Point[];
+  unnamedAreas: Area[];
 }
 
-const insetPaint: Paint = { stroke: inks.pencil, strokeWidth: 0.5, dash: [5, 2, 1, 2] };
+const detailPaint: Paint = { stroke: inks.pencil, strokeWidth: 0.5, dash: [5, 2, 1, 2] };
 
-function cornersOf({ view: { bounds } }: Inset, view: PlanView): Xy[] {
-  const [left, top] = view.toPaper({ lat: bounds.north, lon: bounds.west });
-  const [right, bottom] = view.toPaper({ lat: bounds.south, lon: bounds.east });
-  return [
-    [left, top],
-    [right, top],
-    [right, bottom],
-    [left, bottom],
-  ];
+function detailMarks({ view, space }: Canvas, { details = [] }: PlanOptions): Shape[] {
+  return details.flatMap((detail) => {
+    const corners = detail.view.corners.map(view.toPaper);
+    const label = [{ words: detail.name, style: lettering(6.5, 'bold', inks.pencil) }];
+    let placed: Shape[] | undefined;
+    for (const corner of corners) placed ??= space.place(corner, label, { gaps: [3, 14] });
+    return [path(polygon(corners), detailPaint), ...(placed ?? [])];
+  });
 }
 
-function insetShapes({ view, space }: Sheet, inset: Inset): Shape[] {
-  const corners = cornersOf(inset, view);
-  const label = [{ words: inset.name, style: lettering(7, 'bold', inks.pencil) }];
-  let placed: Shape[] | undefined;
-  for (const corner of corners) placed ??= space.place(corner, label, { gaps: [4, 14] });
-  space.avoid([...corners, corners[0]!]);
-  return [path(polygon(corners), insetPaint), ...(placed ?? [])];
-}
-
-/** One sheet of the plan. Labels take their places in the order of how much they matter. */
-export async function plan(content: PlanContent): Promise<Plan> {
-  const { records, view, language, pause } = content;
-  const sheet = {
-    ...content,
-    space: new LabelSpace(view.width, view.height, content.background.length > 1),
-  };
-  const fixed = furniture(view, sheet.space, language);
-  const areas = areaShapes(sheet);
-  const { band, lines, tags } = await planLines(sheet, content.strands);
-  const { shown, crowded } = await spotsIn(records, view, pause);
-  const markers = markerShapes(sheet, shown);
+/** One view of the trench. Labels take their places in the order of how much they matter. */
+export async function plan(
+  subject: PlanSubject,
+  options: PlanOptions,
+  pause: Pause,
+): Promise<Plan> {
+  const { view, ground, stripLineId } = options;
+  const space = new LabelSpace(view.width, view.height, ground.colour);
+  const canvas = { ...subject, view, space, pause };
+  const fixed = furniture(view, space, subject.language);
+  const areas = areaShapes(canvas);
+  const { reach, band, lines, pipeTags, stretchTags } = await planLines(canvas);
+  const crossings = crossingShapes(canvas, reach);
+  const { shown, crowded } = await spotsIn(canvas);
+  const markers = markerShapes(canvas, shown);
   await pause();
-  const insets = content.insets.flatMap((inset) => insetShapes(sheet, inset));
-  const letters = cornerLabels(sheet);
-  const measured = await dimensions(sheet);
-  const [sought, plain] = partition(shown, ({ kinds, points }) => kinds[0] ?? points[0]!.ties);
-  const callouts = await pointLabels(sheet, sought);
-  const codes = await tags();
-  const names = await pointLabels(sheet, plain);
-  const labels = [letters, callouts.shapes, codes, names.shapes, areaLabels(sheet)].flat();
-  const shapes = [content.background, band, areas, insets, lines, measured, labels, markers, fixed];
+  const circles = accuracyCircles(canvas, shown);
+  const labels = [cornerLabels(canvas), await dimensions(canvas, reach)];
+
+  const [sought, plain] = partition(shown, ({ parts }) => parts[0]);
+  for (const spots of [sought, plain]) {
+    const { shapes, cramped } = await pointLabels(canvas, spots, stripLineId);
+    labels.push(shapes);
+    for (const point of cramped) crowded.add(point);
+  }
+  for (const [index, tag] of pipeTags.entries()) {
+    await pause();
+    labels.push(tagShapes(canvas, tag, (index + 0.6) / pipeTags.length));
+  }
+  for (const tag of stretchTags) {
+    await pause();
+    labels.push(tagShapes(canvas, tag));
+  }
+  const names = areaLabels(canvas);
+  const details = detailMarks(canvas, options);
+  const drawn = [ground.shapes, areas, circles, details, band, lines, crossings].flat();
   return {
     width: view.width,
     height: view.height,
-    shapes: framed(shapes.flat(), view),
-    allNamed: callouts.allNamed && names.allNamed && crowded.length === 0,
+    shapes: framed([drawn, ...labels, names.shapes, markers, fixed].flat(), view),
+    cramped: crowded.size ? layoutOf(subject.records).points.filter((p) => crowded.has(p)) : [],
+    unnamedAreas: names.unnamed,
   };
 }

@@ -1,16 +1,22 @@
+import { readingsNaming } from '@/trench/fit/figures';
 import { areaName, cornerLetter } from '@/trench/names';
 import type { Area } from '@/trench/schema';
 import { inks, lettering } from '../inks';
-import { polygon } from '../paths';
+import { weights } from '../LabelSpace';
+import { polygon, polyline } from '../paths';
 import { path, text, type Paint, type Shape, type Xy } from '../shapes';
 import { shortened, textWidth } from '../textWidth';
+import { cutLine, cutRing, type Canvas } from './Canvas';
+import { tagShapes } from './planLines';
 import { isOnPaper } from './PlanView';
-import { cutLine, cutRing, type Sheet } from './Sheet';
+
+const EXISTING_GREY = '#5F6675';
+const NAME_WIDTH = 140;
 
 export const areaPaints: Record<Area['kind'], Paint> = {
   dug_out: { fill: '#F6EBCB', stroke: '#7A6420', strokeWidth: 0.7, dash: [4, 2] },
   outline: { stroke: inks.ink, strokeWidth: 1.4 },
-  existing: { stroke: '#6B7280', strokeWidth: 1.2 },
+  existing: { stroke: '#9AA0AC', strokeWidth: 2 },
 };
 
 export function middleOf(corners: readonly Xy[]): Xy {
@@ -19,45 +25,65 @@ export function middleOf(corners: readonly Xy[]): Xy {
   return [mean(0), mean(1)];
 }
 
-export function areaShapes({ records, view, space }: Sheet): Shape[] {
+export function areaShapes({ records, view, space }: Canvas): Shape[] {
   return records.areas.map(({ kind, corners }) => {
-    const ring = corners.map(view.toPaper);
-    for (const piece of cutLine([...ring, ring[0]!], view)) space.avoid(piece);
-    return path(polygon(cutRing(ring, view)), areaPaints[kind]);
+    const line = corners.map(view.toPaper);
+    const pieces = cutLine(kind === 'existing' ? line : [...line, line[0]!], view);
+    for (const piece of pieces) space.avoid(piece, kind === 'dug_out' ? weights.thin : weights.heavy);
+    const d = kind === 'existing' ? pieces.map(polyline).join('') : polygon(cutRing(line, view));
+    return path(d, areaPaints[kind]);
   });
 }
 
 /** Corners have letters where a tape may have been held: on outlines, and wherever one was. */
-export function cornerLabels({ records, view, space }: Sheet): Shape[] {
-  const taped = new Set<string>();
-  for (const { measurements } of records.points) {
-    for (const { from } of measurements ?? []) if ('areaId' in from) taped.add(from.areaId);
-  }
+export function cornerLabels({ records, view, space }: Canvas): Shape[] {
   const style = lettering(8, 'bold', inks.blue);
   return records.areas
-    .filter(({ id, kind }) => kind === 'outline' || taped.has(id))
+    .filter(({ id, kind }) => kind === 'outline' || readingsNaming(records, id).length > 0)
     .flatMap(({ corners }) =>
       corners.flatMap((corner, index) => {
         const at = view.toPaper(corner);
         const label = [{ words: cornerLetter(index), style }];
-        return (isOnPaper(view, at) && space.place(at, label, { gaps: [3, 6, 14] })) || [];
+        return (isOnPaper(view, at) && space.place(at, label, { gaps: [3, 6, 14, 24] })) || [];
       }),
     );
 }
 
-export function areaLabels({ records, view, space, language }: Sheet): Shape[] {
+function lineLabel(canvas: Canvas, line: Xy[], name: string): Shape[] {
+  const style = lettering(7.5, 'sans', EXISTING_GREY);
+  const label = { words: shortened(name, style, NAME_WIDTH), style };
+  const [piece = []] = cutLine(line, canvas.view);
+  for (let i = 1; i < piece.length; i++) {
+    const written = canvas.space.along([piece[i - 1]!, piece[i]!], label, [-8, 8]);
+    if (written) return [written];
+  }
+  return tagShapes(canvas, { label, line: piece });
+}
+
+function ringLabel({ view, space }: Canvas, ring: Xy[], name: string): Shape[] {
+  const visible = cutRing(ring, view);
+  if (visible.length === 0) return [];
+  const [x, y] = middleOf(visible);
   const style = lettering(8, 'sans', inks.pencil);
-  return records.areas.flatMap((area) => {
-    const visible = cutRing(area.corners.map(view.toPaper), view);
-    if (visible.length === 0) return [];
-    const [x, y] = middleOf(visible);
-    const words = shortened(areaName(area, language), style, 140);
-    const width = textWidth(words, style);
-    const box = { x: x - width / 2, y: y - 5, width, height: 10 };
-    if (!space.isFree(box, 0)) {
-      return space.place([x, y], [{ words, style }], { gaps: [4, 16, 30, 48] }) ?? [];
-    }
-    space.block(box);
-    return [text(words, [x, y + 3], style, 'middle')];
+  const words = shortened(name, style, NAME_WIDTH);
+  const width = textWidth(words, style);
+  const box = { x: x - width / 2, y: y - 5, width, height: 10 };
+  if (!space.isFree(box, weights.none)) {
+    return space.place([x, y], [{ words, style }], { gaps: [4, 16, 30, 48] }) ?? [];
+  }
+  space.block(box);
+  return [text(words, [x, y + 3], style, 'middle')];
+}
+
+/** The areas' names, and the areas whose names could not stand in full. */
+export function areaLabels(canvas: Canvas): { shapes: Shape[]; unnamed: Area[] } {
+  const shapes: Shape[] = [];
+  const unnamed = canvas.records.areas.filter((area) => {
+    const name = areaName(area, canvas.language);
+    const labelOf = area.kind === 'existing' ? lineLabel : ringLabel;
+    const label = labelOf(canvas, area.corners.map(canvas.view.toPaper), name);
+    shapes.push(...label);
+    return label.length === 0 || textWidth(name, lettering(8)) > NAME_WIDTH;
   });
+  return { shapes, unnamed };
 }

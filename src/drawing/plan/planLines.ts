@@ -1,25 +1,33 @@
 import sum from 'lodash/sum';
-import { joined } from '@/i18n/format';
-import { terms } from '@/i18n/texts/terms';
+import { reportTexts } from '@/i18n/texts/report';
+import { stretchName } from '@/trench/backfill';
 import { layoutOf } from '@/trench/layout';
-import type { LinearInstallation, Position } from '@/trench/schema';
+import { pipeCode } from '@/trench/names';
+import type { Position } from '@/trench/schema';
 import { inks, lettering } from '../inks';
 import { linearPaint, linearStyles } from '../installationStyle';
+import { weights, type LabelLine } from '../LabelSpace';
 import { offsetLine } from '../offsetLine';
 import { polyline } from '../paths';
 import { path, type Paint, type Shape, type Xy } from '../shapes';
-import type { Strand } from '../strands';
 import { shortened } from '../textWidth';
-import { sideOf, type PlanView } from './PlanView';
-import { cutLine, type Sheet } from './Sheet';
+import { cutLine, type Canvas, type PlanSubject } from './Canvas';
+import type { PlanView } from './PlanView';
 
-export const PIPE_WIDTH = 1.3;
-const LANE = 3;
+export const PIPE_WIDTH = 1.2;
+const LANE = 2.8;
 /** The eye cannot part two corners closer than this on paper. */
 const GRAIN = 0.7;
+const TAG_PLACES = 16;
 
-export const trenchPaint: Paint = { stroke: '#DDE2EC', strokeWidth: 11 };
+export const TRENCH_TINT = '#DDE2EC';
+/** Stretches of backfill take these in turn. They differ in grey too. */
+const stretchTints = ['#C4C9D2', '#F3E3AE', '#C9DDB8'];
 export const centreLinePaint: Paint = { stroke: inks.pencil, strokeWidth: 0.5 };
+
+export function stretchTint({ stretches }: PlanSubject, index: number): string {
+  return stretches[index]!.named ? stretchTints[index % stretchTints.length]! : TRENCH_TINT;
+}
 
 /** The pieces of a line that cross the view, each stretch in its lane. */
 export function linesOnPaper(
@@ -29,9 +37,9 @@ export function linesOnPaper(
 ): Xy[][] {
   const runs: { corners: Xy[]; offsets: number[] }[] = [];
   let run: (typeof runs)[number] | undefined;
-  let lastSide = positions[0] ? sideOf(view.bounds, positions[0]) : 0;
+  let lastSide = positions[0] ? view.sideOf(positions[0]) : 0;
   for (let i = 1; i < positions.length; i++) {
-    const side = sideOf(view.bounds, positions[i]!);
+    const side = view.sideOf(positions[i]!);
     if (side & lastSide) run = undefined;
     else {
       if (!run) runs.push((run = { corners: [view.toPaper(positions[i - 1]!)], offsets: [] }));
@@ -49,12 +57,11 @@ export function linesOnPaper(
   );
 }
 
-/** "W 32 PE": the letter code, so that a line reads in black and white. */
-function tagOf({ type, sizeMm, material }: LinearInstallation, { language }: Sheet): string {
-  return joined([terms[language].linearCode[type], sizeMm, material], ' ');
+/** A line's name, and where it may point. */
+export interface Tag {
+  label: LabelLine;
+  line: readonly Xy[];
 }
-
-const TAG_PLACES = 16;
 
 /** Places spread evenly along the line, beginning `first` of the way along it and going round. */
 function placesAlong(line: readonly Xy[], first: number): Xy[] {
@@ -75,59 +82,97 @@ function placesAlong(line: readonly Xy[], first: number): Xy[] {
   return [...places.slice(start), ...places.slice(0, start)];
 }
 
-export interface DrawnLines {
-  band: Shape;
-  lines: Shape[];
-  /** Called once the labels that matter more have their places. */
-  tags(): Promise<Shape[]>;
+/** Names a line with a leader, as far from the markers as can be had. */
+export function tagShapes({ space }: Canvas, { label, line }: Tag, first = 0.5): Shape[] {
+  const placing = { gaps: [13, 22, 34], leaderFrom: 0, leaderColor: label.style.color };
+  const places = placesAlong(line, first);
+  for (const clearance of [5, 1]) {
+    for (const at of places) {
+      if (!space.isFreeAround(at, clearance, weights.heavy)) continue;
+      const placed = space.place(at, [label], placing);
+      if (placed) return placed;
+    }
+  }
+  return [];
 }
 
-export async function planLines(sheet: Sheet, strands: readonly Strand[]): Promise<DrawnLines> {
-  const { records, view, space, pause } = sheet;
-  async function drawn(positions: Position[], lanes?: number[]): Promise<Xy[][]> {
+/** A short heavy line square across the start of a piece. */
+function endMark([from, to]: readonly Xy[], reach: number): Xy[] {
+  return [-reach, reach].map((offset) => offsetLine([from!, to!], [offset])[0] ?? from!);
+}
+
+export interface DrawnLines {
+  /** Half the width of the trench on paper. */
+  reach: number;
+  band: Shape[];
+  lines: Shape[];
+  pipeTags: Tag[];
+  stretchTags: Tag[];
+}
+
+/** The trench as a band, tinted by its stretches of backfill, and the pipes in it. */
+export async function planLines(canvas: Canvas): Promise<DrawnLines> {
+  const { records, language, view, space, strands, stretches, pause } = canvas;
+  async function piecesOf(positions: Position[], lanes?: number[]): Promise<Xy[][]> {
     await pause();
-    const pieces = linesOnPaper(view, positions, lanes);
-    await pause();
-    for (const piece of pieces) space.avoid(piece);
-    return pieces;
+    return linesOnPaper(view, positions, lanes);
   }
   const pathOf = (pieces: Xy[][]): string => pieces.map(polyline).join('');
+  function label(words: string, color: string): LabelLine {
+    const style = lettering(6.5, 'bold', color);
+    return { words: shortened(words, style, 120), style };
+  }
+
+  const pipes: Shape[] = [];
+  const pipeTags: Tag[] = [];
+  let [widestLane, under] = [0, ''];
+  for (const { installation, points, lanes } of strands) {
+    const pieces = await piecesOf(points, lanes);
+    if (!pieces[0]) continue;
+    for (const lane of new Set(lanes)) widestLane = Math.max(widestLane, Math.abs(lane));
+    const d = pathOf(pieces);
+    under += d;
+    pipes.push(path(d, linearPaint(installation.type, PIPE_WIDTH)));
+    const { color } = linearStyles[installation.type];
+    pipeTags.push({
+      label: label(pipeCode(records, installation, language), color),
+      line: pieces[0],
+    });
+  }
+  const reach = widestLane * LANE + 3.5;
 
   let trench = '';
-  for (const laid of layoutOf(records).lines) trench += pathOf(await drawn(laid.path));
-  const lines = [path(trench, centreLinePaint)];
-  const pipes: Shape[] = [];
-  const tagged: { installation: LinearInstallation; piece: Xy[] }[] = [];
-  for (const { installation, points, lanes } of strands) {
-    const pieces = await drawn(points, lanes);
-    const d = pathOf(pieces);
-    // Hides the centre line, which would fill the gaps of a dash pattern.
-    lines.push(path(d, { ...trenchPaint, strokeWidth: LANE + 0.2 }));
-    pipes.push(path(d, linearPaint(installation.type, PIPE_WIDTH)));
-    if (pieces[0]) tagged.push({ installation, piece: pieces[0] });
-  }
-
-  async function tags(): Promise<Shape[]> {
-    const shapes: Shape[] = [];
-    for (const [index, { installation, piece }] of tagged.entries()) {
-      const { color } = linearStyles[installation.type];
-      const style = lettering(7, 'bold', color);
-      const label = [{ words: shortened(tagOf(installation, sheet), style, 90), style }];
-      const placing = { gaps: [14, 22, 32], leaderFrom: 0, leaderColor: color };
-      await pause();
-      const places = placesAlong(piece, (index + 0.6) / tagged.length);
-      let placed: Shape[] | undefined;
-      // As far from the markers as can be had.
-      for (const clearance of [8, 1]) {
-        for (const at of places) {
-          placed ??= space.isFreeAround(at, clearance)
-            ? space.place(at, label, placing)
-            : undefined;
-        }
-      }
-      shapes.push(...(placed ?? []));
+  for (const laid of layoutOf(records).lines) {
+    const pieces = await piecesOf(laid.path);
+    for (const piece of pieces) {
+      for (const offset of [-reach + 1, 0, reach - 1])
+        space.avoid(offsetLine(piece, Array(piece.length).fill(offset)), weights.heavy);
     }
-    return shapes;
+    trench += pathOf(pieces);
   }
-  return { band: path(trench, trenchPaint), lines: [...lines, ...pipes], tags };
+  const band = [path(trench, { stroke: TRENCH_TINT, strokeWidth: 2 * reach })];
+  const stretchTags: Tag[] = [];
+  let ends = '';
+  for (const [index, stretch] of records.backfillStretches.length ? stretches.entries() : []) {
+    const words = reportTexts[language].section(index + 1, stretchName(records, stretch, language));
+    for (const route of stretch.routes) {
+      const pieces = await piecesOf(route);
+      if (!pieces[0]) continue;
+      band.push(
+        path(pathOf(pieces), { stroke: stretchTint(canvas, index), strokeWidth: 2 * reach }),
+      );
+      stretchTags.push({ label: label(words, inks.pencil), line: pieces[0] });
+      for (const end of [route.slice(0, 2), route.slice(-2).reverse()]) {
+        ends += pathOf(cutLine(endMark(end.map(view.toPaper), reach + 3), view));
+      }
+    }
+  }
+  const lines = [
+    path(ends, { stroke: inks.pencil, strokeWidth: 0.9 }),
+    path(trench, centreLinePaint),
+    // Hides the centre line, which would fill the gaps of a dash pattern.
+    path(under, { stroke: inks.paper, strokeWidth: LANE + 0.1 }),
+    ...pipes,
+  ];
+  return { reach, band, lines, pipeTags, stretchTags };
 }

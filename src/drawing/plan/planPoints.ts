@@ -1,82 +1,68 @@
-import { formatTaped } from '@/i18n/format';
-import type { Language } from '@/i18n/language';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
-import { inks, lettering } from '../inks';
+import { circleM, holdOf } from '@/trench/fit/holds';
+import { inks } from '../inks';
 import { symbolShape } from '../installationStyle';
-import type { LabelLine } from '../LabelSpace';
-import { circle } from '../paths';
-import { path, type Shape, type Xy } from '../shapes';
-import { shortened } from '../textWidth';
-import type { Sheet } from './Sheet';
+import { weights } from '../LabelSpace';
+import { circle, polyline } from '../paths';
+import { path, type Paint, type Shape, type Xy } from '../shapes';
+import type { Canvas } from './Canvas';
+import { POINTS_PER_METRE, shows } from './PlanView';
 import type { Spot } from './spots';
 
-export const SYMBOL_SIZE = 6.5;
+export const SYMBOL_SIZE = 5.5;
 const DOT_RADIUS = 2;
-const LABEL_WIDTH = 170;
-const MOST_NAMES = 3;
-const MOST_TIES = 3;
+/** How far a crossing is drawn beyond each side of the trench. */
+const CROSSING_REACH = 13;
 
-export function dotShape(places: readonly Xy[]): Shape {
-  const dots = places.map((at) => circle(at, DOT_RADIUS)).join('');
-  return path(dots, { fill: inks.paper, stroke: inks.ink, strokeWidth: 0.8 });
-}
+export const accuracyPaint: Paint = { stroke: '#8A93A8', strokeWidth: 0.4, dash: [2, 2] };
 
-export function markerShapes({ space }: Sheet, spots: readonly Spot[]): Shape[] {
-  for (const { at, kinds } of spots)
-    space.blockAround(at, kinds[0] ? SYMBOL_SIZE + 1.5 : DOT_RADIUS);
-  return [
-    dotShape(spots.filter(({ kinds }) => !kinds[0]).map(({ at }) => at)),
-    // Backwards, so that the most sought lies on top.
-    ...spots
-      .flatMap(({ at, kinds }) => (kinds[0] ? symbolShape(kinds[0], at, SYMBOL_SIZE) : []))
-      .reverse(),
-  ];
-}
-
-const line = (words: string, style: LabelLine['style']): LabelLine => ({
-  words: shortened(words, style, LABEL_WIDTH),
-  style,
+/** One whose direction was not recorded is dotted. */
+export const crossingPaint = (hasDirection: boolean): Paint => ({
+  stroke: '#B3261E',
+  strokeWidth: 1.5,
+  dash: hasDirection ? [] : [1.5, 1.5],
 });
 
-/** What a marker's label may say, the fullest first. */
-function labelsOf({ points, kinds }: Spot, language: Language): LabelLine[][] {
-  const more = points.length > MOST_NAMES ? ` +${points.length - MOST_NAMES}` : '';
-  const names =
-    points
-      .slice(0, MOST_NAMES)
-      .map(({ name }) => name)
-      .join(', ') + more;
-  const bare = [line(names, lettering(7, 'mono'))];
-  const ties = points.flatMap((point) => point.ties ?? []).slice(0, MOST_TIES);
-  if (kinds.length + ties.length === 0) return [bare];
-  const what = kinds.map((kind) => terms[language].pointKind[kind]).join(', ');
-  const named = [line(`${names} ${what}`, lettering(8, 'bold'))];
-  const tieLines = ties.map(({ from, distanceM }) =>
-    line(reportTexts[language].tie(formatTaped(distanceM, language), from), lettering(7)),
-  );
-  return [[...named, ...tieLines], named, bare];
+/** Solid where readings or a survey have fixed the point. */
+export function dotShape(places: readonly Xy[], isFixed: boolean): Shape {
+  const dots = places.map((at) => circle(at, DOT_RADIUS)).join('');
+  return path(dots, { fill: isFixed ? inks.ink : inks.paper, stroke: inks.ink, strokeWidth: 0.8 });
 }
 
-export interface PointLabels {
-  shapes: Shape[];
-  allNamed: boolean;
-}
-
-export async function pointLabels(sheet: Sheet, spots: readonly Spot[]): Promise<PointLabels> {
-  const shapes: Shape[] = [];
-  let allNamed = true;
-  for (const spot of spots) {
-    await sheet.pause();
-    const placing = spot.kinds[0]
-      ? { gaps: [16, 26, 38, 54, 74], leaderFrom: SYMBOL_SIZE }
-      : { gaps: [9, 14, 22, 32, 44], leaderFrom: DOT_RADIUS };
-    let placed: Shape[] | undefined;
-    for (const label of labelsOf(spot, sheet.language)) {
-      placed ??= sheet.space.place(spot.at, label, placing);
-    }
-    if (placed) shapes.push(...placed);
-    else allNamed = false;
+export function markerShapes({ records, space }: Canvas, spots: readonly Spot[]): Shape[] {
+  const dots: [loose: Xy[], fixed: Xy[]] = [[], []];
+  const symbols: Shape[] = [];
+  for (const { at, points, parts } of spots) {
+    space.blockAround(at, parts[0] ? SYMBOL_SIZE + 1 : DOT_RADIUS);
+    // The most sought lies on top.
+    if (parts[0]) symbols.unshift(symbolShape(parts[0].kind, at, SYMBOL_SIZE));
+    else dots[holdOf(records, { pointId: points[0]!.id }) === 'fixed' ? 1 : 0].push(at);
   }
-  return { shapes, allNamed };
+  return [dotShape(dots[0], false), dotShape(dots[1], true), ...symbols];
+}
+
+/** Round the points that rest on GPS. One too large for the paper could not be seen anyway. */
+export function accuracyCircles({ records, view }: Canvas, spots: readonly Spot[]): Shape {
+  let d = '';
+  for (const { at, points } of spots) {
+    const accuracyM = circleM(records, { pointId: points[0]!.id }) ?? 0;
+    const radius = (accuracyM * POINTS_PER_METRE) / view.scale;
+    if (radius <= DOT_RADIUS || radius > view.width + view.height) continue;
+    d += circle(at, radius);
+  }
+  return path(d, accuracyPaint);
+}
+
+export function crossingShapes({ crossings, view, space }: Canvas, reach: number): Shape[] {
+  return crossings
+    .filter(({ point }) => shows(view, point))
+    .map(({ part, point, headingDeg }) => {
+      const [x, y] = view.toPaper(point);
+      const turn = ((headingDeg + view.turnDeg) * Math.PI) / 180;
+      const line = [-1, 1].map((way): Xy => {
+        const length = way * (reach + CROSSING_REACH);
+        return [x + length * Math.sin(turn), y - length * Math.cos(turn)];
+      });
+      space.avoid(line, weights.heavy);
+      return path(polyline(line), crossingPaint(part.crossingDeg !== undefined));
+    });
 }

@@ -1,124 +1,146 @@
-import { boundsOf, centreOf, distanceM, planeAt, type Bounds } from '@/trench/geometry';
-import { layoutOf } from '@/trench/layout';
+import minBy from 'lodash/minBy';
+import { bearingDeg, boundsOf, centreOf, distanceM, planeAt } from '@/trench/geometry';
+import { anchorPosition } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
 import type { Point, Position } from '@/trench/schema';
-import type { Pause } from '../Pause';
-import { planView, POINTS_PER_METRE, sideOf, type PlanView, type Size } from './PlanView';
-import { MARKER_GAP, SAME_SPOT_M, spotsIn } from './spots';
+import {
+  EDGE,
+  extentOf,
+  planView,
+  POINTS_PER_METRE,
+  roundScales,
+  scaleFor,
+  shows,
+  type Frame,
+  type PlanView,
+} from './PlanView';
+import { SAME_SPOT_M } from './spots';
 
-/** The scales on a draughtsman's ruler, from 1:20 to the whole earth. */
-const roundScales = [10, 1e2, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8]
-  .flatMap((power) => [power, 2 * power, 2.5 * power, 5 * power])
-  .filter((scale) => scale !== 10 && scale !== 25);
-
-/** Paper kept free round the trench, for names. */
-const EDGE = 44;
-const SYMBOL_ROOM = 18;
 const FINEST_PLAN = 50;
-/** Coarser than this, a metre is less than a millimetre. */
-const COARSEST_USEFUL = 1000;
-const MOST_DETAILS = 40;
-const POINTS_FOR_A_SHEET = 20;
+const MOST_DETAILS = 24;
+const POINTS_FOR_A_DETAIL = 6;
+/** On a detail, labelled markers should stand this far apart. */
+const DETAIL_GAP = 40;
 
-/** The finest round scale at which the box fits, with `marginM` of ground round it. */
-function scaleFor(bounds: Bounds, size: Size, marginM = 0): number {
-  const half = planeAt(centreOf(bounds)).toOffset({ lat: bounds.north, lon: bounds.east });
-  const needed = (halfM: number, paper: number): number =>
-    2 * POINTS_PER_METRE * Math.max(halfM / (paper - 2 * EDGE), (halfM + marginM) / paper);
-  const least = Math.max(needed(half.eastM, size.width), needed(half.northM, size.height));
-  return roundScales.find((scale) => scale >= Math.max(least, FINEST_PLAN)) ?? roundScales.at(-1)!;
+/** The place on an open line that is nearest to `near`. */
+function nearestOn(line: readonly Position[], near: Position): Position {
+  const plane = planeAt(near);
+  const offsets = line.map(plane.toOffset);
+  const feet = offsets.slice(1).map((to, i) => {
+    const from = offsets[i]!;
+    const [east, north] = [to.eastM - from.eastM, to.northM - from.northM];
+    const along = -(from.eastM * east + from.northM * north) / (east ** 2 + north ** 2 || 1);
+    const part = Math.max(0, Math.min(1, along));
+    return { eastM: from.eastM + part * east, northM: from.northM + part * north };
+  });
+  return plane.toPosition(minBy(feet, ({ eastM, northM }) => Math.hypot(eastM, northM))!);
 }
 
-export function viewOfAll(bounds: Bounds, size: Size, marginM = 0): PlanView {
-  return planView(centreOf(bounds), scaleFor(bounds, size, marginM), size);
+/** What the plan must hold. A street main may run on beyond it, unless it was taped to there. */
+export function framedPositions(records: Tables): Position[] {
+  const existing = records.areas.filter(({ kind }) => kind === 'existing');
+  const own = (records.points as readonly Position[]).concat(
+    records.areas.flatMap(({ kind, corners }) => (kind === 'existing' ? [] : corners)),
+  );
+  if (existing.length === 0) return own;
+  if (own.length === 0) return existing.flatMap(({ corners }) => corners);
+  const centre = centreOf(boundsOf(own)!);
+  const taped = records.readings
+    .filter(({ from, to }) => 'pointId' in from || 'pointId' in to)
+    .flatMap(({ from, to }) => [from, to])
+    .flatMap((anchor) => ('areaId' in anchor && anchorPosition(records, anchor)) || []);
+  return own.concat(
+    taped,
+    existing.map(({ corners }) => nearestOn(corners, centre)),
+  );
 }
 
-/** Sheets that hold every position, in the order of the positions. Nothing if more than `most`. */
-function cover(
-  positions: readonly Position[],
-  scale: number,
-  size: Size,
-  most: number,
-): PlanView[] | undefined {
-  const inner = { width: size.width - 2 * EDGE, height: size.height - 2 * EDGE };
-  const views: PlanView[] = [];
-  for (let rest = positions; rest[0];) {
-    if (views.length === most) return undefined;
-    const reach = planView(rest[0], scale, inner).bounds;
-    const [lonSpan, latSpan] = [reach.east - reach.west, reach.north - reach.south];
-    let box = boundsOf([rest[0]])!;
-    for (const { lat, lon } of rest) {
-      const [west, east] = [Math.min(box.west, lon), Math.max(box.east, lon)];
-      const [south, north] = [Math.min(box.south, lat), Math.max(box.north, lat)];
-      if (east - west > lonSpan || north - south > latSpan) break;
-      box = { west, south, east, north };
-    }
-    views.push(planView(centreOf(box), scale, size));
-    const held = planView(centreOf(box), scale, {
-      width: inner.width + 1,
-      height: inner.height + 1,
-    });
-    rest = rest.filter((position) => sideOf(held.bounds, position) !== 0);
+/** The turn, within a quarter of north up, that lays the positions' longest way across the page. */
+function levellingTurn(positions: readonly Position[]): number {
+  const { toOffset } = planeAt(centreOf(boundsOf(positions)!));
+  let [east, north, easts, norths, both] = [0, 0, 0, 0, 0];
+  for (const position of positions) {
+    const { eastM, northM } = toOffset(position);
+    east += eastM;
+    north += northM;
+    easts += eastM * eastM;
+    norths += northM * northM;
+    both += eastM * northM;
   }
-  return views;
+  const n = positions.length;
+  const spread = easts - (east * east) / n - (norths - (north * north) / n);
+  return (Math.atan2(2 * (both - (east * north) / n), spread) * 90) / Math.PI;
 }
 
-/** The scale at which nine in ten of the positions stand clear of the one before. */
-function scaleToPart(positions: readonly Position[]): number {
+/** All of the trench. North is up, unless turning the house square or the line level gains much. */
+export function wholeView(records: Tables, positions: Position[], frame: Frame): PlanView {
+  const level = levellingTurn(positions);
+  const [a, b] = records.areas.find(({ kind }) => kind === 'outline')?.corners ?? [];
+  const wall = a && b && -bearingDeg(a, b);
+  const square = wall === undefined ? level : wall + 90 * Math.round((level - wall) / 90);
+  const choices = [
+    { turnDeg: 0, cost: 1 },
+    { turnDeg: square, cost: 1.3 },
+    { turnDeg: level, cost: 1.65 },
+  ].map(({ turnDeg, cost }) => {
+    const extent = extentOf(positions, turnDeg);
+    return { extent, cost, scale: scaleFor(extent, frame, FINEST_PLAN) };
+  });
+  const { extent, scale } = minBy(choices, (choice) => choice.scale * choice.cost)!;
+  return planView(extent, scale, frame);
+}
+
+/** The scale at which nine in ten of the positions stand `gap` from the one before. */
+export function scaleToPart(positions: readonly Position[], gap: number): number {
   const gapsM = Float64Array.from(positions, (at, i) => distanceM(positions[i - 1] ?? at, at))
     .filter((gapM) => gapM > SAME_SPOT_M)
     .sort();
-  return ((gapsM[Math.floor(gapsM.length / 10)] ?? Infinity) * POINTS_PER_METRE) / MARKER_GAP;
+  return ((gapsM[Math.floor(gapsM.length / 10)] ?? Infinity) * POINTS_PER_METRE) / gap;
 }
 
-/** Points with no marker of their own, or with a symbol whose label could be taken for another's. */
-async function crampedPoints(records: Tables, view: PlanView, pause: Pause): Promise<Point[]> {
-  const { shown, crowded } = await spotsIn(records, view, pause);
-  const cramped = new Set(crowded);
-  for (const spot of shown.filter(({ kinds }) => kinds[0])) {
-    await pause();
-    const near = shown.filter(
-      ({ at }) => Math.hypot(at[0] - spot.at[0], at[1] - spot.at[1]) < SYMBOL_ROOM,
-    );
-    if (near.length > 1) for (const { points } of near) cramped.add(points[0]!);
+/** A closer view, and the points that it is there for. */
+export interface Detail {
+  view: PlanView;
+  points: Point[];
+}
+
+/** Views that hold every point, in the points' order. Nothing if it takes more than `most`. */
+function cover(
+  points: readonly Point[],
+  { scale, turnDeg }: Pick<PlanView, 'scale' | 'turnDeg'>,
+  frame: Frame,
+  most: number,
+): Detail[] | undefined {
+  const details: Detail[] = [];
+  for (let rest = points; rest[0];) {
+    if (details.length === most) return undefined;
+    const { toPaper } = planView(extentOf([rest[0]], turnDeg), scale, frame);
+    let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
+    const end = rest.findIndex((point) => {
+      const [x, y] = toPaper(point);
+      [left, right] = [Math.min(left, x), Math.max(right, x)];
+      [top, bottom] = [Math.min(top, y), Math.max(bottom, y)];
+      return right - left > frame.width - 4 * EDGE || bottom - top > frame.height - 3 * EDGE;
+    });
+    const held = end < 0 ? [...rest] : rest.slice(0, end);
+    const view = planView(extentOf(held, turnDeg), scale, frame);
+    details.push({ view, points: held });
+    rest = rest.slice(held.length).filter((point) => !shows(view, point, EDGE));
   }
-  return layoutOf(records).points.filter((point) => cramped.has(point));
+  return details;
 }
 
-/** Closer views of a trench that is too long for `whole`, or of where it is too crowded. */
-async function detailsOf(records: Tables, whole: PlanView, pause: Pause): Promise<PlanView[]> {
-  const { points } = layoutOf(records);
-  const long = whole.scale > COARSEST_USEFUL;
-  const wanted = long ? points : await crampedPoints(records, whole, pause);
-  if (wanted.length === 0) return [];
-  const partingScale = scaleToPart(wanted);
-  const mostForCrowding = Math.min(MOST_DETAILS, 2 + Math.ceil(wanted.length / POINTS_FOR_A_SHEET));
-  let best: PlanView[] = [];
-  for (const scale of roundScales.filter((finer) => finer <= whole.scale / 2).reverse()) {
-    await pause();
-    const bestScale = best[0]?.scale ?? Infinity;
-    const stillLong = bestScale > COARSEST_USEFUL;
-    const mayBeFiner = bestScale > partingScale ? mostForCrowding : +(scale >= FINEST_PLAN);
-    const views = cover(wanted, scale, whole, stillLong ? MOST_DETAILS : mayBeFiner);
-    if (!views) break;
-    best = views;
+/** Closer views of the points that had no room on `parent`: as few as will part them. */
+export function detailsOf(cramped: readonly Point[], parent: PlanView, frame: Frame): Detail[] {
+  if (cramped.length === 0) return [];
+  const most = Math.min(MOST_DETAILS, 2 + Math.ceil(cramped.length / POINTS_FOR_A_DETAIL));
+  const parting = scaleToPart(cramped, DETAIL_GAP);
+  let best: Detail[] = [];
+  for (const scale of roundScales.filter((finer) => finer <= parent.scale / 2).reverse()) {
+    const details = cover(cramped, { scale, turnDeg: parent.turnDeg }, frame, most);
+    if (!details) break;
+    best = details;
+    if (scale <= parting) break;
   }
   return best;
-}
-
-/** The whole trench as large as it fits, and then its details. */
-export async function closeViews(
-  records: Tables,
-  bounds: Bounds,
-  size: Size,
-  pause: Pause,
-): Promise<PlanView[]> {
-  const whole = viewOfAll(bounds, size);
-  return [whole, ...(await detailsOf(records, whole, pause))];
-}
-
-/** Puts a view with surroundings first. The close view of the whole stays if it shows more. */
-export function withSurroundings(wide: PlanView, [whole, ...details]: PlanView[]): PlanView[] {
-  const showsMore = whole!.scale < wide.scale && whole!.scale <= COARSEST_USEFUL;
-  return [wide, ...(showsMore ? [whole!] : []), ...details];
 }

@@ -1,13 +1,13 @@
+import sortBy from 'lodash/sortBy';
 import { distanceM } from '@/trench/geometry';
 import { layoutOf } from '@/trench/layout';
-import type { Tables } from '@/trench/records';
 import { pointInstallationSchema, type Point, type PointInstallation } from '@/trench/schema';
-import type { Pause } from '../Pause';
 import type { Xy } from '../shapes';
-import { sideOf, type PlanView } from './PlanView';
+import type { Canvas } from './Canvas';
+import { shows } from './PlanView';
 
 /** Markers stand at least this far apart on paper. */
-export const MARKER_GAP = 9;
+export const MARKER_GAP = 10;
 /** Points this close share a marker at any scale. */
 export const SAME_SPOT_M = 0.05;
 
@@ -16,31 +16,32 @@ export interface Spot {
   at: Xy;
   points: Point[];
   /** What is at these points, the thing that people most often dig for first. */
-  kinds: PointInstallation['kind'][];
+  parts: PointInstallation[];
 }
 
 export interface Spots {
-  /** Those with an installation or a tie come first. */
+  /** Those with a part come first, and then those with a depth or a tie. */
   shown: Spot[];
-  /** Points with no room for a marker of their own, and those in their way, in trench order. */
-  crowded: Point[];
+  /** Points with no room for a marker of their own, and those in their way. */
+  crowded: Set<Point>;
 }
 
 const kindOrder = pointInstallationSchema.shape.kind.options;
+export const partRank = ({ kind }: PointInstallation): number => kindOrder.indexOf(kind);
 
-export async function spotsIn(records: Tables, view: PlanView, pause: Pause): Promise<Spots> {
-  const kindsAt = new Map<string, PointInstallation['kind'][]>();
-  for (const { pointId, kind } of records.pointInstallations) {
-    kindsAt.set(pointId, [...(kindsAt.get(pointId) ?? []), kind]);
+export async function spotsIn({ records, view, partsAt, depthsAt, pause }: Canvas): Promise<Spots> {
+  function rank(point: Point): number {
+    const parts = partsAt.get(point.id);
+    if (parts) return Math.min(...parts.map(partRank));
+    return kindOrder.length + (depthsAt.has(point.id) || point.ties ? 0 : 1);
   }
-  const inView = layoutOf(records).points.filter((point) => sideOf(view.bounds, point) === 0);
-  const rank = (point: Point): number => {
-    const kinds = kindsAt.get(point.id);
-    return kinds ? Math.min(...kinds.map((kind) => kindOrder.indexOf(kind))) : kindOrder.length;
-  };
-  const isSought = (point: Point): boolean => kindsAt.has(point.id) || point.ties !== undefined;
-  const sought = inView.filter(isSought).sort((a, b) => rank(a) - rank(b));
-  const ordered = sought.concat(inView.filter((point) => !isSought(point)));
+  const ranked: Point[][] = [];
+  const { points } = layoutOf(records);
+  for (let i = 0; i < points.length; i++) {
+    if (i % 2048 === 0) await pause();
+    if (shows(view, points[i]!)) (ranked[rank(points[i]!)] ??= []).push(points[i]!);
+  }
+  const ordered = ranked.flat();
 
   const cells = new Map<number, Spot[]>();
   const cellOf = (at: Xy): number =>
@@ -54,22 +55,20 @@ export async function spotsIn(records: Tables, view: PlanView, pause: Pause): Pr
     const near = cells
       .get(cellOf(at))
       ?.find((spot) => Math.hypot(spot.at[0] - at[0], spot.at[1] - at[1]) < MARKER_GAP);
-    const kinds = kindsAt.get(point.id) ?? [];
+    const parts = partsAt.get(point.id) ?? [];
     if (!near) {
-      const spot = { at, points: [point], kinds };
+      const spot = { at, points: [point], parts };
       shown.push(spot);
       for (const step of [-1001, -1000, -999, -1, 0, 1, 999, 1000, 1001]) {
-        cells.set(cellOf(at) + step, [...(cells.get(cellOf(at) + step) ?? []), spot]);
+        if (!cells.get(cellOf(at) + step)?.push(spot)) cells.set(cellOf(at) + step, [spot]);
       }
     } else if (distanceM(near.points[0]!, point) <= SAME_SPOT_M) {
       near.points.push(point);
-      near.kinds = near.kinds.concat(kinds);
+      near.parts = near.parts.concat(parts);
     } else {
       crowded.add(point).add(near.points[0]!);
     }
   }
-  for (const spot of shown) {
-    if (spot.kinds.length > 0) spot.kinds = kindOrder.filter((kind) => spot.kinds.includes(kind));
-  }
-  return { shown, crowded: inView.filter((point) => crowded.has(point)) };
+  for (const spot of shown) if (spot.parts.length > 1) spot.parts = sortBy(spot.parts, partRank);
+  return { shown, crowded };
 }

@@ -1,6 +1,5 @@
 import { inks, lettering } from '@/drawing/inks';
-import { segment } from '@/drawing/paths';
-import { group, path, text, type Lettering, type Shape } from '@/drawing/shapes';
+import { group, text, type Lettering, type Shape } from '@/drawing/shapes';
 import type { Language } from '@/i18n/language';
 import { reportTexts } from '@/i18n/texts/report';
 import type { Page } from '../pdf/PdfFile';
@@ -10,16 +9,16 @@ import { firstLine, wrap } from './wrap';
 /** The part of an A4 page that content may fill, in points. */
 export const body = { x: 40, y: 38, width: 515, height: 722 };
 export const LEADING = 1.3;
-export const noteStyle = lettering(7.5, 'sans', inks.pencil);
+export const noteStyle = lettering(7, 'sans', inks.pencil);
 
-const SECTION_GAP = 16;
-const KEPT_TOGETHER = 5;
+const SECTION_GAP = 11;
+/** What a heading takes, with the gap above it. */
+export const HEADING_ROOM = SECTION_GAP + 16;
 
 /** A piece of a page that is never split. Its shapes start at 0,0. */
 export interface Block {
   height: number;
   shapes: readonly Shape[];
-  pictures?: Page['pictures'];
   bookmark?: string;
 }
 
@@ -40,6 +39,7 @@ export class Flow {
   private readonly continued: (title: string) => string;
   private title = '';
   private used = Infinity;
+  private foot = 0;
   /** A heading and its notes, which wait to go on the same page as what follows. */
   private leading: Block[] = [];
 
@@ -50,7 +50,7 @@ export class Flow {
 
   /** The height left on this page for the next block. */
   get room(): number {
-    return this.roomOnNewPage - this.used - (this.leading.length > 0 ? SECTION_GAP : 0);
+    return this.roomOnNewPage - this.used - this.foot - (this.leading.length > 0 ? SECTION_GAP : 0);
   }
 
   get roomOnNewPage(): number {
@@ -61,16 +61,17 @@ export class Flow {
     this.used = Infinity;
   }
 
-  /** Puts whole pages right after the first, even where a table runs on from it. */
-  insertAfterFirstPage(pages: readonly Page[]): void {
-    if (this.pages.length === 1) this.breakPage();
-    this.pages.splice(1, 0, ...pages);
+  /** Puts the block at the foot of this page, under whatever is added later. */
+  addAtFoot(block: Block): void {
+    if (block.height > this.room) return this.add(block);
+    this.foot = block.height;
+    this.pages.at(-1)!.shapes.push(group(block.shapes, { at: [body.x, body.y + body.height - this.foot] }));
   }
 
   add(block: Block): void {
     if (block.height > this.room) {
-      this.pages.push({ shapes: [], pictures: [], bookmarks: [] });
-      this.used = 0;
+      this.pages.push({ shapes: [], bookmarks: [] });
+      this.used = this.foot = 0;
     } else if (this.leading.length > 0) this.used += SECTION_GAP;
     for (const lead of this.leading.splice(0)) this.put(lead);
     this.put(block);
@@ -80,12 +81,6 @@ export class Flow {
   addToSection(block: Block): void {
     if (block.height > this.room && this.leading.length === 0) this.carryOn();
     this.add(block);
-  }
-
-  /** The first few stay on one page, with whatever leads them. */
-  addTogether(blocks: readonly Block[]): void {
-    const last = Math.min(blocks.length, KEPT_TOGETHER) - 1;
-    blocks.forEach((block, i) => (i < last ? this.lead(block) : this.add(block)));
   }
 
   /** Goes on the page together with the next block. */
@@ -105,36 +100,32 @@ export class Flow {
   }
 
   private headingBlock(title: string, aside: string): Block {
-    const style = lettering(11, 'bold', inks.blue);
+    const style = lettering(10.5, 'bold', inks.blue);
     const shapes = [
-      text(firstLine(this.faces, title, style, body.width - 150), [0, 11], style),
-      text(aside, [body.width, 11], lettering(9, 'mono'), 'end'),
-      path(segment(0, 16, body.width, 16), { stroke: inks.ink, strokeWidth: 0.8 }),
+      text(firstLine(this.faces, title, style, body.width - this.faces.sans.width(aside, 9)), [0, 11], style),
+      text(aside, [body.width, 11], lettering(8), 'end'),
     ];
-    return { height: 21, shapes };
+    return { height: HEADING_ROOM - SECTION_GAP, shapes };
   }
 
   /** A few lines of the report's own, in small print. */
   note(words: string): Block {
     const lines = wrap(this.faces, words, noteStyle, body.width);
-    const height = lines.length * noteStyle.size * LEADING + 6;
-    return { height, shapes: textLines(lines, 0, 2, noteStyle) };
+    const height = lines.length * noteStyle.size * LEADING + 3;
+    return { height, shapes: textLines(lines, 0, 1, noteStyle) };
   }
 
   /** Text of any length. */
-  paragraph(words: string, style = lettering(9)): void {
+  paragraph(words: string, style = lettering(8.5)): void {
     for (const line of wrap(this.faces, words, style, body.width)) {
       this.addToSection({ height: style.size * LEADING, shapes: textLines([line], 0, 0, style) });
     }
   }
 
-  private put({ height, shapes, pictures = [], bookmark }: Block): void {
+  private put({ height, shapes, bookmark }: Block): void {
     const page = this.pages[this.pages.length - 1]!;
     const top = body.y + this.used;
     page.shapes.push(group(shapes, { at: [body.x, top] }));
-    for (const { picture, box } of pictures) {
-      page.pictures.push({ picture, box: { ...box, x: box.x + body.x, y: box.y + top } });
-    }
     if (bookmark) page.bookmarks.push(bookmark);
     this.used += height;
   }

@@ -4,6 +4,7 @@ import { path, text, type Shape } from '@/drawing/shapes';
 import { formatDate, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
+import type { Corner } from '@/trench/schema';
 import type { Typefaces } from '../pdf/Typeface';
 import type { ReportContent } from '../Report';
 import { firstLine } from './wrap';
@@ -16,27 +17,36 @@ const valueStyle = lettering(8.5, 'bold');
 
 /** The border, title strip and footer of every page. Gives the shapes for one page number. */
 export function pageFrame(
-  { records: { trench }, language, now }: ReportContent,
+  { records, language, now }: ReportContent,
   faces: Typefaces,
   pageCount: number,
 ): (pageNumber: number) => Shape[] {
   const t = reportTexts[language];
   const { field, notASurvey, example } = terms[language];
+  const { trench, points, areas } = records;
+  const isSurveyed = ({ source }: Corner): boolean => source === 'survey';
+  const anySurveyed = points.some(isSurveyed) || areas.some(({ corners }) => corners.some(isSurveyed));
+  const footer = joined([anySurveyed && t.exceptSurveyed, notASurvey], ' ');
   const firm = trench.firm?.name;
+  const filedUnder = [
+    { label: field.caseNo, value: trench.caseNo },
+    { label: field.propertyNo, value: trench.propertyNo },
+  ].find(({ value }) => value);
   const cells = [
     {
       label: joined([t.title, trench.example && example]),
       value: trench.name,
-      width: firm ? 226 : 376,
+      width: 388 - (firm ? 130 : 0) - (filedUnder ? 85 : 0),
     },
-    ...(firm ? [{ label: field.firm, value: firm, width: 150 }] : []),
-    { label: t.date, value: formatDate(now, language), width: 73 },
-    { label: t.sheet, value: '', width: 90 },
+    ...(firm ? [{ label: field.firm, value: firm, width: 130 }] : []),
+    ...(filedUnder ? [{ label: filedUnder.label, value: filedUnder.value!, width: 85 }] : []),
+    { label: t.date, value: formatDate(now, language), width: 66 },
+    { label: '', value: '', width: 85 },
   ];
   const [right, bottom] = [border.x + border.width, border.y + border.height];
   const shapes: Shape[] = [
     path(rectangle(border) + segment(border.x, STRIP_TOP, right, STRIP_TOP), { stroke: inks.ink }),
-    text(notASurvey, [border.x + border.width / 2, bottom + 13], lettering(7.5), 'middle'),
+    text(footer, [border.x + border.width / 2, bottom + 13], lettering(7), 'middle'),
   ];
   let x = border.x;
   let valueX = x;

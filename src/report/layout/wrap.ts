@@ -1,12 +1,11 @@
 import type { Lettering } from '@/drawing/shapes';
-import { printable } from '../pdf/printable';
 import type { Typefaces } from '../pdf/Typeface';
 
 /** The text in lines no wider than `width`. Line breaks are kept, and at most one blank line. */
 export function wrap(faces: Typefaces, words: string, style: Lettering, width: number): string[] {
   const typeface = faces[style.face];
   const widthOf = (part: string): number => typeface.width(part, style.size);
-  const text = printable(words);
+  const text = faces.sans.printable(words);
   if (!text.includes('\n') && widthOf(text) <= width) return [text];
 
   const lines: string[] = [];

@@ -1,9 +1,8 @@
 import { areaLayers, lineLayers, type Basemap } from '@/basemap/Basemap';
 import { areaColours, landColour, lineStyles } from '@/basemap/basemapStyle';
 import { polygon, polyline, rectangle } from '@/drawing/paths';
-import type { Pause } from '@/drawing/Pause';
 import type { PlanView } from '@/drawing/plan/PlanView';
-import { path, type Shape, type Xy } from '@/drawing/shapes';
+import { path, type Pause, type Shape, type Xy } from '@/drawing/shapes';
 import type { Position } from '@/trench/schema';
 
 /** A corner this close to the one before cannot be seen on paper. */

@@ -1,61 +1,75 @@
 import partition from 'lodash/partition';
-import type { Basemap, Place } from '@/basemap/Basemap';
+import type { Place } from '@/basemap/Basemap';
+import { landColour } from '@/basemap/basemapStyle';
 import { inks, lettering } from '@/drawing/inks';
 import { LabelSpace } from '@/drawing/LabelSpace';
-import { circle, polyline, segment } from '@/drawing/paths';
-import type { Pause } from '@/drawing/Pause';
-import { framed, furniture } from '@/drawing/plan/furniture';
+import { circle, polyline, rectangle } from '@/drawing/paths';
+import { framed, scaleName } from '@/drawing/plan/furniture';
 import { linesOnPaper } from '@/drawing/plan/planLines';
-import { isOnPaper, type PlanView } from '@/drawing/plan/PlanView';
-import { path, type Drawing, type Shape, type Xy } from '@/drawing/shapes';
-import type { Language } from '@/i18n/language';
+import {
+  boundsOfView,
+  extentOf,
+  isOnPaper,
+  planView,
+  scaleFor,
+  type Size,
+} from '@/drawing/plan/PlanView';
+import { path, text, type Shape, type Xy } from '@/drawing/shapes';
+import { textWidth } from '@/drawing/textWidth';
 import { reportTexts } from '@/i18n/texts/report';
-import { layoutOf } from '@/trench/layout';
-import type { Tables } from '@/trench/records';
+import { layoutOf, positionsOf } from '@/trench/layout';
+import type { Report } from '../Report';
 import { basemapShapes } from './basemapShapes';
 
-const RING = 9;
-const placeStyle = lettering(8, 'sans', inks.pencil);
+/** The coarse data's error of some 300 m is then a millimetre. */
+const FINEST = 300_000;
+/** Only a stray point makes a trench this wide. The map then shows the part in Norway. */
+const COARSEST = 2_000_000;
+const RING = 5;
+const placeStyle = lettering(6.5, 'sans', inks.pencil);
 
-/** Where in the country the trench is: a ring round it, over the coarse national map. */
-export async function locationMap(
-  records: Tables,
-  view: PlanView,
-  map: Basemap,
-  language: Language,
-  pause: Pause,
-): Promise<Drawing> {
-  const space = new LabelSpace(view.width, view.height);
-  const fixed = furniture(view, space, language);
-  const [x, y]: Xy = [view.width / 2, view.height / 2];
-  const trench = layoutOf(records).lines.flatMap((laid) => linesOnPaper(view, laid.path));
-  const pen = { stroke: inks.blue, strokeWidth: 1.4 };
-  const ticks =
-    segment(x - 14, y, x - 5, y) +
-    segment(x + 5, y, x + 14, y) +
-    segment(x, y - 14, x, y - 5) +
-    segment(x, y + 5, x, y + 14);
-  space.blockAround([x, y], RING + 3);
-  const isUnderRing = ({ position }: Place): boolean => {
+/** Where in Norway the trench is: its line and a ring, over the coarse national map. North is up. */
+export async function locationMap(report: Report, size: Size): Promise<Shape[]> {
+  const { records, language, background, pause } = report;
+  const positions = positionsOf(records);
+  let extent = extentOf(positions, 0);
+  if (scaleFor(extent, size, FINEST, RING) > COARSEST)
+    extent = extentOf([positions.find((position) => background.covers([position]))!], 0);
+  const scale = scaleFor(extent, size, FINEST, RING);
+  const view = planView(extent, scale, { ...size, leastHeight: size.height });
+  const map = await background.locationMap(boundsOfView(view), () => pause());
+
+  const space = new LabelSpace(size.width, size.height, landColour);
+  const centre: Xy = [size.width / 2, size.height / 2];
+  const width = textWidth(scaleName(scale), placeStyle) + 4;
+  const corner = { x: size.width - width, y: size.height - 9, width, height: 9 };
+  space.block(corner);
+  space.blockAround(centre, RING);
+  const [here, around] = partition(map.places, ({ position }: Place) => {
     const at = view.toPaper(position);
-    return Math.hypot(at[0] - x, at[1] - y) < RING + 5;
-  };
-  const [here, around] = partition(map.places, isUnderRing);
+    return Math.hypot(at[0] - centre[0], at[1] - centre[1]) < RING + 4;
+  });
   const name = [
-    { words: reportTexts[language].theTrench, style: lettering(9, 'bold', inks.blue) },
-    ...here.map((place) => ({ words: place.name, style: placeStyle })),
+    { words: reportTexts[language].theTrench, style: lettering(7, 'bold', inks.blue) },
+    ...here.slice(0, 1).map((place) => ({ words: place.name, style: placeStyle })),
   ];
+  const trench = layoutOf(records).lines.flatMap((laid) => linesOnPaper(view, laid.path));
   const shapes: Shape[] = [
-    ...(await basemapShapes(map, view, pause, 0.55)),
-    path(trench.map(polyline).join('') + circle([x, y], RING) + ticks, pen),
-    path(circle([x, y], 1.5), { fill: inks.blue }),
-    ...(space.place([x, y], name, { gaps: [20], leaderFrom: RING, leaderColor: inks.blue }) ?? []),
+    ...(await basemapShapes(map, view, pause, 0.45)),
+    ...(space.place(centre, name, { gaps: [9] }) ?? []),
+    path(trench.map(polyline).join('') + circle(centre, RING), {
+      stroke: inks.blue,
+      strokeWidth: 1.3,
+    }),
+    path(circle(centre, 1.3), { fill: inks.blue }),
+    path(rectangle(corner), { fill: inks.paper }),
+    text(scaleName(scale), [size.width - 2, size.height - 2.5], placeStyle, 'end'),
   ];
   for (const place of around) {
     const at = view.toPaper(place.position);
     const label = [{ words: place.name, style: placeStyle }];
-    const placed = isOnPaper(view, at) && space.place(at, label, { gaps: [3, 8] });
-    if (placed) shapes.push(path(circle(at, 1.4), { fill: inks.pencil }), ...placed);
+    const placed = isOnPaper(view, at) && space.place(at, label, { gaps: [3, 7] });
+    if (placed) shapes.push(...placed, path(circle(at, 1.1), { fill: inks.pencil }));
   }
-  return { width: view.width, height: view.height, shapes: framed([...shapes, ...fixed], view) };
+  return framed(shapes, view);
 }

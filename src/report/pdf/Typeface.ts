@@ -1,61 +1,72 @@
-import { create, registerFormat } from 'fontkit/core';
-import { TTFFont } from 'fontkit/formats/TTFFont';
 import type { Face } from '@/drawing/shapes';
-import type { Assets } from '@/storage/Assets';
+import type { AssetName, Assets } from '@/storage/Assets';
+import { TrueType } from './TrueType';
 
-registerFormat(TTFFont);
+export type Typefaces = Record<Face, Typeface>;
 
-interface Glyph {
-  advanceWidth: number;
-}
+const PLAIN = /^[\x20-\x7E\xA0-\xAC\xAE-\xFF–·]*$/;
+const INVISIBLE =
+  /[\0-\x09\x0B-\x1F\x7F-\x9F\xAD\u200B-\u200F\u202A-\u202E\u2060-\u2069\uFE00-\uFE0F\uFEFF]/g;
+const UNPRINTABLE = '\uFFFD';
 
-/** The part of a fontkit font that is used here. */
-export interface Font {
-  hasGlyphForCodePoint(codePoint: number): boolean;
-  glyphForCodePoint(codePoint: number): Glyph;
-}
+/** Signs that the fonts lack, after the sign that they look like. Unicode itself knows ㎜ and ℃. */
+const lookAlikes = Object.entries({
+  Ø: '⌀∅⊘⦰',
+  '-': '‐‑‒⁃﹘➖',
+  '—': '―─',
+  "'": 'ʹʻʼʽˈ‛',
+  '"': 'ʺ‟〃',
+  '×': '✕✖⨯╳',
+  '·': '∙⋅・',
+  '•': '●◦▪■‣',
+  '~': '∼〜',
+  '≈': '≃≅',
+  '≤': '⩽≦',
+  '≥': '⩾≧',
+  '→': '➔➜➝➞➡⇒⟶⮕',
+  '←': '⬅⇐⟵',
+  '↑': '⬆',
+  '↓': '⬇',
+  '✓': '✔☑✅',
+  '/': '∕',
+  '*': '∗',
+  '°': '∘',
+  Δ: '△',
+});
 
-/** pdfkit's own object for a font in a document. It subsets the font and maps it back to text. */
-export interface EmbeddedFont {
-  id: string;
-  ref(): unknown;
-  finalize(): void;
-  encode(text: string): [glyphIds: string[], positions: Glyph[]];
-}
+export const hexOf = (unit: number): string => unit.toString(16).padStart(4, '0');
 
-/**
- * Latin, Sami, Greek and Cyrillic need no shaping, and shaping is most of a PDF's time on a phone.
- * So pdfkit gets a font whose layout is one glyph for one character.
- */
-async function unshapedFont(assets: Assets, face: Face): Promise<Font> {
-  const source = (await assets.open(face === 'bold' ? 'sansBold' : face))!;
-  const bytes = await source.read(0, source.size).finally(() => source.close());
-  const font = create(bytes) as unknown as Font;
-  function layout(character: string): object {
-    const codePoint = [character, '\uFFFD', '?']
-      .map((candidate) => candidate.codePointAt(0)!)
-      .find((candidate) => font.hasGlyphForCodePoint(candidate))!;
-    return { glyphs: [font.glyphForCodePoint(codePoint)], positions: [{}] };
-  }
-  return Object.assign(font, { layout });
-}
-
-const parsedFonts = new Map<Face, Font>();
-
-export async function loadFont(assets: Assets, face: Face): Promise<Font> {
-  if (!parsedFonts.has(face)) parsedFonts.set(face, await unshapedFont(assets, face));
-  return parsedFonts.get(face)!;
-}
-
-/** Measures and encodes text in one face of one document. */
+/** Measures and encodes text in one face of one document, with one glyph for each character. */
 export class Typeface {
-  readonly font: EmbeddedFont;
-  /** By UTF-16 unit: `printable` leaves no pair of surrogates. */
+  readonly name: string;
+  readonly font: TrueType;
+  /** Each glyph that has been used, with the UTF-16 unit that it stands for. */
+  readonly used = new Map<number, number>();
   private readonly codes: string[] = [];
   private readonly advances: number[] = [];
 
-  constructor(font: EmbeddedFont) {
+  constructor(name: string, font: TrueType) {
+    this.name = name;
     this.font = font;
+  }
+
+  /** Text as the page can show it: composed letters, `\n` for any line break, and look-alikes. */
+  printable(text: string): string {
+    if (PLAIN.test(text)) return text;
+    return text
+      .normalize('NFC')
+      .replace(/\r\n?|[\v\f\x85\u2028\u2029]/g, '\n')
+      .replace(/[\t\u2000-\u200A\u202F]/g, ' ')
+      .replace(INVISIBLE, '')
+      .replace(/[\uD800-\uDFFF]+|[^\0-\xFF]/g, (sign) => this.standIn(sign) ?? UNPRINTABLE);
+  }
+
+  /** The characters of the text that `printable` has nothing for. */
+  lacks(text: string): string[] {
+    if (PLAIN.test(text)) return [];
+    return [...text.normalize('NFC')].filter(
+      (sign) => sign !== UNPRINTABLE && this.printable(sign) === UNPRINTABLE,
+    );
   }
 
   width(text: string, size: number): number {
@@ -63,29 +74,51 @@ export class Typeface {
     let sum = 0;
     for (let i = 0; i < text.length; i++) {
       const unit = text.charCodeAt(i);
-      if (advances[unit] === undefined) this.learn(unit);
-      sum += advances[unit]!;
+      sum += advances[unit] ??= this.font.advanceOf(this.glyphOf(unit));
     }
     return (sum * size) / 1000;
   }
 
-  /** Glyph ids in hexadecimal, so no text can ever be taken for a PDF operator. */
+  /** Glyph numbers in hexadecimal, so no text can ever be taken for a PDF operator. */
   encode(text: string): string {
     const { codes } = this;
     let hex = '';
     for (let i = 0; i < text.length; i++) {
       const unit = text.charCodeAt(i);
-      if (codes[unit] === undefined) this.learn(unit);
-      hex += codes[unit];
+      hex += codes[unit] ??= this.take(unit);
     }
     return hex;
   }
 
-  private learn(unit: number): void {
-    const [[code], [position]] = this.font.encode(String.fromCharCode(unit));
-    this.codes[unit] = code!;
-    this.advances[unit] = position!.advanceWidth;
+  private standIn(sign: string): string | undefined {
+    const alike = lookAlikes.find(([, signs]) => signs.includes(sign))?.[0];
+    return [sign, alike, sign.normalize('NFKC')].find((candidate) =>
+      candidate?.split('').every((unit) => this.font.glyphOf(unit.charCodeAt(0))),
+    );
+  }
+
+  private glyphOf(unit: number): number {
+    return this.font.glyphOf(unit) || this.font.glyphOf(UNPRINTABLE.charCodeAt(0));
+  }
+
+  private take(unit: number): string {
+    const glyph = this.glyphOf(unit);
+    // A no-break space has the glyph of a space, and must not make every space one when copied.
+    this.used.set(glyph, Math.min(unit, this.used.get(glyph) ?? unit));
+    return hexOf(glyph);
   }
 }
 
-export type Typefaces = Record<Face, Typeface>;
+export async function loadTypefaces(assets: Assets): Promise<Typefaces> {
+  async function load(asset: AssetName, name: string): Promise<Typeface> {
+    const source = (await assets.open(asset))!;
+    const bytes = await source.read(0, source.size).finally(() => source.close());
+    return new Typeface(name, new TrueType(bytes));
+  }
+  const [sans, bold, mono] = await Promise.all([
+    load('sans', 'IBMPlexSans'),
+    load('sansBold', 'IBMPlexSans-SemiBold'),
+    load('mono', 'IBMPlexMono'),
+  ]);
+  return { sans, bold, mono };
+}

@@ -1,8 +1,6 @@
 import memoize from 'lodash/memoize';
 import { hundredths } from '@/drawing/paths';
-import type { Pause } from '@/drawing/Pause';
-import type { GroupShape, PathShape, Shape, TextShape } from '@/drawing/shapes';
-import { printable } from './printable';
+import type { GroupShape, PathShape, Pause, Picture, Shape, TextShape } from '@/drawing/shapes';
 import type { Typefaces } from './Typeface';
 
 const rgb = memoize((color: string): string =>
@@ -29,36 +27,40 @@ function pathContent({ d, fill, stroke, strokeWidth = 1, dash = [] }: PathShape)
 
 function groupStart({ at, turnDeg, scale = 1, clip }: GroupShape): string {
   const turn = ((turnDeg ?? 0) * Math.PI) / 180;
-  const cos = turn ? (scale * Math.cos(turn)).toFixed(5) : scale.toFixed(4);
+  const cos = turn ? (scale * Math.cos(turn)).toFixed(5) : scale.toFixed(5);
   const sin = turn ? Number((scale * Math.sin(turn)).toFixed(5)) : 0;
   const move = at ? `${hundredths(at[0])} ${hundredths(at[1])}` : '0 0';
   return `q ${cos} ${sin} ${-sin} ${cos} ${move} cm ${clip ? `${pathSteps(clip)}W n` : ''}\n`;
 }
 
+function pictureContent({ id, width, height, pale }: Picture): string {
+  return `q ${pale ? '/Pale gs ' : ''}${width} 0 0 ${-height} 0 ${height} cm /I${id} Do Q\n`;
+}
+
 function textContent(
-  { text, x, y, size, face, color, anchor }: TextShape,
+  { text, x, y, size, face: asked, color, anchor }: TextShape,
   faces: Typefaces,
 ): string {
+  // The mono face has no Greek.
+  const face = asked === 'mono' && faces.mono.lacks(text).length > 0 ? 'sans' : asked;
   const typeface = faces[face];
-  const words = printable(text);
+  const words = typeface.printable(text);
   const share = anchor === 'end' ? 1 : anchor === 'middle' ? 0.5 : 0;
   const left = share ? x - share * typeface.width(words, size) : x;
   const place = `1 0 0 -1 ${hundredths(left)} ${hundredths(y)} Tm`;
-  return `BT ${rgb(color)} rg /${typeface.font.id} ${size} Tf ${place} <${typeface.encode(words)}> Tj ET\n`;
+  return `BT ${rgb(color)} rg /${face} ${size} Tf ${place} <${typeface.encode(words)}> Tj ET\n`;
 }
 
 const SHAPES_BETWEEN_PAUSES = 100;
 const LONG_PATH = 10_000;
 
-/**
- * Shapes as PDF operators, for a page whose y runs down. pdfkit's own drawing calls make a buffer
- * for every operator, which is too slow without a JIT.
- */
+/** Shapes as PDF operators, for a page whose y runs down, and the pictures among them. */
 export async function pageContent(
   shapes: readonly Shape[],
   faces: Typefaces,
   pause: Pause,
-): Promise<string> {
+): Promise<{ operators: string; pictures: Set<number> }> {
+  const pictures = new Set<number>();
   // Round corners, so that a sharp bend in a line throws no spike.
   let content = '1 j\n';
   const todo: (Shape | 'endOfGroup')[] = [...shapes].reverse();
@@ -71,9 +73,13 @@ export async function pageContent(
       content += pathContent(shape);
     } else {
       content += groupStart(shape);
+      if (shape.picture) {
+        pictures.add(shape.picture.id);
+        content += pictureContent(shape.picture);
+      }
       todo.push('endOfGroup');
       for (let i = shape.shapes.length; i-- > 0;) todo.push(shape.shapes[i]!);
     }
   }
-  return content;
+  return { operators: content, pictures };
 }

@@ -1,36 +1,74 @@
+import chunk from 'lodash/chunk';
 import { crossSection } from '@/drawing/crossSection';
-import { group } from '@/drawing/shapes';
+import { lettering } from '@/drawing/inks';
+import { group, type Shape } from '@/drawing/shapes';
+import { joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
-import { layersOf } from '@/trench/backfill';
-import { body } from '../layout/Flow';
-import { table, type Column } from '../layout/table';
+import { stretchExtent, stretchName, type Stretch } from '@/trench/backfill';
+import type { BackfillLayer } from '@/trench/schema';
+import { body, LEADING, textLines } from '../layout/Flow';
+import { Table, type Column } from '../layout/Table';
+import { wrap } from '../layout/wrap';
 import type { Report } from '../Report';
 
+const GUTTER = 13;
 /** The drawing is made for a screen, where text is larger. */
-const SHRINK = 0.8;
-const TALLEST = 520;
+const SHRINK = 0.69;
+const TALLEST = 560;
+/** Smaller than this, its text is hard to read, so the layers stand in a table too. */
+const LEGIBLE = 0.55;
+const titleStyle = lettering(8.5, 'bold');
 
-export async function backfill({ flow, records, language, pause }: Report): Promise<void> {
-  const layers = layersOf(records).map((layer, index) => ({ ...layer, number: index + 1 }));
-  if (layers.length === 0) return;
-  const { field, section, warningTape, crossSection: title } = terms[language];
-  const drawing = crossSection(records, language);
-  const scale = Math.min(SHRINK, TALLEST / drawing.height);
-  const at = [(body.width - drawing.width * scale) / 2, 0] as const;
-  const columns: Column<(typeof layers)[number]>[] = [
-    { title: field.layer, share: 36, figures: true, cell: ({ number }) => String(number) },
-    { title: field.material, share: 170, cell: ({ material }) => material },
-    { title: field.thickness, share: 58, figures: true, cell: (row) => `${row.thicknessCm} cm` },
-    {
-      title: field.warningTape,
-      share: 66,
-      cell: (row) => warningTape[row.warningTape ? 'yes' : 'no'],
-    },
-    { title: field.compaction, share: 185, note: ({ compaction }) => compaction },
+interface Row {
+  section: number;
+  number: number;
+  layer: BackfillLayer;
+  isLegible: boolean;
+}
+
+/** A cross-section for each stretch, two to a row, and then what the drawings do not say. */
+export async function backfill({ flow, records, language, subject, pause }: Report): Promise<void> {
+  const { stretches } = subject;
+  const isDivided = records.backfillStretches.length > 0;
+  if (records.backfillLayers.length === 0 && !isDivided) return;
+  const t = reportTexts[language];
+  const { field, section, warningTape } = terms[language];
+  const width = stretches.length > 1 ? (body.width - GUTTER) / 2 : body.width;
+  const titleOf = (stretch: Stretch, index: number): string =>
+    joined([
+      t.section(index + 1, stretchName(records, stretch, language)),
+      stretchExtent(stretch),
+      stretch.layers.length === 0 && t.noLayers,
+    ]);
+
+  flow.heading(`${section.backfill}: ${terms[language].crossSection.toLowerCase()}`, t.sectionNote);
+  const rows: Row[] = [];
+  for (const pair of chunk([...stretches.entries()], 2)) {
+    await pause();
+    const shapes: Shape[] = [];
+    let height = 0;
+    for (const [side, [index, stretch]] of pair.entries()) {
+      const x = side * (width + GUTTER);
+      const title = isDivided ? wrap(flow.faces, titleOf(stretch, index).replace(/\s+/g, ' '), titleStyle, width).slice(0, 6) : [];
+      const top = title.length * titleStyle.size * LEADING + 2;
+      const drawing = crossSection(records, language, stretch, width / SHRINK);
+      const scale = Math.min(SHRINK, TALLEST / drawing.height);
+      shapes.push(...textLines(title, x, 2, titleStyle), group(drawing.shapes, { at: [x, top], scale }));
+      height = Math.max(height, top + drawing.height * scale + 4);
+      const own = stretch.layers.map((layer, i) => ({ section: index + 1, number: i + 1, layer, isLegible: scale >= LEGIBLE }));
+      rows.push(...own.filter(({ layer, isLegible }) => layer.compaction || !isLegible).reverse());
+    }
+    flow.addToSection({ height, shapes });
+  }
+
+  if (rows.length === 0) return;
+  const columns: Column<Row>[] = [
+    { title: t.sectionNo, figures: true, cell: (row) => isDivided && String(row.section) },
+    { title: field.layer, cell: ({ number, layer }) => `${number} ${layer.material}` },
+    { title: field.thickness, figures: true, cell: ({ layer, isLegible }) => !isLegible && `${layer.thicknessCm} cm` },
+    { title: field.warningTape, cell: ({ layer, isLegible }) => !isLegible && warningTape[layer.warningTape ? 'yes' : 'no'] },
+    { title: field.compaction, note: ({ layer }) => layer.compaction },
   ];
-  flow.heading(`${section.backfill}: ${title.toLowerCase()}`);
-  flow.lead(flow.note(reportTexts[language].sectionNote));
-  flow.lead({ height: drawing.height * scale + 4, shapes: [group(drawing.shapes, { at, scale })] });
-  await table(flow, columns, layers.reverse(), pause);
+  await new Table(flow.faces, columns, rows).addTo(flow, pause);
 }

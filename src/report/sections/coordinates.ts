@@ -1,62 +1,80 @@
-import { utmProjection } from '@/exchange/utm';
-import { formatDate, formatFixed, joined } from '@/i18n/format';
+import { toGrid } from '@/exchange/coordinates/projection';
+import { dayOf, formatDate, formatFixed, formatNumber, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
+import type { Offset } from '@/trench/geometry';
 import { layoutOf } from '@/trench/layout';
-import { lineName } from '@/trench/names';
-import type { Point } from '@/trench/schema';
-import { table, type Column } from '../layout/table';
+import { areaName, cornerLetter, lineName } from '@/trench/names';
+import { sourceText } from '@/trench/planWording';
+import type { Corner } from '@/trench/schema';
+import { Table, type Column } from '../layout/Table';
 import type { Report } from '../Report';
-import { accuracyText } from '@/trench/wording';
 
-function utmColumns({ utmZone, language }: Report): Column<Point>[] {
-  const t = reportTexts[language];
-  const project = utmProjection(utmZone);
-  let last: { point: Point; eastM: number; northM: number } | undefined;
-  function metres(point: Point, axis: 'eastM' | 'northM'): string {
-    last = last?.point === point ? last : { point, ...project(point) };
-    // A point typed far outside Norway has no place in this zone.
-    return Number.isFinite(last[axis]) ? formatFixed(last[axis], language, 1) : '';
-  }
-  return [
-    { title: t.north, share: 58, figures: true, cell: (point) => metres(point, 'northM') },
-    { title: t.east, share: 58, figures: true, cell: (point) => metres(point, 'eastM') },
-  ];
+interface Row {
+  place: Corner;
+  name: string;
+  on: string | undefined;
+  recordedAt?: string;
+  /** A point typed far outside Norway has no place in its zone. */
+  grid?: Offset;
 }
 
+/** Every point, and the corners that came from a survey or a file. */
 export async function coordinates(report: Report): Promise<void> {
   const { flow, records, language, inNorway, utmZone, pause } = report;
   const { points, lines } = layoutOf(records);
-  if (points.length === 0) return;
   const t = reportTexts[language];
-  const { field, source } = terms[language];
-  const lineNames = new Map(lines.map(({ line }) => [line.id, lineName(line, language)]));
-  const columns: Column<Point>[] = [
-    { title: field.point, share: 42, face: 'mono', cell: ({ name }) => name },
-    { title: field.line, share: 70, cell: ({ lineId }) => lineNames.get(lineId) },
-    {
-      title: field.latitude,
-      share: 60,
-      figures: true,
-      cell: ({ lat }) => formatFixed(lat, language, 6),
+  const { field } = terms[language];
+  const corners = records.areas.flatMap((area) =>
+    area.corners.flatMap((place, i): Row[] =>
+      place.source === 'survey' || place.importedFrom
+        ? [{ place, name: joined([cornerLetter(i), place.name], ' · '), on: areaName(area, language) }]
+        : [],
+    ),
+  );
+  const named = lines.length > 1 || corners.length > 0 ? lines : [];
+  const lineNames = new Map(named.map(({ line }) => [line.id, lineName(line, language)]));
+  const firstDay = dayOf(records.trench.createdAt);
+  const isOneDay = points.every(({ createdAt }) => dayOf(createdAt) === firstDay);
+  const rows = points
+    .map((point): Row => {
+      const recordedAt = isOneDay ? undefined : point.createdAt;
+      return { place: point, name: point.name, on: lineNames.get(point.lineId), recordedAt };
+    })
+    .concat(corners);
+  for (const [index, row] of inNorway ? rows.entries() : []) {
+    if (index % 64 === 0) await pause();
+    row.grid = toGrid(utmZone.grid, row.place);
+  }
+
+  const figures = (title: string, decimals: number, of: (row: Row) => number | undefined): Column<Row> => ({
+    title,
+    figures: true,
+    cell(row) {
+      const value = of(row);
+      return value !== undefined && formatFixed(value, language, decimals);
     },
+  });
+  const columns: Column<Row>[] = [
+    { title: field.point, face: 'mono', cell: ({ name }) => name },
+    { title: field.line, cell: ({ on }) => on },
+    figures(t.north, 1, ({ grid }) => grid?.northM),
+    figures(t.east, 1, ({ grid }) => grid?.eastM),
+    figures(field.latitude, 6, ({ place }) => place.lat),
+    figures(field.longitude, 6, ({ place }) => place.lon),
     {
-      title: field.longitude,
-      share: 63,
+      title: field.height,
       figures: true,
-      cell: ({ lon }) => formatFixed(lon, language, 6),
+      cell: ({ place: { heightM } }) => heightM !== undefined && formatNumber(heightM, language, 4),
     },
-    ...(inNorway ? utmColumns(report) : []),
-    { title: field.source, share: 50, cell: (point) => source[point.source] },
+    { title: field.code, cell: ({ place }) => place.code },
     {
-      title: field.accuracy,
-      share: 56,
-      figures: true,
-      cell: (point) => accuracyText(point, language),
+      title: field.source,
+      cell: ({ place }) => joined([sourceText(place, language), place.importedFrom && t.fromFile(place.importedFrom)]),
     },
-    { title: t.recorded, share: 58, cell: ({ createdAt }) => formatDate(createdAt, language) },
+    { title: t.recorded, cell: ({ recordedAt }) => recordedAt && formatDate(recordedAt, language) },
   ];
-  flow.heading(t.coordinates);
-  flow.lead(flow.note(joined([t.degreesNote, inNorway && t.utmNote(utmZone.name)], ' ')));
-  await table(flow, columns, points, pause);
+  const hasHeights = rows.some(({ place }) => place.heightM !== undefined);
+  const note = joined([inNorway && t.utmNote(utmZone.name), t.degreesNote, hasHeights && t.heightNote, t.embedded], ' ');
+  await new Table(flow.faces, columns, rows).addUnder(t.coordinates, flow, pause, note);
 }

@@ -1,64 +1,102 @@
-import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import { symbolShape } from '@/drawing/installationStyle';
-import { joined, lines } from '@/i18n/format';
+import { partRank } from '@/drawing/plan/spots';
+import { formatFixed, joined, lines } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
-import { inPointOrder, layoutOf } from '@/trench/layout';
-import { installationName, pointName } from '@/trench/names';
-import type { Depth, PointInstallation } from '@/trench/schema';
-import { table, type Column } from '../layout/table';
+import { holdOf } from '@/trench/fit/holds';
+import { layoutOf } from '@/trench/layout';
+import { nameInTrench } from '@/trench/names';
+import { findingTexts, readingText, sourceText } from '@/trench/planWording';
+import { readingsAt } from '@/trench/readings';
+import type { Depth, Point, PointInstallation, Reading } from '@/trench/schema';
+import { crossingText, depthBasis, pipeMeasuredTo } from '@/trench/wording';
+import { Table, type Column } from '../layout/Table';
 import type { Report } from '../Report';
-import {
-  accuracyText,
-  depthBasis,
-  pipeMeasuredTo,
-  positionText,
-  readingsOf,
-} from '@/trench/wording';
 
-/** Everything that leads to each installation at a point, in one row. Stop valves come first. */
-export async function whereToFind({ flow, records, language, pause }: Report): Promise<void> {
-  if (records.pointInstallations.length === 0) return;
+interface Row {
+  point: Point;
+  /** A point with a tie has a row though nothing is at it. */
+  part: PointInstallation | undefined;
+  /** Only a point's first row says where it is. */
+  isFirst: boolean;
+}
+
+const isValve = (part: PointInstallation | undefined): boolean => part?.kind === 'stop_valve';
+
+/** The readings that this table gives: those from a corner to a part, and all to a stop valve. */
+export function findingReadings({ records, subject }: Report, point: Point): Reading[] {
+  const parts = subject.partsAt.get(point.id);
+  if (!parts && !point.ties) return [];
+  return readingsAt(records, { pointId: point.id }).filter(
+    ({ kind, from, to }) =>
+      kind !== 'turn' && (!parts || parts.some(isValve) || 'areaId' in from || 'areaId' in to),
+  );
+}
+
+function whereOf(report: Report, { point, part }: Row): string {
+  const { records, language } = report;
+  const place = { pointId: point.id };
+  const wanted = findingReadings(report, point);
+  const others = new Set(
+    readingsAt(records, place)
+      .filter((reading) => !wanted.includes(reading))
+      .map((reading) => readingText(records, reading, language, place)),
+  );
+  const found = findingTexts(records, point, language).filter((words) => !others.has(words));
+  if (!isValve(part) || (found.length > 1 && holdOf(records, place) === 'fixed'))
+    return lines(found);
+  const degrees = (value: number, sides: string): string =>
+    `${formatFixed(Math.abs(value), language, 6)}° ${sides[value < 0 ? 1 : 0]}`;
+  const { northSouth, eastWest } = reportTexts[language];
+  const position = `${degrees(point.lat, northSouth)}  ${degrees(point.lon, eastWest)}`;
+  return lines([...found, position, sourceText(point, language)]);
+}
+
+/** A part's own depths. For a stop valve with none, those of the water pipe that it sits on. */
+function depthsOf({ records, language, subject }: Report, { point, part, isFirst }: Row): string {
+  const here = subject.depthsAt.get(point.id) ?? [];
+  const own = here.filter(({ partId }) => part && partId === part.id);
+  if (own.length > 0 || !isFirst || !isValve(part)) {
+    const told = (depth: Depth): string => `${depth.depthCm} cm · ${depthBasis(depth, language)}`;
+    return lines(own.flatMap((depth) => [told(depth), depth.note]));
+  }
+  const water = here.find(({ installationId }) =>
+    records.linearInstallations.some(({ id, type }) => id === installationId && type === 'water'),
+  );
+  if (!water) return '';
+  return lines([
+    `${water.depthCm} cm · ${pipeMeasuredTo(records, water, language)}`,
+    depthBasis(water, language),
+  ]);
+}
+
+/** Each part, and what leads to it. Stop valves come first, and `valves` counts their rows. */
+export function findingTable(report: Report): { table: Table<Row>; valves: number; all: number } {
+  const { flow, records, language, subject } = report;
   const t = reportTexts[language];
-  const { field, source } = terms[language];
-  const depthsAt = groupBy(records.depths, 'pointId');
-
-  function where({ pointId }: PointInstallation): string {
-    const point = layoutOf(records).pointById.get(pointId)!;
-    const how = joined([source[point.source], accuracyText(point, language)], ' ');
-    return lines([
-      ...readingsOf(records, point, language).map(({ distance, from }) => t.tie(distance, from)),
-      `${positionText(point)} (${how})`,
-    ]);
-  }
-  function depths({ pointId }: PointInstallation): string {
-    const byBasis = groupBy(depthsAt[pointId], (depth) => depthBasis(depth, language));
-    const reading = (depth: Depth): string =>
-      `${depth.depthCm} cm  ${pipeMeasuredTo(records, depth, language)}`;
-    return lines(
-      Object.entries(byBasis).flatMap(([basis, all]) => [`${basis}:`, ...all.map(reading)]),
-    );
-  }
-
-  const columns: Column<PointInstallation>[] = [
-    { title: field.point, share: 38, face: 'mono', cell: (row) => pointName(records, row.pointId) },
+  const { field } = terms[language];
+  const points = layoutOf(records).points.filter(({ id, ties }) => subject.partsAt.has(id) || ties);
+  const rows = sortBy(points, ({ id }) => !subject.partsAt.get(id)?.some(isValve)).flatMap(
+    (point): Row[] => {
+      const parts = subject.partsAt.get(point.id);
+      if (!parts) return [{ point, part: undefined, isFirst: true }];
+      return sortBy(parts, partRank).map((part, i) => ({ point, part, isFirst: i === 0 }));
+    },
+  );
+  const columns: Column<Row>[] = [
+    { title: field.point, face: 'mono', cell: ({ point }) => point.name },
     {
       title: t.what,
-      share: 137,
-      icon: { width: 10, of: ({ kind }) => symbolShape(kind, [5, 0], 5) },
-      cell: (row) => installationName(row, language),
-      note: (row) => row.note,
+      icon: { width: 8, of: ({ part }) => part && symbolShape(part.kind, [4, 0], 4) },
+      cell: ({ part }) =>
+        part &&
+        joined([nameInTrench(records, part, language), crossingText(part, language)], ' · '),
+      note: ({ part }) => part?.note,
     },
-    { title: t.where, share: 165, cell: where },
-    { title: t.depthsHere, share: 175, cell: depths },
+    { title: t.where, cell: (row) => row.isFirst && whereOf(report, row) },
+    { title: field.depth, cell: (row) => depthsOf(report, row) },
   ];
-  const rows = inPointOrder(records, records.pointInstallations);
-  flow.heading(t.atPoints);
-  await table(
-    flow,
-    columns,
-    sortBy(rows, ({ kind }) => kind !== 'stop_valve'),
-    pause,
-  );
+  const valves = rows.filter(({ part }) => isValve(part)).length;
+  return { table: new Table(flow.faces, columns, rows), valves, all: rows.length };
 }

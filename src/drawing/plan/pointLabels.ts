@@ -1,0 +1,145 @@
+import groupBy from 'lodash/groupBy';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import { formatTaped, joined } from '@/i18n/format';
+import { contentTexts } from '@/i18n/texts/contents';
+import { reportTexts } from '@/i18n/texts/report';
+import { terms } from '@/i18n/texts/terms';
+import { pipeCode } from '@/trench/names';
+import type { Depth, Point, PointInstallation } from '@/trench/schema';
+import { inks, lettering } from '../inks';
+import { linearStyles } from '../installationStyle';
+import type { LabelLine } from '../LabelSpace';
+import type { Lettering, Shape } from '../shapes';
+import { shortened, textWidth } from '../textWidth';
+import type { Canvas } from './Canvas';
+import type { Spot } from './spots';
+
+const LABEL_WIDTH = 170;
+/** A part's depth follows its name on a line up to this wide, and else stands under it. */
+const SHORT_LINE = 100;
+const [MOST_NAMES, MOST_PARTS, MOST_DEPTHS, MOST_TIES] = [3, 3, 6, 2];
+const nameStyle = lettering(7.5, 'bold');
+
+const line = (words: string, style: Lettering): LabelLine => ({
+  words: shortened(words, style, LABEL_WIDTH),
+  style,
+});
+
+/** "170 cm", and how it was measured where that is not as the note under the plan says. */
+function figure({ language, usualSurface }: Canvas, depth: Depth): string {
+  const t = reportTexts[language];
+  const { measuredFrom } = depth;
+  const surface = measuredFrom
+    ? contentTexts[language].measuredFrom(terms[language].measuredFrom[measuredFrom])
+    : t.surfaceUnknown;
+  const reference = depth.reference !== 'top_of_pipe' && t.shortReference[depth.reference];
+  const differs = usualSurface ? measuredFrom !== usualSurface : measuredFrom === 'foundation_top';
+  return joined([`${depth.depthCm} cm`, reference, differs && surface], ' ');
+}
+
+/** A line for each depth to a pipe. Pipes of one type at one depth share a line. */
+function depthLines(canvas: Canvas, depths: Depth[]): LabelLine[] {
+  const { records, language } = canvas;
+  const pipes = records.linearInstallations;
+  const places = new Map(pipes.map(({ id }, place) => [id, place]));
+  const measured = sortBy(
+    depths.map((depth) => ({
+      place: places.get(depth.installationId ?? '') ?? pipes.length,
+      words: figure(canvas, depth),
+    })),
+    'place',
+  );
+  const alike = groupBy(measured, ({ place, words }) => `${pipes[place]?.type} ${words}`);
+  return Object.values(alike).map((same) => {
+    const { place, words } = same[0]!;
+    const type = pipes[place]?.type;
+    if (!type) return line(words, lettering(7, 'mono'));
+    const own = uniq(same.map((each) => pipes[each.place]!));
+    const name =
+      own.length === pipes.filter((pipe) => pipe.type === type).length
+        ? terms[language].linearCode[type]
+        : joined(own.map((pipe) => pipeCode(records, pipe, language))) + ':';
+    const style = lettering(7, 'mono', linearStyles[type].color);
+    return { words: `${shortened(name, style, 100)} ${words}`, style };
+  });
+}
+
+const rest = (count: number): LabelLine[] =>
+  count > 0 ? [line(`+${count}`, lettering(7, 'mono', inks.pencil))] : [];
+
+/** What a marker's label says, and shorter ones for want of room. */
+function labelsOf(
+  canvas: Canvas,
+  { points, parts }: Spot,
+  inStrip: boolean,
+): { whole: LabelLine[][]; cut: LabelLine[][] } {
+  const { language, depthsAt } = canvas;
+  const more = points.length > MOST_NAMES && `+${points.length - MOST_NAMES}`;
+  const names = joined([joined(points.slice(0, MOST_NAMES).map(({ name }) => name)), more], ' ');
+  const bare = [line(names, nameStyle)];
+  const depths = points.flatMap(({ id }) => depthsAt.get(id) ?? []);
+  const ties = points.flatMap((point) => point.ties ?? []).slice(0, MOST_TIES);
+  if (parts.length + depths.length + ties.length === 0) return { whole: [bare], cut: [] };
+
+  function partLines(part: PointInstallation, index: number): LabelLine[] {
+    const own = depths.find(({ partId }) => partId === part.id);
+    const what = joined([terms[language].pointKind[part.kind], part.owner]);
+    const name = line(index === 0 ? `${names} ${what}` : what, nameStyle);
+    if (!own) return [name];
+    const depth = figure(canvas, own);
+    const both = { words: `${name.words} ${depth}`, style: nameStyle };
+    return textWidth(both.words, nameStyle) < SHORT_LINE ? [both] : [name, line(depth, nameStyle)];
+  }
+  const head =
+    parts.length > 0
+      ? [...parts.slice(0, MOST_PARTS).flatMap(partLines), ...rest(parts.length - MOST_PARTS)]
+      : bare;
+  const toPipes = inStrip
+    ? []
+    : depthLines(
+        canvas,
+        depths.filter(({ partId }) => !partId),
+      );
+  const full = [...head, ...toPipes.slice(0, MOST_DEPTHS), ...rest(toPipes.length - MOST_DEPTHS)];
+  const tieLines = ties.map(({ from, distanceM }) =>
+    line(reportTexts[language].tie(formatTaped(distanceM, language), from), lettering(7)),
+  );
+  return {
+    whole: ties.length > 0 ? [[...full, ...tieLines], full] : [full],
+    cut: [...(full.length > head.length ? [head] : []), ...(parts.length > 0 ? [bare] : [])],
+  };
+}
+
+export interface PointLabels {
+  shapes: Shape[];
+  /** The points whose labels had to be cut, or left out. */
+  cramped: Point[];
+}
+
+/** The depths along the line of `stripLineId` stand in a strip under the plan. */
+export async function pointLabels(
+  canvas: Canvas,
+  spots: readonly Spot[],
+  stripLineId: string | undefined,
+): Promise<PointLabels> {
+  const { space, pause } = canvas;
+  const labels: PointLabels = { shapes: [], cramped: [] };
+  for (const spot of spots) {
+    await pause();
+    const { whole, cut } = labelsOf(
+      canvas,
+      spot,
+      spot.points.every(({ lineId }) => lineId === stripLineId),
+    );
+    const placing = spot.parts[0]
+      ? { gaps: [16, 26, 38, 54, 74], leaderFrom: 5.5 }
+      : { gaps: [11, 17, 26, 38, 52], leaderFrom: 2 };
+    let placed: Shape[] | undefined;
+    for (const label of whole) placed ??= space.place(spot.at, label, placing);
+    if (!placed) labels.cramped.push(...spot.points);
+    for (const label of cut) placed ??= space.place(spot.at, label, placing);
+    labels.shapes.push(...(placed ?? []));
+  }
+  return labels;
+}
