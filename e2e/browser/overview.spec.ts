@@ -29,12 +29,17 @@ test('a damaged database comes back from the second copy, and a later photo is o
   await expect.poll(copies).toContain('@preferences');
   await driver.tap(/Lost and found/);
   await driver.tap('Map');
-  await app.map.takePhoto(await photoFromCamera());
-
+  await driver.seesNo(/^Photo saved/);
   // As a kill would, this gives the app no time for another copy.
-  await page.evaluate(
-    () => (FileSystemFileHandle.prototype.createWritable = () => new Promise(() => {})),
-  );
+  await page.evaluate(() => {
+    const { getDirectoryHandle } = FileSystemDirectoryHandle.prototype;
+    FileSystemDirectoryHandle.prototype.getDirectoryHandle = function (name, options) {
+      return name === 'copies'
+        ? new Promise(() => {})
+        : getDirectoryHandle.call(this, name, options);
+    };
+  });
+  await app.map.takePhoto(await photoFromCamera());
   await driver.launch('/manifest.webmanifest');
   // Each file in SQLite's pool has its name in a header of 4 kB. The database's own comes after.
   const spoilHeaders = async () => {

@@ -13,7 +13,7 @@ export interface Preference<Value> {
   key: string;
   fallback: Value;
   /** What an earlier run stored is held to this, and gives way to the fallback if it does not fit. */
-  schema?: z.ZodType<Value>;
+  schema: z.ZodType<Value>;
 }
 
 export const languagePreference: Preference<Language | 'system'> = {

@@ -9,12 +9,8 @@ export class Unchecked {
   constructor(readonly json: string) {}
 
   /** Nothing when it does not fit. The same object each time. */
-  read<Value>(schema: z.ZodType<Value> | undefined): Value | undefined {
-    if (!this.checked) {
-      const stored: unknown = attempt(JSON.parse, this.json);
-      const value = schema ? schema.safeParse(stored).data : stored;
-      this.checked = { value: value instanceof Error ? undefined : value };
-    }
+  read<Value>(schema: z.ZodType<Value>): Value | undefined {
+    this.checked ??= { value: schema.safeParse(attempt(JSON.parse, this.json)).data };
     return this.checked.value as Value | undefined;
   }
 }

@@ -9,8 +9,6 @@ import {
 import { admitTap } from './admitTap';
 import { colour, size } from './tokens';
 
-export function holdTaps(): void {}
-
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
   pressedColour?: string;
