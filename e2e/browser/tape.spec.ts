@@ -19,11 +19,18 @@ async function expectInSight(page, ...names: string[]) {
     const buttons = await page.getByRole('button', { name: 'Zoom in' }).boundingBox();
     for (const name of names) {
       const [x, y] = await middleOf(page, name);
-      expect([name, x > 0, x < buttons.x - 20, y > map.y + 24, y < map.y + map.height]).toEqual([name, true, true, true, true]);
+      expect([name, x > 0, x < buttons.x - 20, y > map.y + 24, y < map.y + map.height]).toEqual([
+        name,
+        true,
+        true,
+        true,
+        true,
+      ]);
     }
   }).toPass({ timeout: 10_000 });
 }
 
+test('a drain 1 m outside a 10 × 12 m house, by tape alone, closes to a centimetre', async ({
   app,
   driver,
   page,
@@ -169,10 +176,21 @@ test('an L-shaped house, a leg square to its wall, and a GPS point taped to the 
   const { points, areas, readings } = await app.stored();
   const plane = planeAt(areas[0].corners[0]);
   const offsets = [...areas[0].corners, points[0], points[1]].map(plane.toOffset);
-  expect(offsets.map(({ eastM, northM }) => [eastM, northM].map((m) => +m.toFixed(1) + 0))).toEqual([
-    [0, 0], [12, 0], [12, -5], [8, -5], [8, -8], [0, -8], [7.8, 0], [7.8, 6],
-  ]);
+  expect(offsets.map(({ eastM, northM }) => [eastM, northM].map((m) => +m.toFixed(1) + 0))).toEqual(
+    [
+      [0, 0],
+      [12, 0],
+      [12, -5],
+      [8, -5],
+      [8, -8],
+      [0, -8],
+      [7.8, 0],
+      [7.8, 6],
+    ],
+  );
   expect(areas[1]).toMatchObject({ kind: 'existing', label: 'Kerb' });
-  expect(readings.filter(({ to }) => to.pointId === points[2].id)).toMatchObject([{ distanceM: 5 }]);
+  expect(readings.filter(({ to }) => to.pointId === points[2].id)).toMatchObject([
+    { distanceM: 5 },
+  ]);
   expect(distanceM(points[1], points[2])).toBeCloseTo(5, 1);
 });

@@ -1,14 +1,8 @@
 import type { Task } from '@/actions/editorState';
-import { formatNumber } from '@/i18n/format';
-import type { Language } from '@/i18n/language';
 import { refusal } from '@/i18n/Refusal';
 import { editorTexts } from '@/i18n/texts/editor';
 import type { Placement } from '@/trench/edits/points';
-import { farFromRest } from '@/trench/farFromRest';
-import { Cancelled } from '@/trench/Progress';
-import type { Tables } from '@/trench/records';
 import type { Position } from '@/trench/schema';
-import { confirm } from '@/ui/messages';
 import type { Editor } from './useEditor';
 
 export async function underCrosshair({ map }: Editor): Promise<Position> {
@@ -22,16 +16,6 @@ export async function aim(editor: Editor): Promise<Placement> {
   const fix = editor.gps.currentFix();
   if (!fix) throw refusal(editorTexts, (t) => t.noFix);
   return { ...fix, source: 'gps' };
-}
-
-/** Asks about a place that may be another site, and cancels the edit on a no. */
-export async function askIfFar(records: Tables, to: Position, language: Language): Promise<void> {
-  const apartM = farFromRest(records, to);
-  if (apartM === undefined) return;
-  const t = editorTexts[language];
-  const km = formatNumber(apartM / 1000, language, apartM < 10_000 ? 1 : 0);
-  if (!(await confirm({ title: t.farQuestion(km), confirmLabel: t.saveFar })))
-    throw new Cancelled();
 }
 
 export function canAim({ entitled, byCrosshair, gps }: Editor): boolean {

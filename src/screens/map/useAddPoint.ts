@@ -3,8 +3,8 @@ import { addNextPoint, addPointAt, type Placing } from '@/actions/nextPoint';
 import { editorTexts } from '@/i18n/texts/editor';
 import type { Point } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
+import { askIfFar } from '../placing/askIfFar';
 import { useCore } from '../shared/useCore';
-import { askIfFar } from './aim';
 import type { Editor } from './useEditor';
 
 /** `repeatable` makes a point of each tap; otherwise a double tap makes one. */
