@@ -1,4 +1,5 @@
 import type { Language } from '@/i18n/language';
+import { contentTexts } from '@/i18n/texts/contents';
 import { controlTexts } from '@/i18n/texts/controls';
 import { editorTexts } from '@/i18n/texts/editor';
 import { formTexts } from '@/i18n/texts/forms';
@@ -8,25 +9,33 @@ import { trenchTexts } from '@/i18n/texts/trenches';
 import { planeAt } from '@/trench/geometry';
 import { seededJpeg } from '../../testing/seededJpeg';
 import { oslo } from '../../testing/seededTrench';
-import type { Driver } from '../Driver';
+import type { ChromiumDriver } from '../chromium/ChromiumDriver';
 import { MapPage } from './MapPage';
+import { TapePage } from './TapePage';
 
 const starting = (label: string) => new RegExp(`^${label}`);
+
+type LinearType = keyof typeof terms.en.linearType;
+export type Layer = [suggestion: number, cm: string, holds?: 'hasTape' | 'holdsPipes'];
 
 /** Someone doing a whole job through the screens, in either language. */
 export class Worker {
   readonly words;
+  readonly tape: TapePage;
+  trenchId = '';
   private photos = 0;
   private readonly map: MapPage;
 
   constructor(
-    readonly driver: Driver,
+    readonly driver: ChromiumDriver,
     language: Language,
   ) {
     this.map = new MapPage(driver);
+    this.tape = new TapePage(driver, language);
     this.words = {
       ...terms[language],
       ...controlTexts[language],
+      contents: contentTexts[language],
       editor: editorTexts[language],
       form: formTexts[language],
       tape: tapeTexts[language],
@@ -38,6 +47,17 @@ export class Worker {
     for (const label of labels) await this.driver.tap(label, 'radio');
   }
 
+  /** For a choice whose words stand under several questions. */
+  async answer(question: string, label: string) {
+    this.driver.taps++;
+    const choices = this.driver.page.getByRole('radiogroup', { name: question });
+    await choices.getByRole('radio', { name: label }).click();
+  }
+
+  async fill(fields: Record<string, string>) {
+    for (const [label, text] of Object.entries(fields)) await this.driver.type(label, text);
+  }
+
   tool(name: keyof typeof editorTexts.en.tool) {
     return this.driver.tap(this.words.editor.tool[name][1]);
   }
@@ -47,21 +67,37 @@ export class Worker {
     await this.driver.route(thenOn);
   }
 
-  async begin(name: string, purpose: keyof typeof terms.en.purpose) {
+  async begin(name: string, purpose: keyof typeof terms.en.purpose, details = {}) {
     const { field, trenches } = this.words;
     await this.driver.launch('/');
     await this.driver.tap(trenches.newTrench);
     await this.driver.type(field.name, name);
     await this.choose(this.words.purpose[purpose]);
-    await this.driver.type(field.propertyNo, '12/345');
+    await this.fill(details);
     await this.driver.tap(trenches.create);
-    return (await this.driver.route(/\/map$/)).split('/')[2];
+    this.trenchId = (await this.driver.route(/\/map$/)).split('/')[2];
+    await this.driver.seesControl(this.words.editor.addHere);
   }
 
   async pointAt(name: string, eastM: number, northM: number, accuracyM?: number) {
     await this.map.walkTo({ ...planeAt(oslo).toPosition({ eastM, northM }), accuracyM });
     await this.driver.tap(this.words.editor.addHere);
     await this.driver.sees(this.words.editor.saved(name));
+  }
+
+  /** Walks what was there already. */
+  async existingLine(name: string, ...corners: [eastM: number, northM: number][]) {
+    const { editor, areaKind } = this.words;
+    await this.tool('area');
+    await this.driver.tap(areaKind.existing);
+    await this.driver.tap(name);
+    for (const [index, [eastM, northM]] of corners.entries()) {
+      await this.map.walkTo(planeAt(oslo).toPosition({ eastM, northM }));
+      await this.driver.tap(editor.cornerHere);
+      await this.driver.sees(new RegExp(editor.corners(index + 1)));
+    }
+    await this.driver.tap(editor.finish);
+    await this.driver.seesControl(editor.addHere);
   }
 
   async onLines(command: string) {
@@ -83,13 +119,16 @@ export class Worker {
     await this.driver.sees(this.words.editor.saved(name));
   }
 
-  async house(wallM: string, depthM: string) {
-    const { tape, editor } = this.words;
-    await this.driver.seesControl(editor.addHere);
-    await this.byTape('house');
-    await this.driver.type(tape.wall, wallM);
-    await this.driver.type(tape.houseDepth, depthM);
-    await this.driver.tap(tape.addHouse);
+  /** Along the main line, from P1 on. */
+  async lengths(metres: string[], straightAt: string[]) {
+    await this.tool('lengths');
+    for (const [index, length] of metres.entries()) {
+      await this.driver.type(new RegExp(`^P${index + 1} (to|til) P${index + 2}$`), length);
+    }
+    for (const point of straightAt) {
+      await this.driver.tap(new RegExp(`^(Straight at|Rett fram i) ${point}$`), 'checkbox');
+    }
+    await this.save();
   }
 
   async depth(cm: string, ...choices: string[]) {
@@ -99,6 +138,19 @@ export class Worker {
     await this.save();
   }
 
+  /** By the pipes' names. */
+  async depths(figures: Record<string, string>) {
+    await this.tool('depth');
+    await this.fill(figures);
+    await this.save();
+  }
+
+  async depthAgain(cm: number, point: string) {
+    const { form } = this.words;
+    await this.driver.tap(form.depth.again(`${cm} cm`, point));
+    await this.driver.sees(form.savedAt(`${cm} cm`, point));
+  }
+
   async photo() {
     const picture = { name: 'photo.jpg', bytes: seededJpeg(++this.photos) };
     await this.driver.giving(picture, () => this.tool('photo'));
@@ -106,7 +158,7 @@ export class Worker {
   }
 
   /** Leaves the form open, for whatever else the pipe has. */
-  async beginPipe(type: keyof typeof terms.en.linearType, ...suggestions: string[]) {
+  async beginPipe(type: LinearType, ...suggestions: string[]) {
     await this.tool('installation');
     await this.choose(this.words.form.installation.shape.linear, this.words.linearType[type]);
     for (const suggestion of suggestions) await this.driver.tap(suggestion);
@@ -117,24 +169,66 @@ export class Worker {
     await this.choose(unit);
   }
 
-  async part(kind: keyof typeof terms.en.pointKind, note = '') {
-    await this.tool('installation');
-    await this.choose(this.words.pointKind[kind]);
-    await this.driver.type(this.words.field.note, note);
+  /** The pipes that the app offers, as they are. */
+  async offeredPipes() {
+    await this.tool('pipes');
+    await this.choose(this.words.warningTape.yes);
     await this.save();
   }
 
-  /** From the overview, and back to it. Each layer is a suggestion's number and a thickness. */
-  async backfill(...layers: [suggestion: number, cm: string][]) {
-    const { section, form, field, back } = this.words;
-    await this.driver.tap(section.backfill);
-    for (const [suggestion, cm] of layers) {
-      await this.driver.tap(form.layer.add);
-      await this.driver.tap(form.layer.suggestions[suggestion]);
-      await this.driver.type(field.thickness, cm);
-      await this.save(/\/backfill$/);
+  /** As many like pipes as there are markings. An empty one is not typed. */
+  async likePipes(type: LinearType, suggestions: string[], markings: string[]) {
+    await this.beginPipe(type, ...suggestions);
+    await this.choose(this.words.warningTape.yes);
+    for (const [index, marking] of markings.entries()) {
+      if (marking) await this.driver.tap(marking);
+      if (index === markings.length - 1) return this.save();
+      await this.driver.tap(this.words.form.installation.saveAndAnother);
+      await this.driver.seesValue(this.words.field.marking, '');
     }
-    await this.driver.tap(back);
+  }
+
+  /** `fields` are by their labels. */
+  async part(kind: keyof typeof terms.en.pointKind, fields: Record<string, string> = {}) {
+    await this.tool('installation');
+    await this.choose(this.words.pointKind[kind]);
+    await this.fill(fields);
+    await this.save();
+  }
+
+  /** From the Backfill screen. A material that the form has offered by itself is left as it is. */
+  async layers(...layers: Layer[]) {
+    const { form, field, warningTape } = this.words;
+    await this.driver.tap(form.layer.add);
+    for (const [index, [suggestion, cm, holds]] of layers.entries()) {
+      const material = form.layer.suggestions[suggestion];
+      await this.driver.seesValue(field.thickness, '');
+      if ((await this.driver.field(field.material).inputValue()) !== material) {
+        await this.driver.tap(material);
+      }
+      await this.driver.type(field.thickness, cm);
+      if (holds) await this.answer(form.layer[holds], warningTape.yes);
+      if (index < layers.length - 1) await this.driver.tap(form.layer.saveAndNext);
+    }
+    await this.save(/\/backfill$/);
+  }
+
+  /** From the overview, and back to it. */
+  async backfill(...layers: Layer[]) {
+    await this.driver.tap(this.words.section.backfill);
+    await this.layers(...layers);
+    await this.driver.tap(this.words.back);
+  }
+
+  /** From the Backfill screen. */
+  async stretch(name: string, toPoint: string, like?: string) {
+    const { form, field } = this.words;
+    await this.driver.tap(form.stretch.add);
+    await this.driver.tap(name);
+    await this.driver.tap(starting(`${field.toPoint}:`));
+    await this.driver.tap(starting(toPoint));
+    if (like) await this.choose(form.stretch.asIn(like));
+    await this.save(/\/backfill$/);
   }
 
   /** From the overview. */

@@ -21,7 +21,6 @@ export function typedNumber<Rule extends NumberRule>(
   rule: Rule,
   unit: Unit = 'm',
 ): z.ZodType<z.output<Rule>, string> {
-  const { minValue, maxValue } = rule instanceof z.ZodOptional ? rule.unwrap() : rule;
   return z.string().transform((text, context) => {
     const { value, hasUnit } = parseMeasure(text, unit) ?? {};
     if (value === undefined && text.trim()) {
@@ -34,6 +33,7 @@ export function typedNumber<Rule extends NumberRule>(
     }
     if (rule.safeParse(value).success) return value as z.output<Rule>;
     if (value === undefined) return reject(context, (t) => t.required);
+    const { minValue, maxValue } = rule instanceof z.ZodOptional ? rule.unwrap() : rule;
     return reject(context, (t, language) =>
       t.outOfRange(formatNumber(minValue!, language), formatNumber(maxValue!, language)),
     );
