@@ -6,7 +6,7 @@ import { likelyDayLaid } from '@/trench/edits/installations';
 import { nameInTrench } from '@/trench/names';
 import { describeDepth } from '@/trench/wording';
 import * as contents from './contents';
-import { deleteRecord } from './records';
+import { deleteRecord, saving } from './records';
 
 const depthAt = (j, name, fields) => ({
   ...{ pointId: j.idOf(name), depthCm: 120, reference: 'top_of_pipe' },
@@ -27,6 +27,17 @@ describe('a depth', () => {
     await expect(endAt('P2')).rejects.toThrow('a depth at P3');
     await endAt('P4');
     expect(j.routes()).toEqual(['P1 P2 P3 P4']);
+  });
+
+  it('can be corrected where version 1 let it name a pipe that ends before it', async () => {
+    const j = await job({ points: 3 });
+    const pipe = await j.pipe('P1', 'P2');
+    await saving('depths')(j.core, j.id, depthAt(j, 'P3', { installationId: pipe.id }));
+    await contents.saveDepth(j.core, j.id, { ...j.records().depths[0], depthCm: 125 });
+    await contents.saveLinearInstallation(j.core, j.id, { ...pipe, marking: 'Blue' });
+    expect((await j.afterRestart()).depths).toMatchObject([
+      { depthCm: 125, installationId: pipe.id },
+    ]);
   });
 
   it('belongs to a crossing, follows it, and is no pipe’s once that has gone', async () => {

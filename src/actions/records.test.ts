@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { job } from '~testing/job';
 import { lossesBetween, without } from '@/trench/edits/deletion';
-import { layersOf } from '@/trench/backfill';
+import { layersIn } from '@/trench/backfill';
 import { copyBackfill, moveLayer, saveDepth, saveLayer } from './contents';
 import { deleteRecord } from './records';
 
@@ -92,11 +92,14 @@ describe('deleting a point', () => {
 });
 
 it('stacks, reorders and copies backfill, bottom first', async () => {
-  const [j, materials] = [await job(), (r) => layersOf(r).map((layer) => layer.material)];
+  const [j, materials] = [
+    await job(),
+    (r) => layersIn(r, undefined).map((layer) => layer.material),
+  ];
   for (const material of ['Bedding', 'Fabric', 'Cover']) {
     await saveLayer(j.core, j.id, { material, thicknessCm: 0, warningTape: false });
   }
-  await moveLayer(j.core, j.id, layersOf(j.records())[1].id, 'down');
+  await moveLayer(j.core, j.id, layersIn(j.records(), undefined)[1].id, 'down');
   expect(materials(await j.afterRestart())).toEqual(['Fabric', 'Bedding', 'Cover']);
 
   const other = await job({ core: j.core });

@@ -54,10 +54,6 @@ export function stretchesOf(records: Tables): Stretch[] {
   return [...stretches, { named: undefined, layers, routes: routesLeft(records) }];
 }
 
-/** Every layer, stretch by stretch and from the bottom up. */
-export const layersOf = (records: Tables): BackfillLayer[] =>
-  stretchesOf(records).flatMap(({ layers }) => layers);
-
 /** The pipes that run along any of it. One that only ends where it begins is not among them. */
 export function pipesIn(records: Tables, { routes }: Stretch): readonly LinearInstallation[] {
   if (records.backfillStretches.length === 0) return records.linearInstallations;

@@ -9,7 +9,7 @@ import type { TrenchRecords } from '@/trench/records';
 import type { BackfillLayer } from '@/trench/schema';
 import { IconButton } from '@/ui/Button';
 import { Row } from '@/ui/Row';
-import { Tag } from '@/ui/Tag';
+import { Text } from '@/ui/Text';
 import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
@@ -35,7 +35,11 @@ export function LayerList({ records, layers }: Props): ReactElement {
       <View key={id} style={styles.layer}>
         <View style={[styles.words, { flexBasis: 200 * textScale }]}>
           <Row
-            leading={<Tag label={String(index + 1)} />}
+            leading={
+              <Text variant="figure" tone="blue">
+                {index + 1}
+              </Text>
+            }
             title={material}
             details={[
               `${thicknessCm} cm`,

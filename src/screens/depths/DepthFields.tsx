@@ -30,7 +30,7 @@ export function PipeDepths(props: Props & { pipes: LinearInstallation[] }): Reac
   const { records, form, pipes } = props;
   const language = useLanguage();
   const t = formTexts[language].depth;
-  const flexBasis = 150 * useTextScale();
+  const flexBasis = 120 * useTextScale();
   const { pointId, pipeDepths, pipeReferences } = form.values;
   const referenceOf = (id: string): Depth['reference'] =>
     pipeReferences[id] ?? usualReference(records, id);
