@@ -49,7 +49,7 @@ function bare(heading: string): string {
 
 /** Nothing unless the row has headings for two coordinates. */
 export function columnsNamedBy(cells: readonly string[]): Columns | undefined {
-  const names = cells.slice(0, 200).map(bare);
+  const names = cells.map(bare);
   const find = (heading: keyof typeof headings): number | undefined =>
     headings[heading]
       .map((pattern) => names.findIndex((name) => name !== '' && pattern.test(name)))

@@ -8,7 +8,6 @@ import { pointSchema } from '@/trench/schema';
 import { statedIn, type Stated } from '../coordinates/grids';
 import type { Pair } from '../coordinates/systems';
 import { angleIn } from '../coordinates/written';
-import { inBatches } from '../inBatches';
 import { columnsLike, columnsNamedBy, type Columns } from './csvColumns';
 import { excerpt, holdsCoordinate, PointFileBuilder, refusalAt, type PointFile } from './PointFile';
 
@@ -21,35 +20,48 @@ interface Cells {
 
 /** Titles and headings are looked for among so many rows. */
 const HEAD_ROWS = 60;
+const BATCH_LINES = 100;
+const MOST_CELLS = 200;
 const DELIMITERS = [';', '\t', ',', '|', ' '];
 const NO_VALUE = /^(|-+|–|n\/?a|#n\/a|null|none|nan|\?)$/i;
 
-/** The rows that hold anything, up to `most` of them. */
-function rowsIn(lines: readonly string[], delimiter: string, most = Infinity): Cells[] {
-  const text = (
-    delimiter === ' ' ? lines.map((line) => line.trim().replace(/\s+/g, ' ')) : lines
-  ).join('\n');
+/** The rows that hold anything, in `lines`, of which the first has the number `line`. */
+function rowsIn(lines: readonly string[], delimiter: string, line: number): Cells[] {
+  const parted =
+    delimiter === ' ' ? lines.map((text) => text.trim().split(/\s+/).join(' ')) : lines;
   const rows: Cells[] = [];
-  let line = 1;
-  Papa.parse<string[]>(text, {
+  Papa.parse<string[]>(parted.join('\n'), {
     delimiter,
     newline: '\n',
     step({ data, errors }, parser) {
+      const [text, broken] = [data.join(''), errors.length > 0];
       // A spreadsheet keeps the zeros of 001 by writing ="001".
-      const cells = data.map((cell) => cell.trim().replace(/^=?"(.*)"$/, '$1'));
-      if (cells.some(Boolean)) rows.push({ line, cells, broken: errors.length > 0 });
-      line += data.join('').split('\n').length;
-      if (rows.length >= most || errors.length > 0) parser.abort();
+      const tidied = (cell: string): string => cell.trim().replace(/^=?"(.*)"$/, '$1');
+      if (broken || text.trim())
+        rows.push({ line, cells: data.slice(0, MOST_CELLS).map(tidied), broken });
+      line += text.split('\n').length;
+      if (broken) parser.abort();
     },
   });
   return rows;
+}
+
+/** A few lines at a time, so that a long file is refused at its first fault and never held as cells. */
+function* batchesOf(lines: readonly string[], delimiter: string): Generator<Cells[]> {
+  for (let start = 0; start < lines.length;) {
+    const rows = rowsIn(lines.slice(start, start + BATCH_LINES), delimiter, start + 1);
+    const last = rows.at(-1);
+    // A quoted cell may go on into the next batch, which then begins with its row.
+    start = last?.broken && last.line > start + 1 ? rows.pop()!.line - 1 : start + BATCH_LINES;
+    yield rows;
+  }
 }
 
 /** The library's own guess goes by even rows, and a title or a decimal comma misleads it. */
 function delimiterOf(lines: readonly string[]): string {
   const head = lines.filter((line) => /\w/.test(line)).slice(0, HEAD_ROWS);
   return maxBy(DELIMITERS, (delimiter) => {
-    const rows = rowsIn(head, delimiter);
+    const rows = rowsIn(head, delimiter, 1);
     const headed = rows.some(({ cells }) => columnsNamedBy(cells));
     const placed = rows.filter(({ cells }) => columnsLike(cells)).length;
     // A title such as "Points X Y" is headings to a space.
@@ -79,8 +91,10 @@ const metresIn: Record<string, number> = { mm: 0.001, cm: 0.01, ft: 0.3048 };
 
 /** A list of points, as people and rovers save it. */
 export async function readCsv(lines: readonly string[], progress: Progress): Promise<PointFile> {
-  const rows = rowsIn(lines, delimiterOf(lines));
-  const head = rows.slice(0, HEAD_ROWS);
+  const batches = batchesOf(lines, delimiterOf(lines));
+  const head: Cells[] = [];
+  for (let next; head.length < HEAD_ROWS && !(next = batches.next()).done;)
+    head.push(...next.value);
   const headingAt = head.findIndex(
     ({ cells }) => columnsNamedBy(cells) && !holdsCoordinate(cells.join(' ')),
   );
@@ -92,10 +106,10 @@ export async function readCsv(lines: readonly string[], progress: Progress): Pro
       odd.broken ? t.openQuote : t.noPair(excerpt(odd.cells.join(' '))),
     );
   }
-  const headings = rows[headingAt]?.cells ?? [];
-  const columns: Columns = columnsNamedBy(headings) ?? columnsLike(rows[start]!.cells)!;
-  const above = rows.slice(0, start).flatMap(({ cells }) => cells);
-  const besides = headingAt < 0 ? rows[start]!.cells.slice(columns.pairs[0]!.at[1] + 1) : [];
+  const headings = head[headingAt]?.cells ?? [];
+  const columns: Columns = columnsNamedBy(headings) ?? columnsLike(head[start]!.cells)!;
+  const above = head.slice(0, start).flatMap(({ cells }) => cells);
+  const besides = headingAt < 0 ? head[start]!.cells.slice(columns.pairs[0]!.at[1] + 1) : [];
   const ofFile =
     [...above, ...besides].map((cell) => statedIn(cell.slice(0, 300))).find(Boolean) ??
     statedIn(above.join(' ').slice(0, 1000));
@@ -170,7 +184,11 @@ export async function readCsv(lines: readonly string[], progress: Progress): Pro
     });
   }
 
-  for (const title of rows.slice(0, headingAt >= 0 ? headingAt : start)) skip(title);
-  await inBatches(rows.slice(start), progress, (batch) => batch.forEach(read));
+  for (const title of head.slice(0, headingAt >= 0 ? headingAt : start)) skip(title);
+  head.slice(start).forEach(read);
+  for (const rows of batches) {
+    await progress((rows[0]?.line ?? 0) / lines.length);
+    rows.forEach(read);
+  }
   return file;
 }

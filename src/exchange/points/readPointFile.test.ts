@@ -166,6 +166,14 @@ test('what is not read as a point is listed by its line', async () => {
   expect(kof.skipped.map(({ line }) => line)).toEqual([2, 4]);
 });
 
+test('cells of several lines are whole, wherever in a long list they stand', async () => {
+  const rows = Array.from({ length: 250 }, (_, i) => `${i},${N},${E},"a\nb\nc"`);
+  const read = await placedFile(['Name,N,E,Code', ...rows].join('\n'), oslo);
+  expect(read.rows.map(({ line, code }) => [line, code])).toEqual(
+    rows.map((_, i) => [2 + 3 * i, 'a\nb\nc']),
+  );
+});
+
 test("the app's own CSV gives its points, and a GPS point does not come back as surveyed", async () => {
   const { rows } = await placedFile((await everyExport(fullTrench())).csv);
   expect(rows.map(({ source, accuracyM }) => [source, accuracyM])).toEqual([

@@ -22,7 +22,9 @@ function textOf(bytes: Uint8Array): string {
 }
 
 async function readAny(text: string, progress: Progress): Promise<PointFile> {
-  if (text.includes('\0')) throw refusal(pointFileTexts, (t) => t.otherFormat);
+  const zero = text.indexOf('\0');
+  if (zero >= 0)
+    throw refusalAt(text.slice(0, zero).split('\n', MOST_LINES).length, (t) => t.notText);
   if (/^\s*<[?!a-z]/i.test(text)) return readGpx(text, progress);
   // Old programs end a file with Ctrl-Z.
   const lines = text.replace(/\u001a/g, '').split(/\r\n|\r|\n/, MOST_LINES + 1);

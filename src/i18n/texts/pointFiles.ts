@@ -11,6 +11,8 @@ export const pointFileTexts = defineTexts(
       'No coordinates were found. The file must be KOF, GPX, or CSV with columns such as North and East or Latitude and Longitude.',
     atLine: (line: number, cause: string) => `Line ${line}: ${cause}`,
     cause: {
+      notText:
+        'this is not text, so the file is damaged or not a KOF, CSV or GPX file. Save a spreadsheet as CSV first.',
       noPosition: 'the point has no position.',
       noPair: (text: string) => `two coordinates could not be found in “${text}”.`,
       noBlock: (text: string) => `“${text}” has coordinates, but does not begin with 05.`,
@@ -44,6 +46,8 @@ export const pointFileTexts = defineTexts(
       'Fant ingen koordinater. Filen må være KOF, GPX eller CSV med kolonner som Nord og Øst eller Breddegrad og Lengdegrad.',
     atLine: (line, cause) => `Linje ${line}: ${cause}`,
     cause: {
+      notText:
+        'dette er ikke tekst, så filen er skadet eller ikke KOF, CSV eller GPX. Et regneark må først lagres som CSV.',
       noPosition: 'punktet mangler posisjon.',
       noPair: (text) => `fant ikke to koordinater i «${text}».`,
       noBlock: (text) => `«${text}» har koordinater, men begynner ikke med 05.`,
