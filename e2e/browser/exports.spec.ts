@@ -7,7 +7,7 @@ const picture = fs.readFileSync('assets/example/stop-valve.jpg');
 const trench = seededTrench(1, { photos: [picture, picture], trench: { name: 'Åsveien 3/B' } });
 const textOf = ({ bytes }) => Buffer.from(bytes).toString();
 
-test('a trench is handed over as one ZIP, and as KML, DXF and CSV in the chosen zone and dialect', async ({
+test('a trench is handed over as one ZIP, and as KML, DXF, KOF and CSV in the chosen zone and dialect', async ({
   app,
   driver,
   page,
@@ -22,8 +22,10 @@ test('a trench is handed over as one ZIP, and as KML, DXF and CSV in the chosen 
   expect(textOf(kml)).toContain('not a survey');
   expect(textOf(await share('Share DXF'))).toContain('EUREF89 UTM 32');
   expect(textOf(await share('Share CSV'))).toContain(',59.9139,10.7522,');
+  expect(textOf(await share('Share KOF'))).toMatch(/ 05 P1 +6643118.991 +597979.903/);
   await expectAccessible(page);
 
+  await driver.tap('CSV numbers and UTM zone');
   await driver.tap('Zone 33', 'radio');
   await driver.tap('1,5 between semicolons', 'radio');
   const everything = await share('Share everything');
@@ -32,6 +34,7 @@ test('a trench is handed over as one ZIP, and as KML, DXF and CSV in the chosen 
     zip.file(everything.name.replace(/zip$/, extension))!.async('string');
   expect(await entry('pdf')).toMatch(/^%PDF/);
   expect(await entry('dxf')).toContain('EUREF89 UTM 33');
+  expect(await entry('kof')).toMatch(/ 01 .* 23 +\$11/);
   expect(await entry('csv')).toContain(';59,9139;10,7522;');
   expect(JSON.parse(await entry('geojson')).features).toHaveLength(13);
   expect(zip.file(/jpg$/).map(({ name }) => name)).toEqual([

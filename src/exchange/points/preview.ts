@@ -4,9 +4,10 @@ import { Refusal } from '@/i18n/Refusal';
 import { importPointTexts } from '@/i18n/texts/importPoints';
 import { isSameSpot, withImported, type ImportOutcome, type Run } from '@/trench/edits/imported';
 import { previewOf } from '@/trench/edits/settled';
-import { farFromRest } from '@/trench/farFromRest';
-import { emptyTables, type Tables, type TrenchRecords } from '@/trench/records';
-import type { Point } from '@/trench/schema';
+import { FAR_M } from '@/trench/farFromRest';
+import { distanceM, nearest } from '@/trench/geometry';
+import { positionsOf } from '@/trench/layout';
+import type { Tables, TrenchRecords } from '@/trench/records';
 import { runsOf, type Picks, type PlacedGroup, type PlacedRow } from './placing';
 import type { PointFile } from './PointFile';
 
@@ -22,23 +23,19 @@ export interface ImportPreview {
   far?: { row: PlacedRow; apartM: number };
 }
 
-/** So many far jumps are looked into. A long track has them between its own points too. */
-const MOST_JUMPS = 20;
+/** Each jump is held against all the points, and a file that goes to and fro has thousands. */
+const MOST_JUMPS = 100;
 
 function farRowIn(records: Tables, rows: readonly PlacedRow[]): ImportPreview['far'] {
-  const among = (some: readonly PlacedRow[]): Tables => ({
-    ...emptyTables,
-    points: some as unknown as Point[],
-  });
+  const rest = positionsOf(records);
   let jumps = 0;
-  for (const [i, row] of rows.entries()) {
-    if (i > 0 && !farFromRest(among([rows[i - 1]!]), row)) continue;
-    const apartM = farFromRest(
-      { ...records, points: records.points.concat(among(rows.slice(0, i)).points) },
-      row,
-    );
-    if (apartM) return { row, apartM };
-    if (++jumps > MOST_JUMPS) break;
+  for (const row of rows) {
+    const last = rest.at(-1);
+    if (last && distanceM(last, row) > FAR_M && jumps++ < MOST_JUMPS) {
+      const apartM = nearest(rest, row)!.distanceM;
+      if (apartM > FAR_M) return { row, apartM };
+    }
+    rest.push(row);
   }
   return undefined;
 }

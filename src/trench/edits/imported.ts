@@ -8,7 +8,7 @@ import { limits } from '../limits';
 import type { TrenchRecords } from '../records';
 import type { Area, Corner, Line, Point, Position } from '../schema';
 import { shapeFault } from '../shape';
-import { withPointsSurveyed, type Survey } from './points';
+import { highestNumber, withPointsSurveyed, type Survey } from './points';
 import type { Stamp } from './rows';
 
 /** What a run of imported points becomes. `line` goes on from the end of the main line. */
@@ -40,9 +40,6 @@ export interface ImportOutcome {
 
 /** A file gives the point where two lines meet once for each, with the same digits. */
 export const isSameSpot = (a: Position, b: Position): boolean => distanceM(a, b) < 0.002;
-
-const highestNumber = (names: readonly string[]): number =>
-  Math.max(0, ...names.map((name) => Number(/^P?(\d{1,9})$/.exec(name)?.[1] ?? 0)));
 
 const fitting = (name: string, suffix = ''): string =>
   name.slice(0, limits.pointNameChars - suffix.length) + suffix;
