@@ -21,10 +21,10 @@ test("a surveyor's list is previewed, trimmed, matched to a recorded point and i
   await driver.sees(/Line 6: “x” is not a coordinate/);
 
   await driver.giving(file('list.csv', list), () => driver.tap('Choose another file'));
-  await driver.seesControl('EUREF89 UTM 32. Change');
+  await driver.seesControl(/^list.csv.*EUREF89 UTM 32/);
   await driver.sees(/Not read as points: line 1 “Innmåling”/);
-  await driver.tap(/^B · 41.655 m/, 'checkbox');
-  await driver.tap('Make A the position of a recorded point');
+  await driver.tap(/^B · 41.655/, 'checkbox');
+  await driver.tap('A: same as a recorded point');
   await driver.tap(/^P1/);
   await driver.seesOnMap(
     'C, and neither A nor B',
@@ -36,7 +36,7 @@ test("a surveyor's list is previewed, trimmed, matched to a recorded point and i
   await driver.route(new RegExp(`/trench/${id}$`));
   await driver.seesControl(/import of points/);
 
-  const [{ records }] = await app.stored();
+  const records = await app.stored();
   expect(records.points).toMatchObject([
     { name: 'P1', source: 'survey', heightM: 41.212, importedFrom: 'list.csv' },
     { name: 'P2' },
@@ -65,7 +65,7 @@ test('a new trench asks for the system of a file that names none, and typed UTM 
   await driver.sees('Read as 59.907500° N 10.753100° E, height 2.5 m (EUREF89 UTM 32)');
   await driver.tap('Add point');
   await driver.seesControl('Open P1');
-  const [{ records }] = await app.stored();
+  const records = await app.stored();
   expect(records.points.map(({ name }) => name)).toEqual(['S1', 'S2', 'S3', 'P1']);
   expect(records.points[3]).toMatchObject({ lat: expect.closeTo(59.9075, 7), heightM: 2.5 });
 });

@@ -16,7 +16,7 @@ export const coordinateTexts = defineTexts(
     order: { latLon: 'Latitude first', lonLat: 'Longitude first' },
     readAs: (position: string) => `Read as ${position}`,
     compass: { north: 'N', south: 'S', east: 'E', west: 'W' },
-    height: (metres: string) => `height ${metres} m`,
+    height: (metres: string) => `height ${metres}\u00a0m`,
     addPoint: 'Add point',
   },
   {
@@ -35,7 +35,7 @@ export const coordinateTexts = defineTexts(
     order: { latLon: 'Breddegrad først', lonLat: 'Lengdegrad først' },
     readAs: (position) => `Lest som ${position}`,
     compass: { north: 'N', south: 'S', east: 'Ø', west: 'V' },
-    height: (metres) => `høyde ${metres} m`,
+    height: (metres) => `høyde ${metres}\u00a0m`,
     addPoint: 'Legg til punkt',
   },
 );

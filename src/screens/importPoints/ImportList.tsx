@@ -111,7 +111,7 @@ export function ImportList({ header, ...props }: Props & { header: ReactElement 
     const { code, heightM, accuracyM } = row;
     const facts = [
       code,
-      heightM !== undefined && `${formatNumber(heightM, language)} m`,
+      heightM !== undefined && `${formatNumber(heightM, language)}\u00a0m`,
       accuracyM && formatAccuracy(accuracyM, language),
     ];
     const match = pointName(records, picks.sameAs.get(row));
@@ -129,9 +129,7 @@ export function ImportList({ header, ...props }: Props & { header: ReactElement 
             kind="choice"
             layout="stacked"
             label={match ? t.matched(match) : t.match}
-            spokenLabel={
-              match ? `${t.matchTitle(titleOf(item))} ${match}` : t.matchOf(titleOf(item))
-            }
+            spokenLabel={match ? `${titleOf(item)} ${t.matched(match)}` : t.matchOf(titleOf(item))}
             selected={match ? true : undefined}
             style={styles.match}
             onPress={() => setOpened(item)}

@@ -10,11 +10,11 @@ import { formatNumber } from '@/i18n/format';
 import { importPointTexts } from '@/i18n/texts/importPoints';
 import { terms } from '@/i18n/texts/terms';
 import { MapView } from '@/map/MapView';
+import { positionsOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
-import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
+import { Row } from '@/ui/Row';
 import { Stack } from '@/ui/Stack';
-import { Text } from '@/ui/Text';
 import { colour, size, space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
@@ -70,15 +70,14 @@ export function ImportPreview({
       id: `imported/${i}`,
       path: places,
       colour: colour.marker,
-      widthDp: 12,
+      widthDp: 20,
     }));
   const byName = matchedByName(records, groups, picks);
   const systemText =
     system === 'latLon' && !onChangeSystem ? t.degrees : systemName(system, language);
   const header = (
     <Stack style={styles.header}>
-      <Text variant="strong">{onChangeSystem ? name : `${name} · ${systemText}`}</Text>
-      {onChangeSystem && <Button label={t.changeSystem(systemText)} onPress={onChangeSystem} />}
+      <Row title={name} details={[systemText]} onPress={onChangeSystem} />
       {byName.size > 0 && (
         <Notice
           text={t.sameNames(new Set(byName.values()).size)}
@@ -123,7 +122,7 @@ export function ImportPreview({
           <MapView
             {...shapes}
             lines={[...highlights, ...shapes.lines]}
-            start={groups.flatMap(({ rows }) => rows)}
+            start={preview.far ? groups.flatMap(({ rows }) => rows) : positionsOf(preview.after)}
             layer={layer}
             language={language}
           />
@@ -149,5 +148,5 @@ const styles = StyleSheet.create({
   mapBeside: { flex: 1, borderRightWidth: size.heavyRule, borderColor: colour.ink },
   listBelow: { flex: 3 },
   listBeside: { width: size.sidePane + size.touch },
-  header: { paddingHorizontal: space.l, paddingTop: space.s },
+  header: { paddingHorizontal: space.l },
 });

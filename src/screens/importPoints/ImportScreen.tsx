@@ -1,5 +1,6 @@
 import FileInput from 'lucide-react-native/icons/file-input';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { countryOf } from '@/basemap/countryOf';
 import type { Candidate, System } from '@/exchange/coordinates/systems';
 import { systemName, withCompass } from '@/exchange/coordinates/wording';
 import { placeFile, systemOf, type PlacedGroup } from '@/exchange/points/placing';
@@ -96,7 +97,7 @@ export function ImportScreen({ records }: TrenchScreenProps): ReactElement {
             label={coordinateTexts[language].system}
             choices={opened.candidates.map(({ system, position }) => ({
               value: system,
-              label: `${systemName(system, language)}\n${withCompass(position, language, 3)}`,
+              label: `${systemName(system, language)}\n${withCompass(position, language, 2)}, ${countryOf(position) ? t.inNorway : t.abroad}`,
             }))}
             value={undefined}
             onChange={(system) =>
