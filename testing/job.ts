@@ -10,15 +10,22 @@ import { testCore } from './testCore';
 
 const plane = planeAt(oslo);
 
-/** A trench being recorded through the actions, with its points known by name. */
-export async function job({ points = 0, purpose = 'water_sewer', core: given = undefined } = {}) {
+/** A trench being recorded through the actions, with its points known by name. `id` goes on with one. */
+export async function job({
+  points = 0,
+  purpose = 'water_sewer',
+  core: given = undefined,
+  id = '',
+} = {}) {
   const core = given ?? (await testCore());
-  const { trench, lines } = await createTrench(core, { name: 'Job', purpose });
+  const { trench, lines } = await (id
+    ? readTrench(core, id)
+    : createTrench(core, { name: 'Job', purpose }));
   const records = () => core.state.getState().trenches.get(trench.id).records;
   const idOf = (name) => records().points.find((point) => point.name === name).id;
   const names = (some) => some.map((point) => point.name).join(' ');
   const mainEnd = { at: 'end', lineId: lines[0].id };
-  let placed = 0;
+  let placed = records().points.length;
   const add = (slot = mainEnd, placement = {}) =>
     addPoint(core, trench.id, slot, {
       ...plane.toPosition({ eastM: 2 * placed++, northM: 0 }),

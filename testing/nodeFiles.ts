@@ -26,6 +26,7 @@ const block = new Uint8Array(1 << 18);
 /** Real files under `root`, behind the interface that the app uses. */
 export function nodeFiles(root) {
   const at = (relative) => path.join(root, relative);
+  const statOf = (file) => fs.statSync(at(file), { throwIfNoEntry: false });
   return trackingNewFiles({
     async create(file) {
       fs.mkdirSync(path.dirname(at(file)), { recursive: true });
@@ -40,9 +41,9 @@ export function nodeFiles(root) {
       fs.fdatasyncSync(handle);
       fs.closeSync(handle);
     },
-    open: async (file) => (fs.existsSync(at(file)) ? openNodeFile(at(file)) : undefined),
+    open: async (file) => (statOf(file)?.isFile() ? openNodeFile(at(file)) : undefined),
     list: async (folder) =>
-      fs.existsSync(at(folder)) ? fs.readdirSync(at(folder)).map((n) => `${folder}/${n}`) : [],
+      statOf(folder)?.isDirectory() ? fs.readdirSync(at(folder)).map((n) => `${folder}/${n}`) : [],
     remove: async (file) => fs.rmSync(at(file), { recursive: true, force: true }),
     async freeBytes() {
       const { bavail, bsize } = fs.statfsSync(root);

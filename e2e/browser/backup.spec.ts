@@ -1,3 +1,5 @@
+import { buildSync } from 'esbuild';
+import { filesContract } from '../../testing/filesContract';
 import { seededJpeg } from '../../testing/seededJpeg';
 import { seededTrench } from '../../testing/seededTrench';
 import { writeArchive } from '../../testing/backupArchive';
@@ -12,11 +14,11 @@ test('one trench is exported, skipped as a duplicate, and imported as a copy', a
   page,
 }) => {
   const id = await app.seed(small(), seededTrench(2));
-  await driver.launch(`/backup?trench=${id}`);
-  const { name, bytes } = await driver.shared(() => driver.tap('Export this trench as ZIP'));
+  await driver.launch(`/trench/${id}`);
+  const { name, bytes } = await driver.shared(() => driver.tap('Send to a colleague'));
   expect(name).toMatch(/^Åsveien 4.*\.zip$/);
-  await expectAccessible(page);
 
+  await app.backup.open();
   await app.backup.pick(bytes);
   await driver.sees('1 trench in this backup');
   await expectAccessible(page);
@@ -28,6 +30,54 @@ test('one trench is exported, skipped as a duplicate, and imported as a copy', a
   await driver.tap('Import');
   await driver.tap('Show trenches');
   await expect(page.getByText('Åsveien 4')).toHaveCount(2);
+  await expect(page.getByText(/Copy, imported/)).toHaveCount(1);
+});
+
+test('a colleague’s points are added only when the user says so, and a half is joined on', async ({
+  app,
+  driver,
+  page,
+}) => {
+  const theirs = seededTrench(1, { points: 15, bare: true, trench: { name: 'Åsveien 4' } });
+  const sent = { ...theirs.records, points: theirs.records.points.slice(0, 3) };
+  const { lat, lon } = theirs.records.points[14];
+  const half = seededTrench(2, { points: 2, origin: { lat, lon }, trench: { name: 'Street' } });
+  const id = await app.seed({ ...theirs, records: sent }, half);
+  await app.backup.pick(await writeArchive([theirs]));
+  await driver.sees('The file has 12 points that this device lacks.');
+  await driver.seesControl('Import', { disabled: true });
+  await expectAccessible(page);
+  await driver.tap('Add what is new', 'radio');
+  await driver.tap('Import');
+  await driver.sees('Added to “Åsveien 4”: 12 points.');
+
+  await driver.launch(`/trench/${id}`);
+  await driver.tap('Join with another trench');
+  await driver.tap(/^Street/);
+  await driver.sees(/drawn from P15 to the other trench’s P1\./);
+  await expectAccessible(page);
+  await driver.tap('Join');
+  await driver.sees('Delete “Street”?');
+  await driver.tap('Delete');
+  await driver.route(new RegExp(`${id}$`));
+  const { trenches, lines, points } = await app.stored();
+  expect([trenches.length, lines.length, points.length]).toEqual([1, 1, 17]);
+});
+
+test('the browser’s files keep the contract', async ({ driver, page }) => {
+  const contents = `export { files } from './src/device/files.web';
+    export { filesContract } from './testing/filesContract';`;
+  const { outputFiles } = buildSync({
+    stdin: { contents, resolveDir: '.' },
+    ...{ bundle: true, write: false, globalName: 'suite' },
+  });
+  await driver.launch('/');
+  await page.addScriptTag({ content: outputFiles[0].text });
+  for (const title of Object.keys(filesContract)) {
+    await test.step(title, () =>
+      page.evaluate((name) => suite.filesContract[name](suite.files), title),
+    );
+  }
 });
 
 test('the list reminds of a backup until one is made', async ({ app, driver }) => {

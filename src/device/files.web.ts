@@ -6,7 +6,8 @@ import { blobAt, folderAndName, folderAt, handleAt, openBlob } from './browserFi
 const MOST_DIGESTED_BYTES = 16_000_000;
 
 function unlessMissing(error: unknown): undefined {
-  if ((error as DOMException).name !== 'NotFoundError') throw error;
+  // The second is a file where a folder was asked for, or the other way round.
+  if (!['NotFoundError', 'TypeMismatchError'].includes((error as DOMException).name)) throw error;
   return undefined;
 }
 

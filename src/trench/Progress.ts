@@ -5,3 +5,18 @@
 export type Progress = (fraction: number) => Promise<void>;
 
 export class Cancelled extends Error {}
+
+/** How long a job may go on before the screen gets to draw. */
+const SLICE_MS = 40;
+
+/** The progress that screens give a job: it waits for `draw` once a slice has passed. */
+export function inSlices(draw: Progress, isCancelled: () => boolean): Progress {
+  let drawnAtMs = performance.now();
+  return async (fraction) => {
+    if (performance.now() - drawnAtMs > SLICE_MS) {
+      await draw(fraction);
+      drawnAtMs = performance.now();
+    }
+    if (isCancelled()) throw new Cancelled();
+  };
+}

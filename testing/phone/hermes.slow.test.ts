@@ -29,6 +29,7 @@ test.each([
   'Intl.PluralRules',
   'Intl.Segmenter',
   '[].toSorted',
+  'ArrayBuffer.prototype.transfer',
   'process.versions',
 ])('the stand-in for Hermes lacks %s', async (feature) => {
   expect([inNode.has(feature), await phone.call('has', feature)]).toEqual([true, false]);

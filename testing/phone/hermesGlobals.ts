@@ -41,6 +41,8 @@ export function installHermesGlobals() {
   keepOnly(Intl, ['Collator', 'NumberFormat', 'DateTimeFormat', 'getCanonicalLocales']);
   delete Array.prototype.toSorted;
   delete Array.fromAsync;
+  delete ArrayBuffer.prototype.transfer;
+  delete ArrayBuffer.prototype.transferToFixedLength;
   delete Object.getPrototypeOf(Uint8Array.prototype).toSorted;
   Object.assign(globalThis, {
     nodeGlobals,

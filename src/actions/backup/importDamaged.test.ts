@@ -6,8 +6,15 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { Refusal } from '@/i18n/Refusal';
 import { checkChanges } from '@/trench/integrity';
 import { recordCount } from '@/trench/soundPart';
-import { everythingIn, exportZip, fileOf, importZip, noProgress } from '~testing/backups';
-import { unzipped, zipOf } from '~testing/backups';
+import {
+  everythingIn,
+  exportZip,
+  fileOf,
+  importZip,
+  noProgress,
+  unzipped,
+  zipOf,
+} from '~testing/backups';
 import { pickedFile } from '~testing/nodeFiles';
 import { putFullTrench } from '~testing/putFullTrench';
 import { testCore } from '~testing/testCore';

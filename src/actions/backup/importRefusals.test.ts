@@ -17,14 +17,14 @@ import { putFullTrench } from '~testing/putFullTrench';
 import { testCore } from '~testing/testCore';
 import { exportEverything } from '../exportEverything';
 
-let core, before, bytes, entries, data, photoPath;
+let core, before, bytes, entries, data;
 
 beforeAll(async () => {
   const other = await testCore();
   await putFullTrench(other);
   const file = await exportZip(other);
   [bytes, entries] = [fs.readFileSync(file), await unzipped(file)];
-  [data, photoPath] = [entries['data.json'], entries['data.json'].photos[0].filePath];
+  data = entries['data.json'];
   core = await testCore();
   await putFullTrench(core);
   before = await everythingIn(core);

@@ -5,7 +5,6 @@ import { say } from '@/i18n/language';
 import { refusal, Refusal } from '@/i18n/Refusal';
 import { zipTexts } from '@/i18n/texts/zip';
 import type { ByteSource } from '@/storage/Files';
-import { release } from '@/storage/release';
 import { CHECKSUM_CHUNK_BYTES } from '@/storage/storeFile';
 import type { Progress } from '@/trench/Progress';
 import {
@@ -16,7 +15,6 @@ import {
   ZipReader,
 } from './zipjs';
 
-/** The chunk is gone once this returns. */
 type Each = (chunk: Uint8Array) => Promise<void>;
 
 export interface ZipEntry {
@@ -73,9 +71,7 @@ function copying(source: ByteSource, name: string, offset: number, size: number)
     const start = offset + LOCAL_HEADER_BYTES + nameBytes + extraBytes;
     if (start + size > source.size) throw damaged(name);
     for (let at = 0; at < size; at += chunkBytes) {
-      const chunk = await source.read(start + at, Math.min(chunkBytes, size - at));
-      await each(chunk);
-      release(chunk);
+      await each(await source.read(start + at, Math.min(chunkBytes, size - at)));
     }
   };
 }

@@ -1,5 +1,4 @@
 import type { ByteSource, Files } from '@/storage/Files';
-import { release } from '@/storage/release';
 import { checksum, fillFile } from '@/storage/storeFile';
 import type { Progress } from '@/trench/Progress';
 import { COPY_CHUNK_BYTES, readerOf, workInChunksOf, ZipWriter } from './zipjs';
@@ -14,8 +13,6 @@ export interface ZipInput {
 
 /** An empty entry takes about as long as copying this much. */
 const ENTRY_COST_BYTES = 500_000;
-/** zip.js may keep a header that it has written. Anything longer is a copy, made for the sink. */
-const LONGEST_HEADER_BYTES = 1 << 16;
 
 /**
  * Streams the inputs, in turn, into a new ZIP at `path`, and leaves nothing on failure. Entries are
@@ -36,7 +33,6 @@ export function writeZip(
       async write(chunk) {
         await sink.write(chunk);
         done += chunk.length;
-        if (chunk.length > LONGEST_HEADER_BYTES) release(chunk);
         await report();
       },
     });
@@ -48,20 +44,12 @@ export function writeZip(
       try {
         const crc32 = source.crc32 ?? (await checksum(source, report));
         workInChunksOf(COPY_CHUNK_BYTES);
-        let last: Uint8Array | undefined;
-        const read: ByteSource['read'] = async (offset, length) => {
-          const chunk = await source.read(offset, length);
-          if (chunk.length > 0) last = chunk;
-          return chunk;
-        };
-        await zip.add(name, readerOf({ ...source, read }), {
+        await zip.add(name, readerOf(source), {
           passThrough: true,
           compressionMethod: 0,
           uncompressedSize: source.size,
           crc32,
         });
-        // Most files are one chunk.
-        if (last) release(last);
       } finally {
         await source.close();
       }

@@ -9,6 +9,7 @@ import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { TitleBlock } from '@/ui/TitleBlock';
 import { useLanguage, useTexts } from '@/ui/useTexts';
+import { RecoveryNotice } from '../recovery/RecoveryNotice';
 import { JobProgress } from '../shared/JobProgress';
 import { goBack } from '../shared/routes';
 import { ImportPreview } from './ImportPreview';
@@ -43,6 +44,7 @@ export function BackupScreen(): ReactElement {
       onBack={() => goBack()}
       footer={<Button kind="main" icon={Archive} label={t.exportAll} onPress={flow.exportZip} />}
     >
+      <RecoveryNotice />
       {outcome && (
         <OutcomeNotices outcome={outcome} onShare={flow.share} onSaved={flow.noteSaved} />
       )}

@@ -1,6 +1,5 @@
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
-import pick from 'lodash/pick';
 import { tables, type AnyRow, type Row, type Table, type TrenchRecords } from '../records';
 import type { Corner } from '../schema';
 import { wholeId } from './mergePipes';
@@ -59,9 +58,10 @@ const isSame = (...values: [unknown, unknown]): boolean =>
   isEqual(...(JSON.parse(JSON.stringify(values)) as typeof values));
 
 export function differingRecords(ours: TrenchRecords, theirs: TrenchRecords): Differing[] {
-  const details = ({ trench }: TrenchRecords): object =>
-    pick(trench, 'name', 'purpose', ...detailFields);
-  const found: Differing[] = isSame(details(ours), details(theirs)) ? [] : [{ table: 'trenches' }];
+  const hasOtherDetails = (['name', 'purpose', ...detailFields] as const).some(
+    (field) => theirs.trench[field] && theirs.trench[field] !== ours.trench[field],
+  );
+  const found: Differing[] = hasOtherDetails ? [{ table: 'trenches' }] : [];
   for (const table of tables) {
     const byId = new Map<string, AnyRow>(ours[table].map((row) => [row.id, row]));
     const facts = recorded[table] as (row: unknown, other: unknown) => unknown;

@@ -82,7 +82,9 @@ function withPlainRecords(
   const adapt: Partial<Record<Table, (row: never) => AnyRow>> = {
     depths(depth: Depth) {
       const pipe = depth.installationId && pipeAt(depth.installationId, depth.pointId);
-      return pipe ? { ...depth, installationId: pipe.id } : depth;
+      return depth.installationId
+        ? { ...depth, installationId: pipe ? pipe.id : undefined }
+        : depth;
     },
     // Their layers go on top of ours, in their own order.
     backfillLayers(layer: BackfillLayer) {

@@ -1,6 +1,5 @@
 import { str as crc32Of } from 'crc-32';
-import isEqual from 'lodash/isEqual';
-import { layoutOf, routeOf } from '../layout';
+import { laidLine, layoutOf, routeOf } from '../layout';
 import type { Tables } from '../records';
 import type { LinearInstallation, Point } from '../schema';
 
@@ -48,29 +47,41 @@ function laidHere(pipe: Pipe, route: Point[], merged: Tables): Pipe | undefined 
   return new Set(route).size > 1 ? pinned(pipe, route) : undefined;
 }
 
-/** The stretches of the route that end in a new point which the pipe does not reach here. */
-function partsOf(
-  pipe: Pipe,
-  route: Point[],
-  merged: Tables,
-  isUnreached: (point: Point) => boolean,
-): Pipe[] {
-  const stretches: Point[][] = [];
-  route.forEach((point, index) => {
-    const previous = route[index - 1];
-    if (!previous || !(isUnreached(point) || isUnreached(previous))) return;
-    if (stretches.at(-1)?.at(-1) === previous) stretches.at(-1)!.push(point);
-    else stretches.push([previous, point]);
-  });
-  return stretches.map((stretch) => {
-    const first = stretch.find(isUnreached)!;
-    const part = { ...pinned(pipe, stretch), id: partId(pipe, first), changes: [] };
-    const isWholeLine = isEqual(routeOf(merged, { wholeLineId: first.lineId }), stretch);
-    return isWholeLine ? { ...part, wholeLineId: first.lineId } : part;
+/** Like pipes along our lines, for the points of its route that the pipe does not reach here. */
+function partsOf(pipe: Pipe, route: Point[], unreached: Set<Point>, merged: Tables): Pipe[] {
+  const place = new Map([...new Set(route)].map((point, index) => [point, index]));
+  const lineIds = new Set([...unreached].map(({ lineId }) => lineId));
+  return [...lineIds].flatMap((lineId) => {
+    const { line, path: drawn } = laidLine(merged, lineId)!;
+    const path = [...new Set(drawn)];
+    const isOwn = (point?: Point): boolean => point?.lineId === lineId && unreached.has(point);
+    return path.flatMap((first, start) => {
+      if (!isOwn(first) || isOwn(path[start - 1])) return [];
+      let end = start + 1;
+      while (isOwn(path[end])) end++;
+      const [from, to] = [
+        place.has(path[start - 1]!) ? start - 1 : start,
+        place.has(path[end]!) ? end + 1 : end,
+      ];
+      const stretch =
+        to - from > 1 ? path.slice(from, to) : path.slice(Math.max(0, to - 2)).slice(0, 2);
+      if (stretch.length < 2) return [];
+      // It falls the way that theirs does.
+      const isReversed = place.get(stretch[0]!)! > place.get(stretch.at(-1)!)!;
+      const part = pinned(pipe, isReversed ? [...stretch].reverse() : stretch);
+      const isWholeLine =
+        !!pipe.wholeLineId && stretch.length === path.length && !line.ring && !isReversed;
+      return {
+        ...part,
+        id: partId(pipe, first),
+        wholeLineId: isWholeLine ? lineId : undefined,
+        changes: [],
+      };
+    });
   });
 }
 
-/** Our pipes and theirs along the merged lines, and how many of theirs had no length left here. */
+/** Our pipes and theirs along the merged lines, and those of theirs that have no length left here. */
 export function mergePipes(
   ours: Tables,
   theirs: Tables,
@@ -80,25 +91,26 @@ export function mergePipes(
   const [{ pointById }, ourPoints] = [layoutOf(merged), layoutOf(ours).pointById];
   const [pipes, leftOut] = [[...ours.linearInstallations], [] as Pipe[]];
   const known = new Set(pipes.map(({ id }) => wholeId(id)));
-  const ourPipeAt = pipeFinder(merged);
-  const has = (id: string): boolean => isDeleted(id) || pipes.some((pipe) => pipe.id === id);
+  const isTaken = (id: string): boolean => isDeleted(id) || pipes.some((pipe) => pipe.id === id);
+  const reachingPipe = pipeFinder({ ...merged, linearInstallations: pipes });
   for (const pipe of theirs.linearInstallations) {
-    if (isDeleted(pipe.id) || (!known.has(wholeId(pipe.id)) && isDeleted(wholeId(pipe.id))))
-      continue;
+    const isKnown = known.has(wholeId(pipe.id));
+    if (isDeleted(pipe.id) || (!isKnown && isDeleted(wholeId(pipe.id)))) continue;
     const route = routeOf(theirs, pipe).flatMap(({ id }) => pointById.get(id) ?? []);
-    if (known.has(wholeId(pipe.id))) {
-      const isUnreached = ({ id }: Point): boolean => !ourPoints.has(id) && !ourPipeAt(pipe.id, id);
-      for (const part of partsOf(pipe, route, merged, isUnreached)) {
-        if (!has(part.id)) pipes.push(part);
-      }
-      continue;
+    if (!isKnown) {
+      const laid = laidHere(pipe, route, merged);
+      (laid ? pipes : leftOut).push(laid ? { ...laid, changes: [] } : pipe);
+      if (!laid) continue;
     }
-    const laid = laidHere(pipe, route, merged);
-    if (laid) pipes.push({ ...laid, changes: [] });
-    else leftOut.push(pipe);
+    // How far a pipe runs among the points that this device had is for this device to say.
+    const unreached = route.filter(
+      ({ id }) => !(isKnown && ourPoints.has(id)) && !reachingPipe(pipe.id, id),
+    );
+    for (const part of partsOf(pipe, route, new Set(unreached), merged)) {
+      if (!isTaken(part.id)) pipes.push(part);
+    }
   }
 
-  const pipeAt = pipeFinder({ ...merged, linearInstallations: pipes });
   const noted = new Set(
     pipes.flatMap(({ id, changes }) => changes.map(({ pointId }) => `${wholeId(id)} ${pointId}`)),
   );
@@ -106,7 +118,7 @@ export function mergePipes(
   for (const { id, changes } of theirs.linearInstallations) {
     for (const change of changes) {
       if (noted.has(`${wholeId(id)} ${change.pointId}`)) continue;
-      const pipe = pipeAt(id, change.pointId);
+      const pipe = reachingPipe(id, change.pointId);
       added.set(pipe, [...(added.get(pipe) ?? []), change]);
     }
   }
