@@ -6,7 +6,6 @@ import { terms } from '@/i18n/texts/terms';
 import { pointName } from '@/trench/names';
 import { describePhotoDate } from '@/trench/photoWording';
 import type { Photo } from '@/trench/schema';
-import { Tag } from '@/ui/Tag';
 import { Text } from '@/ui/Text';
 import { box, colour, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
@@ -31,29 +30,24 @@ export function PhotoTile({ photo, labelled, style }: Props): ReactElement {
   const t = photoTexts[language];
   const words = photo.caption ?? describePhotoDate(photo, language);
   const stage = photo.stage && terms[language].stage[photo.stage];
-  const flag = joined([photo.damaged && t.damaged, stage]);
+  const damaged = photo.damaged && t.damaged;
+  // Nothing lies over the picture, where it could hide a mark.
   return (
     <Touch
-      aria-label={joined([t.photoAt(point), flag, words])}
+      aria-label={joined([t.photoAt(point), damaged, stage, words])}
       onPress={() => openPage(photo.trenchId, 'photo', { record: photo.id })}
       style={[styles.tile, style]}
     >
       <View style={styles.picture}>
         <StoredPicture thumbnail filePath={photo.filePath} marks={photo.marks} />
-        {labelled && <Tag label={point} />}
-        {!!flag && (
-          <Text
-            variant="label"
-            tone={photo.damaged ? 'red' : 'ink'}
-            numberOfLines={1}
-            style={styles.flag}
-          >
-            {flag}
-          </Text>
-        )}
       </View>
+      {(labelled || damaged || stage) && (
+        <Text variant="label" tone={damaged ? 'red' : 'ink'} numberOfLines={1} style={styles.words}>
+          {joined([labelled && point, damaged, stage], ' · ')}
+        </Text>
+      )}
       {labelled && (
-        <Text variant="small" numberOfLines={1} style={styles.words}>
+        <Text variant="small" tone="pencil" numberOfLines={1} style={styles.words}>
           {words}
         </Text>
       )}
@@ -62,8 +56,13 @@ export function PhotoTile({ photo, labelled, style }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tile: { ...box, borderWidth: size.rule, borderColor: colour.rule, padding: size.heavyRule },
-  picture: { aspectRatio: 4 / 3, alignItems: 'flex-start', padding: space.xs },
-  flag: { marginTop: 'auto', paddingHorizontal: space.xs, backgroundColor: colour.paper },
-  words: { padding: space.xs },
+  tile: {
+    ...box,
+    borderWidth: size.rule,
+    borderColor: colour.rule,
+    padding: size.heavyRule,
+    gap: size.heavyRule,
+  },
+  picture: { aspectRatio: 4 / 3 },
+  words: { paddingHorizontal: space.xs },
 });
