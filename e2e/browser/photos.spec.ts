@@ -270,3 +270,13 @@ test('an undated photo gets a time, an arrow and a ring, and its file stays as i
   expect([after.takenAt, after.undated]).toEqual(['2026-05-14T11:30:00.000Z', undefined]);
   expect(after.bytes.equals(before.bytes)).toBe(true);
 });
+
+test('a photo that came damaged in a backup stays marked', async ({ app, driver }) => {
+  const trench = seededTrench(1, { points: 3, bare: true, photos: [await cameraJpeg()] });
+  const photos = trench.records.photos.map((photo) => ({ ...photo, damaged: true }));
+  const id = await app.seed({ ...trench, records: { ...trench.records, photos } });
+  await driver.launch(`/trench/${id}/photos`);
+  await driver.sees('P1 · Damaged');
+  await driver.tap(/^Photo at P1, Damaged/);
+  await driver.sees('The file was damaged in the backup that it came from.');
+});

@@ -102,6 +102,6 @@ export function AttachmentScreen(props: TrenchScreenProps): ReactElement {
   const { records } = props;
   const attachment = useSubject(props, records.attachments).record;
   if (!attachment) return <RecordGone />;
-  const isNew = props.params.type === 'new';
+  const isNew = props.params.type === 'new' && !attachment.underlay;
   return <AttachmentForm key={attachment.id} {...{ records, attachment, isNew }} />;
 }

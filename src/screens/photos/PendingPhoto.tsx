@@ -43,8 +43,12 @@ export function PendingPhoto(): ReactElement | null {
   const announce = useAnnounce();
   const { held, savingIds } = useSaving();
   const waiting = usePreference(inboxPreference).waiting.filter(({ saved }) => !saved);
-  const first = held.find(({ id }) => waiting.some((photo) => photo.id === id));
-  const trenchId = waiting.find(({ id }) => id === first?.id)?.trenchId ?? '';
+  const trenchOf = new Map(waiting.map(({ id, trenchId }) => [id, trenchId]));
+  // A photo whose trench has been deleted must not stand in the way of the next.
+  const first = useCoreState(({ trenches }) =>
+    held.find(({ id }) => trenches.has(trenchOf.get(id) ?? '')),
+  );
+  const trenchId = trenchOf.get(first?.id ?? '') ?? '';
   const records = useCoreState(({ trenches }) => trenches.get(trenchId)?.records);
   if (!first || !records) return null;
 

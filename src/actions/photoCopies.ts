@@ -1,1 +1,0 @@
-export { photoCopy, REPORT_COPY_BYTES } from './photos/copies';
