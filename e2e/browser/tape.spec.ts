@@ -156,7 +156,7 @@ test('an L-shaped house, a leg square to its wall, and a GPS point taped to the 
   await driver.tap('Measure');
   await driver.tap('Change from House, corner A');
   await driver.tap('P2');
-  await expectInSight(page, 'P3', 'P2', 'B');
+  await expectInSight(page, 'P3', 'P2', 'C');
   await driver.type('Distance from P2', '5');
   await driver.tap('Change from House, corner B');
   await driver.tap('Kerb, corner B');
@@ -167,7 +167,6 @@ test('an L-shaped house, a leg square to its wall, and a GPS point taped to the 
   await driver.seesControl('Change from Kerb, corner B');
   await driver.tap('Cancel');
 
-  await driver.tap('Open P3');
   await driver.tap(/^7.00 m/);
   await driver.tap(/^Delete the reading/);
   await driver.tap('Delete');

@@ -9,7 +9,8 @@ import { editorTexts } from '@/i18n/texts/editor';
 import { withCornerEdited } from '@/trench/edits/areas';
 import { movedBetween, withPlaceMoved } from '@/trench/edits/moves';
 import { previewOf } from '@/trench/edits/settled';
-import { distanceM } from '@/trench/geometry';
+import { rowById } from '@/trench/edits/rows';
+import { boundsOf, centreOf, distanceM } from '@/trench/geometry';
 import { anchorId, anchorPosition } from '@/trench/layout';
 import { anchorName, cornerLetter } from '@/trench/names';
 import { movedText } from '@/trench/planWording';
@@ -27,6 +28,8 @@ import { MeasureTool, ToolRow } from '../controls/tools';
 import { FlipButton } from '../selection/Readings';
 import { useEditor, type Editor, type TaskProps } from '../useEditor';
 import { TaskDock } from './TaskDock';
+
+const UNMOVED_M = 0.05;
 
 /** The crosshair starts on what is to be moved, unless it was already out and aimed for a point. */
 export function beginMove(editor: Editor, anchor: Anchor): void {
@@ -82,7 +85,13 @@ function CornerCommands({ anchor }: { anchor: { areaId: string; corner: number }
   const [t, letter] = [editorTexts[language], cornerLetter(anchor.corner)];
 
   async function addAfter(): Promise<void> {
-    const to = await underCrosshair(editor);
+    const aimed = await underCrosshair(editor);
+    const { kind, corners } = rowById(records, 'areas', anchor.areaId);
+    const here = corners[anchor.corner]!;
+    const next = corners[anchor.corner + 1] ?? (kind === 'existing' ? here : corners[0]!);
+    // A crosshair that has not been moved is on the old corner, so the new one goes halfway on.
+    const isAimed = distanceM(aimed, here) > UNMOVED_M;
+    const to = isAimed ? aimed : centreOf(boundsOf([here, next])!);
     const added = await editor.record(async () => {
       await askIfFar(records, to, language);
       return editCorner(core, records.trench.id, { ...anchor, kind: 'addAfter', to });

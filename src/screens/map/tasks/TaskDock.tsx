@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
 import { controlTexts } from '@/i18n/texts/controls';
 import { editorTexts } from '@/i18n/texts/editor';
+import { anchorId } from '@/trench/layout';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { confirm } from '@/ui/messages';
 import { useTexts } from '@/ui/useTexts';
@@ -33,7 +34,10 @@ export function TaskDock({ title, main, notice, actions, children }: Props): Rea
       cancelLabel: t.keepTyping,
       danger: true,
     };
-    if (!holdsWork(task) || (await confirm(question))) editor.begin(undefined);
+    if (holdsWork(task) && !(await confirm(question))) return;
+    const subject = task.kind === 'tape' ? task.to : task.kind === 'correct' && task.anchor;
+    if (subject) editor.returnTo(anchorId(subject));
+    else editor.begin(undefined);
   }
 
   const footer = (

@@ -25,6 +25,8 @@ import { buttonsThatFit, ViewButtons } from './ViewButtons';
 
 /** Lets the platform's map learn its new size. */
 const RESIZE_MS = 100;
+/** On a lower map than this, a point at the edge has none of its surroundings. */
+const LOW_DP = 250;
 const NAME_DP = 36;
 const BESIDE_BUTTONS = { right: size.touch };
 const NO_INSETS = {};
@@ -65,6 +67,7 @@ export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement 
   const showAsked = useEffectEvent(() => {
     const { map } = editor;
     if (!crosshair && asked.length > 1) map?.fit(asked);
+    else if (!crosshair && asked[0] && height < LOW_DP) map?.centreOn(asked[0]);
     else if (!crosshair && asked[0]) map?.reveal(asked[0]);
     // An aimed map stays put, but makes room for a house as it grows from the crosshair.
     else if (task?.kind === 'house' && camera) {
