@@ -26,9 +26,19 @@ const { none, thin, solid } = weights;
 const CELL = 2;
 const LEADING = 1.2;
 const NEAR = 9;
-const D = Math.SQRT1_2;
-// prettier-ignore
-const directions: Xy[] = [[D, -D], [D, D], [-D, -D], [-D, D], [0, -1], [0, 1], [1, 0], [-1, 0]];
+/** Kept free beside a label, so that two never read as one. */
+const MARGIN = 2.5;
+const towards = (degrees: number): Xy => {
+  const turn = (degrees * Math.PI) / 180;
+  return [Math.round(Math.sin(turn) * 1e3) / 1e3, Math.round(-Math.cos(turn) * 1e3) / 1e3];
+};
+const usualWays = [45, 135, 315, 225, 0, 180, 90, 270].map(towards);
+const otherWays = [20, 160, 340, 200, 70, 110, 290, 250].map(towards);
+const attempts = [
+  { worst: none, ways: usualWays },
+  { worst: none, ways: otherWays },
+  { worst: thin, ways: usualWays },
+];
 
 /** Knows what is drawn where, and finds each label a place that covers no other. */
 export class LabelSpace {
@@ -90,9 +100,9 @@ export class LabelSpace {
     const width = Math.max(...lines.map(({ words, style }) => textWidth(words, style))) + 2;
     const height = lines.reduce((sum, { style }) => sum + style.size * LEADING, 0);
     const isClear = (cell: number): boolean => this.cells[cell] !== solid;
-    for (const worst of [none, thin]) {
+    for (const { worst, ways } of attempts) {
       for (const gap of placing.gaps) {
-        for (const direction of directions) {
+        for (const direction of ways) {
           const dx = direction[0];
           const dy = direction[1];
           const x = at[0] + dx * gap + (width * (Math.sign(dx) - 1)) / 2;
@@ -112,7 +122,7 @@ export class LabelSpace {
     return undefined;
   }
 
-  /** Writes along a line, never upside down, at the first of `offsets` to its right that is clear. */
+  /** Writes along a line, never upside down, at the first of `offsets` to its right that is clear. At 0 the words stand in a gap in the line. */
   along(ends: [Xy, Xy], { words, style }: LabelLine, offsets: number[]): Shape | undefined {
     const way = ends[0][0] <= ends[1][0] ? 1 : -1;
     const [from, to] = way > 0 ? ends : [ends[1], ends[0]];
@@ -120,23 +130,24 @@ export class LabelSpace {
     const [cos, sin] = [(to[0] - from[0]) / length, (to[1] - from[1]) / length];
     const width = textWidth(words, style);
     const steps = Math.ceil(width / 3);
+    const shares = Array.from({ length: steps + 1 }, (_, step) => step / steps - 0.5);
     for (const offset of offsets) {
       for (const part of [0.5, 0.3, 0.7, 0.15, 0.85]) {
         const [x, y] = [part * length, way * offset];
         if (Math.min(x, length - x) < width / 2) continue;
-        const letters: Xy[] = [];
-        for (let step = 0; step <= steps; step++) {
-          const run = x + (step / steps - 0.5) * width;
-          letters.push([from[0] + run * cos - y * sin, from[1] + run * sin + y * cos]);
-        }
-        if (!letters.every((at) => this.isFreeAround(at, 1.5, none))) continue;
-        for (const at of letters) this.blockAround(at, style.size / 2);
+        const lettersAt = (off: number): Xy[] =>
+          shares.map((share) => {
+            const run = x + share * width;
+            return [from[0] + run * cos - off * sin, from[1] + run * sin + off * cos];
+          });
+        const isClear = (off: number, worst: number): boolean =>
+          lettersAt(off).every((at) => this.isFreeAround(at, 1.5, worst));
+        if (!(y ? isClear(y, none) : isClear(0, thin) && isClear(-6, none) && isClear(6, none)))
+          continue;
+        for (const at of lettersAt(y)) this.blockAround(at, style.size / 2);
         const box = { x: x - width / 2, y: y - style.size / 2, width, height: style.size };
         return group(
-          [
-            this.backing(box),
-            text(words, [x, y + style.size * 0.35], style, 'middle'),
-          ],
+          [this.backing(box), text(words, [x, y + style.size * 0.35], style, 'middle')],
           { at: from, turnDeg: (Math.atan2(sin, cos) * 180) / Math.PI },
         );
       }
@@ -154,7 +165,12 @@ export class LabelSpace {
       shapes.push(path(segment(...from, ...to), { stroke, strokeWidth: 0.4 }));
       this.avoid([from, to], solid);
     }
-    this.block(box);
+    this.block({
+      x: box.x - MARGIN,
+      y: box.y - 1,
+      width: box.width + 2 * MARGIN,
+      height: box.height + 2,
+    });
     const flushRight = !!from && box.x + box.width < from[0] + 1;
     const x = flushRight ? box.x + box.width - 1 : box.x + 1;
     let top = box.y;

@@ -7,8 +7,8 @@ import type { Area, StoredFile } from '@/trench/schema';
 import type { Flow } from './layout/Flow';
 import type { ReportBackground } from './ReportBackground';
 
-/** A photo takes part of a page, and an attached picture all of one. */
-export type PictureSize = 'report' | 'page';
+/** A photo takes part of a page, an attached picture all of one, and a plan may show a part of a map. */
+export type PictureSize = 'report' | 'page' | 'underlay';
 
 export interface ReportContent {
   records: TrenchRecords;

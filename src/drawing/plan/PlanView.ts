@@ -4,7 +4,7 @@ import type { Xy } from '../shapes';
 
 export const POINTS_PER_METRE = 72 / 0.0254;
 /** Paper kept free round what a view is to hold, for labels. */
-export const EDGE = 32;
+export const EDGE = 28;
 
 /** The scales on a draughtsman's rulers, from 1:20 to the whole earth. */
 export const roundScales = [10, 1e2, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8]

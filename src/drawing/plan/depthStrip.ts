@@ -3,7 +3,7 @@ import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { formatNumber } from '@/i18n/format';
+import { formatNumber, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import type { Depth } from '@/trench/schema';
 import { inks, lettering } from '../inks';
@@ -108,9 +108,11 @@ export function depthStrip(subject: PlanSubject, strip: Strip): Drawing | undefi
     space.blockAround(at, part ? 3 : 1);
   }
   for (const { depth, at } of distinct) {
-    const style = lettering(7, 'mono', paintOf(depth).stroke);
-    const label = [{ words: String(depth.depthCm), style }];
-    shapes.push(...(space.place(at, label, { gaps: [6, 9, 16] }) ?? []));
+    const reference = depth.reference !== 'top_of_pipe' && t.shortReference[depth.reference];
+    const label = [
+      { words: joined([String(depth.depthCm), reference], ' '), style: lettering(7, 'mono') },
+    ];
+    shapes.push(...(space.place(at, label, { gaps: [6, 11, 18], leaderFrom: 1.5 }) ?? []));
   }
   shapes.push(
     path(rectangle({ x: 0, y: 0, width, height: BOTTOM }), { stroke: inks.ink, strokeWidth: 0.8 }),

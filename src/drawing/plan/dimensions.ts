@@ -52,7 +52,7 @@ function dimensionsOf(canvas: Canvas, reading: Reading, reach: number): Dimensio
     area ? sideOf(line, middleOf(area.corners.map(view.toPaper))) : 1;
   const ends: [Xy, Xy] = [onPaper(from), onPaper(to)];
   const { value, onPlan } = readingWords(records, reading, language);
-  const either = [-BESIDE, BESIDE];
+  const either = [0, -BESIDE, BESIDE];
 
   if (reading.kind === 'wall') {
     // Its two figures are of no use with a third beside each. The table has them all.
@@ -115,7 +115,7 @@ export async function dimensions(canvas: Canvas, reach: number): Promise<Shape[]
   let lines = '';
   for (const { ends, words, offsets, hasLine } of all) {
     await pause();
-    const aside = { gaps: [13, 22, 34], leaderFrom: 0, leaderColor: inks.blue };
+    const aside = { gaps: [16, 26, 38], leaderFrom: 0, leaderColor: inks.blue };
     const written = space.along(ends, { words, style }, offsets);
     const figure = written ? [written] : space.place(middleOf(ends), [{ words, style }], aside);
     figures.push(...(figure ?? []));

@@ -1,18 +1,24 @@
 import uniq from 'lodash/uniq';
+import { joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
+import { stretchExtent, stretchName } from '@/trench/backfill';
 import { circleM, holdOf } from '@/trench/fit/holds';
 import type { LinearInstallation } from '@/trench/schema';
+import { lettering } from '../inks';
 import { linearPaint, symbolShape } from '../installationStyle';
 import { circle, rectangle, segment } from '../paths';
 import { group, path, type Shape } from '../shapes';
+import { shortened } from '../textWidth';
 import type { PlanSubject } from './Canvas';
 import { dimensionPaint, dimensionPath } from './dimensions';
 import { areaPaints } from './planAreas';
-import { centreLinePaint, PIPE_WIDTH, TRENCH_TINT } from './planLines';
+import { centreLinePaint, PIPE_WIDTH, stretchTint, TRENCH_TINT } from './planLines';
 import { accuracyPaint, crossingPaint, dotShape, SYMBOL_SIZE } from './planPoints';
 
 export const SAMPLE_WIDTH = 24;
+/** Any more are named only on the plan and over their cross-sections. */
+const MOST_STRETCHES = 6;
 
 export interface LegendEntry {
   /** Runs from x 0 to `width`, centred on y 0. */
@@ -31,10 +37,14 @@ export function pipeSample(type: LinearInstallation['type']): Shape {
 }
 
 /** What this trench's plan shows, and nothing else. */
-export function legend({ records, language, partsAt, crossings }: PlanSubject): LegendEntry[] {
+export function legend(subject: PlanSubject): LegendEntry[] {
+  const { records, language, partsAt, crossings } = subject;
   const { linearCode, linearType, pointKind, areaKind, field } = terms[language];
   const t = reportTexts[language];
-  const band = [path(stroke, { stroke: TRENCH_TINT, strokeWidth: 7 }), path(stroke, centreLinePaint)];
+  const band = (tint: string): Shape =>
+    group([path(stroke, { stroke: tint, strokeWidth: 7 }), path(stroke, centreLinePaint)], {});
+  const stretches =
+    records.backfillStretches.length > 0 ? subject.stretches.slice(0, MOST_STRETCHES) : [];
   const box = rectangle({ x: 0, y: -3.5, width: SAMPLE_WIDTH, height: 7 });
   const hasDot = (isFixed: boolean): boolean =>
     records.points.some(
@@ -45,7 +55,20 @@ export function legend({ records, language, partsAt, crossings }: PlanSubject): 
     [SAMPLE_WIDTH - 2, 0],
   ]);
   return [
-    records.points.length > 1 && long(group(band, {}), t.trench),
+    records.points.length > 1 && stretches.length === 0 && long(band(TRENCH_TINT), t.trench),
+    ...stretches.map((stretch, i) =>
+      long(
+        band(stretchTint(subject, i)),
+        shortened(
+          joined([
+            t.section(i + 1, stretchName(records, stretch, language)),
+            stretchExtent(stretch),
+          ]),
+          lettering(7),
+          200,
+        ),
+      ),
+    ),
     ...uniq(records.linearInstallations.map(({ type }) => type)).map((type) =>
       long(pipeSample(type), `${linearCode[type]} ${linearType[type]}`),
     ),

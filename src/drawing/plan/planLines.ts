@@ -84,9 +84,9 @@ function placesAlong(line: readonly Xy[], first: number): Xy[] {
 
 /** Names a line with a leader, as far from the markers as can be had. */
 export function tagShapes({ space }: Canvas, { label, line }: Tag, first = 0.5): Shape[] {
-  const placing = { gaps: [13, 22, 34], leaderFrom: 0, leaderColor: label.style.color };
+  const placing = { gaps: [14, 22, 34, 50], leaderFrom: 0, leaderColor: label.style.color };
   const places = placesAlong(line, first);
-  for (const clearance of [5, 1]) {
+  for (const clearance of [6, 0.5]) {
     for (const at of places) {
       if (!space.isFreeAround(at, clearance, weights.heavy)) continue;
       const placed = space.place(at, [label], placing);

@@ -7,8 +7,8 @@ import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { pipeCode } from '@/trench/names';
 import type { Depth, Point, PointInstallation } from '@/trench/schema';
-import { inks, lettering } from '../inks';
-import { linearStyles } from '../installationStyle';
+import { lettering } from '../inks';
+
 import type { LabelLine } from '../LabelSpace';
 import type { Lettering, Shape } from '../shapes';
 import { shortened, textWidth } from '../textWidth';
@@ -20,6 +20,7 @@ const LABEL_WIDTH = 170;
 const SHORT_LINE = 100;
 const [MOST_NAMES, MOST_PARTS, MOST_DEPTHS, MOST_TIES] = [3, 3, 6, 2];
 const nameStyle = lettering(7.5, 'bold');
+const depthStyle = lettering(7, 'mono');
 
 const line = (words: string, style: Lettering): LabelLine => ({
   words: shortened(words, style, LABEL_WIDTH),
@@ -54,19 +55,17 @@ function depthLines(canvas: Canvas, depths: Depth[]): LabelLine[] {
   return Object.values(alike).map((same) => {
     const { place, words } = same[0]!;
     const type = pipes[place]?.type;
-    if (!type) return line(words, lettering(7, 'mono'));
+    if (!type) return line(words, depthStyle);
     const own = uniq(same.map((each) => pipes[each.place]!));
     const name =
       own.length === pipes.filter((pipe) => pipe.type === type).length
         ? terms[language].linearCode[type]
         : joined(own.map((pipe) => pipeCode(records, pipe, language))) + ':';
-    const style = lettering(7, 'mono', linearStyles[type].color);
-    return { words: `${shortened(name, style, 100)} ${words}`, style };
+    return { words: `${shortened(name, depthStyle, 100)} ${words}`, style: depthStyle };
   });
 }
 
-const rest = (count: number): LabelLine[] =>
-  count > 0 ? [line(`+${count}`, lettering(7, 'mono', inks.pencil))] : [];
+const rest = (count: number): LabelLine[] => (count > 0 ? [line(`+${count}`, depthStyle)] : []);
 
 /** What a marker's label says, and shorter ones for want of room. */
 function labelsOf(
@@ -134,7 +133,7 @@ export async function pointLabels(
     );
     const placing = spot.parts[0]
       ? { gaps: [16, 26, 38, 54, 74], leaderFrom: 5.5 }
-      : { gaps: [11, 17, 26, 38, 52], leaderFrom: 2 };
+      : { gaps: [12, 18, 28, 42, 60], leaderFrom: 2 };
     let placed: Shape[] | undefined;
     for (const label of whole) placed ??= space.place(spot.at, label, placing);
     if (!placed) labels.cramped.push(...spot.points);

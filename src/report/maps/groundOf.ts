@@ -11,6 +11,8 @@ import { basemapShapes, groundShape } from './basemapShapes';
 
 /** A pinned picture may be this many times wider than the paper. Beyond that it is only a blur. */
 const MOST_ENLARGED = 200;
+/** With more photos than this, the map's sharpest copy would not fit in an 8 MB e-mail. */
+const MOST_PHOTOS_BESIDE = 24;
 
 export interface CreditedGround extends Ground {
   /** What it is, or that there is none. */
@@ -23,7 +25,8 @@ async function pinnedMap(report: Report, view: PlanView): Promise<CreditedGround
   if (!underlay || underlay.attachment.damaged) return undefined;
   const { attachment, corners, widthPx, metresPerPx, turnDeg } = underlay;
   const width = (widthPx * metresPerPx * POINTS_PER_METRE) / view.scale;
-  const picture = width < MOST_ENLARGED * view.width && (await report.pictureOf(attachment, 'page'));
+  const size = report.records.photos.length > MOST_PHOTOS_BESIDE ? 'page' : 'underlay';
+  const picture = width < MOST_ENLARGED * view.width && (await report.pictureOf(attachment, size));
   if (!picture) return undefined;
   const shape = group([], {
     picture: { ...picture, pale: true },

@@ -50,13 +50,26 @@ export async function backfill({ flow, records, language, subject, pause }: Repo
     let height = 0;
     for (const [side, [index, stretch]] of pair.entries()) {
       const x = side * (width + GUTTER);
-      const title = isDivided ? wrap(flow.faces, titleOf(stretch, index).replace(/\s+/g, ' '), titleStyle, width).slice(0, 6) : [];
+      const title = isDivided
+        ? wrap(flow.faces, titleOf(stretch, index).replace(/\s+/g, ' '), titleStyle, width).slice(
+            0,
+            6,
+          )
+        : [];
       const top = title.length * titleStyle.size * LEADING + 2;
       const drawing = crossSection(records, language, stretch, width / SHRINK);
       const scale = Math.min(SHRINK, TALLEST / drawing.height);
-      shapes.push(...textLines(title, x, 2, titleStyle), group(drawing.shapes, { at: [x, top], scale }));
+      shapes.push(
+        ...textLines(title, x, 2, titleStyle),
+        group(drawing.shapes, { at: [x, top], scale }),
+      );
       height = Math.max(height, top + drawing.height * scale + 4);
-      const own = stretch.layers.map((layer, i) => ({ section: index + 1, number: i + 1, layer, isLegible: scale >= LEGIBLE }));
+      const own = stretch.layers.map((layer, i) => ({
+        section: index + 1,
+        number: i + 1,
+        layer,
+        isLegible: scale >= LEGIBLE,
+      }));
       rows.push(...own.filter(({ layer, isLegible }) => layer.compaction || !isLegible).reverse());
     }
     flow.addToSection({ height, shapes });
@@ -66,9 +79,18 @@ export async function backfill({ flow, records, language, subject, pause }: Repo
   const columns: Column<Row>[] = [
     { title: t.sectionNo, figures: true, cell: (row) => isDivided && String(row.section) },
     { title: field.layer, cell: ({ number, layer }) => `${number} ${layer.material}` },
-    { title: field.thickness, figures: true, cell: ({ layer, isLegible }) => !isLegible && `${layer.thicknessCm} cm` },
-    { title: field.warningTape, cell: ({ layer, isLegible }) => !isLegible && warningTape[layer.warningTape ? 'yes' : 'no'] },
+    {
+      title: field.thickness,
+      figures: true,
+      cell: ({ layer, isLegible }) => !isLegible && `${layer.thicknessCm} cm`,
+    },
+    {
+      title: field.warningTape,
+      cell: ({ layer, isLegible }) => !isLegible && warningTape[layer.warningTape ? 'yes' : 'no'],
+    },
     { title: field.compaction, note: ({ layer }) => layer.compaction },
   ];
-  await new Table(flow.faces, columns, rows).addTo(flow, pause);
+  const table = new Table(flow.faces, columns, rows);
+  if (table.heightOf(3) + 6 > flow.room) flow.carryOn();
+  await table.addTo(flow, pause);
 }

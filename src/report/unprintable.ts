@@ -1,0 +1,37 @@
+import uniq from 'lodash/uniq';
+import type { Assets } from '@/storage/Assets';
+import type { TrenchRecords } from '@/trench/records';
+import { loadTypefaces } from './pdf/Typeface';
+
+const BEYOND_LATIN_1 = /[^\0-\xFF]/;
+/** So much of a text is shown on each side of its first such character. */
+const AROUND_CHARS = 20;
+
+export interface Unprintable {
+  characters: string[];
+  /** Enough of each text to know it by. */
+  excerpts: string[];
+}
+
+/** What the user has typed that the report's fonts lack. Nothing when all of it can be printed. */
+export async function unprintableIn(
+  records: TrenchRecords,
+  assets: Assets,
+): Promise<Unprintable | undefined> {
+  if (!BEYOND_LATIN_1.test(JSON.stringify(records))) return undefined;
+  const { sans } = await loadTypefaces(assets);
+  const found: Unprintable = { characters: [], excerpts: [] };
+  JSON.stringify(records, (_, value: unknown) => {
+    const lacking = typeof value === 'string' ? sans.lacks(value) : [];
+    if (lacking.length === 0) return value;
+    const letters = [...String(value).normalize('NFC').replace(/\s+/g, ' ')];
+    const start = Math.max(0, letters.indexOf(lacking[0]!) - AROUND_CHARS);
+    const end = start + 2 * AROUND_CHARS;
+    const excerpt = letters.slice(start, end).join('');
+    found.characters.push(...lacking);
+    found.excerpts.push(`${start > 0 ? '…' : ''}${excerpt}${end < letters.length ? '…' : ''}`);
+    return value;
+  });
+  if (found.characters.length === 0) return undefined;
+  return { characters: uniq(found.characters), excerpts: uniq(found.excerpts) };
+}
