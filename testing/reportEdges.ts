@@ -19,8 +19,18 @@ const placed = (points, positionOf) =>
 /** Every field that a user types in holds `text`, as far as the field's limit lets it. */
 export function everyFieldHolding(text) {
   const [name, label, note] = [80, 200, 2000].map((limit) => text.slice(0, limit));
-  const firm = { name: label, orgNo: label, phone: label, recordedBy: label };
-  const trench = { name, note, address: label, propertyNo: label, jobRef: label, firm };
+  const firm = { name: label, orgNo: label, phone: label, email: label, recordedBy: label };
+  const trench = {
+    name,
+    note,
+    address: label,
+    propertyNo: label,
+    jobRef: label,
+    caseNo: label,
+    revisionNote: note,
+    firm,
+    alsoRecordedBy: [firm],
+  };
   const seeded = seededTrench(1, { points: 4, photos: [seededJpeg(1)], trench });
   return changed(seeded, (records) => {
     const all = (rows, fields) => rows.map((row) => ({ ...row, ...fields }));
@@ -33,7 +43,11 @@ export function everyFieldHolding(text) {
       mimeType: 'application/pdf',
     };
     return {
-      points: all(records.points, { ties: [{ from: label, distanceM: 4.2 }] }),
+      points: all(records.points, {
+        ties: [{ from: label, distanceM: 4.2 }],
+        code: label,
+        importedFrom: label,
+      }),
       areas: [
         {
           ...row,
@@ -43,10 +57,18 @@ export function everyFieldHolding(text) {
           corners: [0, 60, 120].map((to) => destination(oslo, 5, to)),
         },
       ],
-      linearInstallations: all(records.linearInstallations, { material: label, note, changes }),
-      pointInstallations: all(records.pointInstallations, { material: label, note }),
+      linearInstallations: all(records.linearInstallations, {
+        material: label,
+        marking: label,
+        note,
+        changes,
+      }),
+      pointInstallations: all(records.pointInstallations, { material: label, owner: label, note }),
       depths: all(records.depths, { note }),
       photos: all(records.photos, { caption: note }),
+      backfillStretches: [
+        { ...row, name: label, fromPointId: records.points[0].id, toPointId: records.points[1].id },
+      ],
       backfillLayers: all(records.backfillLayers, { material: label, compaction: note }),
       attachments: [{ ...row, ...file, kind: 'other', title: label }],
     };
@@ -86,6 +108,50 @@ export const edgeTrenches = {
         id: `layer ${order}`,
         order,
       })),
+    })),
+  '200 parts and 200 depths on one point': () =>
+    changed(seededTrench(1, { points: 3 }), ({ pointInstallations: [part], depths: [depth] }) => ({
+      pointInstallations: range(200).map((i) => ({ ...part, id: `part${i}` })),
+      depths: range(200).map((i) => ({ ...depth, id: `depth${i}`, depthCm: 100 + i })),
+    })),
+  '32 pipes, each with its depths': () =>
+    changed(seededTrench(1, { points: 4 }), ({ linearInstallations: [pipe], depths }) => ({
+      linearInstallations: range(32).map((i) => ({ ...pipe, id: `pipe${i}`, type: 'duct' })),
+      depths: range(32).flatMap((i) =>
+        depths.map((depth) => ({
+          ...depth,
+          id: `${depth.id}-${i}`,
+          installationId: `pipe${i}`,
+          depthCm: 60 + i,
+        })),
+      ),
+    })),
+  'a long line with thirty branches': () =>
+    changed(
+      placed(62, (i) =>
+        destination(destination(oslo, 25 * (i % 32), 80), i < 32 ? 0 : i === 40 ? 400 : 12, 170),
+      ),
+      ({ lines: [main], points, linearInstallations }) => ({
+        lines: [
+          main,
+          ...range(32, 62).map((i) => ({
+            ...main,
+            id: `line${i}`,
+            kind: 'branch',
+            label: `${i - 31}`,
+            parentPointId: points[i - 32].id,
+          })),
+        ],
+        points: points.map((point, i) => (i < 32 ? point : { ...point, lineId: `line${i}` })),
+        linearInstallations: linearInstallations.map((pipe) => ({
+          ...pipe,
+          toPointId: points[31].id,
+        })),
+      }),
+    ),
+  'a logo that is no picture': () =>
+    changed(seededTrench(1), ({ trench }) => ({
+      logos: [{ id: 'logo', trenchId: trench.id, jpegBase64: btoa('not a picture') }],
     })),
   'a trench in Berlin': () => seededTrench(1, { origin: berlin }),
   '2,000 characters in every note': () =>

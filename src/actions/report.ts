@@ -9,6 +9,8 @@ import type { Core } from './Core';
 import { csvDialectOf, utmZoneOf } from './exportChoices';
 import { readCopy } from './photos/copies';
 
+export { unprintableIn, type Unprintable } from '@/report/unprintable';
+
 export interface MadeReport {
   path: string;
   fileName: string;

@@ -55,6 +55,12 @@ export class LabelSpace {
     this.cells = new Uint8Array(this.columns * this.rows);
   }
 
+  /** Gives the way back to how it is now. */
+  checkpoint(): () => void {
+    const saved = this.cells.slice();
+    return () => this.cells.set(saved);
+  }
+
   /** No label may cover this box. */
   block({ x, y, width, height }: Box): void {
     const left = Math.max(0, Math.floor(x / CELL));

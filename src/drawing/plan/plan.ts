@@ -1,10 +1,9 @@
-import partition from 'lodash/partition';
 import { layoutOf } from '@/trench/layout';
 import type { Area, Point } from '@/trench/schema';
 import { inks, lettering } from '../inks';
 import { LabelSpace } from '../LabelSpace';
 import { polygon } from '../paths';
-import { path, type Drawing, type Paint, type Pause, type Shape } from '../shapes';
+import { path, type Drawing, type Paint, type Pause, type Shape, type Xy } from '../shapes';
 import type { Canvas, PlanSubject } from './Canvas';
 import { dimensions } from './dimensions';
 import { framed, furniture } from './furniture';
@@ -26,7 +25,7 @@ export interface PlanOptions {
   view: PlanView;
   ground: Ground;
   /** The details to mark on it. */
-  details?: readonly { name: string; view: PlanView }[];
+  details?: readonly { name: string; points: Point[] }[];
   /** The line whose depths stand in a strip under it. */
   stripLineId?: string;
 }
@@ -37,14 +36,25 @@ export interface Plan extends Drawing {
   unnamedAreas: Area[];
 }
 
+const DETAIL_MARGIN = 11;
 const detailPaint: Paint = { stroke: inks.pencil, strokeWidth: 0.5, dash: [5, 2, 1, 2] };
 
 function detailMarks({ view, space }: Canvas, { details = [] }: PlanOptions): Shape[] {
-  return details.flatMap((detail) => {
-    const corners = detail.view.corners.map(view.toPaper);
-    const label = [{ words: detail.name, style: lettering(6.5, 'bold', inks.pencil) }];
+  return details.flatMap(({ name, points }) => {
+    const places = points.map(view.toPaper);
+    const [left, right, top, bottom] = [0, 1].flatMap((axis) => {
+      const values = places.map((at) => at[axis]!);
+      return [Math.min(...values) - DETAIL_MARGIN, Math.max(...values) + DETAIL_MARGIN];
+    }) as [number, number, number, number];
+    const corners: Xy[] = [
+      [left, top],
+      [right, top],
+      [right, bottom],
+      [left, bottom],
+    ];
+    const label = [{ words: name, style: lettering(6.5, 'bold', inks.pencil) }];
     let placed: Shape[] | undefined;
-    for (const corner of corners) placed ??= space.place(corner, label, { gaps: [3, 14] });
+    for (const corner of corners) placed ??= space.place(corner, label, { gaps: [3, 14, 28] });
     return [path(polygon(corners), detailPaint), ...(placed ?? [])];
   });
 }
@@ -68,20 +78,18 @@ export async function plan(
   const circles = accuracyCircles(canvas, shown);
   const labels = [cornerLabels(canvas), await dimensions(canvas, reach)];
 
-  const [sought, plain] = partition(shown, ({ parts }) => parts[0]);
-  for (const spots of [sought, plain]) {
-    const { shapes, cramped } = await pointLabels(canvas, spots, stripLineId);
-    labels.push(shapes);
-    for (const point of cramped) crowded.add(point);
+  const named = await pointLabels(canvas, shown, stripLineId);
+  labels.push(named.shapes);
+  for (const point of named.cramped) crowded.add(point);
+  for (const tag of stretchTags) {
+    await pause();
+    labels.push(tagShapes(canvas, tag));
   }
   for (const [index, tag] of pipeTags.entries()) {
     await pause();
     labels.push(tagShapes(canvas, tag, (index + 0.6) / pipeTags.length));
   }
-  for (const tag of stretchTags) {
-    await pause();
-    labels.push(tagShapes(canvas, tag));
-  }
+
   const names = areaLabels(canvas);
   const details = detailMarks(canvas, options);
   const drawn = [ground.shapes, areas, circles, details, band, lines, crossings].flat();

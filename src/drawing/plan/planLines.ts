@@ -1,6 +1,6 @@
 import sum from 'lodash/sum';
 import { reportTexts } from '@/i18n/texts/report';
-import { stretchName } from '@/trench/backfill';
+
 import { layoutOf } from '@/trench/layout';
 import { pipeCode } from '@/trench/names';
 import type { Position } from '@/trench/schema';
@@ -22,7 +22,7 @@ const TAG_PLACES = 16;
 
 export const TRENCH_TINT = '#DDE2EC';
 /** Stretches of backfill take these in turn. They differ in grey too. */
-const stretchTints = ['#C4C9D2', '#F3E3AE', '#C9DDB8'];
+const stretchTints = ['#AEB5C2', '#F6E7B4', '#B5D19F'];
 export const centreLinePaint: Paint = { stroke: inks.pencil, strokeWidth: 0.5 };
 
 export function stretchTint({ stretches }: PlanSubject, index: number): string {
@@ -153,8 +153,9 @@ export async function planLines(canvas: Canvas): Promise<DrawnLines> {
   const band = [path(trench, { stroke: TRENCH_TINT, strokeWidth: 2 * reach })];
   const stretchTags: Tag[] = [];
   let ends = '';
-  for (const [index, stretch] of records.backfillStretches.length ? stretches.entries() : []) {
-    const words = reportTexts[language].section(index + 1, stretchName(records, stretch, language));
+  for (const [index, stretch] of stretches.entries()) {
+    if (!stretch.named) continue;
+    const words = reportTexts[language].section(index + 1, stretch.named.name);
     for (const route of stretch.routes) {
       const pieces = await piecesOf(route);
       if (!pieces[0]) continue;

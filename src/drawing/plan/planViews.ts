@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy';
+import partition from 'lodash/partition';
 import { bearingDeg, boundsOf, centreOf, distanceM, planeAt } from '@/trench/geometry';
 import { anchorPosition } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
@@ -124,8 +125,9 @@ function cover(
     });
     const held = end < 0 ? [...rest] : rest.slice(0, end);
     const view = planView(extentOf(held, turnDeg), scale, frame);
-    details.push({ view, points: held });
-    rest = rest.slice(held.length).filter((point) => !shows(view, point, EDGE));
+    const [shown, others] = partition(rest.slice(held.length), (point) => shows(view, point, EDGE));
+    details.push({ view, points: held.concat(shown) });
+    rest = others;
   }
   return details;
 }

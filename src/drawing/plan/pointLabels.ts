@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
-import { formatTaped, joined } from '@/i18n/format';
+import { joined } from '@/i18n/format';
 import { contentTexts } from '@/i18n/texts/contents';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
@@ -18,7 +18,7 @@ import type { Spot } from './spots';
 const LABEL_WIDTH = 170;
 /** A part's depth follows its name on a line up to this wide, and else stands under it. */
 const SHORT_LINE = 100;
-const [MOST_NAMES, MOST_PARTS, MOST_DEPTHS, MOST_TIES] = [3, 3, 6, 2];
+const [MOST_NAMES, MOST_PARTS, MOST_DEPTHS] = [3, 3, 6];
 const nameStyle = lettering(7.5, 'bold');
 const depthStyle = lettering(7, 'mono');
 
@@ -72,14 +72,13 @@ function labelsOf(
   canvas: Canvas,
   { points, parts }: Spot,
   inStrip: boolean,
-): { whole: LabelLine[][]; cut: LabelLine[][] } {
+): { whole: LabelLine[]; cut: LabelLine[][] } {
   const { language, depthsAt } = canvas;
   const more = points.length > MOST_NAMES && `+${points.length - MOST_NAMES}`;
   const names = joined([joined(points.slice(0, MOST_NAMES).map(({ name }) => name)), more], ' ');
   const bare = [line(names, nameStyle)];
   const depths = points.flatMap(({ id }) => depthsAt.get(id) ?? []);
-  const ties = points.flatMap((point) => point.ties ?? []).slice(0, MOST_TIES);
-  if (parts.length + depths.length + ties.length === 0) return { whole: [bare], cut: [] };
+  if (parts.length + depths.length === 0) return { whole: bare, cut: [] };
 
   function partLines(part: PointInstallation, index: number): LabelLine[] {
     const own = depths.find(({ partId }) => partId === part.id);
@@ -100,13 +99,10 @@ function labelsOf(
         canvas,
         depths.filter(({ partId }) => !partId),
       );
-  const full = [...head, ...toPipes.slice(0, MOST_DEPTHS), ...rest(toPipes.length - MOST_DEPTHS)];
-  const tieLines = ties.map(({ from, distanceM }) =>
-    line(reportTexts[language].tie(formatTaped(distanceM, language), from), lettering(7)),
-  );
+
   return {
-    whole: ties.length > 0 ? [[...full, ...tieLines], full] : [full],
-    cut: [...(full.length > head.length ? [head] : []), ...(parts.length > 0 ? [bare] : [])],
+    whole: [...head, ...toPipes.slice(0, MOST_DEPTHS), ...rest(toPipes.length - MOST_DEPTHS)],
+    cut: [...(toPipes.length > 0 ? [head] : []), ...(parts.length > 0 ? [bare] : [])],
   };
 }
 
@@ -116,6 +112,9 @@ export interface PointLabels {
   cramped: Point[];
 }
 
+/** Those that were hemmed in choose first in the next round. A crowd gains nothing by it. */
+const [MOST_ROUNDS, MOST_TO_RETRY] = [4, 8];
+
 /** The depths along the line of `stripLineId` stand in a strip under the plan. */
 export async function pointLabels(
   canvas: Canvas,
@@ -123,22 +122,31 @@ export async function pointLabels(
   stripLineId: string | undefined,
 ): Promise<PointLabels> {
   const { space, pause } = canvas;
-  const labels: PointLabels = { shapes: [], cramped: [] };
-  for (const spot of spots) {
-    await pause();
-    const { whole, cut } = labelsOf(
-      canvas,
-      spot,
-      spot.points.every(({ lineId }) => lineId === stripLineId),
-    );
+  let waiting = spots.map((spot) => {
+    const inStrip = spot.points.every(({ lineId }) => lineId === stripLineId);
     const placing = spot.parts[0]
       ? { gaps: [16, 26, 38, 54, 74], leaderFrom: 5.5 }
       : { gaps: [12, 18, 28, 42, 60], leaderFrom: 2 };
-    let placed: Shape[] | undefined;
-    for (const label of whole) placed ??= space.place(spot.at, label, placing);
-    if (!placed) labels.cramped.push(...spot.points);
-    for (const label of cut) placed ??= space.place(spot.at, label, placing);
-    labels.shapes.push(...(placed ?? []));
+    function place(labels: LabelLine[][]): Shape[] | undefined {
+      let placed: Shape[] | undefined;
+      for (const label of labels) placed ??= space.place(spot.at, label, placing);
+      return placed;
+    }
+    return { spot, place, ...labelsOf(canvas, spot, inStrip) };
+  });
+  const startAgain = space.checkpoint();
+  for (let round = 1; ; round++) {
+    const shapes: Shape[] = [];
+    const hemmed: typeof waiting = [];
+    for (const label of waiting) {
+      await pause();
+      const placed = label.place([label.whole]);
+      if (!placed) hemmed.push(label);
+      shapes.push(...(placed ?? label.place(label.cut) ?? []));
+    }
+    if (hemmed.length === 0 || hemmed.length > MOST_TO_RETRY || round === MOST_ROUNDS)
+      return { shapes, cramped: hemmed.flatMap(({ spot }) => spot.points) };
+    waiting = uniq([...hemmed, ...waiting]);
+    startAgain();
   }
-  return labels;
 }

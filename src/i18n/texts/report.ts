@@ -42,7 +42,6 @@ export const reportTexts = defineTexts(
     pinnedMap: (title: string) => `Drawn over the attached map${title && ` “${title}”`}.`,
     noBackground: 'No background map.',
     noStreetMap: 'No street map.',
-    tie: (distance: string, from: string) => `${distance} m from ${from}`,
 
     atPoints: 'Where to find it',
     what: 'What',
@@ -122,7 +121,6 @@ export const reportTexts = defineTexts(
     pinnedMap: (title) => `Tegnet på vedlagt kart${title && ` «${title}»`}.`,
     noBackground: 'Uten bakgrunnskart.',
     noStreetMap: 'Uten gatekart.',
-    tie: (distance, from) => `${distance} m fra ${from}`,
 
     atPoints: 'Her finner du det',
     what: 'Hva',

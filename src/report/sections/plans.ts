@@ -211,7 +211,7 @@ export async function plans(report: Report): Promise<void> {
   const { ground } = first;
   let details = isLong ? [] : detailsOf(first.cramped, view, frames.detail);
   if (details.length > 0) {
-    const marks = details.map((detail, i) => ({ name: t.detail(i + 1), view: detail.view }));
+    const marks = details.map(({ points }, i) => ({ name: t.detail(i + 1), points }));
     first = await drawn(report, { view, ground, details: marks });
   }
   heading(report, t.plan, view);

@@ -50,7 +50,7 @@ function whereOf(report: Report, { point, part }: Row): string {
     `${formatFixed(Math.abs(value), language, 6)}° ${sides[value < 0 ? 1 : 0]}`;
   const { northSouth, eastWest } = reportTexts[language];
   const position = `${degrees(point.lat, northSouth)}  ${degrees(point.lon, eastWest)}`;
-  return lines([...found, position, sourceText(point, language)]);
+  return lines([...found, position, `(${sourceText(point, language)})`]);
 }
 
 /** A part's own depths. For a stop valve with none, those of the water pipe that it sits on. */

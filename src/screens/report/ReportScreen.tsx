@@ -5,9 +5,12 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { shareFile } from '@/device/share';
 import { reportScreenTexts } from '@/i18n/texts/reportScreen';
+import { terms } from '@/i18n/texts/terms';
 import { Button, IconButton } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
 import { colour, column, size, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
@@ -15,23 +18,49 @@ import { JobProgress } from '../shared/JobProgress';
 import { goBack, trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { useAction } from '../shared/useAction';
-import { useJob } from '../shared/useJob';
+import { PdfPages } from '../viewer/PdfPages';
 import { ExportButtons } from './ExportButtons';
-import { ReportContents } from './ReportContents';
-import { ReportPreview } from './ReportPreview';
+import { ReportNotices } from './ReportNotices';
 import { useReport } from './useReport';
+
+/** What will go into the PDF. */
+function Contents({ records }: Pick<TrenchScreenProps, 'records'>): ReactElement {
+  const t = useTexts(reportScreenTexts);
+  const { count } = useTexts(terms);
+  const contents = [
+    count.points(records.points.length),
+    count.installations(records.linearInstallations.length + records.pointInstallations.length),
+    count.depths(records.depths.length),
+    count.photos(records.photos.length),
+  ];
+  return (
+    <Section title={t.pdf}>
+      <Text tone="pencil">{t.about}</Text>
+      <Text variant="strong">
+        {contents.map((words) => words.replace(' ', '\u00A0')).join(' · ')}
+      </Text>
+    </Section>
+  );
+}
+
+function Preview({ path }: { path: string }): ReactElement {
+  const t = useTexts(reportScreenTexts);
+  const [failed, setFailed] = useState(false);
+  if (failed) return <Notice text={t.noPreview} />;
+  return <PdfPages path={path} label={t.preview} onError={() => setFailed(true)} />;
+}
 
 export function ReportScreen({ records }: TrenchScreenProps): ReactElement {
   const t = useTexts(reportScreenTexts);
   const wide = useWide();
-  const job = useJob();
+
   const sharing = useAction();
-  const { current: pdf, outOfDate, make } = useReport(records);
+  const { job, shown: pdf, isCurrent, outOfDate, make } = useReport(records);
   const [large, setLarge] = useState(false);
 
   function footer(): ReactElement {
     if (job.fraction !== undefined) return <JobProgress job={job} label={t.generating} />;
-    if (!pdf)
+    if (!pdf || !isCurrent)
       return (
         <Button kind="main" icon={FileText} label={t.generate} onPress={() => job.run(make)} />
       );
@@ -61,13 +90,14 @@ export function ReportScreen({ records }: TrenchScreenProps): ReactElement {
       <View style={[styles.fill, wide && styles.across]}>
         {pdf && (
           <View style={styles.preview}>
-            <ReportPreview path={pdf.path} />
+            <Preview key={pdf.path} path={pdf.path} />
           </View>
         )}
         <View style={pdf ? besidePreview : styles.fill}>
           <ScrollView contentContainerStyle={styles.content}>
             {outOfDate && <Notice text={t.outOfDate} />}
-            {!pdf && <ReportContents records={records} />}
+            <ReportNotices records={records} />
+            {!pdf && <Contents records={records} />}
             <ExportButtons records={records} makePdf={make} />
           </ScrollView>
         </View>
