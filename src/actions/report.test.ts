@@ -172,10 +172,10 @@ describe('the report', () => {
 
   it('prints look-alike signs, and names the texts that it cannot print', async () => {
     const core = await testCore();
-    const { records } = seededTrench(1, { trench: { name: '⌀160 ∅110 5℃ 3㎜ a‑b' } });
+    const { records } = seededTrench(1, { trench: { name: '⌀160 ∅110 5℃ 3㎜ 2⨯4' } });
     const points = records.points.map((point, i) => (i ? point : { ...point, name: 'Ω1' }));
     const { text } = await readReport(core, { ...records, points });
-    expect(text).toContain('Ø160 Ø110 5°C 3mm a-b');
+    expect(text).toContain('Ø160 Ø110 5°C 3mm 2×4');
     expect(text).not.toContain('\uFFFD');
     expect(await unprintableIn({ ...records, points }, core.assets)).toBeUndefined();
     const trench = {

@@ -12,7 +12,7 @@ const UNPRINTABLE = '\uFFFD';
 /** Signs that the fonts lack, after the sign that they look like. Unicode itself knows ㎜ and ℃. */
 const lookAlikes = Object.entries({
   Ø: '⌀∅⊘⦰',
-  '-': '‐‑‒⁃﹘➖',
+  '-': '‒⁃﹘➖',
   '—': '―─',
   "'": 'ʹʻʼʽˈ‛',
   '"': 'ʺ‟〃',

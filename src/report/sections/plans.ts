@@ -8,7 +8,6 @@ import {
   EDGE,
   extentOf,
   planView,
-  POINTS_PER_METRE,
   scaleFor,
   shows,
   type Frame,
@@ -144,12 +143,11 @@ async function addSurroundings(
   positions: Position[],
   whole: PlanView,
 ): Promise<void> {
-  const extent = extentOf(positions, 0);
-  const roomM = (whole.scale * Math.min(whole.width, whole.height)) / POINTS_PER_METRE;
-  if (roomM >= Math.max(extent.width, extent.height) + 2 * STREET_MARGIN_M) return;
+  const extent = extentOf(positions, whole.turnDeg);
   const [width, height] = [extent.width, extent.height].map((size) => size + 2 * STREET_MARGIN_M);
   const wide = { ...extent, width: width!, height: height! };
-  const frame = { width: body.width, height: 200, leastHeight: 200 };
+  if (scaleFor(wide, whole, whole.scale, 0) === whole.scale) return;
+  const frame = { width: body.width, height: 220, leastHeight: 220 };
   const view = planView(wide, scaleFor(wide, frame, whole.scale, 0), frame);
   const ground = await bundledMap(report, view);
   if (!ground.hasStreets) return;
