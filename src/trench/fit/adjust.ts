@@ -147,7 +147,11 @@ export function adjusted(net: Net, start: Xy, { damping, pulls, slackM, rounds }
     const gain = least - now;
     if (gain > 0) [xy, least, side, caution] = [next, now, undefined, Math.max(0.01, caution / 4)];
     else caution *= pulls ? 6 : 40;
-    if (furthestM < SETTLED_M || (gain > 0 && (gain < 1e-4 * least || least < 1e-4))) break;
+    if (
+      furthestM < SETTLED_M ||
+      (gain > 0 && (gain < (pulls ? 3e-3 : 3e-4) * least || least < 1e-4))
+    )
+      break;
   }
   return xy;
 }

@@ -103,19 +103,20 @@ export function construct(net: Net, sides: ReadonlyMap<number, number>): Constru
     let choice = chooseSide(net, member, meeting, loci, xy, placed);
     if (!mayChoose && !choice.isForced) return void mirrored.add(member);
     const side = sides.get(member) ?? choice.side;
-    if (side !== choice.side) choice = { ...choice, side, isForced: false, isSure: false };
+    if (side !== choice.side)
+      choice = { ...choice, side, isForced: false, isSure: false, fixGap: -choice.fixGap };
     put({ member, needs: loci.flatMap(({ needs }) => needs), isFree: false, choice }, spots[side]!);
   }
 
   /** A side that is sure can settle one that is not, so it goes first. */
   function nextMirrored(): number {
-    let [best, bestClearness, weighed] = [firstOf(mirrored), -1, 0];
+    let [best, bestGap, weighed] = [firstOf(mirrored), -Infinity, 0];
     for (const m of mirrored.size > 1 ? mirrored : []) {
       const loci = allLoci(m);
       const meeting = bestMeeting(loci, xy);
       const choice = meeting?.spots[1] && chooseSide(net, m, meeting, loci, xy, placed);
       if (!choice || choice.isSure) return m;
-      if (choice.clearness > bestClearness) [best, bestClearness] = [m, choice.clearness];
+      if (choice.fixGap > bestGap) [best, bestGap] = [m, choice.fixGap];
       if (++weighed > 8) break;
     }
     return best;

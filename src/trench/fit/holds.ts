@@ -15,7 +15,15 @@ import {
   type Net,
   type Xy,
 } from './net';
-import { choicesBehind, solve, solveFlipped, TELLING_COST, triesFor, type Solution } from './solve';
+import {
+  choicesBehind,
+  solve,
+  solveFlipped,
+  solveStrained,
+  TELLING_COST,
+  triesFor,
+  type Solution,
+} from './solve';
 
 /** What a position rests on: readings or a survey (`fixed`), a phone's fix, or the user's eye. */
 export type Hold = 'fixed' | 'gps' | 'hand';
@@ -24,6 +32,8 @@ export type Hold = 'fixed' | 'gps' | 'hand';
 const FIXED_WITHIN_M = 0.17;
 /** A reading that is further off than this puts its ends in doubt. */
 const DOUBTFUL_M = 0.15;
+/** In squared standard errors. */
+const CLEAR_GAP = 5;
 /** Two spots closer than this are one. */
 const SAME_PLACE_M = 0.3;
 
@@ -68,7 +78,8 @@ function followers(
 
 const endsOf = ({ a, b, c, d }: Link): number[] => [a, b, c, d];
 
-function holdsOf(net: Net, { xy, steps, sides }: Solution): Hold[] {
+function holdsOf(net: Net, solution: Solution): Hold[] {
+  const { xy, steps } = solution;
   const { members, links } = net;
   const datum = new Set(steps.filter((step) => isDatum(net, step)).map(({ member }) => member));
   const isOnGps = ({ member, isFree }: Step): boolean =>
@@ -93,9 +104,12 @@ function holdsOf(net: Net, { xy, steps, sides }: Solution): Hold[] {
   // What is loose could have lain elsewhere, so it is no evidence for a side.
   let firm: { net: Net; cost: number } | undefined;
   let triesLeft = 2 * triesFor(net);
-  function hasOtherSide({ member, choice }: Step): boolean {
+  function hasOtherSide(step: Step): boolean {
+    const { member, choice } = step;
     if (!choice || choice.isSure) return false;
-    if ((triesLeft -= 3) < 0) return true;
+    // The search for sides is not exhaustive, so one that goes against a clear fix stays in doubt.
+    const isAgainstFix = solution.sides.has(member) && choice.fixGap < -CLEAR_GAP;
+    if (isAgainstFix || (triesLeft -= 3) < 0) return true;
     if (!firm) {
       const part = withLinks(
         net,
@@ -103,7 +117,8 @@ function holdsOf(net: Net, { xy, steps, sides }: Solution): Hold[] {
       );
       firm = { net: part, cost: costOf(part, xy) };
     }
-    const other = solve(firm.net, new Map(sides).set(member, 1 - choice.side), 3);
+    const pinned = new Map([[member, 1 - choice.side]]);
+    const other = solveStrained(firm.net, solveFlipped(firm.net, solution, step), 5, pinned);
     return other.cost < firm.cost + 2 * TELLING_COST && shiftM(xy, other.xy, member) > SAME_PLACE_M;
   }
   const doubted = followers(

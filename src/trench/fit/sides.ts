@@ -8,8 +8,9 @@ export interface Choice {
   isForced: boolean;
   /** There is no real doubt of it, even if the readings allow the other spot too. */
   isSure: boolean;
-  /** How clearly its fix lies nearer to one of them. */
-  clearness: number;
+  /** How much nearer this spot is to its fix than the other, in squared standard errors. */
+  fixGap: number;
+  meeting: Meeting;
 }
 
 /** With less between them, the other readings cannot tell the spots apart before they are fitted. */
@@ -55,7 +56,7 @@ export function chooseSide(
 
   const miss = loci.length > 2 ? gap((spot) => missOf(loci, xy, spot)) : 0;
   if (Math.abs(miss) > FORCING_MISS_M)
-    return { side: sideBy(miss), isForced: true, isSure: true, clearness: 0 };
+    return { side: sideBy(miss), isForced: true, isSure: true, fixGap: 0, meeting };
 
   const isChosen = place.sideChosen || rank === Rank.tape;
   const asDrawn = isChosen ? handedness(meeting, drawn, [drawn[2 * m]!, drawn[2 * m + 1]!]) : 0;
@@ -69,9 +70,9 @@ export function chooseSide(
 
   const liked = sideBy(chosen || indoors || fix);
   const side = Math.abs(miss) > TELLING_MISS_M ? sideBy(miss) : liked;
-  const choice = { side, isForced: false, isSure: false, clearness: Math.abs(fix) };
+  const choice = { side, isForced: false, isSure: false, fixGap: side ? -fix : fix, meeting };
   if (side !== liked) return choice;
-  if (chosen || indoors || choice.clearness > SURE_GAP) return { ...choice, isSure: true };
+  if (chosen || indoors || choice.fixGap > SURE_GAP) return { ...choice, isSure: true };
 
   // No tape is pulled through a house.
   const isBehind = ([x, y]: Spot): boolean =>
@@ -84,6 +85,6 @@ export function chooseSide(
       ),
     );
   const isSure =
-    choice.clearness > LIKELY_GAP && isBehind(spots[1 - side]!) && !isBehind(spots[side]!);
+    choice.fixGap > LIKELY_GAP && isBehind(spots[1 - side]!) && !isBehind(spots[side]!);
   return { ...choice, isSure };
 }

@@ -1,12 +1,15 @@
 import { adjusted, costOf, HELD } from './adjust';
 import { construct, type Step } from './construct';
+import { handedness } from './loci';
 import { Rank, residual, wayOf, type Member, type Net, type Xy } from './net';
+
+/** Choices between two spots that are overruled, by member. */
+type Sides = ReadonlyMap<number, number>;
 
 export interface Solution {
   xy: Xy;
   steps: Step[];
-  /** The choices between two spots that were overruled to reach it. */
-  sides: ReadonlyMap<number, number>;
+  sides: Sides;
   cost: number;
 }
 
@@ -108,19 +111,49 @@ function dampingOf(member: Member): number {
   return [HELD, 10, 0.1, 1e-2, 1e-3][member.rank]!;
 }
 
-export function solveWith(net: Net, sides: Solution['sides']): Solution {
+function solveOnce(net: Net, sides: Sides): Solution & { setOut: Xy } {
   const { xy: setOut, steps } = construct(net, sides);
   const start = relaxed(net, aligned(net, setOut, steps), steps);
   const rounds = net.members.length > 300 ? 12 : 40;
   const met = adjusted(net, start, { damping: net.members.map(dampingOf), slackM: 0, rounds });
   const xy = aligned(net, met, steps);
-  return { xy, steps, sides, cost: costOf(net, xy) };
+  return { xy, setOut, steps, sides, cost: costOf(net, xy) };
 }
 
-/** The same, with the other spot taken at this step. */
-export function solveFlipped(net: Net, { sides }: Solution, { member, choice }: Step): Solution {
-  return solveWith(net, new Map(sides).set(member, 1 - choice!.side));
+/** What comes after a step is set out anew when that step changes, so it forgets its sides. */
+function otherSideAt({ steps, sides }: Solution, step: Step, pinned: Sides): Sides {
+  const earlier = new Set(steps.slice(0, steps.indexOf(step)).map(({ member }) => member));
+  const kept = [...sides].filter(([member]) => earlier.has(member));
+  return new Map([...kept, ...pinned]).set(step.member, 1 - step.choice!.side);
 }
+
+/** The adjustment can drag a member over to its other side. It is then set out from there. */
+function solveWith(net: Net, sides: Sides): Solution {
+  let solution = solveOnce(net, sides);
+  for (let round = 0; round < 3; round++) {
+    const { xy, setOut, steps } = solution;
+    const dragged = steps.find(({ member: m, choice, isFree }) => {
+      if (!choice || isFree || choice.meeting.sine < 0.1) return false;
+      const handOf = (of: Xy): number =>
+        handedness(choice.meeting, of, [of[2 * m]!, of[2 * m + 1]!]);
+      return handOf(xy) * handOf(setOut) < 0;
+    });
+    if (!dragged) break;
+    if (sides.has(dragged.member)) return { ...solution, cost: Infinity };
+    const again = solveOnce(net, otherSideAt(solution, dragged, sides));
+    if (again.cost > solution.cost + TELLING_COST) break;
+    solution = again;
+  }
+  return solution;
+}
+
+/** The same, with the other spot taken at this step. Its cost is infinite if that cannot hold. */
+export const solveFlipped = (
+  net: Net,
+  solution: Solution,
+  step: Step,
+  pinned: Sides = new Map(),
+): Solution => solveWith(net, otherSideAt(solution, step, pinned));
 
 /** The steps with a choice that these members were set out from, the nearest first. */
 export function choicesBehind({ steps }: Solution, members: readonly number[]): Step[] {
@@ -144,29 +177,53 @@ export const TELLING_COST = 10;
 export const triesFor = ({ members }: Net): number => Math.floor(400 / members.length);
 
 /** A side taken early can be wrong, and only a later reading shows it. Then the other is tried. */
-export function solve(
+export function solveStrained(
   net: Net,
-  sides: Solution['sides'] = new Map(),
-  tries = triesFor(net),
+  first: Solution,
+  tries: number,
+  pinned: Sides = new Map(),
 ): Solution {
-  let best = solveWith(net, sides);
-  const tried = new Set(sides.keys());
-  while (best.cost > TELLING_COST && tried.size < sides.size + tries) {
+  let best = first;
+  let tried = new Set(pinned.keys());
+  for (let left = tries; best.cost > TELLING_COST && left > 0; left--) {
     const { xy } = best;
     const strained = net.links
       .map((link) => ({ link, error: Math.abs(residual(xy, link)) / link.sigma }))
-      .filter(({ error }) => error > 2)
+      .filter(({ error }) => error > 2.5)
       .sort((one, other) => other.error - one.error)
       .flatMap(({ link }) => [link.d, link.c, link.b, link.a]);
-    const step = choicesBehind(best, strained).find(
+    const open = choicesBehind(best, strained).filter(
       ({ member, choice }) => !choice!.isForced && !tried.has(member),
     );
+    const step = open.find(({ choice }) => !choice!.isSure) ?? open[0];
     if (!step) break;
     tried.add(step.member);
-    const other = solveFlipped(net, best, step);
-    // A slip of the tape is a little less wrong on one side, which is no reason to go there.
+    const other = solveFlipped(net, best, step, pinned);
     const cost = other.cost + Math.max(0, fixCost(net, other.xy) - fixCost(net, xy));
-    if (cost < Math.min(best.cost - TELLING_COST, best.cost * 0.7)) best = other;
+    // A slip of the tape is a little less wrong on one side, which is no reason to go there.
+    if (cost < Math.min(best.cost - TELLING_COST, best.cost * 0.7)) {
+      [best, tried] = [other, new Set([...pinned.keys(), step.member])];
+    }
+  }
+  return best;
+}
+
+export function solve(net: Net): Solution {
+  let best = solveStrained(net, solveWith(net, new Map()), triesFor(net));
+  // Where a member's own fix leaves its side in doubt, the fixes of those that follow it have a say.
+  const weighed = new Set<number>();
+  while (weighed.size < Math.min(3, (triesFor(net) - 16) / 5)) {
+    const { steps, sides } = best;
+    const step = steps.find(
+      ({ member, choice, isFree }) =>
+        choice?.isSure === false &&
+        !(isFree || weighed.has(member) || sides.has(member)) &&
+        steps.some((other) => other.needs.includes(member)),
+    );
+    if (!step) break;
+    weighed.add(step.member);
+    const other = solveFlipped(net, best, step);
+    if (other.cost + fixCost(net, other.xy) < best.cost + fixCost(net, best.xy) - 0.1) best = other;
   }
   return best;
 }
