@@ -6,11 +6,14 @@ import type { TrenchRecords } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';
 import type { Core } from './Core';
 import { photoPath } from './photos';
+import { announceFiles } from './releaseFiles';
 import { commit } from './writePath';
 
 async function storePicture(core: Core, name: ExamplePicture): Promise<StoredFile> {
+  const path = photoPath(core.newId());
+  await announceFiles(core, [path]);
   const source = (await core.assets.open(name))!;
-  return storeFile(core.files, photoPath(core.newId()), source).finally(() => source.close());
+  return storeFile(core.files, path, source).finally(() => source.close());
 }
 
 /** It records nothing of the user's, so it needs no subscription. */

@@ -2,7 +2,7 @@ import { say } from '@/i18n/language';
 import { stepTexts } from '@/i18n/texts/steps';
 import { withFigureMoved, withPlaceMoved, type FigureMove } from '@/trench/edits/moves';
 import { withPoint, withRing, withTies, type Placement, type Slot } from '@/trench/edits/points';
-import { withPointRetaped } from '@/trench/edits/retape';
+
 import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point, Position, Tie } from '@/trench/schema';
@@ -31,18 +31,6 @@ export function movePoint(
   return editTrench(core, trenchId, {
     apply: (records) => withPlaceMoved(records, { pointId }, to),
     name: (after) => say(stepTexts, (t) => t.move(pointName(after, pointId))),
-  });
-}
-
-export function retapePoint(
-  core: Core,
-  trenchId: string,
-  pointId: string,
-  placement: Placement,
-): Promise<TrenchRecords> {
-  return editTrench(core, trenchId, {
-    apply: (records, stamp) => withPointRetaped(records, pointId, placement, stamp),
-    name: (after) => say(stepTexts, (t) => t.edit(pointName(after, pointId))),
   });
 }
 

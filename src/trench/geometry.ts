@@ -101,18 +101,23 @@ export interface Bounds {
   north: number;
 }
 
+/** Across the antimeridian it takes the short way, and `east` is then past 180. */
 export function boundsOf(positions: readonly Position[]): Bounds | undefined {
   if (positions.length === 0) return undefined;
   const bounds = { west: 180, south: 90, east: -180, north: -90 };
+  const across = { west: 360, east: 0 };
   for (const { lat, lon } of positions) {
     bounds.west = Math.min(bounds.west, lon);
     bounds.east = Math.max(bounds.east, lon);
     bounds.south = Math.min(bounds.south, lat);
     bounds.north = Math.max(bounds.north, lat);
+    across.west = Math.min(across.west, lon < 0 ? lon + 360 : lon);
+    across.east = Math.max(across.east, lon < 0 ? lon + 360 : lon);
   }
-  return bounds;
+  const isAcross = bounds.east - bounds.west > 180 && across.east - across.west < 180;
+  return isAcross ? { ...bounds, ...across } : bounds;
 }
 
 export function centreOf({ west, south, east, north }: Bounds): Position {
-  return { lat: (south + north) / 2, lon: (west + east) / 2 };
+  return { lat: (south + north) / 2, lon: wrapLon((west + east) / 2) };
 }

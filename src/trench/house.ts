@@ -3,7 +3,7 @@ import { withReadings, type ReadingInput } from './edits/readings';
 import type { Stamp } from './edits/rows';
 import { destination, distanceM, signedDeg } from './geometry';
 import type { TrenchRecords } from './records';
-import type { Anchor, Corner, Position } from './schema';
+import type { Anchor, Area, Corner, Position } from './schema';
 
 export interface HouseWall {
   lengthM: number;
@@ -51,29 +51,44 @@ function turnsOf({ walls }: WalledHouse, count: number): number[] {
   return turns.slice(0, count - 1);
 }
 
-/** Adds an outline and its readings. The house is the last of `areas`. */
-export function withHouse(records: TrenchRecords, house: House, stamp: Stamp): TrenchRecords {
-  const isWalled = 'walls' in house;
-  const corners: Corner[] = isWalled
-    ? houseCorners(house).map((corner, i) => (i === 0 ? corner : { ...corner, source: 'tape' }))
-    : [...house.corners];
-  const added = withArea(records, { kind: 'outline', label: house.label, corners }, stamp);
-  const areaId = added.areas.at(-1)!.id;
-  const corner = (index: number): Anchor => ({ areaId, corner: index % corners.length });
-  const lengthsM = isWalled ? house.walls.map(({ lengthM }) => lengthM) : (house.lengthsM ?? []);
-  const put = [
+/** The first length is from A to B, and the first turn is at B. */
+export function wallReadings(
+  { id: areaId, corners }: Area,
+  lengthsM: readonly (number | undefined)[],
+  turnsDeg: readonly number[],
+): ReadingInput[] {
+  const at = (index: number): Anchor => ({ areaId, corner: index % corners.length });
+  return [
     ...lengthsM.flatMap((lengthM, i): ReadingInput[] =>
       lengthM === undefined
         ? []
-        : [{ kind: 'distance', from: corner(i), to: corner(i + 1), distanceM: lengthM }],
+        : [{ kind: 'distance', from: at(i), to: at(i + 1), distanceM: lengthM }],
     ),
-    ...(isWalled ? turnsOf(house, corners.length) : []).map((turnDeg, i): ReadingInput => ({
+    ...turnsDeg.map((turnDeg, i): ReadingInput => ({
       kind: 'turn',
-      from: corner(i),
-      at: corner(i + 1),
-      to: corner(i + 2),
+      from: at(i),
+      at: at(i + 1),
+      to: at(i + 2),
       turnDeg,
     })),
   ];
+}
+
+/** Corner A was placed by hand, and the others follow from the walls. */
+export const typedCorners = (corners: readonly Corner[]): Corner[] =>
+  corners.map((corner, i) => (i === 0 ? corner : { ...corner, source: 'tape' }));
+
+/** Adds an outline and its readings. The house is the last of `areas`. */
+export function withHouse(records: TrenchRecords, house: House, stamp: Stamp): TrenchRecords {
+  const isWalled = 'walls' in house;
+  const corners = isWalled ? typedCorners(houseCorners(house)) : [...house.corners];
+  const added = withArea(records, { kind: 'outline', label: house.label, corners }, stamp);
+  const put = isWalled
+    ? wallReadings(
+        added.areas.at(-1)!,
+        house.walls.map(({ lengthM }) => lengthM),
+        turnsOf(house, corners.length),
+      )
+    : wallReadings(added.areas.at(-1)!, house.lengthsM ?? [], []);
   return withReadings(added, { put }, stamp);
 }

@@ -1,4 +1,3 @@
-import { pathLengthM } from './geometry';
 import type { Tables } from './records';
 import type { Anchor, Corner, Line, LinearInstallation, Point, Position } from './schema';
 
@@ -16,6 +15,7 @@ export interface Layout {
   /** Every point, line by line. */
   points: Point[];
   pointById: ReadonlyMap<string, Point>;
+  lineById: ReadonlyMap<string, LaidLine>;
 }
 
 const layouts = new WeakMap<Tables['points'], { lines: Tables['lines']; layout: Layout }>();
@@ -40,25 +40,29 @@ export function layoutOf({ lines, points }: Pick<Tables, 'lines' | 'points'>): L
       return { line, points: own, path: line.ring ? open.concat(open.slice(0, 1)) : open };
     });
   const ordered = ([] as Point[]).concat(...laid.map((line) => line.points));
-  const layout = { lines: laid, points: ordered, pointById };
+  const lineById = new Map(laid.map((each) => [each.line.id, each]));
+  const layout = { lines: laid, points: ordered, pointById, lineById };
   layouts.set(points, { lines, layout });
   return layout;
 }
 
 export function laidLine(records: Tables, lineId: string): LaidLine | undefined {
-  return layoutOf(records).lines.find(({ line }) => line.id === lineId);
+  return layoutOf(records).lineById.get(lineId);
 }
 
-/** The points from this one back to the start of the main line. */
-function wayToStart(records: Tables, pointId: string | undefined): Point[] {
-  const { pointById } = layoutOf(records);
-  let way: Point[] = [];
-  for (let point = pointById.get(pointId ?? ''); point;) {
-    const { line, points } = laidLine(records, point.lineId)!;
-    way = way.concat(points.slice(0, points.indexOf(point) + 1).reverse());
-    point = pointById.get(line.parentPointId ?? '');
+const previousPoints = new WeakMap<Layout, Map<Point, Point | undefined>>();
+
+/** For each point, the next one on the way back to the start of the main line. */
+function previousOf(layout: Layout): ReadonlyMap<Point, Point | undefined> {
+  if (!previousPoints.has(layout)) {
+    const previous = new Map<Point, Point | undefined>();
+    for (const { line, points } of layout.lines) {
+      const parent = layout.pointById.get(line.parentPointId ?? '');
+      points.forEach((point, i) => previous.set(point, points[i - 1] ?? parent));
+    }
+    previousPoints.set(layout, previous);
   }
-  return way;
+  return previousPoints.get(layout)!;
 }
 
 export type Extent = Pick<LinearInstallation, 'wholeLineId' | 'fromPointId' | 'toPointId'>;
@@ -69,14 +73,24 @@ export type Extent = Pick<LinearInstallation, 'wholeLineId' | 'fromPointId' | 't
  */
 export function routeOf(records: Tables, extent: Extent): Point[] {
   if (extent.wholeLineId) return laidLine(records, extent.wholeLineId)?.path ?? [];
-  const from = wayToStart(records, extent.fromPointId);
-  const to = wayToStart(records, extent.toPointId);
-  let fork: Point | undefined;
-  while (from.length > 0 && from.at(-1) === to.at(-1)) {
-    fork = from.pop();
-    to.pop();
+  const layout = layoutOf(records);
+  const previous = previousOf(layout);
+  const ways = [extent.fromPointId, extent.toPointId].map((id) => [layout.pointById.get(id ?? '')]);
+  const seen = new Map<Point, number>();
+  // Both ends go back a step at a time, so the walk is no longer than twice the route.
+  for (let step = 0; ways.some((way) => way[step]); step++) {
+    for (const [end, way] of ways.entries()) {
+      const point = way[step];
+      if (!point || seen.get(point) === end) continue;
+      if (seen.has(point)) {
+        const [from, to] = ways.map((each) => each.slice(0, each.indexOf(point)) as Point[]);
+        return from!.concat(point, to!.reverse());
+      }
+      seen.set(point, end);
+      way.push(previous.get(point));
+    }
   }
-  return fork ? from.concat(fork, to.reverse()) : [];
+  return [];
 }
 
 export function anchorId(anchor: Anchor): string {
@@ -98,10 +112,6 @@ export function anchorPosition(records: Tables, anchor: Anchor): Corner | undefi
 /** Every position on the plan: points and area corners. */
 export function positionsOf({ points, areas }: Tables): Position[] {
   return [...points, ...areas.flatMap((area) => area.corners)];
-}
-
-export function trenchLengthM(records: Tables): number {
-  return layoutOf(records).lines.reduce((sum, { path }) => sum + pathLengthM(path), 0);
 }
 
 /** Records that belong to points, in the order of their points along the trench. */

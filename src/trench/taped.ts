@@ -30,7 +30,7 @@ export type Taping =
   | { method: 'wall'; wall: Wall; alongM: number; outM: number };
 
 /** Two points closer than this give no heading. */
-const SAME_SPOT_M = 0.02;
+export const SAME_SPOT_M = 0.02;
 
 const clockwise = (side: Side): number => (side === 'right' ? 1 : -1);
 

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { joined } from '@/i18n/format';
+
 import { findTexts } from '@/i18n/texts/find';
 import { terms } from '@/i18n/texts/terms';
-import { accuracyText, positionText, readingsOf } from '@/trench/wording';
-import { installationName } from '@/trench/names';
+import { nameInTrench } from '@/trench/names';
+import { findingTexts, sourceText } from '@/trench/planWording';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
+import { positionText } from '@/trench/wording';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
@@ -18,10 +19,10 @@ import { DepthRow } from '../shared/DepthRow';
 /** What was recorded at a point, the most exact first. */
 export function Clues({ records, point }: { records: TrenchRecords; point: Point }): ReactElement {
   const t = useTexts(findTexts);
-  const { field, section, source } = useTexts(terms);
+  const { field, section } = useTexts(terms);
   const language = useLanguage();
   const isHere = ({ pointId }: { pointId: string }): boolean => pointId === point.id;
-  const readings = readingsOf(records, point, language);
+  const readings = findingTexts(records, point, language);
   const depths = records.depths.filter(isHere);
   const photos = records.photos.filter(isHere);
   const parts = records.pointInstallations.filter(isHere);
@@ -30,8 +31,8 @@ export function Clues({ records, point }: { records: TrenchRecords; point: Point
     <Stack gap="l">
       <Section title={field.ties}>
         <View>
-          {readings.map(({ from, distance, turn }, index) => (
-            <Row key={index} title={t.from(from)} details={[turn]} figure={`${distance} m`} />
+          {readings.map((words, index) => (
+            <Row key={index} title={words} />
           ))}
           {readings.length === 0 && <Text tone="pencil">{t.noTies}</Text>}
         </View>
@@ -54,7 +55,11 @@ export function Clues({ records, point }: { records: TrenchRecords; point: Point
         <Section title={section.installations}>
           <View>
             {parts.map((part) => (
-              <Row key={part.id} title={installationName(part, language)} details={[part.note]} />
+              <Row
+                key={part.id}
+                title={nameInTrench(records, part, language)}
+                details={[part.note]}
+              />
             ))}
           </View>
         </Section>
@@ -63,7 +68,7 @@ export function Clues({ records, point }: { records: TrenchRecords; point: Point
         <Text selectable variant="figure">
           {positionText(point)}
         </Text>
-        <Text tone="pencil">{joined([source[point.source], accuracyText(point, language)])}</Text>
+        <Text tone="pencil">{sourceText(point, language)}</Text>
       </Section>
     </Stack>
   );

@@ -1,6 +1,7 @@
 import maxBy from 'lodash/maxBy';
 import { agreeToFit } from '@/actions/readings';
 import { formatFixed } from '@/i18n/format';
+import type { Language } from '@/i18n/language';
 import { readingTexts } from '@/i18n/texts/readings';
 import { movedBetween } from '@/trench/edits/moves';
 import { withFitAgreed } from '@/trench/edits/readings';
@@ -27,6 +28,17 @@ function toCheck(before: TrenchRecords, after: TrenchRecords): Reading | undefin
   return maxBy(own.length > 0 ? own : off, (reading) => misfitM(after, reading));
 }
 
+/** Asks whether the first fit may move a version 1 plan, unless it moves nothing. */
+export async function mayMove(
+  before: TrenchRecords,
+  after: TrenchRecords,
+  language: Language,
+): Promise<boolean> {
+  const t = readingTexts[language];
+  const moved = movedText(movedBetween(before, after), language);
+  return !moved || confirm({ title: t.fitTitle, text: t.fitText(moved), confirmLabel: t.fit });
+}
+
 /**
  * Asks what must be asked before an edit with readings is saved: whether a version 1 figure may be
  * moved, and whether a reading that is far from the others is right. Gives true to go on.
@@ -47,13 +59,7 @@ export function useReadingQuestions(records: TrenchRecords): (edit: PureEdit) =>
       : records;
     const after = waiting.length ? previewOf(agreed, edit) : unfitted;
 
-    const moved = waiting.length > 0 && movedText(movedBetween(records, after), language);
-    if (
-      moved &&
-      !(await confirm({ title: t.fitTitle, text: t.fitText(moved), confirmLabel: t.fit }))
-    ) {
-      return false;
-    }
+    if (waiting.length > 0 && !(await mayMove(records, after, language))) return false;
     const reading = toCheck(agreed, after);
     if (reading) {
       const off = `${formatFixed(misfitM(after, reading), language, 2)} m`;

@@ -26,7 +26,7 @@ const SUGGESTED = 4;
 const blank = { from: '', distanceM: '' };
 const tie = z.object({
   from: typedText(tieSchema.shape.from),
-  distanceM: typedNumber(tieSchema.shape.distanceM),
+  distanceM: typedNumber(tieSchema.shape.distanceM, 'm'),
 });
 
 /** A row left blank is no tie, and no mistake. */

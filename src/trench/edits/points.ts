@@ -12,7 +12,7 @@ import { existing, putRow, revise, rowById, type Stamp } from './rows';
 export type Slot =
   { at: 'end' | 'start'; lineId: string } | { at: 'after' | 'branch'; pointId: string };
 
-export type Placement = Position & Pick<Point, 'source' | 'accuracyM' | 'heightM' | 'measurements'>;
+export type Placement = Position & Pick<Point, 'source' | 'accuracyM' | 'heightM'>;
 
 export function mainLineEnd(records: TrenchRecords): Slot {
   return { at: 'end', lineId: existing(layoutOf(records).lines[0]).line.id };

@@ -1,0 +1,4 @@
+import { LengthsScreen } from '@/screens/lengths/LengthsScreen';
+import { trenchRoute } from '@/screens/shared/trenchRoute';
+
+export default trenchRoute(LengthsScreen);
