@@ -24,7 +24,7 @@ const jest = ['jest', '--maxWorkers=2'];
 const stages = isQuick
   ? [{ Types: types, 'Quick tests': [...vitest, '--exclude=**/*.slow.test.ts'] }]
   : [
-      { Lint: lint, Types: types, Tiler: tiler },
+      { Lint: lint, Types: types, 'Unused code': ['knip'], Tiler: tiler },
       { 'Core, and the phone builds': vitest },
       { 'Screens on iOS and Android': jest },
       { 'Browser build': ['node', 'tools/exportWeb.mjs', webFolder] },

@@ -50,7 +50,7 @@ it('has every phrase in both languages, and none blank', () => {
 });
 
 it('never calls a record surveyed, checked or approved in Bokmål', () => {
-  const verdict = /innmålt|stedfestet|godkjent|kontrollert|\bOK\b|i henhold til/;
+  const verdict = /(?<!ikke )innmålt|stedfestet|godkjent|kontrollert|\bOK\b|i henhold til/;
   expect(texts.flatMap(({ nb }) => phrases(nb)).filter(([, text]) => verdict.test(text))).toEqual(
     [],
   );
