@@ -19,6 +19,7 @@ import { Fold } from '@/ui/Fold';
 import { Sheet } from '@/ui/Sheet';
 import { Across, Stack } from '@/ui/Stack';
 import { TextField } from '@/ui/TextField';
+import { useTextScale } from '@/ui/textScale';
 import { useLanguage } from '@/ui/useTexts';
 import { FormScreen } from '../shared/FormScreen';
 import { listIn } from '../shared/listIn';
@@ -103,6 +104,7 @@ function PipesForm(props: {
   const language = useLanguage();
   const { pipes: t, copy, installation } = formTexts[language];
   const { field, warningTape } = terms[language];
+  const flexBasis = 200 * useTextScale();
   const [copying, setCopying] = useState(false);
   const [changing, setChanging] = useState<number>();
   const form = useDraftForm({
@@ -132,7 +134,7 @@ function PipesForm(props: {
     return (
       <Stack key={index}>
         <Across style={styles.pipe}>
-          <View style={styles.name}>
+          <View style={[styles.name, { flexBasis }]}>
             <Checkbox
               label={name}
               leading={<PipeSwatch type={type} />}
@@ -216,4 +218,7 @@ export function PipesScreen({ records }: TrenchScreenProps): ReactElement | null
   return found ? <PipesForm records={records} last={found.last} /> : null;
 }
 
-const styles = StyleSheet.create({ pipe: { flexWrap: 'nowrap' }, name: { flex: 1 } });
+const styles = StyleSheet.create({
+  pipe: { justifyContent: 'flex-end' },
+  name: { flexGrow: 1, maxWidth: '100%' },
+});

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { DeletableTable } from '@/actions/records';
 import { joined } from '@/i18n/format';
 import { controlTexts } from '@/i18n/texts/controls';
@@ -11,6 +12,7 @@ import { WrongFieldContext } from '@/ui/Field';
 import { confirm } from '@/ui/messages';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
@@ -70,7 +72,7 @@ function DeleteButton(props: Deletable & { records: TrenchRecords; onGone(): voi
 export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactElement {
   const { records, form, saveAnd, deletable, parentPath } = props;
   const t = useTexts(controlTexts);
-  const { entitled, record } = useRecording(records);
+  const { entitled, busy, record } = useRecording(records);
   const attempt = useAttempt();
   const finished = useRef(false);
   // The field may be scrolled away or under the keyboard, so the footer names it.
@@ -135,8 +137,13 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
     >
       <EntitlementNotice />
       {form.resumed && <Notice icon={PencilLine} text={t.resumed} />}
-      <WrongFieldContext value={markWrong}>{props.children}</WrongFieldContext>
+      {/* A choice made during the save would be cleared with the draft. */}
+      <Stack gap="l" style={busy && styles.saving}>
+        <WrongFieldContext value={markWrong}>{props.children}</WrongFieldContext>
+      </Stack>
       <Button kind="quiet" label={t.cancel} onPress={cancel} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ saving: { pointerEvents: 'none' } });
