@@ -16,11 +16,11 @@ export function subjectOf(records: Tables, way: DepthWay): Installation | undefi
     : records.linearInstallations.find(({ id }) => id === way.installationId);
 }
 
-export function pipesAt(records: Tables, pointId: string): LinearInstallation[] {
-  return records.linearInstallations.filter((pipe) =>
-    routeOf(records, pipe).some(({ id }) => id === pointId),
-  );
-}
+export const reaches = (records: Tables, pipe: LinearInstallation, pointId: string): boolean =>
+  routeOf(records, pipe).some(({ id }) => id === pointId);
+
+export const pipesAt = (records: Tables, pointId: string): LinearInstallation[] =>
+  records.linearInstallations.filter((pipe) => reaches(records, pipe, pointId));
 
 /** What depths in this trench were last measured from. */
 export const usualSurface = ({ depths }: Tables): NonNullable<Depth['measuredFrom']> =>
@@ -91,9 +91,11 @@ export function lastDepthAgain(records: Tables, pointId: string): Omit<Depth, 'i
   if (!last || own.some((depth) => depth.pointId === pointId)) return [];
   const together = own.filter((depth) => depth.pointId === last.pointId);
   if (together.some(({ depthCm }) => depthCm !== last.depthCm)) return [];
-  const passing = new Set(pipesAt(records, pointId).map(({ id }) => id));
   return uniqBy(together, columnKey)
-    .filter(({ installationId }) => !installationId || passing.has(installationId))
+    .filter((depth) => {
+      const pipe = subjectOf(records, depth);
+      return !pipe || ('type' in pipe && reaches(records, pipe, pointId));
+    })
     .map(({ depthCm, reference, installationId, measuredFrom }) => ({
       pointId,
       depthCm,

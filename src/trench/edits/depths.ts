@@ -1,6 +1,6 @@
 import { refusal } from '@/i18n/Refusal';
 import { contentTexts } from '@/i18n/texts/contents';
-import { pipesAt } from '../depths';
+import { reaches } from '../depths';
 import { nameInTrench } from '../names';
 import type { TrenchRecords } from '../records';
 import { putRow, rowById, type Input, type Stamp } from './rows';
@@ -28,7 +28,7 @@ export function withDepth(
   }
   if (input.installationId && !isAsBefore('installationId')) {
     const pipe = rowById(records, 'linearInstallations', input.installationId);
-    if (!pipesAt(records, point.id).includes(pipe)) {
+    if (!reaches(records, pipe, point.id)) {
       throw refusal(contentTexts, (t, language) =>
         t.pipeMissesPoint(nameInTrench(records, pipe, language), point.name),
       );
