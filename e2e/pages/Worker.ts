@@ -3,6 +3,7 @@ import { contentTexts } from '@/i18n/texts/contents';
 import { controlTexts } from '@/i18n/texts/controls';
 import { editorTexts } from '@/i18n/texts/editor';
 import { formTexts } from '@/i18n/texts/forms';
+import { readingTexts } from '@/i18n/texts/readings';
 import { tapeTexts } from '@/i18n/texts/tape';
 import { terms } from '@/i18n/texts/terms';
 import { trenchTexts } from '@/i18n/texts/trenches';
@@ -38,6 +39,7 @@ export class Worker {
       contents: contentTexts[language],
       editor: editorTexts[language],
       form: formTexts[language],
+      readings: readingTexts[language],
       tape: tapeTexts[language],
       trenches: trenchTexts[language],
     };
@@ -123,10 +125,10 @@ export class Worker {
   async lengths(metres: string[], straightAt: string[]) {
     await this.tool('lengths');
     for (const [index, length] of metres.entries()) {
-      await this.driver.type(new RegExp(`^P${index + 1} (to|til) P${index + 2}$`), length);
+      await this.driver.type(this.words.readings.between(`P${index + 1}`, `P${index + 2}`), length);
     }
     for (const point of straightAt) {
-      await this.driver.tap(new RegExp(`^(Straight at|Rett fram i) ${point}$`), 'checkbox');
+      await this.driver.tap(this.words.readings.lengths.straightAt(point), 'checkbox');
     }
     await this.save();
   }

@@ -1,43 +1,15 @@
-import { formatNumber, formatTaped, joined } from '@/i18n/format';
+import { formatNumber, joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { contentTexts } from '@/i18n/texts/contents';
-import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { subjectOf, type DepthWay } from './depths';
 import type { Tables } from './records';
-import { anchorName, nameInTrench } from './names';
-import type { Point, PointInstallation, Position } from './schema';
+import { nameInTrench } from './names';
+import type { PointInstallation, Position } from './schema';
 
 /** To 0.1 m. With decimal points in Norwegian too, so that a map's search box takes it. */
 export const positionText = ({ lat, lon }: Position): string =>
   `${lat.toFixed(6)}, ${lon.toFixed(6)}`;
-
-export function accuracyText({ accuracyM, source }: Point, language: Language): string {
-  if (accuracyM) return `±${formatNumber(accuracyM, language, 1)} m`;
-  return source === 'gps' ? reportTexts[language].unknown : '';
-}
-
-export interface Reading {
-  from: string;
-  /** In metres. */
-  distance: string;
-  turn?: string;
-}
-
-/** Every distance taped to this point: its ties, and the measurements that placed it. */
-export function readingsOf(records: Tables, point: Point, language: Language): Reading[] {
-  const metres = (value: number): string => formatTaped(value, language);
-  const turnText = (turnDeg: number): string =>
-    reportTexts[language].turn(formatNumber(Math.abs(turnDeg), language, 1), turnDeg > 0);
-  return [
-    ...(point.ties ?? []).map(({ from, distanceM }) => ({ from, distance: metres(distanceM) })),
-    ...(point.measurements ?? []).map(({ from, distanceM, turnDeg }) => ({
-      from: anchorName(records, from, language),
-      distance: metres(distanceM),
-      turn: turnDeg ? turnText(turnDeg) : undefined,
-    })),
-  ];
-}
 
 /** The name of the pipe or part that a depth was measured to, if it names one. */
 export function pipeMeasuredTo(records: Tables, depth: DepthWay, language: Language): string {

@@ -19,7 +19,7 @@ export function reject(context: z.RefinementCtx, problem: Problem, path?: string
 /** A record's rule for a number in `unit`, applied to what was typed. Blank is no value, never 0. */
 export function typedNumber<Rule extends NumberRule>(
   rule: Rule,
-  unit: Unit = 'm',
+  unit: Unit,
 ): z.ZodType<z.output<Rule>, string> {
   return z.string().transform((text, context) => {
     const { value, hasUnit } = parseMeasure(text, unit) ?? {};
