@@ -25,7 +25,13 @@ export async function writeReport(
   const { trench } = records;
   await progress(0);
   const faces = await loadTypefaces(sources.assets);
-  const pdf = new PdfFile(sink, faces);
+  const pdf = new PdfFile(sink, faces, {
+    title: `${reportTexts[language].title}: ${trench.name}`,
+    author: trench.firm?.name ?? '',
+    creator: terms[language].appName,
+    language,
+    date: new Date(sources.now),
+  });
   const pages = await reportPages(sources, faces, pdf, partOf(progress, 0, 0.65));
   const pageCount = pages.length;
   const painting = partOf(progress, 0.65, 0.9);
@@ -42,12 +48,6 @@ export async function writeReport(
     mimeType: 'application/geo+json',
     text: await toGeoJson(records, language, partOf(progress, 0.95, 1)),
   });
-  await progress(1);
-  await pdf.close({
-    title: `${reportTexts[language].title}: ${trench.name}`,
-    author: trench.firm?.name ?? '',
-    creator: terms[language].appName,
-    language,
-    date: new Date(sources.now),
-  });
+
+  await pdf.close(() => progress(1));
 }

@@ -78,8 +78,6 @@ export const reportTexts = defineTexts(
     fileUnreadable: 'The file is missing or damaged.',
     captions: 'Long captions',
     captionBelow: 'See Long captions.',
-    unknown: 'Unknown',
-    turn: (degrees: string, right: boolean) => `turn ${degrees}° ${right ? 'right' : 'left'}`,
   },
   {
     title: 'Grøftedokumentasjon',
@@ -157,7 +155,5 @@ export const reportTexts = defineTexts(
     fileUnreadable: 'Filen mangler eller er skadet.',
     captions: 'Lange bildetekster',
     captionBelow: 'Se Lange bildetekster.',
-    unknown: 'Ukjent',
-    turn: (degrees, right) => `${degrees}° mot ${right ? 'høyre' : 'venstre'}`,
   },
 );

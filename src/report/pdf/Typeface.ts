@@ -1,6 +1,16 @@
+import { create, registerFormat } from 'fontkit/core';
+import { TTFFont } from 'fontkit/formats/TTFFont';
 import type { Face } from '@/drawing/shapes';
 import type { AssetName, Assets } from '@/storage/Assets';
-import { TrueType } from './TrueType';
+
+registerFormat(TTFFont);
+
+/** The part of a fontkit font that is used here. */
+interface Font {
+  unitsPerEm: number;
+  hasGlyphForCodePoint(codePoint: number): boolean;
+  glyphForCodePoint(codePoint: number): { advanceWidth: number };
+}
 
 export type Typefaces = Record<Face, Typeface>;
 
@@ -34,20 +44,21 @@ const lookAlikes = Object.entries({
   Δ: '△',
 });
 
-export const hexOf = (unit: number): string => unit.toString(16).padStart(4, '0');
-
-/** Measures and encodes text in one face of one document, with one glyph for each character. */
+/** One of the report's fonts, for measuring text and telling what it can print. */
 export class Typeface {
-  readonly name: string;
-  readonly font: TrueType;
-  /** Each glyph that has been used, with the UTF-16 unit that it stands for. */
-  readonly used = new Map<number, number>();
-  private readonly codes: string[] = [];
+  readonly font: Font;
+  /** In ems, by UTF-16 unit. */
   private readonly advances: number[] = [];
 
-  constructor(name: string, font: TrueType) {
-    this.name = name;
-    this.font = font;
+  constructor(bytes: Uint8Array) {
+    // Latin, Sami, Greek and Cyrillic need no shaping, and shaping is most of a PDF's time on a
+    // phone. So pdfkit gets a font whose layout is one glyph for one character.
+    this.font = Object.assign(create(bytes) as unknown as Font, {
+      layout: (character: string) => ({
+        glyphs: [this.glyphOf(character.charCodeAt(0))],
+        positions: [{}],
+      }),
+    });
   }
 
   /** Text as the page can show it: composed letters, `\n` for any line break, and look-alikes. */
@@ -74,51 +85,32 @@ export class Typeface {
     let sum = 0;
     for (let i = 0; i < text.length; i++) {
       const unit = text.charCodeAt(i);
-      sum += advances[unit] ??= this.font.advanceOf(this.glyphOf(unit));
+      sum += advances[unit] ??= this.glyphOf(unit).advanceWidth / this.font.unitsPerEm;
     }
-    return (sum * size) / 1000;
-  }
-
-  /** Glyph numbers in hexadecimal, so no text can ever be taken for a PDF operator. */
-  encode(text: string): string {
-    const { codes } = this;
-    let hex = '';
-    for (let i = 0; i < text.length; i++) {
-      const unit = text.charCodeAt(i);
-      hex += codes[unit] ??= this.take(unit);
-    }
-    return hex;
+    return sum * size;
   }
 
   private standIn(sign: string): string | undefined {
     const alike = lookAlikes.find(([, signs]) => signs.includes(sign))?.[0];
     return [sign, alike, sign.normalize('NFKC')].find((candidate) =>
-      candidate?.split('').every((unit) => this.font.glyphOf(unit.charCodeAt(0))),
+      candidate?.split('').every((unit) => this.font.hasGlyphForCodePoint(unit.charCodeAt(0))),
     );
   }
 
-  private glyphOf(unit: number): number {
-    return this.font.glyphOf(unit) || this.font.glyphOf(UNPRINTABLE.charCodeAt(0));
-  }
-
-  private take(unit: number): string {
-    const glyph = this.glyphOf(unit);
-    // A no-break space has the glyph of a space, and must not make every space one when copied.
-    this.used.set(glyph, Math.min(unit, this.used.get(glyph) ?? unit));
-    return hexOf(glyph);
+  private glyphOf(unit: number): { advanceWidth: number } {
+    const has = this.font.hasGlyphForCodePoint(unit);
+    return this.font.glyphForCodePoint(has ? unit : UNPRINTABLE.charCodeAt(0));
   }
 }
 
+let loaded: Typefaces | undefined;
+
+/** They are parsed once, and kept. */
 export async function loadTypefaces(assets: Assets): Promise<Typefaces> {
-  async function load(asset: AssetName, name: string): Promise<Typeface> {
+  async function load(asset: AssetName): Promise<Typeface> {
     const source = (await assets.open(asset))!;
-    const bytes = await source.read(0, source.size).finally(() => source.close());
-    return new Typeface(name, new TrueType(bytes));
+    return new Typeface(await source.read(0, source.size).finally(() => source.close()));
   }
-  const [sans, bold, mono] = await Promise.all([
-    load('sans', 'IBMPlexSans'),
-    load('sansBold', 'IBMPlexSans-SemiBold'),
-    load('mono', 'IBMPlexMono'),
-  ]);
-  return { sans, bold, mono };
+  loaded ??= { sans: await load('sans'), bold: await load('sansBold'), mono: await load('mono') };
+  return loaded;
 }

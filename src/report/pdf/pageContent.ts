@@ -1,7 +1,18 @@
 import memoize from 'lodash/memoize';
 import { hundredths } from '@/drawing/paths';
-import type { GroupShape, PathShape, Pause, Picture, Shape, TextShape } from '@/drawing/shapes';
+import type {
+  Face,
+  GroupShape,
+  PathShape,
+  Pause,
+  Picture,
+  Shape,
+  TextShape,
+} from '@/drawing/shapes';
 import type { Typefaces } from './Typeface';
+
+export type Encoder = (text: string) => string;
+type Encoders = Record<Face, Encoder>;
 
 const rgb = memoize((color: string): string =>
   [1, 3, 5].map((at) => (parseInt(color.slice(at, at + 2), 16) / 255).toFixed(3)).join(' '),
@@ -40,6 +51,7 @@ function pictureContent({ id, width, height, pale }: Picture): string {
 function textContent(
   { text, x, y, size, face: asked, color, anchor }: TextShape,
   faces: Typefaces,
+  encoders: Encoders,
 ): string {
   // The mono face has no Greek.
   const face = asked === 'mono' && faces.mono.lacks(text).length > 0 ? 'sans' : asked;
@@ -48,16 +60,20 @@ function textContent(
   const share = anchor === 'end' ? 1 : anchor === 'middle' ? 0.5 : 0;
   const left = share ? x - share * typeface.width(words, size) : x;
   const place = `1 0 0 -1 ${hundredths(left)} ${hundredths(y)} Tm`;
-  return `BT ${rgb(color)} rg /${face} ${size} Tf ${place} <${typeface.encode(words)}> Tj ET\n`;
+  return `BT ${rgb(color)} rg /${face} ${size} Tf ${place} <${encoders[face](words)}> Tj ET\n`;
 }
 
 const SHAPES_BETWEEN_PAUSES = 100;
 const LONG_PATH = 10_000;
 
-/** Shapes as PDF operators, for a page whose y runs down, and the pictures among them. */
+/**
+ * Shapes as PDF operators, for a page whose y runs down, and the pictures among them. pdfkit's own
+ * drawing calls make a buffer for every operator, which is too slow without a JIT.
+ */
 export async function pageContent(
   shapes: readonly Shape[],
   faces: Typefaces,
+  encoders: Encoders,
   pause: Pause,
 ): Promise<{ operators: string; pictures: Set<number> }> {
   const pictures = new Set<number>();
@@ -67,7 +83,7 @@ export async function pageContent(
   for (let count = 0, shape; (shape = todo.pop()); count++) {
     if (count % SHAPES_BETWEEN_PAUSES === 0) await pause();
     if (shape === 'endOfGroup') content += 'Q\n';
-    else if (shape.kind === 'text') content += textContent(shape, faces);
+    else if (shape.kind === 'text') content += textContent(shape, faces, encoders);
     else if (shape.kind === 'path') {
       if (shape.d.length > LONG_PATH) await pause();
       content += pathContent(shape);
