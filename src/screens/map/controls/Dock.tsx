@@ -33,10 +33,13 @@ export function Dock({ title, actions, close, footer, children }: Props): ReactE
           {close && <IconButton kind="quiet" icon={X} {...close} />}
         </View>
       )}
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.body, !!title && styles.aboveRule]}
+      >
         {children}
       </ScrollView>
-      <View style={styles.footer}>{footer}</View>
+      <View style={[styles.footer, !!title && styles.ruled]}>{footer}</View>
     </>
   );
 }
@@ -52,5 +55,7 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   body: { paddingHorizontal: space.s, paddingTop: space.s, gap: space.s },
+  aboveRule: { paddingBottom: space.s },
+  ruled: { borderTopWidth: size.rule, borderColor: colour.rule },
   footer: { padding: space.s, gap: space.s },
 });

@@ -1,4 +1,5 @@
 import BetweenHorizontalEnd from 'lucide-react-native/icons/between-horizontal-end';
+import GitBranch from 'lucide-react-native/icons/git-branch';
 import Images from 'lucide-react-native/icons/images';
 import Move from 'lucide-react-native/icons/move';
 import Navigation from 'lucide-react-native/icons/navigation';
@@ -88,6 +89,12 @@ export function PointCommands({ point }: { point: Point }): ReactElement {
           onPress={() => editor.begin({ kind: 'correct', anchor, typed: {} })}
         />
       )}
+      <Button
+        icon={GitBranch}
+        label={t.tool.branch[1]}
+        disabled={disabled}
+        onPress={() => editor.continueAt({ at: 'branch', pointId: point.id })}
+      />
       <Button icon={Ruler} label={t.addTie} disabled={disabled} onPress={open('ties')} />
       {cameraAllowed && (
         <Button

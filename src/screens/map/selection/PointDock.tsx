@@ -1,6 +1,5 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import GitBranch from 'lucide-react-native/icons/git-branch';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
@@ -17,7 +16,7 @@ import { Across } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { colour, space } from '@/ui/tokens';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { MeasureTool, PointTools, Tool, ToolRow } from '../controls/tools';
+import { MeasureTool, PointTools, ToolRow } from '../controls/tools';
 import { useEditor } from '../useEditor';
 import { PointCommands } from './PointCommands';
 import { PointRecords } from './PointRecords';
@@ -69,12 +68,6 @@ export function PointDock({ point, roomy }: Props): ReactElement {
       <ToolRow>
         <PointTools pointId={point.id} />
         <MeasureTool to={anchor} />
-        <Tool
-          name="branch"
-          icon={GitBranch}
-          disabled={!editor.entitled}
-          onPress={() => editor.continueAt({ at: 'branch', pointId: point.id })}
-        />
       </ToolRow>
       <FlipButton anchor={anchor} />
       <PointFacts point={point} />

@@ -77,19 +77,6 @@ function WallByWall({ task, tried, set }: Props): ReactElement {
           </Half>
         ))}
       </Across>
-      <ToolRow>
-        {(['left', 'right'] as const).map((turn) => (
-          <Button
-            key={turn}
-            grow
-            layout="stacked"
-            icon={turnIcons[turn]}
-            label={t.nextWall[turn]}
-            disabled={firstBlank >= 0}
-            onPress={() => set({ walls: [...walls, { length: '', turn }] })}
-          />
-        ))}
-      </ToolRow>
       <TurnButtons onTurn={(degrees) => set({ headingDeg: task.headingDeg + degrees })} />
       <Text variant="small" tone="pencil">
         {t.closesItself}
@@ -98,6 +85,25 @@ function WallByWall({ task, tried, set }: Props): ReactElement {
         <Button kind="quiet" label={t.otherAngles} onPress={() => setWall(1, { angle: '90' })} />
       )}
     </>
+  );
+}
+
+function NextWall({ task: { walls }, set }: Omit<Props, 'tried'>): ReactElement {
+  const t = useTexts(tapeTexts);
+  return (
+    <ToolRow>
+      {(['left', 'right'] as const).map((turn) => (
+        <Button
+          key={turn}
+          grow
+          layout="stacked"
+          icon={turnIcons[turn]}
+          label={t.nextWall[turn]}
+          disabled={walls.some(({ length }) => !length)}
+          onPress={() => set({ walls: [...walls, { length: '', turn }] })}
+        />
+      ))}
+    </ToolRow>
   );
 }
 
@@ -158,12 +164,18 @@ export function HouseDock({ task }: TaskProps<'house'>): ReactElement {
       },
       { saved: editorTexts[language].saved(house.label) },
     );
-    if (added) editor.begin(undefined);
+    if (!added) return;
+    editor.begin(undefined);
+    editor.map?.fit([...added.corners, ...records.points.slice(-1)]);
   }
 
   const Walls = task.traced ? TracedWalls : WallByWall;
   return (
-    <TaskDock title={t.method.house} main={{ icon: House, label: t.addHouse, onPress: add }}>
+    <TaskDock
+      title={t.method.house}
+      notice={!task.traced && <NextWall task={task} set={set} />}
+      main={{ icon: House, label: t.addHouse, onPress: add }}
+    >
       <Walls task={task} tried={tried} set={set} />
     </TaskDock>
   );

@@ -52,7 +52,8 @@ export function useMove(editor: Editor): MoveByHand {
   const t = editorTexts[language];
   return async (anchor, to, options) => {
     const name = anchorName(records, anchor, language);
-    const metres = formatNumber(distanceM(anchorPosition(records, anchor)!, to), language, 2);
+    const { source, ...from } = anchorPosition(records, anchor)!;
+    const metres = formatNumber(distanceM(from, to), language, 2);
     async function move(): Promise<unknown> {
       const moved = movedBetween(
         records,
@@ -63,7 +64,10 @@ export function useMove(editor: Editor): MoveByHand {
       const title = t.moveQuestion(name, metres);
       const question = {
         title,
-        text: joined([follows, t.moveConsequence], ' '),
+        text: joined(
+          [follows, (source === 'gps' || source === 'survey') && t.moveConsequence],
+          ' ',
+        ),
         confirmLabel: t.move,
       };
       if ((follows || options?.alwaysAsks) && !(await confirm(question))) throw new Cancelled();

@@ -13,7 +13,7 @@ import { useEditor } from '../useEditor';
 interface Props {
   title: string;
   main: ButtonProps;
-  /** Said right above the main action, where it cannot be scrolled away. */
+  /** Right above the main action, where it cannot be scrolled away. */
   notice?: ReactNode;
   /** Beside the title. */
   actions?: ReactNode;

@@ -28,8 +28,7 @@ const RESIZE_MS = 100;
 /** On a lower map than this, a point at the edge has none of its surroundings. */
 const LOW_DP = 250;
 const NAME_DP = 36;
-const BESIDE_BUTTONS = { right: size.touch };
-const NO_INSETS = {};
+const SCALE_BAR_DP = 40;
 
 /** The metres per dp at which all of them, with their names, are clear of the edges and the buttons. */
 function scaleShowing(
@@ -106,7 +105,7 @@ export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement 
         language={language}
         phone={gps.status.kind === 'fix' ? gps.status.fix : undefined}
         underlay={hidesSiteMap ? undefined : siteMap}
-        insetsDp={buttons > 0 || height === 0 ? BESIDE_BUTTONS : NO_INSETS}
+        insetsDp={{ right: size.touch, bottom: SCALE_BAR_DP }}
         crosshair={crosshair}
       />
       {!!hint && (
