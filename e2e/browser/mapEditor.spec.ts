@@ -213,3 +213,63 @@ test('a closed trench asks before it records, and a lapsed user can still delete
   await driver.tap('Undo last: delete P4');
   await driver.sees('P4 · Main line');
 });
+
+test('on the smallest phone: a tap closes an area, and a point goes into a branch’s first stretch', async ({
+  app,
+  driver,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openMap(app, 3);
+  await driver.tap('Draw area');
+  await driver.sees('Dug-out area · 0 corners');
+  const { y: top } = await page.getByTestId('map').boundingBox();
+  for (const [count, [x, y]] of [
+    [40, 50],
+    [200, 50],
+    [120, 120],
+  ].entries()) {
+    await page.mouse.click(x, top + y);
+    await driver.sees(new RegExp(`· ${count + 1} corner`));
+  }
+  await page.mouse.click(44, top + 52);
+  await driver.seesControl('Undo last: add area');
+
+  await driver.tap('Start branch');
+  await driver.tap('Previous point');
+  await driver.tap('Start branch from P2');
+  await driver.tap('Add point here');
+  await driver.tap('Open P4');
+  await driver.tap('Back to main line');
+  await driver.tap('Open P4');
+  await driver.tap('Previous point');
+  await driver.tap('Previous point');
+  await driver.tap('Insert point after');
+  await driver.tap(/^Between P2 and P4/);
+  await driver.tap('Add point here');
+  await driver.tap('Undo last: add P5');
+  await driver.tap('Redo: add P5');
+  await driver.seesControl('Next point: Main line');
+
+  await app.map.walkTo(destination(oslo, 36_000, 0));
+  await driver.tap('Add point here');
+  await driver.sees('This is 36 km from the rest of the trench. Save it there?');
+  await driver.tap('Cancel');
+
+  const stored = await app.stored();
+  expect(namesByLine(stored)).toEqual(['P1 P2 P3', 'P5 P4']);
+  expect(stored.areas.map(({ corners }) => corners.length)).toEqual([3]);
+});
+
+test('with no position, a new trench says whose site the map still shows', async ({
+  app,
+  driver,
+}) => {
+  await openMap(app, 3, { trench: { name: 'Last job' } });
+  await driver.tap('Back');
+  await driver.denyLocation();
+  await app.createTrench('New job');
+  await driver.sees(
+    /^No position. The map is still at “Last job”. The middle of the map is at 59.91/,
+  );
+});

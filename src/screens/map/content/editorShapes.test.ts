@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { pointSymbols } from '@/drawing/installationStyle';
 import { mainLineEnd } from '@/trench/edits/points';
-import { distanceM } from '@/trench/geometry';
+import { bearingDeg, destination, distanceM } from '@/trench/geometry';
 import { seededTrench } from '~testing/seededTrench';
 import { blankTape } from '../tape/readTape';
 import { editorShapes } from './editorShapes';
@@ -58,3 +58,31 @@ it.each([
 ])('previews nothing for %j', (typed) =>
   expect(shapes({ task: { ...blankTape('turn'), ...typed } }).points).toHaveLength(4),
 );
+
+it('draws what was there already as an open, named line, and a crossing across the trench', () => {
+  const corners = [p1, p4].map(({ lat, lon }) => ({ lat, lon }));
+  const kerb = { id: 'kerb', kind: 'existing', label: 'Kerb', corners };
+  const crossing = { id: 'x', pointId: p1.id, kind: 'crossing', crossingDeg: 45 };
+  const drawn = shapes({ records: { ...records, areas: [kerb], pointInstallations: [crossing] } });
+  expect(drawn.areas).toEqual([]);
+  expect(drawn.lines[0]).toMatchObject({ label: 'Kerb', path: corners });
+  expect(drawn.points[0].bar.headingDeg).toBeCloseTo(bearingDeg(p1, p2) + 45);
+});
+
+it('has shapes in step with the size, with branches 200 deep and a pipe to each', () => {
+  function drawnPositions(depth) {
+    const lines = [...records.lines];
+    const points = [...records.points];
+    const pipes = [];
+    for (let i = 0; i < depth; i++) {
+      const parent = points.at(-1);
+      const [id, lineId] = [`point${i}`, `line${i}`];
+      lines.push({ id: lineId, kind: 'branch', parentPointId: parent.id, label: '' });
+      points.push({ ...parent, ...destination(parent, 3, i * 7), id, lineId, seq: 1 });
+      pipes.push({ ...water, id: `pipe${i}`, wholeLineId: undefined, toPointId: id });
+    }
+    const drawn = shapes({ records: { ...records, lines, points, linearInstallations: pipes } });
+    return drawn.lines.reduce((sum, { path }) => sum + path.length, drawn.points.length);
+  }
+  expect(drawnPositions(200)).toBeLessThan(10 * drawnPositions(20));
+});

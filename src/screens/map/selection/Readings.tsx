@@ -1,22 +1,17 @@
 import FlipHorizontal2 from 'lucide-react-native/icons/flip-horizontal-2';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { agreeToFit, flip } from '@/actions/readings';
+import { flip } from '@/actions/readings';
 import { readingTexts } from '@/i18n/texts/readings';
 import { tapeTexts } from '@/i18n/texts/tape';
-import { movedBetween } from '@/trench/edits/moves';
-import { withFitAgreed } from '@/trench/edits/readings';
-import { previewOf } from '@/trench/edits/settled';
-import { awaitsFit, figureOf } from '@/trench/fit/figures';
 import { canFlip } from '@/trench/fit/holds';
 import { anchorId } from '@/trench/layout';
-import { movedText, readingWords } from '@/trench/planWording';
+import { readingWords } from '@/trench/planWording';
 import type { Anchor, Reading } from '@/trench/schema';
 import { Button } from '@/ui/Button';
-import { confirm } from '@/ui/messages';
-import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { useLanguage, useTexts } from '@/ui/useTexts';
+import { AwaitsFitNotice } from '../../lengths/AwaitsFitNotice';
 import { useCore } from '../../shared/useCore';
 import { useEditor } from '../useEditor';
 
@@ -42,27 +37,13 @@ interface Props {
 
 /** Each row opens its reading, to be corrected or deleted. */
 export function Readings({ anchor, readings }: Props): ReactElement | null {
-  const { records, entitled, record, begin } = useEditor();
-  const core = useCore();
+  const { records, begin } = useEditor();
   const language = useLanguage();
   const t = readingTexts[language];
-  const id = anchorId(anchor);
-  const figure = figureOf(records, id);
-  if (!figure) return null;
-
-  async function fit(): Promise<void> {
-    const after = previewOf(records, (old) => withFitAgreed(old, [id]));
-    const moved = movedText(movedBetween(records, after), language);
-    const question = { title: t.fitTitle, text: t.fitText(moved), confirmLabel: t.fit };
-    if (!moved || (await confirm(question)))
-      await record(() => agreeToFit(core, records.trench.id, [id]));
-  }
-
+  if (readings.length === 0) return null;
   return (
     <>
-      {awaitsFit(figure) && (
-        <Notice text={t.awaitsFit} action={{ label: t.fit, disabled: !entitled, onPress: fit }} />
-      )}
+      <AwaitsFitNotice records={records} />
       <View>
         {readings.map((reading) => {
           const { what, value, onPlan } = readingWords(records, reading, language);
