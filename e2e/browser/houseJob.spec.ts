@@ -11,8 +11,8 @@ test.use({ locale: 'nb-NO', viewport: { width: 360, height: 640 } });
 const walk = [
   { truth: [4, 0], fix: [9, -2] },
   { truth: [4, 4], fix: [-2, 6] },
-  { truth: [4, 8], fix: [8, 4] },
-  { truth: [4, 12], fix: [-1, 16] },
+  { truth: [4, 8], fix: [-1, 11] },
+  { truth: [4, 12], fix: [9, 9] },
   { truth: [8, 15], fix: [13, 13] },
   { truth: [12, 18], fix: [10, 23] },
 ];
