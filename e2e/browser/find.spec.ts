@@ -10,10 +10,10 @@ test('a lapsed user with no signal is led back to a point', async ({ app, driver
   });
   const { points, depths } = trench.records;
   points[0].ties = [{ from: 'NW house corner', distanceM: 4.2 }];
-  Object.assign(points[1], {
-    source: 'tape',
-    measurements: [{ from: { pointId: points[0].id }, distanceM: 3.05 }],
-  });
+  const [from, to] = points.map(({ id }) => ({ pointId: id }));
+  Object.assign(points[1], destination(points[0], 3.05, 90));
+  const reading = { id: 'r', trenchId: points[0].trenchId, kind: 'distance', distanceM: 3.05 };
+  Object.assign(trench.records, { readings: [{ ...reading, from, to }] });
   const id = await app.seed(trench);
   await driver.launch('/settings');
   await driver.tap('Expired', 'radio');
@@ -29,8 +29,7 @@ test('a lapsed user with no signal is led back to a point', async ({ app, driver
     '30 m',
     'to the south-east',
     /north is up/,
-    'From NW house corner',
-    '4.20 m',
+    '4.20 m from NW house corner',
     `${depths[0].depthCm} cm`,
   ];
   for (const text of seen) await driver.sees(text);
@@ -42,9 +41,13 @@ test('a lapsed user with no signal is led back to a point', async ({ app, driver
   await driver.sees('Closer than the phone can tell');
   await expect(page.getByTestId('arrow')).toHaveCount(0);
 
+  await app.map.walkTo({ ...destination(oslo, 1500, 90), accuracyM: 2000 });
+  await driver.sees('The position is too poor to lead you');
+  await driver.seesNo('Closer than the phone can tell');
+
   await driver.tap('Next point');
-  for (const text of ['Find P2', 'From P1', '3.05 m']) await driver.sees(text);
+  for (const text of ['Find P2', '3.05 m from P1']) await driver.sees(text);
   await driver.denyLocation();
   await driver.sees('Location access is off.');
-  await driver.sees('3.05 m');
+  await driver.sees('3.05 m from P1');
 });

@@ -44,18 +44,23 @@ export function houseCorners({ origin, headingDeg, walls }: WalledHouse): Positi
   return isClosed ? corners.slice(0, -1) : corners;
 }
 
+/** At B, C and A, which settles D. */
+export function parallelTurns(turnDeg: number): (number | undefined)[] {
+  const other = signedDeg(180 - turnDeg);
+  return [turnDeg, other, undefined, other];
+}
+
 /** The turn at each corner that is known, beginning with B's. */
-function turnsOf({ walls }: WalledHouse, count: number): number[] {
+function turnsOf({ walls }: WalledHouse, count: number): (number | undefined)[] {
   const turns = walls.slice(0, -1).map(({ turnDeg }) => turnDeg);
-  if (walls.length === 2) return [turns[0]!, signedDeg(180 - turns[0]!), turns[0]!];
-  return turns.slice(0, count - 1);
+  return walls.length === 2 ? parallelTurns(turns[0]!) : turns.slice(0, count - 1);
 }
 
 /** The first length is from A to B, and the first turn is at B. */
 export function wallReadings(
   { id: areaId, corners }: Area,
   lengthsM: readonly (number | undefined)[],
-  turnsDeg: readonly number[],
+  turnsDeg: readonly (number | undefined)[],
 ): ReadingInput[] {
   const at = (index: number): Anchor => ({ areaId, corner: index % corners.length });
   return [
@@ -64,13 +69,11 @@ export function wallReadings(
         ? []
         : [{ kind: 'distance', from: at(i), to: at(i + 1), distanceM: lengthM }],
     ),
-    ...turnsDeg.map((turnDeg, i): ReadingInput => ({
-      kind: 'turn',
-      from: at(i),
-      at: at(i + 1),
-      to: at(i + 2),
-      turnDeg,
-    })),
+    ...turnsDeg.flatMap((turnDeg, i): ReadingInput[] =>
+      turnDeg === undefined
+        ? []
+        : [{ kind: 'turn', from: at(i), at: at(i + 1), to: at(i + 2), turnDeg }],
+    ),
   ];
 }
 

@@ -4,7 +4,7 @@ import { dayOf } from '@/i18n/format';
 import type { ReadingInput } from './edits/readings';
 import { figureOf } from './fit/figures';
 import { distanceM, sideOf } from './geometry';
-import { typedCorners, wallReadings } from './house';
+import { parallelTurns, typedCorners, wallReadings } from './house';
 import { anchorId, anchorPosition, laidLine, layoutOf } from './layout';
 import { isSame, misfitM, SHOWN_MISFIT_M } from './readings';
 import type { Row, Tables, TrenchRecords } from './records';
@@ -77,7 +77,7 @@ function wallsOf(area: Old<'areas'>): ReadingInput[] {
   if (!isRectangle(area)) return [];
   const [a, b, c] = area.corners;
   const turnDeg = sideOf(c!, a!, b!) === 'right' ? 90 : -90;
-  return wallReadings(area, [area.taped!.wallM, area.taped!.depthM], [turnDeg, turnDeg, turnDeg]);
+  return wallReadings(area, [area.taped!.wallM, area.taped!.depthM], parallelTurns(turnDeg));
 }
 
 /** Two devices that upgrade the same trench must give a reading the same id. */

@@ -24,7 +24,10 @@ export const findTexts = defineTexts(
     nearHint: 'From here, go by the tape measurements and photos.',
     waiting: 'Waiting for the phone’s position',
     recordedPosition: 'Recorded position',
-    from: (place: string) => `From ${place}`,
+    tooPoor: 'The position is too poor to lead you',
+    tooPoorHint: 'Go by the sketch and the tape, or wait under open sky.',
+    sketch: (point: string) => `Sketch of ${point} and what it was taped from`,
+    readings: 'By tape',
     noTies: 'No tape measurements were recorded for this point.',
   },
   {
@@ -41,7 +44,10 @@ export const findTexts = defineTexts(
     nearHint: 'Herfra bruker du målene og bildene.',
     waiting: 'Venter på telefonens posisjon',
     recordedPosition: 'Registrert posisjon',
-    from: (place) => `Fra ${place}`,
+    tooPoor: 'Posisjonen er for dårlig til å vise vei',
+    tooPoorHint: 'Gå etter skissen og målene, eller vent under åpen himmel.',
+    sketch: (point) => `Skisse av ${point} og det punktet er målt fra`,
+    readings: 'Med målebånd',
     noTies: 'Det er ikke registrert mål til dette punktet.',
   },
 );

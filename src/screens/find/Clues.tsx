@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { findSketch } from '@/drawing/findSketch';
 
 import { findTexts } from '@/i18n/texts/find';
 import { terms } from '@/i18n/texts/terms';
@@ -8,18 +9,23 @@ import { findingTexts, sourceText } from '@/trench/planWording';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
 import { positionText } from '@/trench/wording';
+import { Drawing } from '@/ui/Drawing';
 import { Row } from '@/ui/Row';
 import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { box, colour, size } from '@/ui/tokens';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { PhotoStrip } from '../photos/PhotoStrip';
 import { DepthRow } from '../shared/DepthRow';
 
+const SKETCH_DP = 320;
+
 /** What was recorded at a point, the most exact first. */
 export function Clues({ records, point }: { records: TrenchRecords; point: Point }): ReactElement {
   const t = useTexts(findTexts);
-  const { field, section } = useTexts(terms);
+  const [width, setWidth] = useState(358);
+  const { section } = useTexts(terms);
   const language = useLanguage();
   const isHere = ({ pointId }: { pointId: string }): boolean => pointId === point.id;
   const readings = findingTexts(records, point, language);
@@ -29,7 +35,16 @@ export function Clues({ records, point }: { records: TrenchRecords; point: Point
 
   return (
     <Stack gap="l">
-      <Section title={field.ties}>
+      <View
+        style={styles.sketch}
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      >
+        <Drawing
+          drawing={findSketch(records, point, language, { width, height: SKETCH_DP })}
+          label={t.sketch(point.name)}
+        />
+      </View>
+      <Section title={t.readings}>
         <View>
           {readings.map((words, index) => (
             <Row key={index} title={words} />
@@ -73,3 +88,7 @@ export function Clues({ records, point }: { records: TrenchRecords; point: Point
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  sketch: { ...box, borderWidth: size.rule, borderColor: colour.rule, overflow: 'hidden' },
+});

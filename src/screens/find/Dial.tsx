@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import Svg, { Circle, G, Path, Text } from 'react-native-svg';
 import { colour, font } from '@/ui/tokens';
 
-const SIZE_DP = 232;
+const SIZE_DP = 168;
 
 interface Props {
   /** Clockwise from the top of the screen. */

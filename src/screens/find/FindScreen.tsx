@@ -5,8 +5,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findTexts } from '@/i18n/texts/find';
 import { terms } from '@/i18n/texts/terms';
-import { layoutOf } from '@/trench/layout';
-import { installationName } from '@/trench/names';
+import { inPointOrder, layoutOf } from '@/trench/layout';
+import { nameInTrench } from '@/trench/names';
+import type { Tables } from '@/trench/records';
 import { Empty } from '@/ui/Empty';
 import { Screen } from '@/ui/Screen';
 import { space } from '@/ui/tokens';
@@ -18,6 +19,12 @@ import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { Clues } from './Clues';
 import { Pointer } from './Pointer';
 
+/** What people come back to dig for: the stop valve, or else any part. */
+function soughtId(records: Tables): string | undefined {
+  const parts = inPointOrder(records, records.pointInstallations);
+  return (parts.find(({ kind }) => kind === 'stop_valve') ?? parts[0])?.pointId;
+}
+
 export function FindScreen({ records, params }: TrenchScreenProps): ReactElement {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const t = useTexts(findTexts);
@@ -25,7 +32,8 @@ export function FindScreen({ records, params }: TrenchScreenProps): ReactElement
   const language = useLanguage();
   const isWide = useWide();
   const { points, pointById } = layoutOf(records);
-  const point = pointById.get(params.point ?? '') ?? points[0];
+  const point =
+    pointById.get(params.point ?? '') ?? pointById.get(soughtId(records) ?? '') ?? points[0];
   const onBack = (): void => goBack(trenchPath(records.trench.id));
 
   if (!point) {
@@ -37,7 +45,7 @@ export function FindScreen({ records, params }: TrenchScreenProps): ReactElement
   }
   const parts = records.pointInstallations
     .filter(({ pointId }) => pointId === point.id)
-    .map((part) => installationName(part, language));
+    .map((part) => nameInTrench(records, part, language));
   return (
     <Screen
       title={t.title(point.name)}

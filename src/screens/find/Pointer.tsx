@@ -25,7 +25,9 @@ export function Pointer({ target }: { target: Position }): ReactElement {
   const bearingDeg = way?.bearingDeg;
 
   const { words, hint } = !way
-    ? { words: t.waiting, hint: undefined }
+    ? gps.status.kind === 'fix'
+      ? { words: t.tooPoor, hint: t.tooPoorHint }
+      : { words: t.waiting, hint: undefined }
     : bearingDeg === undefined
       ? { words: t.near, hint: t.nearHint }
       : {
@@ -46,9 +48,11 @@ export function Pointer({ target }: { target: Position }): ReactElement {
         </View>
         <GpsBadge status={gps.status} />
       </View>
-      <View accessible role="img" aria-label={spoken || words} style={styles.dial}>
-        <Dial northDeg={northDeg} northLetter={t.north} needle={needle} />
-      </View>
+      {way && (
+        <View accessible role="img" aria-label={spoken || words} style={styles.dial}>
+          <Dial northDeg={northDeg} northLetter={t.north} needle={needle} />
+        </View>
+      )}
       {hint && (
         <Text variant="small" tone="pencil" style={styles.hint}>
           {hint}

@@ -18,6 +18,13 @@ describe('the way to a point', () => {
     expect(wayTo(here, here)).toEqual({ distanceM: 0, bearingDeg: undefined });
   });
 
+  it('claims neither a way nor nearness from a position that is too poor', () => {
+    const target = destination(here, 1500, 90);
+    expect(wayTo(target, { ...here, accuracyM: 2000 })).toBeUndefined();
+    expect(wayTo(here, { ...here, accuracyM: 65 })).toBeUndefined();
+    expect(wayTo(target, { ...here, accuracyM: 65 }).bearingDeg).toBeCloseTo(90);
+  });
+
   it('names the sector of any angle', () => {
     const angles = [0, 22, 23, 180, -180, -23, -22, 359, -450];
     expect(angles.map((deg) => sectorOf(deg, 8))).toEqual([0, 0, 1, 4, 4, 7, 0, 0, 6]);

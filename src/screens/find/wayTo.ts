@@ -7,15 +7,21 @@ import type { Position } from '@/trench/schema';
 /** Stands in for an accuracy that is unknown, and is the best that a phone is believed. */
 const LEAST_DOUBT_M = 2;
 
+/** With a poorer position than this, being within its error is not being near. */
+const MOST_DOUBT_M = 20;
+
 export interface Way {
   distanceM: number;
   /** Clockwise from true north. Absent so near that the phone's error could turn it right round. */
   bearingDeg?: number;
 }
 
-export function wayTo(target: Position, from: Fix): Way {
+/** Nothing when the position is too poor to say either the way or that it is near. */
+export function wayTo(target: Position, from: Fix): Way | undefined {
   const apartM = distanceM(from, target);
-  const isNear = apartM <= Math.max(from.accuracyM ?? 0, LEAST_DOUBT_M);
+  const { accuracyM = 0 } = from;
+  if (accuracyM > MOST_DOUBT_M && apartM < 2 * accuracyM) return undefined;
+  const isNear = apartM <= Math.max(accuracyM, LEAST_DOUBT_M);
   return { distanceM: apartM, bearingDeg: isNear ? undefined : bearingDeg(from, target) };
 }
 

@@ -58,13 +58,6 @@ const place = {
 /** A distance to something that is not drawn. It stays words, and moves nothing. */
 export const tieSchema = z.object({ from: label.min(1), distanceM: tapeDistanceSchema });
 
-const measurementSchema = z.object({
-  from: anchorSchema,
-  distanceM: tapeDistanceSchema,
-  /** The turn made before this distance; right is positive. */
-  turnDeg: turnDeg.optional(),
-});
-
 export const pointSchema = z.object({
   ...inTrench,
   lineId: id,
@@ -73,23 +66,14 @@ export const pointSchema = z.object({
   ...place,
   source,
   ties: z.array(tieSchema).optional(),
-  measurements: z.array(measurementSchema).optional(),
+
   createdAt: time,
 });
 
 export const pointKind: Kind<typeof pointSchema> = {
   schema: pointSchema,
   most: limits.points,
-  references: {
-    lineId: { to: 'lines', whenGone: 'delete' },
-    measurements: {
-      to: 'anchors',
-      whenGone(point, { holds }) {
-        const held = point.measurements!.filter(({ from }) => holds(from));
-        return { ...point, measurements: held.length ? held : undefined };
-      },
-    },
-  },
+  references: { lineId: { to: 'lines', whenGone: 'delete' } },
   facts: {
     lineId: 'line',
     seq: 'seq',
@@ -105,7 +89,7 @@ export const pointKind: Kind<typeof pointSchema> = {
     importedFrom: 'imported_from',
     source: 'source',
     ties: 'ties',
-    measurements: null,
+
     createdAt: 'recorded_at',
   },
 };
@@ -123,8 +107,6 @@ export const areaSchema = z.object({
   kind: z.enum(['dug_out', 'outline', 'existing']).default('dug_out'),
   label,
   corners: z.array(cornerSchema).min(2),
-  /** A taped rectangle: the wall from corner A to B, and the depth from B to C. */
-  taped: z.object({ wallM: tapeDistanceSchema, depthM: tapeDistanceSchema }).optional(),
   note: note.optional(),
 });
 
@@ -135,7 +117,7 @@ export const areaKind: Kind<typeof areaSchema> = {
   schema: areaSchema,
   references: {},
   invalidField: (area) => (area.corners.length < fewestCorners(area) ? 'corners' : undefined),
-  facts: { kind: 'kind', label: 'label', corners: 'corners', taped: null, note: 'note' },
+  facts: { kind: 'kind', label: 'label', corners: 'corners', note: 'note' },
 };
 
 const reading = {
@@ -195,7 +177,7 @@ export const readingKind: Kind<typeof readingSchema> = {
 
 export type Line = z.infer<typeof lineSchema>;
 export type Tie = z.infer<typeof tieSchema>;
-export type Measurement = z.infer<typeof measurementSchema>;
+
 export type Point = z.infer<typeof pointSchema>;
 export type Corner = z.infer<typeof cornerSchema>;
 export type Area = z.infer<typeof areaSchema>;
