@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findSketch } from '@/drawing/findSketch';
+import { findSketch } from './findSketch';
 
 import { findTexts } from '@/i18n/texts/find';
 import { terms } from '@/i18n/texts/terms';

@@ -10,11 +10,11 @@ import { readingWords } from '@/trench/planWording';
 import { readingsAt } from '@/trench/readings';
 import type { Tables } from '@/trench/records';
 import type { Anchor, Area, Point, Position, Reading } from '@/trench/schema';
-import { inks, lettering } from './inks';
-import { LabelSpace, weights } from './LabelSpace';
-import { circle, polygon, polyline } from './paths';
-import { cutLine, cutRing } from './plan/Canvas';
-import { middleOf } from './plan/planAreas';
+import { inks, lettering } from '@/drawing/inks';
+import { LabelSpace, weights } from '@/drawing/LabelSpace';
+import { circle, polygon, polyline } from '@/drawing/paths';
+import { cutLine, cutRing } from '@/drawing/plan/Canvas';
+import { middleOf } from '@/drawing/plan/planAreas';
 import {
   extentOf,
   planView,
@@ -22,8 +22,8 @@ import {
   shows,
   type PlanView,
   type Size,
-} from './plan/PlanView';
-import { path, text, type Drawing, type Shape } from './shapes';
+} from '@/drawing/plan/PlanView';
+import { path, text, type Drawing, type Shape } from '@/drawing/shapes';
 
 /** A house further off than this is no help in finding a point. */
 const NEAR_HOUSE_M = 60;
