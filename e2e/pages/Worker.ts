@@ -155,8 +155,10 @@ export class Worker {
 
   async photo() {
     const picture = { name: 'photo.jpg', bytes: seededJpeg(++this.photos) };
+    const saved = /^(Photo saved|Bilde\S* (er )?lagret)/;
+    await this.driver.seesNo(saved);
     await this.driver.giving(picture, () => this.tool('photo'));
-    await this.driver.sees(/^(Photo saved|Bilde\S* (er )?lagret)/);
+    await this.driver.sees(saved);
   }
 
   /** Leaves the form open, for whatever else the pipe has. */
