@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Room } from './Bands';
 import { box, colour, size, space } from './tokens';
 
 interface Props {
@@ -11,19 +12,24 @@ interface Props {
 
 /** The paper of a sheet or a question, over a shade that ignores taps: rain makes them too. */
 export function Panel({ covered, children }: Props): ReactElement {
-  const insets = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       accessibilityViewIsModal={!covered}
       behavior="padding"
-      style={[StyleSheet.absoluteFill, styles.shade, { paddingTop: insets.top + space.xl }]}
+      // The keyboard covers the home bar, whose room the paper keeps all the same.
+      keyboardVerticalOffset={-bottom}
+      style={[styles.shade, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
     >
-      <View style={[styles.panel, { paddingBottom: insets.bottom }]}>{children}</View>
+      <Room style={styles.room}>
+        <View style={[styles.panel, { paddingBottom: bottom }]}>{children}</View>
+      </Room>
     </KeyboardAvoidingView>
   );
 }
 
 const styles = StyleSheet.create({
-  shade: { justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colour.shade },
+  shade: { ...StyleSheet.absoluteFill, backgroundColor: colour.shade },
+  room: { justifyContent: 'flex-end', alignItems: 'center', paddingTop: space.s },
   panel: { ...box, flexShrink: 1, width: '100%', maxWidth: size.column },
 });

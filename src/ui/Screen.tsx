@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { controlTexts } from '@/i18n/texts/controls';
+import { Bands, Room } from './Bands';
 import { IconButton } from './Button';
 import { Scroll } from './Scroll';
 import { Heading, Text } from './Text';
@@ -27,32 +28,31 @@ export function Pane(props: PaneProps): ReactElement {
   const { title, subtitle, onBack, actions, footer, body = 'column', children } = props;
   const t = useTexts(controlTexts);
   const width = body === 'column' && styles.column;
+  const header = (
+    <View style={styles.header}>
+      {onBack && <IconButton kind="quiet" icon={ArrowLeft} label={t.back} onPress={onBack} />}
+      <View style={[styles.titles, !onBack && styles.indented]}>
+        <Heading level={1} variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          {title}
+        </Heading>
+        {!!subtitle && (
+          <Text variant="small" tone="pencil" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {actions}
+    </View>
+  );
   return (
     <View style={styles.fill}>
-      <View style={styles.header}>
-        {onBack && <IconButton kind="quiet" icon={ArrowLeft} label={t.back} onPress={onBack} />}
-        <View style={[styles.titles, !onBack && styles.indented]}>
-          <Heading level={1} variant="title" numberOfLines={2} maxFontSizeMultiplier={1.4}>
-            {title}
-          </Heading>
-          {!!subtitle && (
-            <Text variant="small" tone="pencil" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        {actions}
-      </View>
-      {body === 'fill' ? (
-        <View style={styles.fill}>{children}</View>
-      ) : (
-        <Scroll contentContainerStyle={[styles.content, width]}>{children}</Scroll>
-      )}
-      {!!footer && (
-        <View style={styles.footerRule}>
-          <View style={[styles.footer, width]}>{footer}</View>
-        </View>
-      )}
+      <Bands fills header={header} footer={footer} footerStyle={[styles.footer, width]}>
+        {body === 'fill' ? (
+          children
+        ) : (
+          <Scroll contentContainerStyle={[styles.content, width]}>{children}</Scroll>
+        )}
+      </Bands>
     </View>
   );
 }
@@ -64,9 +64,11 @@ export function Screen({ beside, ...pane }: PaneProps & { beside?: ReactNode }):
   return (
     // Android draws edge to edge, so there too the keyboard does not resize the window.
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.screen}>
-      <SafeAreaView role="main" style={styles.panes}>
-        {!!beside && <View style={styles.beside}>{beside}</View>}
-        <Pane {...pane} />
+      <SafeAreaView role="main" style={styles.fill}>
+        <Room style={styles.panes}>
+          {!!beside && <View style={styles.beside}>{beside}</View>}
+          <Pane {...pane} />
+        </Room>
       </SafeAreaView>
     </KeyboardAvoidingView>
   );
@@ -74,7 +76,7 @@ export function Screen({ beside, ...pane }: PaneProps & { beside?: ReactNode }):
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colour.paper },
-  panes: { flex: 1, flexDirection: 'row' },
+  panes: { flexDirection: 'row' },
   beside: { width: size.sidePane, borderRightWidth: size.heavyRule, borderColor: colour.ink },
   fill: { flex: 1 },
   header: {
@@ -89,6 +91,5 @@ const styles = StyleSheet.create({
   indented: { paddingLeft: space.l },
   content: { flexGrow: 1, padding: space.l, gap: space.l },
   column,
-  footerRule: { borderTopWidth: size.rule, borderColor: colour.rule },
-  footer: { paddingHorizontal: space.l, paddingVertical: space.s, gap: space.s },
+  footer: { paddingHorizontal: space.l, borderTopWidth: size.rule, borderColor: colour.rule },
 });

@@ -1,6 +1,6 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import clamp from 'lodash/clamp';
+import { useRef, type ReactElement } from 'react';
 import {
-  Keyboard,
   Platform,
   ScrollView,
   TextInput,
@@ -17,19 +17,24 @@ function revealFocusedField(scroll: ScrollViewInstance | null): void {
   const content = scroll?.getInnerViewRef();
   if (!scroll || !input || !content?.contains(input)) return;
   const [field, frame] = [input.getBoundingClientRect(), scroll.getBoundingClientRect()];
-  const hiddenDp = field.bottom + space.l - frame.bottom;
+  const marginDp = clamp((frame.height - field.height) / 4, 0, space.l);
+  const hiddenDp = field.bottom + marginDp - frame.bottom;
   const scrolledDp = frame.top - content.getBoundingClientRect().top;
-  if (hiddenDp > 0) scroll.scrollTo({ y: scrolledDp + hiddenDp });
+  if (hiddenDp > 0) scroll.scrollTo({ y: scrolledDp + hiddenDp, animated: false });
 }
 
 /** A tap on a control works at once, also while the keyboard is open. */
 export function Scroll(props: ScrollViewProps): ReactElement {
   const ref = useRef<ScrollViewInstance>(null);
-  useEffect(() => {
-    // When the keyboard shortens a scroll view, only iOS leaves the field out of sight.
-    if (Platform.OS !== 'ios') return undefined;
-    const shown = Keyboard.addListener('keyboardDidShow', () => revealFocusedField(ref.current));
-    return () => shown.remove();
-  }, []);
-  return <ScrollView ref={ref} keyboardShouldPersistTaps="handled" {...reachable} {...props} />;
+  // The keyboard shortens the view in steps. A browser keeps the field in sight by itself.
+  const onLayout = Platform.OS === 'web' ? undefined : () => revealFocusedField(ref.current);
+  return (
+    <ScrollView
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      onLayout={onLayout}
+      {...reachable}
+      {...props}
+    />
+  );
 }

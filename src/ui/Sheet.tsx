@@ -2,6 +2,7 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { controlTexts } from '@/i18n/texts/controls';
+import { Bands } from './Bands';
 import { IconButton } from './Button';
 import { MessageHost } from './MessageHost';
 import { useMessages } from './messages';
@@ -29,19 +30,24 @@ export function Sheet({ title, onClose, footer, list, sudden, children }: Props)
   const covered = useMessages(({ questions }) => questions.length > 0);
   const Frame = sudden ? SuddenOverlay : Overlay;
   useEffect(() => Keyboard.dismiss(), []);
+  const header = (
+    <View style={styles.header}>
+      <Heading style={styles.title} maxFontSizeMultiplier={1.4}>
+        {title}
+      </Heading>
+      <IconButton kind="quiet" icon={X} label={t.close} onPress={onClose} />
+    </View>
+  );
   return (
     <Frame label={title} onClose={onClose}>
       <Panel covered={covered}>
-        <View style={styles.header}>
-          <Heading style={styles.title}>{title}</Heading>
-          <IconButton kind="quiet" icon={X} label={t.close} onPress={onClose} />
-        </View>
-        {list ? (
-          <View style={styles.list}>{children}</View>
-        ) : (
-          <Scroll contentContainerStyle={styles.content}>{children}</Scroll>
-        )}
-        {!!footer && <View style={styles.content}>{footer}</View>}
+        <Bands header={header} footer={footer} footerStyle={styles.content}>
+          {list ? (
+            <View style={styles.list}>{children}</View>
+          ) : (
+            <Scroll contentContainerStyle={styles.content}>{children}</Scroll>
+          )}
+        </Bands>
       </Panel>
       {/* A modal covers the app's own host. */}
       {Frame === Overlay && <MessageHost />}

@@ -1,0 +1,90 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { tables } from '@/trench/records';
+import { oslo } from '../../testing/seededTrench';
+import { App } from '../pages/App';
+import { smallestDisplays } from './layout/Display';
+import { layoutFaults } from './layout/faults';
+import { PhoneDriver } from './PhoneDriver';
+import { platform } from './World';
+
+const displays = Object.entries(smallestDisplays[platform]).flatMap(([way, display]) =>
+  [1, 2].map((fontScale) => ({ title: `${way} ${fontScale * 100}%`, ...display, fontScale })),
+);
+
+/** Every file under app/ is a screen, so a new one is laid out without being named here. */
+const routes = fs
+  .readdirSync(path.join(__dirname, '../../app'), { recursive: true, encoding: 'utf8' })
+  .filter((file) => /(^|\/)[^_/]+\.tsx$/.test(file))
+  .map((file) => `/${file}`.replace(/\/?index\.tsx$|\.tsx$/, '') || '/');
+
+/** A page about one record gets the first of the table that is named like it, or named here. */
+const tableOfPage = {
+  installation: 'linearInstallations',
+  layer: 'backfillLayers',
+  stretch: 'backfillStretches',
+  marks: 'photos',
+  pin: 'attachments',
+  view: 'attachments',
+};
+
+/** The map's sheets and tasks have no route, and are reached by these taps. */
+const tapsOnMap: (string | RegExp)[][] = [[/^Open P/]];
+
+let driver: PhoneDriver;
+let stored: Awaited<ReturnType<App['stored']>>;
+
+beforeAll(async () => {
+  driver = new PhoneDriver();
+  await driver.moveTo(oslo);
+  await driver.launch('/');
+  await driver.tap('Open an example');
+  await driver.route(/^\/trench\//);
+  stored = await new App(driver).stored();
+});
+
+afterAll(() => driver.finish());
+
+async function faultsOnEveryDisplay(screen: string): Promise<string[]> {
+  const faults: string[] = [];
+  for (const display of displays) {
+    await driver.hold(display);
+    const found = await layoutFaults(driver);
+    faults.push(...found.map((fault) => `${screen}, ${display.title}: ${fault}`));
+  }
+  return faults;
+}
+
+function addressOf(route: string): string {
+  const page = route.split('/').pop()!;
+  const table = tableOfPage[page] ?? tables.find((name) => name === `${page}s`);
+  const record = table && stored[table][0]?.id;
+  return route.replace('[id]', stored.trenches[0]!.id) + (record ? `?record=${record}` : '');
+}
+
+test('the map’s sheets and tasks fit the smallest phone', async () => {
+  const faults: string[] = [];
+  for (const taps of tapsOnMap) {
+    await driver.launch(addressOf('/trench/[id]/map'));
+    for (const name of taps) await driver.tap(name);
+    faults.push(...(await faultsOnEveryDisplay(taps.join(' > '))));
+  }
+  expect(faults).toEqual([]);
+});
+
+// Android's is the narrower phone, and Bokmål has the longer words.
+const language = platform === 'android' ? /^Norsk/ : 'English';
+
+test(`every screen fits the smallest phone, in ${language}`, async () => {
+  await driver.launch('/settings');
+  await driver.tap(language, 'radio');
+  const faults: string[] = [];
+  for (const route of routes) {
+    driver.app!.router.push(addressOf(route));
+    await driver.settle();
+    faults.push(...(await faultsOnEveryDisplay(route)));
+    driver.app!.router.back();
+    await driver.settle();
+  }
+  expect(faults).toEqual([]);
+});
