@@ -31,6 +31,7 @@ const tableOfPage = {
 /** The map's sheets and tasks have no route, and are reached by these taps. */
 const tapsOnMap: (string | RegExp)[][] = [[/^Open P/]];
 
+const complaints = jest.spyOn(console, 'error');
 let driver: PhoneDriver;
 let stored: Awaited<ReturnType<App['stored']>>;
 
@@ -43,6 +44,7 @@ beforeAll(async () => {
   stored = await new App(driver).stored();
 });
 
+afterEach(() => expect(complaints.mock.calls.splice(0)).toEqual([]));
 afterAll(() => driver.finish());
 
 async function faultsOnEveryDisplay(screen: string): Promise<string[]> {
@@ -73,7 +75,7 @@ test('the map’s sheets and tasks fit the smallest phone', async () => {
 });
 
 // Android's is the narrower phone, and Bokmål has the longer words.
-const language = platform === 'android' ? /^Norsk/ : 'English';
+const language = platform === 'android' ? 'Norwegian' : 'English';
 
 test(`every screen fits the smallest phone, in ${language}`, async () => {
   await driver.launch('/settings');

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { formatNumber } from '@/i18n/format';
@@ -9,7 +9,7 @@ import { CREDIT_BOTTOM_DP } from './credit';
 
 const ARMS = 'M-34 0H-5M5 0H34M0 -34V-5M0 5V34';
 
-export const Crosshair = memo(function Crosshair(): ReactElement {
+export function Crosshair(): ReactElement {
   return (
     <View aria-hidden style={styles.middle}>
       <Svg testID="crosshair" width={72} height={72} viewBox="-36 -36 72 72" fill="none">
@@ -20,7 +20,7 @@ export const Crosshair = memo(function Crosshair(): ReactElement {
       </Svg>
     </View>
   );
-});
+}
 
 interface Props {
   lengthM: number;
@@ -29,7 +29,7 @@ interface Props {
   language: Language;
 }
 
-export const ScaleAndCredit = memo(function ScaleAndCredit(props: Props): ReactElement {
+export function ScaleAndCredit(props: Props): ReactElement {
   const { lengthM, metresPerDp, credit, language } = props;
   const length = lengthM < 1000 ? `${formatNumber(lengthM, language)} m` : `${lengthM / 1000} km`;
   return (
@@ -52,7 +52,7 @@ export const ScaleAndCredit = memo(function ScaleAndCredit(props: Props): ReactE
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   middle: {

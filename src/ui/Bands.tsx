@@ -11,6 +11,7 @@ import {
   Keyboard,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ScrollViewInstance,
   type StyleProp,
@@ -25,12 +26,15 @@ const LOW_DP = 400;
 const TIGHT_DP = 240;
 const SIDE_BY_SIDE_DP = 520;
 
-type Height = 'ample' | 'low' | 'tight';
+/** `flat` is tight, and on its side. */
+type Height = 'ample' | 'low' | 'tight' | 'flat';
+
+const isTight = (height: Height): boolean => height === 'tight' || height === 'flat';
 
 const HeightContext = createContext<Height>('ample');
 
 /** Whether the keyboard leaves room only for the field being typed in and the main action. */
-export const useTight = (): boolean => use(HeightContext) === 'tight';
+export const useTight = (): boolean => isTight(use(HeightContext));
 
 function followKeyboard(listener: () => void): () => void {
   const events = ['keyboardDidShow', 'keyboardDidHide'] as const;
@@ -44,7 +48,8 @@ export function Room(props: { style?: StyleProp<ViewStyle>; children: ReactNode 
   // A browser does not tell of its keyboard, but nothing else makes a window that low.
   const isTyping = useSyncExternalStore(followKeyboard, () => Keyboard.isVisible());
   const textScale = useTextScale();
-  const isTight = heightDp < TIGHT_DP * (isTyping ? textScale : 1);
+  const tightDp = TIGHT_DP * (isTyping ? textScale : 1);
+  const tight = useWindowDimensions().width >= SIDE_BY_SIDE_DP ? 'flat' : 'tight';
   return (
     <View
       style={[styles.room, props.style]}
@@ -53,7 +58,7 @@ export function Room(props: { style?: StyleProp<ViewStyle>; children: ReactNode 
         if (layout.height > 0) setHeightDp(layout.height < 2 * TIGHT_DP ? layout.height : Infinity);
       }}
     >
-      <HeightContext value={isTight ? 'tight' : heightDp < LOW_DP ? 'low' : 'ample'}>
+      <HeightContext value={heightDp < tightDp ? tight : heightDp < LOW_DP ? 'low' : 'ample'}>
         {props.children}
       </HeightContext>
     </View>
@@ -80,18 +85,14 @@ export function Bands({ header, footer, footerStyle, fills, children }: Props): 
   const foot = useRef<ScrollViewInstance>(null);
   const [isWide, setWide] = useState(false);
   const minHeight = size.mainAction * useTextScale();
-  const beside = isWide && height !== 'ample';
+  const beside = height === 'flat' || (height === 'low' && isWide);
   const showEnd = (): void => foot.current?.scrollToEnd({ animated: false });
   return (
     <>
-      <View style={height === 'tight' && styles.gone}>{header}</View>
+      <View style={isTight(height) && styles.gone}>{header}</View>
       <View
         style={[styles.rest, fills && styles.filling, beside && styles.across]}
-        onLayout={
-          height === 'ample'
-            ? undefined
-            : ({ nativeEvent: { layout } }) => setWide(layout.width >= SIDE_BY_SIDE_DP)
-        }
+        onLayout={({ nativeEvent: { layout } }) => setWide(layout.width >= SIDE_BY_SIDE_DP)}
       >
         <View style={[styles.body, (fills || beside) && styles.filling, !beside && { minHeight }]}>
           {children}

@@ -50,7 +50,7 @@ export function mockRenderer({ views, commands, turboModules }: NativeSide): voi
 
 /** Scroll views that scroll, and fields that know where they are. */
 export function mockScrolling(app: AppProcess): void {
-  const { createElement, useImperativeHandle, useRef } = require('react');
+  const { createContext, createElement, useImperativeHandle, useRef } = require('react');
   const { layout } = app;
   const measurable = (view: View) => ({
     view,
@@ -78,7 +78,7 @@ export function mockScrolling(app: AppProcess): void {
   }
   jest.doMock('react-native/Libraries/Components/ScrollView/ScrollView', () => ({
     __esModule: true,
-    default: ScrollView,
+    default: Object.assign(ScrollView, { Context: createContext(null) }),
   }));
   require('react-native').TextInput.State = {
     currentlyFocusedInput: () => app.focused && measurable(app.focused),

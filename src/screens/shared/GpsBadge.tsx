@@ -1,7 +1,7 @@
 import Locate from 'lucide-react-native/icons/locate';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
-import { memo, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GpsStatus } from '@/device/location/gpsStatus';
 import { formatAccuracy } from '@/i18n/formatAccuracy';
@@ -11,7 +11,7 @@ import { Text } from '@/ui/Text';
 import { box, colour, space } from '@/ui/tokens';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 
-export const GpsBadge = memo(function GpsBadge({ status }: { status: GpsStatus }): ReactElement {
+export function GpsBadge({ status }: { status: GpsStatus }): ReactElement {
   const t = useTexts(gpsTexts);
   const language = useLanguage();
   const hasFix = status.kind === 'fix';
@@ -39,7 +39,7 @@ export const GpsBadge = memo(function GpsBadge({ status }: { status: GpsStatus }
       </Text>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   badge: {

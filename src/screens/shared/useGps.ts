@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 import { currentFix, followGps, shownGpsStatus } from '@/device/location/gps';
 import type { Fix, GpsStatus } from '@/device/location/gpsStatus';
 
@@ -13,5 +13,5 @@ export interface Gps {
 /** Keeps the position watch running for as long as the caller is mounted. */
 export function useGps(): Gps {
   const status = useSyncExternalStore(followGps, shownGpsStatus);
-  return useMemo(() => ({ status, currentFix }), [status]);
+  return { status, currentFix };
 }
