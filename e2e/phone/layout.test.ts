@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { tables } from '@/trench/records';
+import { tables, type TrenchRecords } from '@/trench/records';
+import { withSiteMap } from '../../testing/pinnedSiteMap';
 import { oslo } from '../../testing/seededTrench';
 import { App } from '../pages/App';
 import { smallestDisplays } from './layout/Display';
@@ -33,7 +34,7 @@ const tapsOnMap: (string | RegExp)[][] = [[/^Open P/]];
 
 const complaints = jest.spyOn(console, 'error');
 let driver: PhoneDriver;
-let stored: Awaited<ReturnType<App['stored']>>;
+let records: TrenchRecords;
 
 beforeAll(async () => {
   driver = new PhoneDriver();
@@ -41,7 +42,16 @@ beforeAll(async () => {
   await driver.launch('/');
   await driver.tap('Open an example');
   await driver.route(/^\/trench\//);
-  stored = await new App(driver).stored();
+  const app = new App(driver);
+  const { trenches, files, ...rows } = await app.stored();
+  const example = {
+    records: { ...rows, trench: trenches[0]! },
+    files: new Map(Object.entries(files)),
+  };
+  const site = await withSiteMap(example, rows.points[0]!, 80);
+  await driver.wipe();
+  await app.seed(site);
+  records = site.records;
 });
 
 afterEach(() => expect(complaints.mock.calls.splice(0)).toEqual([]));
@@ -60,8 +70,8 @@ async function faultsOnEveryDisplay(screen: string): Promise<string[]> {
 function addressOf(route: string): string {
   const page = route.split('/').pop()!;
   const table = tableOfPage[page] ?? tables.find((name) => name === `${page}s`);
-  const record = table && stored[table][0]?.id;
-  return route.replace('[id]', stored.trenches[0]!.id) + (record ? `?record=${record}` : '');
+  const record = table && records[table][0]?.id;
+  return route.replace('[id]', records.trench.id) + (record ? `?record=${record}` : '');
 }
 
 test('the map’s sheets and tasks fit the smallest phone', async () => {

@@ -1,8 +1,10 @@
+const path = require('node:path');
 const { pathToFileURL } = require('node:url');
 const babelJest = require('babel-jest');
 const { transformSync } = require('esbuild');
 
 const CONTEXT = 'expo-router/build/testing-library/require-context-ponyfill';
+const SOURCE = path.join(__dirname, '../../src');
 const ASSET = /\.(ttf|db|jpg)$/;
 const NEEDS_BABEL =
   /^(?!.*node_modules)|node_modules\/(@?react-native|@?expo(?!-router)|jest-expo|@maplibre\/.*\.ts$)/;
@@ -25,10 +27,15 @@ const metroSyntax = ({ template: { expression } }) => ({
 
 /** Babel for the app, React Native and Expo. Plain libraries only need esbuild, which is quicker. */
 exports.createTransformer = (babelOptions) => {
-  const babel = babelJest.createTransformer({ ...babelOptions, plugins: [metroSyntax] });
+  const babelFor = (caller) =>
+    babelJest.createTransformer({ ...babelOptions, caller, plugins: [metroSyntax] });
+  // Stand-ins outlast a launch and its copy of React, so only the app is compiled.
+  const forApp = babelFor(babelOptions.caller);
+  const babel = babelFor({ ...babelOptions.caller, supportsReactCompiler: false });
   return {
     process(code, file, options) {
       if (ASSET.test(file)) return { code: `module.exports = '${pathToFileURL(file)}';` };
+      if (file.startsWith(SOURCE)) return forApp.process(code, file, options);
       if (NEEDS_BABEL.test(file)) return babel.process(code, file, options);
       if (!ES_MODULE.test(code) && !code.includes('EXPO_OS')) return { code };
       const define = { 'process.env.EXPO_OS': `'${babelOptions.caller.platform}'` };

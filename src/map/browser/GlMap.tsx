@@ -29,12 +29,20 @@ function open(container: HTMLElement, { live, language }: BrowserMapProps): MapL
     doubleClickZoom: false,
     attributionControl: false,
     fadeDuration: 0,
+    // It would shrink to nothing and redraw each time that another screen covers it.
+    trackResize: false,
     validateStyle: false,
     locale: { 'Map.Title': mapTexts[language].background },
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   return map;
+}
+
+function fillView(map: MapLibre): void {
+  const [{ clientWidth, clientHeight }, canvas] = [map.getContainer(), map.getCanvas()];
+  const fits = clientWidth === canvas.clientWidth && clientHeight === canvas.clientHeight;
+  if (!fits) map.resize();
 }
 
 function changeParts(map: MapLibre, before: Part[], parts: Part[]): void {
@@ -76,6 +84,7 @@ export function GlMap(props: GlMapProps): ReactElement {
       styled.current?.parts.find(({ id }) => id === sourceId)?.slot === 'tiles';
     map.once('style.load', () => {
       styled.current = { map, parts: [] };
+      fillView(map);
       draw();
     });
     map.on('render', () => {
@@ -108,7 +117,7 @@ export function GlMap(props: GlMapProps): ReactElement {
   }, [live]);
 
   useEffect(() => draw());
-  useLayoutEffect(() => void styled.current?.map.resize(), [size]);
+  useLayoutEffect(() => styled.current && fillView(styled.current.map), [size]);
 
   const visibility = isShown ? undefined : 'hidden';
   return <div ref={container} style={{ position: 'absolute', inset: 0, visibility }} />;
