@@ -77,6 +77,6 @@ describe('the handle', () => {
     const far = destination(oslo, 17, 90);
     handle.reveal(far);
     const shownAt = screenOf(await handle.readCamera(), size).toXy(far);
-    expect(shownAt.map(Math.round)).toEqual([172, 208]);
+    expect(shownAt.map(Math.round)).toEqual([172, 201]);
   });
 });

@@ -16,8 +16,8 @@ export const MIN_ZOOM = 2;
 /** Half a metre is then 54 dp at the equator, and over 100 dp in Norway. */
 export const MAX_ZOOM = 23;
 
-/** Room for a marker and its name. */
-const MARGIN_DP: Insets = { top: 36, right: 36, bottom: 20, left: 20 };
+/** Room for a marker and its name, and for the credit along the foot. */
+const MARGIN_DP: Insets = { top: 36, right: 36, bottom: 34, left: 20 };
 /** A fitted trench is shown no larger than this, so that its surroundings show too. */
 const CLOSEST_FIT_METRES_PER_DP = 0.04;
 const norway: Position[] = [

@@ -102,7 +102,7 @@ export function Bands({ header, footer, footerStyle, fills, children }: Props): 
             ref={foot}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            style={beside ? styles.beside : styles.below}
+            style={beside ? styles.beside : [styles.below, fills && styles.ruled]}
             contentContainerStyle={[styles.footer, footerStyle, beside && styles.narrow]}
             onLayout={showEnd}
             onContentSizeChange={showEnd}
@@ -124,6 +124,7 @@ const styles = StyleSheet.create({
   body: { flexGrow: 1, flexShrink: 10_000 },
   filling: { flexBasis: 0 },
   below: { flexGrow: 0, minHeight: size.touch },
+  ruled: { borderTopWidth: size.rule, borderColor: colour.rule },
   beside: {
     flexGrow: 0,
     flexShrink: 0,
@@ -132,5 +133,5 @@ const styles = StyleSheet.create({
     borderColor: colour.rule,
   },
   footer: { flexGrow: 1, justifyContent: 'flex-end', padding: space.s, gap: space.s },
-  narrow: { paddingHorizontal: space.s, borderTopWidth: 0 },
+  narrow: { paddingHorizontal: space.s },
 });

@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   indented: { paddingLeft: space.l },
   content: { flexGrow: 1, padding: space.l, gap: space.l },
   column,
-  footer: { paddingHorizontal: space.l, borderTopWidth: size.rule, borderColor: colour.rule },
+  footer: { paddingHorizontal: space.l },
 });
