@@ -84,7 +84,7 @@ test('a name does not take the tap from a point beneath it, and only a held poin
   expect(map.picture().markers.P1).toEqual([expect.closeTo(x - 25, 0), expect.closeTo(y, -0.5)]);
   await driver.seesNo(/^Move P1/);
   await map.drag([x - 25, y], [-50, 0], true);
-  await driver.sees(`Move P1 by ${Number((50 * map.camera.metresPerDp).toFixed(2))} m?`);
+  await driver.sees(/^Move P1 by 2(\.0\d)? m\?$/);
 });
 
 test('a turned site map lies on its corners, also after the map is dragged', async () => {

@@ -43,7 +43,6 @@ export async function startApp(app: AppProcess, route: string): Promise<RunningA
   jest.resetModules();
   endTimersOnKill(app);
   installNativeModules(app);
-  globalThis.fetch = cachedFetch(app) as typeof fetch;
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
   const { createElement, Profiler } = require('react');
   const { AppState, DeviceEventEmitter, Dimensions } = require('react-native');
@@ -51,6 +50,8 @@ export async function startApp(app: AppProcess, route: string): Promise<RunningA
   const { navigationRef } = require('expo-router/build/global-state/navigationRef');
   const { getRouteInfoFromState } = require('expo-router/build/global-state/getRouteInfoFromState');
   const { render } = require('@testing-library/react-native/pure');
+  require('expo');
+  globalThis.fetch = cachedFetch(app) as typeof fetch;
   AppState.currentState = 'active';
   // React renders on its own schedule here, as it does on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
