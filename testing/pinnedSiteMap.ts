@@ -4,8 +4,6 @@ import { destination } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
 import type { SeededTrench } from './seededTrench';
 
-export const siteMapColours = { left: [255, 0, 0], right: [0, 0, 255] };
-
 /**
  * Adds a site map of 20 by 10 m, red on its left half and blue on its right. Its top left corner
  * lies at `corner`, and its top edge runs from there towards `headingDeg`.
@@ -15,7 +13,7 @@ export async function withSiteMap(
   corner: Position,
   headingDeg: number,
 ): Promise<SeededTrench> {
-  const bytes = await sharp(Buffer.from(Object.values(siteMapColours).flat()), {
+  const bytes = await sharp(Buffer.from([255, 0, 0, 0, 0, 255]), {
     raw: { width: 2, height: 1, channels: 3 },
   })
     .resize(400, 200, { kernel: 'nearest' })

@@ -5,6 +5,7 @@ import { PMTiles } from 'pmtiles';
 import sharp from 'sharp';
 import { areaColours, landColour } from '@/basemap/basemapStyle';
 import { destination, distanceM, planeAt } from '@/trench/geometry';
+import { withSiteMap } from '../../testing/pinnedSiteMap';
 import { oslo, seededTrench } from '../../testing/seededTrench';
 import { nearQuay, smallExtract } from '../../testing/smallExtract';
 import { expect, test } from '../chromium/fixtures';
@@ -15,15 +16,18 @@ async function middleOf(page: Page, testId: string) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
-/** Waits until the screen has this colour, `right` and `down` from the map's middle. */
-async function expectColour(page: Page, right: number, down: number, colour: string) {
+/** Red, green and blue, `right` and `down` from the map's middle. */
+async function pixelAt(page: Page, right: number, down: number): Promise<Buffer> {
   const { x, y } = await middleOf(page, 'map');
-  const seen = async () => {
-    const shot = await page.screenshot({
-      clip: { x: x + right, y: y + down, width: 1, height: 1 },
-    });
-    return `#${(await sharp(shot).removeAlpha().raw().toBuffer()).toString('hex').toUpperCase()}`;
-  };
+  const clip = { x: x + right, y: y + down, width: 1, height: 1 };
+  return sharp(await page.screenshot({ clip }))
+    .removeAlpha()
+    .raw()
+    .toBuffer();
+}
+
+async function expectColour(page: Page, right: number, down: number, colour: string) {
+  const seen = async () => `#${(await pixelAt(page, right, down)).toString('hex').toUpperCase()}`;
   await expect.poll(seen).toBe(colour);
 }
 
@@ -86,6 +90,49 @@ for (const webGl of ['there', 'missing', 'lost']) {
     expect(northM).toBeCloseTo((first.y - crosshair.y) / 10, 1);
   });
 }
+
+for (const webGl of ['there', 'missing']) {
+  test(`a turned site map lies under the trench when WebGL is ${webGl}`, async ({
+    app,
+    driver,
+    page,
+  }) => {
+    if (webGl === 'missing')
+      await page.addInitScript(() => (HTMLCanvasElement.prototype.getContext = () => null));
+    // Its top edge runs south from P1, so it covers 10 m to the west of it, red first.
+    const trench = await withSiteMap(seededTrench(1, { points: 1, bare: true }), oslo, 180);
+    await driver.moveTo(destination(oslo, 500, 0));
+    await app.map.open(await app.seed(trench));
+    if (webGl === 'there') await expect(page.locator('canvas')).toBeVisible();
+    const seen = () =>
+      Promise.all(
+        [
+          [-53, 53],
+          [-53, 147],
+          [-107, 53],
+          [53, 53],
+          [-53, -53],
+        ].map(async ([right, down]) => {
+          const [red, green, blue] = await pixelAt(page, right, down);
+          return red - green > 99 ? 'red' : blue - green > 99 ? 'blue' : 'ground';
+        }),
+      );
+    await expect.poll(seen).toEqual(['red', 'blue', 'ground', 'ground', 'ground']);
+  });
+}
+
+test('the installed app keeps clear of the status bar and the home bar', async ({
+  driver,
+  page,
+}) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  await driver.launch('/new');
+  const box = async (name) => (await page.getByRole('button', { name }).boundingBox())!;
+  await expect.poll(async () => (await box('Back')).y).toBeGreaterThanOrEqual(47);
+  const { y, height } = await box('Create');
+  expect(y + height).toBeLessThanOrEqual(844 - 34);
+});
 
 test('a stale fix is passed over, and a refusal midway is survived', async ({
   app,
@@ -153,17 +200,31 @@ test('with no signal the bundled streets are drawn, and tiles when it is back', 
     data: new Uint8Array(bytes.subarray(at, at + length)).buffer,
   });
   const archive = new PMTiles({ getKey: () => 'quay', getBytes });
+  let tilesFail = true;
   await page.context().route('https://tiles.openfreemap.org/**', async (route) => {
     const { href, pathname } = new URL(route.request().url());
     const headers = { 'access-control-allow-origin': '*' };
     if (pathname === '/planet')
       return route.fulfill({ headers, json: { tiles: [`${href}/{z}/{x}/{y}`], maxzoom: 14 } });
+    if (tilesFail) return route.abort();
     const [zoom, x, y] = pathname.split('/').slice(2).map(Number);
     const tile = await archive.getZxy(zoom, x, y);
     return route.fulfill({ headers, body: Buffer.from(tile?.data ?? new ArrayBuffer(0)) });
   });
-  await page.context().setOffline(true);
-  await page.context().setOffline(false);
+  async function reconnect() {
+    await page.context().setOffline(true);
+    await page.context().setOffline(false);
+  }
+  // The service answers its probe, and no tile comes.
+  await Promise.all([
+    page.waitForEvent('requestfailed', (r) => /\/14\//.test(r.url())),
+    reconnect(),
+  ]);
+  await expectColour(page, -43, -3, areaColours.builtUp);
+  await driver.seesOnMap('the grid', (map) => map.hasGrid);
+
+  tilesFail = false;
+  await reconnect();
   await driver.sees(/^OpenFreeMap/);
   await expectColour(page, -43, -3, landColour);
   await expectColour(page, -43, -16, areaColours.building);

@@ -30,7 +30,22 @@ const tableOfPage = {
 };
 
 /** The map's sheets and tasks have no route, and are reached by these taps. */
-const tapsOnMap: (string | RegExp)[][] = [[/^Open P/]];
+const tapsOnMap: (string | RegExp)[][] = [
+  [],
+  [/^Open P/],
+  [/^Open P/, 'Measure'],
+  ['Measure by tape'],
+  ['Measure by tape', /^House/],
+  ['Measure by tape', /^From a wall/],
+  ['Measure by tape', /^Two distances/],
+  ['Measure by tape', /^Distance and turn/],
+  ['Draw area'],
+  ['Draw area', 'Existing'],
+  ['Start branch'],
+  [/^Next point/],
+  [/^Next point/, 'Type coordinates'],
+  ['Background map'],
+];
 
 const complaints = jest.spyOn(console, 'error');
 let driver: PhoneDriver;
@@ -76,10 +91,16 @@ function addressOf(route: string): string {
 
 test('the map’s sheets and tasks fit the smallest phone', async () => {
   const faults: string[] = [];
+  await driver.launch(addressOf('/trench/[id]/map'));
   for (const taps of tapsOnMap) {
-    await driver.launch(addressOf('/trench/[id]/map'));
+    await driver.seesControl('Measure by tape');
     for (const name of taps) await driver.tap(name);
     faults.push(...(await faultsOnEveryDisplay(taps.join(' > '))));
+    const wayOut = /^(Close|Cancel)$/;
+    while (driver.app!.screen.queryAllByRole('button', { name: wayOut }).length > 0) {
+      await driver.tap(wayOut);
+      await driver.settle();
+    }
   }
   expect(faults).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { useRef, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import {
   Platform,
   ScrollView,
@@ -23,18 +23,24 @@ function revealFocusedField(scroll: ScrollViewInstance | null): void {
   if (hiddenDp > 0) scroll.scrollTo({ y: scrolledDp + hiddenDp, animated: false });
 }
 
-/** A tap on a control works at once, also while the keyboard is open. */
-export function Scroll(props: ScrollViewProps): ReactElement {
-  const ref = useRef<ScrollViewInstance>(null);
-  // The keyboard shortens the view in steps. A browser keeps the field in sight by itself.
-  const onLayout = Platform.OS === 'web' ? undefined : () => revealFocusedField(ref.current);
+type Props = ScrollViewProps & { ref?: Ref<ScrollViewInstance> };
+
+/** A tap on a control works at once, also while the keyboard is open. A list can scroll in it too. */
+export function Scroll({ ref, ...props }: Props): ReactElement {
+  const scroll = useRef<ScrollViewInstance>(null);
+  useImperativeHandle(ref, () => scroll.current!, []);
+  const onLayout: Props['onLayout'] = (event) => {
+    props.onLayout?.(event);
+    // The keyboard shortens the view. A browser keeps the field in sight by itself.
+    if (Platform.OS !== 'web') revealFocusedField(scroll.current);
+  };
   return (
     <ScrollView
-      ref={ref}
+      ref={scroll}
       keyboardShouldPersistTaps="handled"
-      onLayout={onLayout}
       {...reachable}
       {...props}
+      onLayout={onLayout}
     />
   );
 }

@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import { fileURLToPath } from 'node:url';
 import type { AppProcess } from '../AppProcess';
 import { platform } from '../World';
 import { mockRenderer, mockScrolling } from './hostViews';
@@ -8,13 +7,6 @@ import { mapLibre } from './mapLibre';
 
 function notLinked(): never {
   throw new Error(`This library is left out of the ${platform} build`);
-}
-
-function Pdf({ source, onError }) {
-  require('react').useEffect(() => {
-    if (!fs.existsSync(fileURLToPath(source.uri))) onError(new Error('Load pdf failed'));
-  }, [source.uri]);
-  return null;
 }
 
 function safeArea({ world }: AppProcess) {
@@ -41,7 +33,6 @@ export function mockNativeViews(app: AppProcess): void {
     platform === 'ios' ? '@maplibre/maplibre-react-native' : 'react-native-maps',
     notLinked,
   );
-  jest.doMock('react-native-pdf', () => Pdf);
   jest.doMock('react-native-blob-util', () => ({
     ios: { excludeFromBackupKey: app.async((path: string) => fs.accessSync(decodeURI(path))) },
   }));
