@@ -3,10 +3,11 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useLayoutEffect,
+  useRef,
   useState,
   type ReactElement,
 } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewInstance } from 'react-native';
 import { useStore } from 'zustand';
 import { landColour } from '@/basemap/basemapStyle';
 import { assets } from '@/device/assets';
@@ -23,17 +24,24 @@ const buildingAt: MapHandle['buildingAt'] = async (position) =>
   (await import('./bundledLinework')).buildingAt(assets, position);
 
 export function MapView({ ref, ...props }: MapViewProps): ReactElement {
+  const view = useRef<ViewInstance>(null);
   const [control] = useState(() => cameraControl(props.start));
   const { camera, size, extent } = useStore(control.viewport);
   const tellCamera = useEffectEvent((moved: MapCamera) => props.onCamera?.(moved));
 
   useImperativeHandle(ref, () => ({ ...control.handle, buildingAt }), [control]);
   useLayoutEffect(() => control.setInsets(props.insetsDp), [control, props.insetsDp]);
+  // Measured at once, so that the trench is in the screen's first frame.
+  useLayoutEffect(() => {
+    const { width, height } = view.current!.getBoundingClientRect();
+    control.resize({ width, height });
+  }, [control]);
   useEffect(() => control.detach, [control]);
   useEffect(() => void tellCamera(camera), [camera]);
 
   return (
     <View
+      ref={view}
       testID="map"
       style={styles.map}
       onLayout={({ nativeEvent: { layout } }) =>

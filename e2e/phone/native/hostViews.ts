@@ -80,7 +80,10 @@ export function mockScrolling(app: AppProcess): void {
     __esModule: true,
     default: Object.assign(ScrollView, { Context: createContext(null) }),
   }));
-  require('react-native').TextInput.State = {
+  const { TextInput, View } = require('react-native');
+  // The layout here comes after the commit, so a view that measures itself within it finds nothing.
+  View.prototype.getBoundingClientRect = () => ({ width: 0, height: 0 });
+  TextInput.State = {
     currentlyFocusedInput: () => app.focused && measurable(app.focused),
   };
 }
