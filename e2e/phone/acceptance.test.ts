@@ -113,8 +113,8 @@ test('every screen of the example opens, and all of it can be handed over', asyn
 test('launch runs no PDF, ZIP or basemap library', async () => {
   await app.seed(seededTrench(1, { trench: { name: 'Storgata 1' } }));
   const loaded = () =>
-    ['src/report/pdf', 'node_modules/@zip.js', 'node_modules/pmtiles'].filter((library) =>
-      Object.keys(require.cache).some((file) => file.includes(`/${library}/`)),
+    ['pdfkit', '@zip.js', 'pmtiles'].filter((library) =>
+      Object.keys(require.cache).some((file) => file.includes(`/node_modules/${library}/`)),
     );
   await driver.launch('/');
   await driver.tap(/^Storgata 1/);

@@ -93,7 +93,8 @@ export function useBackground(service: TileService | undefined, extent: Extent):
       hear(answered, isFirst);
       if (url) timer = setTimeout(look, answered && tilesCome ? RECHECK_MS : RETRY_MS, false);
     }
-    void look(true);
+    // Not at once, which would hold up the screen's first frame.
+    timer = setTimeout(look, AT_REST_MS, true);
     return () => {
       isCurrent = false;
       clearTimeout(timer);

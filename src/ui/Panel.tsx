@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Room } from './Bands';
+import { Room } from './Screen';
 import { box, colour, size, space } from './tokens';
 
 interface Props {

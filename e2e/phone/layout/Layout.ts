@@ -21,6 +21,10 @@ export const flat = (style): Record<string, any> =>
 
 export const isScroll = (view: View | null): boolean => view?.type === 'RCTScrollView';
 
+/** A screen beneath another. It keeps the layout that it had. */
+export const isCovered = ({ type, props }: View): boolean =>
+  type === 'RNSScreen' && props['aria-hidden'];
+
 export const viewsIn = (view: View): View[] =>
   view.children.filter((child) => typeof child !== 'string');
 
@@ -58,7 +62,7 @@ function runsOf(view: View, fontScale: number, inherited = {}): Run[] {
 
 /** Where Yoga puts every native view, with text measured in the app's own fonts. */
 export class Layout {
-  private frames = new Map<View, Frame>();
+  private readonly frames = new WeakMap<View, Frame>();
   private readonly told = new WeakMap<View, string>();
   private readonly scrolledDp = new WeakMap<View, number>();
 
@@ -71,8 +75,8 @@ export class Layout {
     return measureText(runs, roomDp, isOneLine ? 1 : view.props.numberOfLines);
   }
 
-  /** Lays the app out, and sends the layout events. True if it sent any. */
-  update(container: View): boolean {
+  /** Lays the app out, and sends the layout events. */
+  update(container: View): void {
     const config = yoga.Config.create();
     config.setErrata(Errata.All);
     config.setPointScaleFactor(3);
@@ -85,11 +89,11 @@ export class Layout {
         node.setMeasureFunc((roomDp, mode) =>
           this.measure(view, mode === MeasureMode.Undefined ? Infinity : roomDp),
         );
-      } else if (!view.type?.startsWith('RNSVG')) {
+      } else if (!view.type?.startsWith('RNSVG') && !isCovered(view)) {
         for (const child of viewsIn(view)) {
           if (child.type === 'Modal') windows.push(child);
-          else if (styleOf(child).display !== 'none')
-            node.insertChild(build(child), node.getChildCount());
+          else if (styleOf(child).display === 'none') this.frames.delete(child);
+          else node.insertChild(build(child), node.getChildCount());
         }
       }
       return node;
@@ -97,27 +101,24 @@ export class Layout {
     const { width, height } = this.display();
     for (const window of windows) build(window).calculateLayout(width, height, Direction.LTR);
 
-    this.frames = new Map(
-      [...nodes].map(([view, node]) => {
-        const { left: x, top: y, width, height } = node.getComputedLayout();
-        return [view, { x, y, width, height }];
-      }),
-    );
+    for (const [view, node] of nodes) {
+      const { left: x, top: y, width, height } = node.getComputedLayout();
+      this.frames.set(view, { x, y, width, height });
+    }
     for (const window of windows) nodes.get(window)!.freeRecursive();
     config.free();
-    return [...this.frames].filter(([view, frame]) => this.tell(view, frame)).length > 0;
+    for (const view of nodes.keys()) this.tell(view, this.frames.get(view)!);
   }
 
-  private tell(view: View, layout: Frame): boolean {
+  private tell(view: View, layout: Frame): void {
     const { onLayout } = view.props;
     const onSize = isScroll(view.parent) && view.parent!.props.onContentSizeChange;
-    if (!onLayout && !onSize) return false;
+    if (!onLayout && !onSize) return;
     const key = JSON.stringify(layout);
-    if (this.told.get(view) === key) return false;
+    if (this.told.get(view) === key) return;
     this.told.set(view, key);
     if (onSize) onSize(layout.width, layout.height);
     else onLayout({ nativeEvent: { layout }, persist() {} });
-    return true;
   }
 
   /** Within its parent. Nothing for a view that is not displayed. */

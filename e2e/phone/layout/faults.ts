@@ -1,6 +1,7 @@
+import takeWhile from 'lodash/takeWhile';
 import { colour, size } from '@/ui/tokens';
 import type { PhoneDriver } from '../PhoneDriver';
-import { ancestry, isScroll, styleOf, viewsIn, type Frame, type View } from './Layout';
+import { ancestry, isCovered, isScroll, styleOf, viewsIn, type Frame, type View } from './Layout';
 
 const SLACK_DP = 1;
 /** Enough of a control to read it and hit it. */
@@ -21,13 +22,12 @@ function cutTo(a: Frame, b: Frame): Frame {
 
 /** The views that the user has before them: those of the top sheet, else of the screen in front. */
 function viewsInFront({ app, process }: PhoneDriver): View[] {
-  const shown = (root: View, is: (view: View) => boolean) =>
-    root.queryAll((view) => is(view) && !!process!.layout.frameOf(view));
   const isFrame = ({ props }: View) => props.role === 'main' || props.accessibilityViewIsModal;
-  const front = shown(app!.screen.container, isFrame).findLast(
-    (frame) => !ancestry(frame).some(({ props }) => props['aria-hidden']),
-  )!;
-  return shown(front, (view) => !ancestry(view).some(({ props }) => props.testID === 'map'));
+  const within = (view: View): View[] =>
+    viewsIn(view)
+      .filter((child) => process!.layout.frameOf(child) && !isCovered(child))
+      .flatMap((child) => (child.props.testID === 'map' ? [] : [child, ...within(child)]));
+  return within(within(app!.screen.container).findLast(isFrame)!);
 }
 
 /** How high the part of a view is that no edge, keyboard or scroll view hides. */
@@ -35,7 +35,7 @@ function seenDp({ world, process }: PhoneDriver, view: View): number {
   const { width, height, insets, keyboardDp } = world.display;
   const bottomDp = process!.focused ? keyboardDp : insets.bottom;
   const clear = { x: 0, y: insets.top, width, height: height - insets.top - bottomDp };
-  const seen = ancestry(view)
+  const seen = takeWhile(ancestry(view), ({ type }) => type !== 'Modal')
     .filter((each) => each === view || /hidden|scroll/.test(styleOf(each).overflow))
     .reduce((part, each) => cutTo(part, process!.layout.placeOf(each)), clear);
   return seen.width > 0 ? Math.max(0, Math.round(seen.height)) : 0;

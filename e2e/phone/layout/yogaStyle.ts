@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import upperFirst from 'lodash/upperFirst';
 import {
   Align,
@@ -11,7 +12,7 @@ import {
 } from 'yoga-layout/load';
 import type { Node } from 'yoga-layout/load';
 
-const member = (name: string): string => name.split('-').map(upperFirst).join('');
+const member = memoize((name: string): string => name.split('-').map(upperFirst).join(''));
 const edgeOf = (name: string): Edge => Edge[name || 'All'];
 
 const plain =
@@ -32,15 +33,18 @@ const named: Record<string, (node: Node, value) => void> = {
   inset: (node, value) => node.setPosition(Edge.All, value),
 };
 
+const setterOf = memoize((name: string): ((node: Node, value) => void) | undefined => {
+  const [, kind, edge] = /^(margin|padding|border)(\w*?)(Width)?$/.exec(name) ?? [];
+  const set = `set${upperFirst(kind ?? name)}`;
+  if (plain.test(name)) return (node, value) => node[set](value);
+  const side = /^(top|right|bottom|left)$/.test(name) ? Edge[member(name)] : undefined;
+  if (side !== undefined) return (node, value) => node.setPosition(side, value);
+  if (kind && (kind !== 'border' || name.endsWith('Width')))
+    return (node, value) => node[set](edgeOf(edge!), value);
+  return named[name];
+});
+
 /** Tells Yoga what React Native would of a flat style. */
 export function applyStyle(node: Node, style: Record<string, any>): void {
-  for (const [name, value] of Object.entries(style)) {
-    if (value === undefined || value === null) continue;
-    const [, kind, edge] = /^(margin|padding|border)(\w*?)(Width)?$/.exec(name) ?? [];
-    if (plain.test(name)) node[`set${upperFirst(name)}`](value);
-    else if (named[name]) named[name](node, value);
-    else if (/^(top|right|bottom|left)$/.test(name)) node.setPosition(Edge[member(name)], value);
-    else if (kind && (kind !== 'border' || name.endsWith('Width')))
-      node[`set${upperFirst(kind)}`](edgeOf(edge!), value);
-  }
+  for (const name in style) if (style[name] != null) setterOf(name)?.(node, style[name]);
 }
