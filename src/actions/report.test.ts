@@ -80,8 +80,8 @@ describe('the report', () => {
   it('lays 400 m of duct in strips along the line, with their depths beneath', async () => {
     const { pages, text } = await reportOn(fibreJob);
     expect(pages.length).toBeLessThanOrEqual(4);
-    const strips = text.match(/Main line: \d+–\d+ m from the start\sScale 1:1000/g);
-    expect(strips.map((title) => /\d+–\d+/.exec(title)[0])).toEqual([
+    const strips = text.match(/Main line: P\d+–P\d+, \d+–\d+ m from the start\sScale 1:1000/g);
+    expect(strips.map((title) => /\d+–\d+(?= m)/.exec(title)[0])).toEqual([
       '0–133',
       '133–267',
       '267–400',

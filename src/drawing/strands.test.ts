@@ -34,6 +34,14 @@ describe('installations in one trench', () => {
     expect([lanes.length, lanes[0], lanes.at(-1)]).toEqual([9, -2.5, 2.5]);
   });
 
+  it('are counted where one line stands for many', () => {
+    const { records } = seededTrench(1);
+    const linearInstallations = Array.from({ length: 32 }, () => ({
+      ...records.linearInstallations[0],
+    }));
+    expect(strandsOf({ ...records, linearInstallations })).toMatchObject([{ count: 32 }]);
+  });
+
   it('are drawn again from where they leave the crowd', () => {
     expect(lanesOf(...Array(6).fill([0, 1]), [0, 3])).toEqual([[0], [0, 0]]);
   });

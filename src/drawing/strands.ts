@@ -1,4 +1,4 @@
-import uniqBy from 'lodash/uniqBy';
+import groupBy from 'lodash/groupBy';
 import { layoutOf, routeOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
 import type { LinearInstallation, Point } from '@/trench/schema';
@@ -7,6 +7,8 @@ import type { LinearInstallation, Point } from '@/trench/schema';
 export interface Strand {
   id: string;
   installation: LinearInstallation;
+  /** How many pipes of its type it stands for. */
+  count: number;
   points: Point[];
   /** For each stretch, how many lanes to the right of the trench's centre: -0.5 and 0.5 for two. */
   lanes: number[];
@@ -15,25 +17,35 @@ export interface Strand {
 /** The band is never wider. Where more pipes share a stretch, one line stands for each type. */
 export const MOST_LANES = 6;
 
-/** Nothing for a pipe that another of its type stands for. */
-function laneOf(pipe: LinearInstallation, drawn: LinearInstallation[]): number | undefined {
-  const place = drawn.indexOf(pipe);
-  const squeeze = Math.min(1, (MOST_LANES - 1) / (drawn.length - 1));
-  return place < 0 ? undefined : (place - (drawn.length - 1) / 2) * squeeze;
+interface Place {
+  lane: number;
+  count: number;
 }
 
-const drawnOf = (sharing: LinearInstallation[]): LinearInstallation[] =>
-  sharing.length > MOST_LANES ? uniqBy(sharing, 'type') : sharing;
+/** Where each is drawn of the pipes that share a stretch. One that another stands for is left out. */
+function placesOf(sharing: LinearInstallation[]): Map<LinearInstallation, Place> {
+  const groups =
+    sharing.length > MOST_LANES
+      ? Object.values(groupBy(sharing, 'type'))
+      : sharing.map((pipe) => [pipe]);
+  const squeeze = Math.min(1, (MOST_LANES - 1) / (groups.length - 1));
+  return new Map(
+    groups.map((group, i) => [
+      group[0]!,
+      { lane: (i - (groups.length - 1) / 2) * squeeze, count: group.length },
+    ]),
+  );
+}
 
 /** The usual case, and a quick one: pipes that run whole lines never change lane. */
 function wholeLineStrands(records: Tables): Strand[] {
   return records.linearInstallations.flatMap((installation, _, pipes) => {
     const beside = pipes.filter(({ wholeLineId }) => wholeLineId === installation.wholeLineId);
-    const lane = laneOf(installation, drawnOf(beside));
-    if (lane === undefined) return [];
+    const place = placesOf(beside).get(installation);
+    if (!place) return [];
     const points = routeOf(records, installation);
-    const lanes = Array(Math.max(0, points.length - 1)).fill(lane);
-    return { id: installation.id, installation, points, lanes };
+    const lanes = Array(Math.max(0, points.length - 1)).fill(place.lane);
+    return { id: installation.id, installation, count: place.count, points, lanes };
   });
 }
 
@@ -58,7 +70,7 @@ export function strandsOf(records: Tables): Strand[] {
     }
     return { installation, route };
   });
-  for (const [key, pipes] of sharing) sharing.set(key, drawnOf(pipes));
+  const places = new Map([...sharing].map(([key, pipes]) => [key, placesOf(pipes)]));
 
   const strands: Strand[] = [];
   for (const { installation, route } of routes) {
@@ -66,14 +78,14 @@ export function strandsOf(records: Tables): Strand[] {
     for (let i = 1; i < route.length; i++) {
       const from = route[i - 1]!;
       const to = route[i]!;
-      const lane = laneOf(installation, sharing.get(keyOf(from, to))!);
-      if (lane === undefined) strand = undefined;
-      else {
-        const id = `${installation.id}/${i}`;
-        if (!strand) strands.push((strand = { id, installation, points: [from], lanes: [] }));
-        strand.points.push(to);
-        strand.lanes.push(before.get(from) === to ? -lane : lane);
-      }
+      const place = places.get(keyOf(from, to))!.get(installation);
+      if (place?.count !== strand?.count) strand = undefined;
+      if (!place) continue;
+      const { count, lane } = place;
+      const id = `${installation.id}/${i}`;
+      if (!strand) strands.push((strand = { id, installation, count, points: [from], lanes: [] }));
+      strand.points.push(to);
+      strand.lanes.push(before.get(from) === to ? -lane : lane);
     }
   }
   return strands;

@@ -1,6 +1,7 @@
 import sum from 'lodash/sum';
 import { reportTexts } from '@/i18n/texts/report';
 
+import { terms } from '@/i18n/texts/terms';
 import { layoutOf } from '@/trench/layout';
 import { pipeCode } from '@/trench/names';
 import type { Position } from '@/trench/schema';
@@ -19,6 +20,7 @@ const LANE = 2.8;
 /** The eye cannot part two corners closer than this on paper. */
 const GRAIN = 0.7;
 const TAG_PLACES = 16;
+const MOST_TAGS = 30;
 
 export const TRENCH_TINT = '#DDE2EC';
 /** Stretches of backfill take these in turn. They differ in grey too. */
@@ -126,7 +128,7 @@ export async function planLines(canvas: Canvas): Promise<DrawnLines> {
   const pipes: Shape[] = [];
   const pipeTags: Tag[] = [];
   let [widestLane, under] = [0, ''];
-  for (const { installation, points, lanes } of strands) {
+  for (const { installation, count, points, lanes } of strands) {
     const pieces = await piecesOf(points, lanes);
     if (!pieces[0]) continue;
     for (const lane of new Set(lanes)) widestLane = Math.max(widestLane, Math.abs(lane));
@@ -134,10 +136,11 @@ export async function planLines(canvas: Canvas): Promise<DrawnLines> {
     under += d;
     pipes.push(path(d, linearPaint(installation.type, PIPE_WIDTH)));
     const { color } = linearStyles[installation.type];
-    pipeTags.push({
-      label: label(pipeCode(records, installation, language), color),
-      line: pieces[0],
-    });
+    const name =
+      count > 1
+        ? `${count} × ${terms[language].linearCode[installation.type]}`
+        : pipeCode(records, installation, language);
+    if (pipeTags.length < MOST_TAGS) pipeTags.push({ label: label(name, color), line: pieces[0] });
   }
   const reach = widestLane * LANE + 3.5;
 

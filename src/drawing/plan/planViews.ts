@@ -1,5 +1,6 @@
 import minBy from 'lodash/minBy';
 import partition from 'lodash/partition';
+import { circleM } from '@/trench/fit/holds';
 import { bearingDeg, boundsOf, centreOf, distanceM, planeAt } from '@/trench/geometry';
 import { anchorPosition } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
@@ -18,6 +19,8 @@ import {
 import { SAME_SPOT_M } from './spots';
 
 const FINEST_PLAN = 50;
+/** The plan is never so close that an accuracy circle up to this radius is larger than it. */
+const WIDEST_SHOWN_CIRCLE_M = 15;
 const MOST_DETAILS = 24;
 const POINTS_FOR_A_DETAIL = 6;
 /** On a detail, labelled markers should stand this far apart. */
@@ -76,6 +79,12 @@ function levellingTurn(positions: readonly Position[]): number {
 /** All of the trench. North is up, unless turning the house square or the line level gains much. */
 export function wholeView(records: Tables, positions: Position[], frame: Frame): PlanView {
   const level = levellingTurn(positions);
+  const widestM = records.points.reduce(
+    (most, { id }) => Math.max(most, circleM(records, { pointId: id }) ?? 0),
+    0,
+  );
+  const circle = 2 * Math.min(widestM, WIDEST_SHOWN_CIRCLE_M) * POINTS_PER_METRE;
+  const finest = Math.max(FINEST_PLAN, circle / frame.height);
   const [a, b] = records.areas.find(({ kind }) => kind === 'outline')?.corners ?? [];
   const wall = a && b && -bearingDeg(a, b);
   const square = wall === undefined ? level : wall + 90 * Math.round((level - wall) / 90);
@@ -85,7 +94,7 @@ export function wholeView(records: Tables, positions: Position[], frame: Frame):
     { turnDeg: level, cost: 1.65 },
   ].map(({ turnDeg, cost }) => {
     const extent = extentOf(positions, turnDeg);
-    return { extent, cost, scale: scaleFor(extent, frame, FINEST_PLAN) };
+    return { extent, cost, scale: scaleFor(extent, frame, finest) };
   });
   const { extent, scale } = minBy(choices, (choice) => choice.scale * choice.cost)!;
   return planView(extent, scale, frame);

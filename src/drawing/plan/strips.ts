@@ -1,4 +1,3 @@
-import range from 'lodash/range';
 import uniq from 'lodash/uniq';
 import { bearingDeg, distanceM, planeAt } from '@/trench/geometry';
 import { layoutOf, type LaidLine } from '@/trench/layout';
@@ -63,15 +62,15 @@ function positionAt(stations: readonly Station[], before: number, alongM: number
   return plane.toPosition({ eastM: eastM * part, northM: northM * part });
 }
 
-/** The line in equal pieces. Of a great many, as a stray point gives, only those with a point. */
+/** The line in equal pieces, less those that have no point and so nothing to show. */
 function piecesOf(stations: readonly Station[], mostM: number): [fromM: number, toM: number][] {
   const lengthM = stations.at(-1)?.alongM ?? 0;
   const count = Math.ceil(lengthM / mostM);
   const pieceM = lengthM / count;
   const places =
-    count <= MOST_STRIPS
-      ? range(count)
-      : uniq(stations.map(({ alongM }) => Math.min(count - 1, Math.floor(alongM / pieceM))));
+    count > 0
+      ? uniq(stations.map(({ alongM }) => Math.min(count - 1, Math.floor(alongM / pieceM))))
+      : [];
   return places.map((i) => [i * pieceM, i === count - 1 ? lengthM : (i + 1) * pieceM]);
 }
 

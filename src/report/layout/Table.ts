@@ -24,6 +24,7 @@ export interface Column<Row> {
 /** Where a column's text goes. */
 interface Slot {
   left: number;
+  right: number;
   textX: number;
   textWidth: number;
   style: Lettering;
@@ -41,6 +42,7 @@ const LINE = SIZE * LEADING;
 const [PAD_X, PAD_Y] = [5, 2];
 /** Figures keep this much further from the next column. */
 const FIGURE_GAP = 4;
+const MOST_AIR = 36;
 const NOTE_LINES_IN_CELL = 6;
 /** A row or a table with more lines than this may go on over a page break. */
 const UNBROKEN_LINES = 10;
@@ -59,10 +61,17 @@ function longest(cells: readonly string[][]): number {
 
 const heightOf = (cells: readonly string[][]): number => longest(cells) * LINE + 2 * PAD_Y;
 
-/** Each gets what it wants and a share of the rest. Short of room, only the widest give way. */
-function shared(wanted: readonly number[]): number[] {
+/**
+ * Each gets what it wants and some air, and a last column of words gets the rest. Short of room,
+ * only the widest give way.
+ */
+function shared(wanted: readonly number[], endsInFigures: boolean): number[] {
   const spare = body.width - sum(wanted);
-  if (spare >= 0) return wanted.map((width) => width + (spare * width) / sum(wanted));
+  if (spare >= 0) {
+    const widths = wanted.map((width) => width + Math.min(MOST_AIR, spare / wanted.length));
+    if (!endsInFigures) widths[widths.length - 1]! += body.width - sum(widths);
+    return widths;
+  }
   let [left, count] = [body.width, wanted.length];
   for (const width of [...wanted].sort((a, b) => a - b)) {
     if (width * count > left) break;
@@ -86,16 +95,21 @@ function rowBlock(slots: readonly Slot[], cells: readonly string[][], shapes: Sh
 
 const rulesOf = memoize((slots: readonly Slot[]) =>
   memoize((height: number): Shape => {
-    const uprights = [...slots.map(({ left }) => left), body.width].map((x) =>
-      segment(x, 0, x, height),
-    );
-    return path(uprights.join('') + segment(0, height, body.width, height), rulePaint);
+    const { right } = slots.at(-1)!;
+    const uprights = [...slots.map(({ left }) => left), right].map((x) => segment(x, 0, x, height));
+    return path(uprights.join('') + segment(0, height, right, height), rulePaint);
   }),
 );
 rulesOf.cache = new WeakMap();
 
 const across: Slot[] = [
-  { left: 0, textX: PAD_X, textWidth: body.width - 2 * PAD_X, style: lettering(SIZE) },
+  {
+    left: 0,
+    right: body.width,
+    textX: PAD_X,
+    textWidth: body.width - 2 * PAD_X,
+    style: lettering(SIZE),
+  },
 ];
 
 /**
@@ -130,22 +144,24 @@ export class Table<Row> {
       return { column, style, indent, width: Math.min(width, body.width) };
     });
     this.columns = used.map(({ column }) => column);
-    const widths = shared(used.map(({ width }) => width));
+    const widths = shared(
+      used.map(({ width }) => width),
+      !!this.columns.at(-1)?.figures,
+    );
     const slotsOf = (isHead: boolean): Slot[] =>
       used.map(({ column, style, indent }, i) => {
-        const left = sum(widths.slice(0, i));
+        const [left, right] = [sum(widths.slice(0, i)), sum(widths.slice(0, i + 1))];
         const start = left + PAD_X + (isHead ? 0 : indent);
-        const end = left + widths[i]! - PAD_X - (column.figures ? FIGURE_GAP : 0);
-        const slot = { left, textWidth: end - start, style: isHead ? titleStyle : style };
+        const end = right - PAD_X - (column.figures ? FIGURE_GAP : 0);
+        const slot = { left, right, textWidth: end - start, style: isHead ? titleStyle : style };
         return column.figures ? { ...slot, textX: end, anchor: 'end' } : { ...slot, textX: start };
       });
     this.slots = slotsOf(false);
     const titleSlots = slotsOf(true);
     const titles = titleSlots.map((slot, i) => this.linesOf(slot, this.columns[i]!.title));
-    const strip = { x: 0, y: 0, width: body.width, height: heightOf(titles) };
-    this.head = rowBlock(titleSlots, titles, [
-      path(rectangle(strip), { ...rulePaint, fill: inks.wash }),
-    ]);
+    const strip = { x: 0, y: 0, width: sum(widths), height: heightOf(titles) };
+    const shade = path(rectangle(strip), { ...rulePaint, fill: inks.wash });
+    this.head = used.length > 0 ? rowBlock(titleSlots, titles, [shade]) : { height: 0, shapes: [] };
   }
 
   /** Of the head and the first rows. */

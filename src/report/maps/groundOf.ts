@@ -17,7 +17,8 @@ const MOST_PHOTOS_BESIDE = 24;
 export interface CreditedGround extends Ground {
   /** What it is, or that there is none. */
   note: string;
-  hasStreets?: boolean;
+  /** A plain one is the same all over. */
+  kind: 'pinned' | 'streets' | 'plain';
 }
 
 async function pinnedMap(report: Report, view: PlanView): Promise<CreditedGround | undefined> {
@@ -35,7 +36,7 @@ async function pinnedMap(report: Report, view: PlanView): Promise<CreditedGround
     scale: width / picture.width,
   });
   const note = reportTexts[report.language].pinnedMap(attachment.title);
-  return { shapes: [shape], colour: inks.paper, note };
+  return { shapes: [shape], colour: inks.paper, note, kind: 'pinned' };
 }
 
 export async function bundledMap(report: Report, view: PlanView): Promise<CreditedGround> {
@@ -43,14 +44,14 @@ export async function bundledMap(report: Report, view: PlanView): Promise<Credit
   const t = reportTexts[language];
   const found = report.inNorway && (await background.plan(boundsOfView(view), () => pause()));
   if (!found || found.level === 'none')
-    return { shapes: [], colour: inks.paper, note: t.noBackground };
+    return { shapes: [], colour: inks.paper, note: t.noBackground, kind: 'plain' };
   if (found.level === 'street') {
     const shapes = await basemapShapes(found.map, view, pause, view.scale > 2500 ? 0.5 : 1);
     const note = `${t.background} ${creditTexts[language].streets}.`;
-    return { shapes, colour: landColour, note, hasStreets: true };
+    return { shapes, colour: landColour, note, kind: 'streets' };
   }
   const colour = found.ground === 'land' ? landColour : areaColours.builtUp;
-  return { shapes: [groundShape(view, colour)], colour, note: t.noStreetMap };
+  return { shapes: [groundShape(view, colour)], colour, note: t.noStreetMap, kind: 'plain' };
 }
 
 /** What lies under a plan: the pinned site map, or else what the bundled map has. */
