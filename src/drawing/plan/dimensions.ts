@@ -3,6 +3,8 @@ import { readingTexts } from '@/i18n/texts/readings';
 import { anchorPosition, layoutOf } from '@/trench/layout';
 import { readingWords } from '@/trench/planWording';
 import type { Anchor, Reading } from '@/trench/schema';
+import { outsideOf } from '@/trench/shape';
+import type { Wall } from '@/trench/taped';
 import { inks, lettering } from '../inks';
 import { offsetLine } from '../offsetLine';
 import { polyline, segment } from '../paths';
@@ -28,7 +30,7 @@ export function dimensionPath(ends: [Xy, Xy]): string {
   return polyline(ends) + ends.map(([x, y]) => segment(x - dx, y - dy, x + dx, y + dy)).join('');
 }
 
-interface Dimension {
+export interface Dimension {
   ends: [Xy, Xy];
   words: string;
   /** Where its figure may stand, to the right of the line. */
@@ -37,10 +39,6 @@ interface Dimension {
   hasLine: boolean;
 }
 
-/** 1 when `at` is to the right of the line, and else -1. */
-const sideOf = ([a, b]: [Xy, Xy], at: Xy): number =>
-  (b[0] - a[0]) * (at[1] - a[1]) - (b[1] - a[1]) * (at[0] - a[0]) > 0 ? 1 : -1;
-
 function dimensionsOf(canvas: Canvas, reading: Reading, reach: number): Dimension[] {
   const { records, language, view } = canvas;
   const { from, to } = reading;
@@ -48,8 +46,7 @@ function dimensionsOf(canvas: Canvas, reading: Reading, reach: number): Dimensio
   if (reading.kind === 'turn' || !isShown(to) || !isShown(from)) return [];
   const onPaper = (anchor: Anchor): Xy => view.toPaper(anchorPosition(records, anchor)!);
   const area = records.areas.find(({ id }) => 'areaId' in from && id === from.areaId);
-  const inward = (line: [Xy, Xy]): number =>
-    area ? sideOf(line, middleOf(area.corners.map(view.toPaper))) : 1;
+  const outward = (wall: Wall): number => (outsideOf(records, wall) === 'right' ? 1 : -1);
   const ends: [Xy, Xy] = [onPaper(from), onPaper(to)];
   const { value, onPlan } = readingWords(records, reading, language);
   const either = [0, -BESIDE, BESIDE];
@@ -61,11 +58,11 @@ function dimensionsOf(canvas: Canvas, reading: Reading, reach: number): Dimensio
     const part =
       (reading.alongM * POINTS_PER_METRE) / view.scale / Math.hypot(toward[0] - x, toward[1] - y);
     const foot: Xy = [x + (toward[0] - x) * part, y + (toward[1] - y) * part];
-    const out = -inward([ends[0], toward]);
+    const out = outward(reading);
     const [start, end] = offsetLine([ends[0], foot], [out * STAND_OFF]);
     const metres = (lengthM: number): string => `${formatTaped(Math.abs(lengthM), language)} m`;
     const square = { words: metres(reading.outM), offsets: either, hasLine: true };
-    const along = { words: metres(reading.alongM), offsets: [out * BESIDE], hasLine: true };
+    const along = { words: metres(reading.alongM), offsets: [out * BESIDE, 0], hasLine: true };
     return [
       { ...square, ends: [foot, ends[1]] },
       ...(start && end ? [{ ...along, ends: [start, end] as [Xy, Xy] }] : []),
@@ -75,7 +72,9 @@ function dimensionsOf(canvas: Canvas, reading: Reading, reach: number): Dimensio
   const words = onPlan ? `${value} (${readingTexts[language].onPlan(onPlan)})` : value;
   if (area && 'areaId' in from && 'areaId' in to && from.areaId === to.areaId) {
     const apart = Math.abs(from.corner - to.corner);
-    const offsets = [BESIDE + 1, -BESIDE - 1].map((offset) => offset * inward(ends));
+    const offsets = [-BESIDE - 1, BESIDE + 1].map(
+      (offset) => offset * outward({ from, toward: to }),
+    );
     const isSide = apart === 1 || (apart === area.corners.length - 1 && area.kind !== 'existing');
     return [{ ends, words, offsets, hasLine: !isSide }];
   }
@@ -95,11 +94,8 @@ function areNeighbours({ records }: Canvas, firstId: string, secondId: string): 
   });
 }
 
-/**
- * The tape's distances, each with the plan's own figure where that differs. `reach` is half the
- * trench's width. One that finds no room is left to the tables.
- */
-export async function dimensions(canvas: Canvas, reach: number): Promise<Shape[]> {
+/** The tape's distances in this view. `reach` is half the trench's width. Labels avoid their lines. */
+export async function dimensionsIn(canvas: Canvas, reach: number): Promise<Dimension[]> {
   const { records, space, pause } = canvas;
   const all: Dimension[] = [];
   for (const [index, reading] of records.readings.entries()) {
@@ -111,6 +107,14 @@ export async function dimensions(canvas: Canvas, reach: number): Promise<Shape[]
       all.push(dimension);
     }
   }
+  return all;
+}
+
+/** One whose figure finds no room is left to the tables. */
+export async function dimensionShapes(
+  { space, pause }: Canvas,
+  all: Dimension[],
+): Promise<Shape[]> {
   const figures: Shape[] = [];
   let lines = '';
   for (const { ends, words, offsets, hasLine } of all) {

@@ -5,7 +5,7 @@ import { LabelSpace } from '../LabelSpace';
 import { polygon } from '../paths';
 import { path, type Drawing, type Paint, type Pause, type Shape, type Xy } from '../shapes';
 import type { Canvas, PlanSubject } from './Canvas';
-import { dimensions } from './dimensions';
+import { dimensionShapes, dimensionsIn } from './dimensions';
 import { framed, furniture } from './furniture';
 import { areaLabels, areaShapes, cornerLabels } from './planAreas';
 import { planLines, tagShapes } from './planLines';
@@ -76,7 +76,8 @@ export async function plan(
   const markers = markerShapes(canvas, shown);
   await pause();
   const circles = accuracyCircles(canvas, shown);
-  const labels = [cornerLabels(canvas), await dimensions(canvas, reach)];
+  const dimensions = await dimensionsIn(canvas, reach);
+  const labels = [cornerLabels(canvas), await dimensionShapes(canvas, dimensions)];
 
   const named = await pointLabels(canvas, shown, stripLineId);
   labels.push(named.shapes);
