@@ -3,6 +3,7 @@ import { refusal } from '@/i18n/Refusal';
 import { refusalTexts } from '@/i18n/texts/refusals';
 import { stepTexts } from '@/i18n/texts/steps';
 import type { PickedFile } from '@/storage/Files';
+import type { pictureDate } from '@/storage/picture/pictureDate';
 import { readPicture, reencode } from '@/storage/picture/readPicture';
 import { putRow, rowById } from '@/trench/edits/rows';
 import { limits } from '@/trench/limits';
@@ -20,11 +21,15 @@ export interface CleanPhoto extends Pick<Photo, 'takenAt' | 'undated'> {
 
 export const photoPath = (fileId: string): string => `photos/${fileId}.jpg`;
 
+/** Its parsers are large, so launch does not wait for them. */
+export const loadDateReader = (): Promise<{ pictureDate: typeof pictureDate }> =>
+  import('@/storage/picture/pictureDate');
+
 export async function cleanPhoto(core: Core, picked: PickedFile): Promise<CleanPhoto> {
   const picture = await readPicture(picked, 'notAPicture');
-  const { pictureDate } = await import('@/storage/picture/pictureDate');
+  const reader = await loadDateReader();
   const now = core.now();
-  const ownDate = await pictureDate(picture.bytes, now);
+  const ownDate = await reader.pictureDate(picture.bytes, now);
   const jpeg = await reencode(core.images, picture, PHOTO_OPTIONS);
   return { jpeg, takenAt: ownDate ?? now, undated: !ownDate };
 }

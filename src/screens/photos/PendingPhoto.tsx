@@ -1,5 +1,6 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { loadDateReader } from '@/actions/photos';
 import { recoverCapture } from '@/actions/photos/capture';
 import { inboxPreference, readInbox } from '@/actions/photos/inbox';
 import { readTrench } from '@/actions/readTrench';
@@ -30,6 +31,8 @@ function useRecovery(): void {
       if (lost && records) void tell(takeAgain(records, lost).words[language]);
       const ids = readInbox(core).waiting.map(({ id }) => id);
       announce(await saveWaiting(core, camera, ids));
+      // A browser on its first visit may lose its signal before the first photo.
+      await loadDateReader().catch(() => undefined);
     }),
   );
   useEffect(() => void recover(), []);

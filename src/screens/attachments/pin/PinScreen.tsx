@@ -3,6 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { pinAttachment } from '@/actions/attachments';
 import { attachmentTexts } from '@/i18n/texts/attachments';
@@ -106,11 +107,13 @@ function PinForm(props: { records: TrenchRecords; attachment: Attachment }): Rea
       body="fill"
       footer={<Across>{footer}</Across>}
     >
-      <Notice tone="quiet" text={hint} />
+      <ScrollView tabIndex={0} style={styles.hint}>
+        <Notice tone="quiet" text={hint} />
+      </ScrollView>
       {body}
     </Screen>
   );
-  const main = { kind: 'main', style: { flexGrow: 1, flexBasis: 220 } } as const;
+  const main = { kind: 'main', style: styles.main } as const;
 
   if (choosing && !choosing.onGround) {
     return step(
@@ -205,3 +208,9 @@ export function PinScreen(props: TrenchScreenProps): ReactElement {
   if (!attachment) return <RecordGone />;
   return <PinForm key={attachment.id} records={props.records} attachment={attachment} />;
 }
+
+const styles = StyleSheet.create({
+  // In large text the hint must leave room for the picture.
+  hint: { flexGrow: 0, maxHeight: '30%' },
+  main: { flexGrow: 1, flexBasis: 220 },
+});
