@@ -75,7 +75,7 @@ describe('Add what is new', () => {
     await b.pipe(undefined, undefined, { type: 'sewer' });
     expect(await preview(a, b)).toMatchObject({
       renamed: [{ from: 'P4', to: 'P7' }],
-      branched: [{ from: 'P3', first: 'P7', last: 'P6' }],
+      branched: [{ from: 'P3', last: 'P6' }],
     });
     await a.addFrom(b);
     expect(a.paths()).toEqual(['P1 P2 P3 P4', 'P3 P7 P5 P6']);
@@ -146,6 +146,15 @@ describe('Add what is new', () => {
     const { readings, points, areas } = a.records();
     expect(readings.at(-1).from).toEqual({ areaId, corner: 2 });
     expect(distanceM(points[1], areas[0].corners[2])).toBeCloseTo(6, 1);
+  });
+
+  test('lays their layers on top of ours', async () => {
+    const [a, b] = await sharedTrench(2, (j) => saveLayer(j.core, j.id, sand));
+    await saveLayer(a.core, a.id, { ...sand, material: 'Ours' });
+    for (const material of ['Soil', 'Turf']) await saveLayer(b.core, b.id, { ...sand, material });
+    await a.addFrom(b);
+    const layers = a.records().backfillLayers.map(({ order, material }) => `${order} ${material}`);
+    expect(layers).toEqual(['1 Sand', '2 Ours', '3 Soil', '4 Turf']);
   });
 
   test('is not taken back by an Undo', async () => {

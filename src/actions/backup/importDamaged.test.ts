@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import * as fc from 'fast-check';
 import get from 'lodash/get';
+import range from 'lodash/range';
 import set from 'lodash/set';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { Refusal } from '@/i18n/Refusal';
@@ -175,6 +176,32 @@ describe('fuzzed', () => {
       ),
       { seed: Number(process.env.SEED ?? 1), numRuns: Number(process.env.RUNS ?? 120) },
     );
+  });
+
+  test('thousands of branches that hang on each other in a circle are joined up', async () => {
+    const [{ id: trenchId }, count] = [data.trenches[0], 5000];
+    const lines = range(count).map((i) => ({
+      ...{ id: `l${i}`, trenchId, kind: 'branch', parentPointId: `p${(i + 1) % count}` },
+    }));
+    const points = range(count).map((i) => ({ ...data.points[1], id: `p${i}`, lineId: `l${i}` }));
+    const changed = {
+      ...data,
+      lines: [...data.lines, ...lines],
+      points: [...data.points, ...points],
+    };
+    const { trenches, flaws } = await imported(await zipOf({ ...entries, 'data.json': changed }));
+    expect([trenches[0].points.length, checkChanges(trenches[0])]).toEqual([count + 3, undefined]);
+    expect(flaws).toHaveLength(1);
+  });
+
+  test('a photo that inflates far past its size is stopped there', async () => {
+    const { filePath, sizeBytes } = data.photos[0];
+    const swollen = { ...entries, [filePath]: new Uint8Array(2e7) };
+    const zip = fs.readFileSync(await zipOf(swollen, { compression: 'DEFLATE' }));
+    zip.writeUInt32LE(sizeBytes, zip.lastIndexOf(filePath) - 22);
+    const { outcome, files } = await imported(fileOf(zip));
+    expect(outcome.troubles).toMatchObject([{ filePath, fault: 'damaged' }]);
+    expect(Buffer.byteLength(files[filePath], 'base64')).toBeLessThanOrEqual(sizeBytes);
   });
 
   test('archives with bytes changed import soundly or are refused', async () => {

@@ -1,5 +1,6 @@
 import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { buf as crc32Of } from 'crc-32';
+import { Inflate } from 'fflate';
 import clamp from 'lodash/clamp';
 import { say } from '@/i18n/language';
 import { refusal, Refusal } from '@/i18n/Refusal';
@@ -28,8 +29,9 @@ export interface ZipEntry {
 
 const [STORED, DEFLATE, DEFLATE_64] = [0, 8, 9];
 const LOCAL_HEADER_BYTES = 30;
-/** A chunk is inflated in one go and can grow a thousandfold, so denser entries get smaller ones. */
-const [LEAST_INFLATE_BYTES, MOST_INFLATE_BYTES] = [1 << 10, 1 << 15];
+const [LEAST_INFLATE_BYTES, MOST_INFLATE_BYTES] = [1 << 10, 1 << 16];
+/** No deflate block is this long without giving a byte. */
+const MOST_IDLE_BYTES = 1 << 18;
 /** The list of entries is read whole. This is room for a million. */
 const MOST_DIRECTORY_BYTES = 100_000_000;
 
@@ -40,29 +42,65 @@ export const normalName = (name: string): string =>
     .replace(/^(\.\/)+(?=.)/, '')
     .normalize('NFC');
 
-type Pour = (each: Each, chunkBytes: number) => Promise<void>;
+type ChunkReader = (each: Each, chunkBytes: number) => Promise<void>;
 
 export class DamagedEntry extends Refusal {}
 
 const damaged = (name: string): Refusal =>
   new DamagedEntry(say(zipTexts, (t) => t.damagedEntry(name)));
 
-function inflating(entry: FileEntry): Pour {
+/** A chunk is inflated in one go and can grow a thousandfold, so denser entries get smaller ones. */
+const inflateBytes = ({ compressedSize, uncompressedSize }: FileEntry): number =>
+  clamp(
+    Math.ceil((MOST_INFLATE_BYTES * compressedSize) / (uncompressedSize || 1)),
+    LEAST_INFLATE_BYTES,
+    MOST_INFLATE_BYTES,
+  );
+
+/** Without a JIT, fflate is three times as fast as zip.js. */
+function inflating(
+  packed: ChunkReader,
+  name: string,
+  size: number,
+  stepBytes: number,
+): ChunkReader {
+  return async (each) => {
+    const inflated: Uint8Array[] = [];
+    const inflate = new Inflate((chunk) => inflated.push(chunk));
+    let [done, idleBytes] = [0, 0];
+    async function push(chunk: Uint8Array, isLast = false): Promise<void> {
+      try {
+        inflate.push(chunk, isLast);
+      } catch {
+        throw damaged(name);
+      }
+      idleBytes += chunk.length;
+      for (const out of inflated.splice(0).filter(({ length }) => length > 0)) {
+        [done, idleBytes] = [done + out.length, 0];
+        if (done > size) throw damaged(name);
+        await each(out);
+      }
+      if (idleBytes > MOST_IDLE_BYTES || (isLast && done < size)) throw damaged(name);
+    }
+    await packed(push, stepBytes);
+    if (size > 0) await push(new Uint8Array(), true);
+  };
+}
+
+/** Windows zips large folders so, and only zip.js reads it. */
+function inflating64(entry: FileEntry): ChunkReader {
   return async (each) => {
     let ours: unknown;
     const write: Each = (chunk) => each(chunk).catch((error) => Promise.reject((ours = error)));
-    const chunkBytes = Math.ceil(
-      (MOST_INFLATE_BYTES * entry.compressedSize) / (entry.uncompressedSize || 1),
-    );
-    workInChunksOf(clamp(chunkBytes, LEAST_INFLATE_BYTES, MOST_INFLATE_BYTES));
+    workInChunksOf(inflateBytes(entry));
     await entry
       .getData(new WritableStream({ write }))
       .catch(() => Promise.reject(ours ?? damaged(entry.filename)));
   };
 }
 
-/** Stored bytes lie as they are. Reading them by range lets go of zip.js's 7 kB for each entry. */
-function copying(source: ByteSource, name: string, offset: number, size: number): Pour {
+/** An entry's bytes as they lie. Reading them by range lets go of zip.js's 7 kB for each entry. */
+function copying(source: ByteSource, name: string, offset: number, size: number): ChunkReader {
   return async (each, chunkBytes) => {
     if (offset + LOCAL_HEADER_BYTES > source.size) throw damaged(name);
     const { buffer, byteOffset } = await source.read(offset, LOCAL_HEADER_BYTES);
@@ -78,15 +116,21 @@ function copying(source: ByteSource, name: string, offset: number, size: number)
 
 function entryOf(source: ByteSource, entry: FileEntry): ZipEntry {
   const { filename, offset, uncompressedSize: size, crc32 = 0 } = entry;
-  const isStored = entry.compressionMethod === STORED;
-  const pour = isStored ? copying(source, filename, offset, size) : inflating(entry);
+  const method = entry.compressionMethod;
+  const packed = copying(source, filename, offset, method === STORED ? size : entry.compressedSize);
+  const chunks =
+    method === STORED
+      ? packed
+      : method === DEFLATE
+        ? inflating(packed, filename, size, inflateBytes(entry))
+        : inflating64(entry);
   return {
     size,
     crc32,
-    readUnchecked: (each) => pour(each, COPY_CHUNK_BYTES),
+    readUnchecked: (each) => chunks(each, COPY_CHUNK_BYTES),
     async read(each) {
       let found = 0;
-      await pour((chunk) => {
+      await chunks((chunk) => {
         found = crc32Of(chunk, found);
         return each(chunk);
       }, CHECKSUM_CHUNK_BYTES);

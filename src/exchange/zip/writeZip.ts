@@ -28,14 +28,7 @@ export function writeZip(
   let done = 0;
   const report = (): Promise<void> => progress(Math.min(1, done / total));
 
-  return fillFile(files, path, async (sink) => {
-    const output = new WritableStream<Uint8Array>({
-      async write(chunk) {
-        await sink.write(chunk);
-        done += chunk.length;
-        await report();
-      },
-    });
+  async function addAll(output: WritableStream<Uint8Array>): Promise<void> {
     const zip = new ZipWriter(output, { dataDescriptor: false, extendedTimestamp: false });
     for (const { name, open } of inputs) {
       const source = await open();
@@ -44,17 +37,27 @@ export function writeZip(
       try {
         const crc32 = source.crc32 ?? (await checksum(source, report));
         workInChunksOf(COPY_CHUNK_BYTES);
-        await zip.add(name, readerOf(source), {
-          passThrough: true,
-          compressionMethod: 0,
-          uncompressedSize: source.size,
-          crc32,
-        });
+        const stored = { compressionMethod: 0, uncompressedSize: source.size, crc32 };
+        await zip.add(name, readerOf(source), { passThrough: true, ...stored });
       } finally {
         await source.close();
       }
     }
     // The list of entries is long enough to freeze the screen when there are thousands.
     await zip.close(undefined, { onprogress: report });
+  }
+
+  return fillFile(files, path, async (sink) => {
+    // The platform writes one chunk, on a thread of its own, while the next is being read.
+    let writing: Promise<void> = Promise.resolve();
+    const output = new WritableStream<Uint8Array>({
+      async write(chunk) {
+        await writing;
+        (writing = sink.write(chunk)).catch(() => undefined);
+        done += chunk.length;
+        await report();
+      },
+    });
+    await addAll(output).finally(() => writing);
   });
 }

@@ -33,7 +33,7 @@ export const backupTexts = defineTexts(
     trouble: (trench: string, file: string, fault: string, path: string) =>
       `“${trench}”: ${file} ${fault} (${path})`,
     troublesHere: 'The ZIP has everything else.',
-    troublesThere: 'Their records are kept and marked. Everything else is whole.',
+    troublesThere: 'The records are kept, and show that the file is missing or damaged.',
     tooManyRecords: 'There are too many records for one backup. Export the trenches one at a time.',
     needsSpace: (megabytes: number) => `This needs ${megabytes} MB more.`,
     restore: 'Restore',
@@ -92,7 +92,7 @@ export const backupTexts = defineTexts(
     fault: { missing: 'mangler', damaged: 'er skadet' },
     trouble: (trench, file, fault, path) => `«${trench}»: ${file} ${fault} (${path})`,
     troublesHere: 'Alt annet er med i ZIP-filen.',
-    troublesThere: 'Oppføringene beholdes og merkes. Alt annet er helt.',
+    troublesThere: 'Registreringene beholdes, og viser at filen mangler eller er skadet.',
     tooManyRecords: 'Det er for mye data til én sikkerhetskopi. Eksporter én grøft om gangen.',
     needsSpace: (megabytes) => `Det trengs ${megabytes} MB til.`,
     restore: 'Gjenopprett',

@@ -10,7 +10,8 @@ export const mergeTexts = defineTexts(
     nothingNew: 'The file has nothing that this device lacks.',
     added: (trench: string, counts: string) => `Added to “${trench}”: ${counts}.`,
     wholeFiles: (count: number) => `a whole copy of ${files(count)}`,
-    branched: (from: string, stretch: string) => `Their ${stretch} is a branch from ${from}.`,
+    branched: (from: string, last: string) =>
+      `Their stretch to ${last} becomes a branch from ${from}, with the pipes that they have along it.`,
     renamed: (pairs: string) => `These names were taken, so their points have new ones: ${pairs}.`,
     leftOut: (counts: string) =>
       `Not added, as it belongs to something deleted here: ${counts}. A copy has it.`,
@@ -44,7 +45,8 @@ export const mergeTexts = defineTexts(
     nothingNew: 'Filen har ikke noe som mangler på denne enheten.',
     added: (trench, counts) => `Lagt til i «${trench}»: ${counts}.`,
     wholeFiles: (count) => `en hel utgave av ${filer(count)}`,
-    branched: (from, stretch) => `Deres ${stretch} er en sidegrøft fra ${from}.`,
+    branched: (from, last) =>
+      `Strekningen deres til ${last} blir en sidegrøft fra ${from}, med ledningene de har der.`,
     renamed: (pairs) => `Disse navnene var i bruk, så punktene deres har nye: ${pairs}.`,
     leftOut: (counts) =>
       `Tas ikke med, fordi det hører til noe som er slettet her: ${counts}. En kopi har det med.`,

@@ -14,6 +14,7 @@ import { Notice } from '@/ui/Notice';
 import { Row } from '@/ui/Row';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
+import { Across } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
 import { TitleBlock } from '@/ui/TitleBlock';
 import { useLanguage, useTexts } from '@/ui/useTexts';
@@ -105,13 +106,16 @@ export function ImportPreview({ preview, onImport, onCancel }: Props): ReactElem
       footer={
         <>
           {isOpen && <Text variant="small">{t.chooseFirst}</Text>}
-          <Button
-            kind="main"
-            label={t.import}
-            disabled={isOpen}
-            onPress={() => onImport((id) => choiceFor(id) ?? 'skip')}
-          />
-          <Button label={t.cancel} onPress={onCancel} />
+          <Across>
+            <Button label={t.cancel} onPress={onCancel} />
+            <Button
+              grow
+              kind="main"
+              label={t.import}
+              disabled={isOpen}
+              onPress={() => onImport((id) => choiceFor(id) ?? 'skip')}
+            />
+          </Across>
         </>
       }
     >

@@ -93,6 +93,7 @@ function JoinPlan({ records, otherId, onChooseAnother }: PlanProps): ReactElemen
         text: t.deleteOtherWhy,
         confirmLabel: controls.delete,
         cancelLabel: t.keepIt,
+        danger: true,
       }));
     if (agreed) await deleteJoined(core, trench.id, otherId);
     toast(t.joined);

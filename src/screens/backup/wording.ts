@@ -8,7 +8,7 @@ import { terms } from '@/i18n/texts/terms';
 import type { Tally } from '@/trench/edits/deletion';
 import type { Differing } from '@/trench/merge/differing';
 import type { Merge } from '@/trench/merge/merge';
-import { anchorName, areaName, installationName, lineName, pointName } from '@/trench/names';
+import { anchorName, areaName, lineName, nameInTrench, pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 
 const MOST_LISTED = 20;
@@ -46,11 +46,7 @@ export function mergeLines(merge: Omit<Merge, 'records'>, language: Language): s
   const t = mergeTexts[language];
   const pairs = some(renamed, ({ from, to }) => `${from} → ${to}`, language);
   return [
-    ...some(
-      branched,
-      ({ from, first, last }) => t.branched(from, first === last ? first : `${first}–${last}`),
-      language,
-    ),
+    ...some(branched, ({ from, last }) => t.branched(from, last), language),
     ...(pairs.length > 0 ? [t.renamed(joined(pairs))] : []),
     ...(leftOut.length > 0 ? [t.leftOut(countsText(leftOut, language))] : []),
   ];
@@ -75,9 +71,9 @@ function differingText(theirs: TrenchRecords, differing: Differing, language: La
         [row.from, row.to].map((end) => anchorName(theirs, end, language)).join('–'),
       );
     case 'linearInstallations':
-      return installationName(row, language);
+      return nameInTrench(theirs, row, language);
     case 'pointInstallations':
-      return at(installationName(row, language), row);
+      return at(nameInTrench(theirs, row, language), row);
     case 'depths':
       return at(t.depth(row.depthCm), row);
     case 'photos':

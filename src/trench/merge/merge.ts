@@ -1,5 +1,5 @@
+import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
-import { layersIn } from '../backfill';
 import { lossesBetween, mended, type Tally } from '../edits/deletion';
 import { revise } from '../edits/rows';
 import { distanceM } from '../geometry';
@@ -16,7 +16,6 @@ import { asStateOf } from './rekeyed';
 /** A stretch of theirs that became a branch, by the names that its points have here. */
 export interface Branching {
   from: string;
-  first: string;
   last: string;
 }
 
@@ -60,6 +59,21 @@ function cornerHere(anchor: Anchor, ours: TrenchRecords, theirs: TrenchRecords):
   return own.length === other.length ? anchor : { ...anchor, corner: -1 };
 }
 
+/** Their new layers go on top of ours, in their own order. */
+function ordersOnTop(ours: TrenchRecords, theirs: TrenchRecords): Map<string, number> {
+  const own = sortBy(ours.backfillLayers, 'order');
+  const known = new Set(own.map(({ id }) => id));
+  const tops = new Map(own.map(({ stretchId, order }) => [stretchId, order]));
+  const added = sortBy(theirs.backfillLayers, 'order').filter(({ id }) => !known.has(id));
+  return new Map(
+    added.map(({ id, stretchId, order }) => {
+      const top = tops.get(stretchId) ?? -Infinity;
+      tops.set(stretchId, order > top ? order : top + 1);
+      return [id, tops.get(stretchId)!];
+    }),
+  );
+}
+
 /** Adds their other records, mended by their kinds for whatever this device has deleted. */
 function withPlainRecords(
   start: TrenchRecords,
@@ -79,6 +93,7 @@ function withPlainRecords(
   };
   const pipeAt = pipeFinder(start);
   const here = (anchor: Anchor): Anchor => cornerHere(anchor, start, theirs);
+  const orders = ordersOnTop(start, theirs);
   const adapt: Partial<Record<Table, (row: never) => AnyRow>> = {
     depths(depth: Depth) {
       const pipe = depth.installationId && pipeAt(depth.installationId, depth.pointId);
@@ -86,14 +101,7 @@ function withPlainRecords(
         ? { ...depth, installationId: pipe ? pipe.id : undefined }
         : depth;
     },
-    // Their layers go on top of ours, in their own order.
-    backfillLayers(layer: BackfillLayer) {
-      const top = layersIn(start, layer.stretchId).at(-1);
-      const place = layersIn(theirs, layer.stretchId)
-        .filter(({ id }) => !start.backfillLayers.some((own) => own.id === id))
-        .findIndex(({ id }) => id === layer.id);
-      return top ? { ...layer, order: top.order + place + 1 } : layer;
-    },
+    backfillLayers: (layer: BackfillLayer) => ({ ...layer, order: orders.get(layer.id)! }),
   };
 
   let merged = start;
@@ -155,7 +163,7 @@ export function merge(ours: TrenchRecords, other: TrenchRecords, newId: () => st
     renamed,
     branched: branchIds.map((lineId) => {
       const { path } = laidLine(merged, lineId)!;
-      return { from: path[0]!.name, first: path[1]!.name, last: path.at(-1)!.name };
+      return { from: path[0]!.name, last: path.at(-1)!.name };
     }),
   };
 }

@@ -39,6 +39,7 @@ class Lines {
   private readonly own: Map<string, Point[]>;
   private readonly here: Map<string, Point>;
   private readonly mainId: string;
+  private lastLineNo: number;
 
   constructor(
     ours: TrenchRecords,
@@ -50,6 +51,7 @@ class Lines {
     this.own = new Map(lines.map(({ line, points }) => [line.id, points]));
     this.here = new Map(pointById);
     this.mainId = lines[0]!.line.id;
+    this.lastLineNo = highestNumber(ours.lines.map(({ label }) => label));
   }
 
   point(id: string | undefined): Point | undefined {
@@ -108,13 +110,16 @@ class Lines {
   /** Their own branch keeps its identity. Any other stretch gets a line made for it. */
   private branch(from: Point, run: readonly Point[], theirs: Line, isItsStart: boolean): void {
     const isNew = isItsStart && !this.lines.has(theirs.id) && !this.isDeleted(theirs.id);
-    const labels = [...this.lines.values()].map(({ label }) => label);
     const { trenchId, label } = theirs;
-    const number = String(highestNumber(labels) + 1);
+    const number = String(this.lastLineNo + 1);
     const line: Line = isNew
-      ? { ...theirs, label: /^\d+$/.test(label) && labels.includes(label) ? number : label }
+      ? {
+          ...theirs,
+          label: /^\d+$/.test(label) && Number(label) <= this.lastLineNo ? number : label,
+        }
       : { id: this.newId(), trenchId, kind: 'branch', label: number };
     this.lines.set(line.id, { ...line, parentPointId: from.id });
+    this.lastLineNo = highestNumber([line.label], this.lastLineNo);
     if (!isNew) this.branchIds.push(line.id);
     this.insert(line.id, 0, run);
   }
