@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { isStorageFull } from '@/storage/isStorageFull';
 import { selectPreferenceBodies } from '@/storage/preferenceRows';
+import { queue } from '@/storage/queue';
 import { RECOVERIES_KEY, recoveriesSchema, type Recovery } from '@/storage/recovery/rebuild';
 import {
   listCopies,
@@ -22,43 +23,39 @@ export const recoveriesPreference: Preference<Recovery[]> = {
   schema: recoveriesSchema,
 };
 
-/** Renews the second copy of each trench that has changed, and of the preferences. */
-export async function renewCopies(core: Core): Promise<void> {
+async function renewNow(core: Core): Promise<void> {
   const { files } = core;
   const [listed, editNos] = [await listCopies(files), await core.database(selectEditNos)];
-  for (const [name, { editNo: seen, copiedNo }] of editNos) {
-    if (copiedNo === seen && listed.get(name)?.some(({ number }) => number === seen)) continue;
+  for (const [name, seen] of editNos) {
+    const earlier = listed.get(name);
+    if (seen.copiedNo === seen.editNo && earlier?.[0]?.number === seen.editNo) continue;
     // A turn each, so that recording never waits for more than one.
     await core.database(async (sql) => {
-      const state = (await selectEditNos(sql, name)).get(name);
-      const records =
-        core.state.getState().trenches.get(name)?.records ?? (await selectTrench(sql, name));
-      if (!state || !records) return;
-      const { editNo } = state;
-      const earlier = (await listCopies(files)).get(name);
-      // Two callers may have seen it out of date, and a whole copy is never written over.
-      if (state.copiedNo === editNo && earlier?.[0]?.number === editNo) return;
+      const { editNo, copiedNo } = (await selectEditNos(sql, name)).get(name) ?? {};
+      const loaded = core.state.getState().trenches.get(name);
+      const records = loaded?.records ?? (await selectTrench(sql, name));
+      // It may have been deleted since, or rebuilt with a new copy.
+      if (!records || !editNo || copiedNo !== seen.copiedNo) return;
       const copy: TrenchCopy = { savedAt: core.now(), editNo, records };
       await writeCopy(files, { name, number: editNo }, copy, earlier);
       await markCopied(sql, name, editNo);
     });
   }
   await core.database(async (sql) => {
-    const [bodies, earlier] = [
-      await selectPreferenceBodies(sql),
-      (await listCopies(files)).get(PREFERENCES),
-    ];
+    const bodies = await selectPreferenceBodies(sql);
+    const earlier = (await listCopies(files)).get(PREFERENCES);
     // An old list of waiting photos would mislead. Their files are offered as strays.
     delete bodies[inboxPreference.key];
     if (isEqual(bodies, await readCopy(files, earlier))) return;
-    await writeCopy(
-      files,
-      { name: PREFERENCES, number: (earlier?.[0]?.number ?? 0) + 1 },
-      bodies,
-      earlier,
-    );
+    const number = (earlier?.[0]?.number ?? 0) + 1;
+    await writeCopy(files, { name: PREFERENCES, number }, bodies, earlier);
   });
 }
+
+const renewals = queue();
+
+/** Renews the second copy of each trench that has changed, and of the preferences. */
+export const renewCopies = (core: Core): Promise<void> => renewals(() => renewNow(core));
 
 const RESERVE_PATH = 'reserve/space';
 const RESERVE_BYTES = 1 << 20;

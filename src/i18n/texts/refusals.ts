@@ -18,12 +18,6 @@ export const refusalTexts = defineTexts(
     areaNeedsThree: 'An area needs at least three corners.',
     samePoint: 'Choose two different points.',
     changeOffRoute: (point: string) => `The change at ${point} is not along this installation.`,
-    anchorsCoincide: 'The two places you measured from are on the same spot. Choose two others.',
-    tapeTooShort: (sum: string, apart: string) =>
-      `The distances do not meet. They add up to ${sum} m, and the two places are ${apart} m apart.`,
-    tapeTooLong: (difference: string, apart: string) =>
-      `The distances do not meet. They differ by ${difference} m, and the two places are only ${apart} m apart.`,
-    cannotFollow: (point: string) => `${point} is taped from here, and could not follow.`,
     undoOvertaken: 'Something else was saved just now, so nothing was undone.',
     unexpected: (detail: string) => `That did not work. Try again. (${detail})`,
   },
@@ -41,12 +35,6 @@ export const refusalTexts = defineTexts(
     areaNeedsThree: 'Et område må ha minst tre hjørner.',
     samePoint: 'Velg to ulike punkter.',
     changeOffRoute: (point) => `Endringen i ${point} ligger ikke langs denne ledningen.`,
-    anchorsCoincide: 'De to stedene du målte fra, ligger på samme sted. Velg to andre.',
-    tapeTooShort: (sum, apart) =>
-      `Målene møtes ikke. De er til sammen ${sum} m, og det er ${apart} m mellom de to stedene.`,
-    tapeTooLong: (difference, apart) =>
-      `Målene møtes ikke. Forskjellen er ${difference} m, og det er bare ${apart} m mellom de to stedene.`,
-    cannotFollow: (point) => `${point} er målt herfra, og kunne ikke følge med.`,
     undoOvertaken: 'Noe annet ble lagret akkurat nå, så ingenting ble angret.',
     unexpected: (detail) => `Det gikk ikke. Prøv igjen. (${detail})`,
   },
