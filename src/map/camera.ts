@@ -80,19 +80,7 @@ function clearPart(size: Size, insets: Partial<Insets> = {}): Size & { middle: X
   return { middle: [x, y], width, height };
 }
 
-/** Puts the position in the middle of the clear part. */
-export function cameraShowing(
-  position: Position,
-  zoom: number,
-  size: Size,
-  insets?: Partial<Insets>,
-): MapCamera {
-  const [x, y] = clearPart(size, insets).middle;
-  const { toPosition } = screenOf(cameraAt(position, zoom), size);
-  const isCentred = 2 * x === size.width && 2 * y === size.height;
-  return cameraAt(isCentred ? position : toPosition([size.width - x, size.height - y]), zoom);
-}
-
+/** As near the middle, where the crosshair is and a zoom leads, as the controls allow. */
 export function cameraFitting(
   positions: readonly Position[],
   size: Size,
@@ -102,13 +90,20 @@ export function cameraFitting(
   const world = mercatorAt(0);
   const [left, top] = world.toXy({ lat: north, lon: west });
   const [right, bottom] = world.toXy({ lat: south, lon: east });
-  const centre = world.toPosition([(left + right) / 2, (top + bottom) / 2]);
+  const [x, y] = [(left + right) / 2, (top + bottom) / 2];
   const clear = clearPart(size, insets);
-  const scale = Math.min(clear.width / (right - left), clear.height / (bottom - top));
-  // A lone point goes under the crosshair.
-  if (scale === Infinity) return cameraAt(centre, zoomAt(centre.lat, WORKING_METRES_PER_DP));
-  const zoom = Math.min(Math.log2(scale), zoomAt(centre.lat, CLOSEST_FIT_METRES_PER_DP));
-  return cameraShowing(centre, zoom, size, insets);
+  const fitting = Math.min(clear.width / (right - left), clear.height / (bottom - top));
+  const closest = fitting === Infinity ? WORKING_METRES_PER_DP : CLOSEST_FIT_METRES_PER_DP;
+  const scale = Math.min(fitting, 2 ** zoomAt(world.toPosition([x, y]).lat, closest));
+  const shift = (side: keyof Size, middleDp: number, length: number): number => {
+    const [offDp, spareDp] = [size[side] / 2 - middleDp, (clear[side] - length * scale) / 2];
+    return (offDp - clamp(offDp, -spareDp, spareDp)) / scale;
+  };
+  const centre = world.toPosition([
+    x + shift('width', clear.middle[0], right - left),
+    y + shift('height', clear.middle[1], bottom - top),
+  ]);
+  return cameraAt(centre, Math.log2(scale));
 }
 
 export function isWellInView(

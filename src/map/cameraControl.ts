@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import throttle from 'lodash/throttle';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import { cameraAt, cameraFitting, cameraShowing, isWellInView, zoomOf, type Size } from './camera';
+import { cameraAt, cameraFitting, isWellInView, zoomOf, type Size } from './camera';
 import { extentOf, type Extent } from './extent';
 import type { MapCamera, MapHandle, MapViewProps } from './MapViewProps';
 import type { SurfaceHandle } from './SurfaceProps';
@@ -71,8 +71,7 @@ export function cameraControl(start: MapViewProps['start']): CameraControl {
       fit: (positions) => jumpTo(cameraFitting(positions, now().size, insets)),
       reveal(position) {
         const { camera, size } = now();
-        if (!isWellInView(position, camera, size, insets))
-          jumpTo(cameraShowing(position, zoomOf(camera), size, insets));
+        if (!isWellInView(position, camera, size, insets)) centreOn(position);
       },
       zoomBy: (steps) => centreOn(now().camera.centre, now().camera.metresPerDp / 2 ** steps),
     },
