@@ -1,12 +1,13 @@
 import { type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { mapTexts } from '@/i18n/texts/map';
 import { colour, font, size, space } from '@/ui/tokens';
-import { CREDIT_BOTTOM_DP } from './credit';
 
+/** The credit lies this far up, because Apple's logo and legal link must stay in sight. */
+const CREDIT_BOTTOM_DP = Platform.OS === 'ios' ? 32 : 0;
 const ARMS = 'M-34 0H-5M5 0H34M0 -34V-5M0 5V34';
 
 export function Crosshair(): ReactElement {

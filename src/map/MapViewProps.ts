@@ -9,8 +9,6 @@ export interface MapCamera {
   metresPerDp: number;
 }
 
-export type Camera = MapCamera;
-
 export interface MapLine {
   id: string;
   path: readonly Position[];
