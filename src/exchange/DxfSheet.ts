@@ -9,6 +9,7 @@ import {
   Units,
 } from '@tarikjabiri/dxf';
 import type { Offset } from '@/trench/geometry';
+import { isMinor } from './captions';
 
 /** Readable when plotted at 1:100. */
 export const TEXT_HEIGHT_M = 0.25;
@@ -20,10 +21,6 @@ const LONGEST_VALUE = 250;
 export interface Spot extends Offset {
   heightM?: number;
 }
-
-/** These would crowd the drawing, so they are switched off until the reader wants them. */
-export const isHidden = (layer: string): boolean =>
-  ['point_facts', 'photo', 'reading'].includes(layer);
 
 /** AutoCAD's colour numbers nearest to the report's colours. Other layers are black or white. */
 const layerColours: Record<string, number> = {
@@ -77,7 +74,8 @@ export class DxfSheet {
     const layerName = layer.toUpperCase();
     if (!this.writer.layer(layerName)) {
       const colour = layerColours[layerName] ?? Colors.White;
-      this.writer.addLayer(layerName, isHidden(layer) ? -colour : colour);
+      // A layer with a negative colour is switched off until the reader wants it.
+      this.writer.addLayer(layerName, isMinor(layer) ? -colour : colour);
     }
     return { layerName };
   }

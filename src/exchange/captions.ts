@@ -7,7 +7,7 @@ import { areaName, cornerLetter, lineName, nameInTrench } from '@/trench/names';
 import { describePhoto } from '@/trench/photoWording';
 import { readingText, sourceText } from '@/trench/planWording';
 import type { TrenchRecords } from '@/trench/records';
-import type { Area, Corner, Position, Reading } from '@/trench/schema';
+import type { Area, Corner, Point, Position, Reading } from '@/trench/schema';
 import { describeDepth } from '@/trench/wording';
 import { withCompass } from './coordinates/wording';
 import { factReader, type Fact, type Facts } from './facts';
@@ -55,12 +55,17 @@ const fieldOfFact = {
 
 const units: Record<string, string> = { m: ' m', cm: ' cm', deg: '°' };
 
+/** What a drawing can do without. */
+export const isMinor = (layer: string): boolean =>
+  ['point_facts', 'photo', 'reading'].includes(layer);
+
 export const captionText = ({ title, details }: Caption): string =>
   joined([title, joined(details, '; ')], ' – ');
 
 export interface Captions {
-  /** The point's own, and then one for each thing recorded at it. */
-  at(station: Station): [Caption, ...Caption[]];
+  ofPoint(point: Point): Caption;
+  /** One for each thing recorded there. */
+  at(station: Station): Caption[];
   /** The record's own, and then its corners' and readings', or its layers'. */
   along(shaped: Shaped): [Caption, ...Caption[]];
   /** The job's own, and then what has no place. */
@@ -146,8 +151,8 @@ export function captionsOf(records: TrenchRecords, language: Language): Captions
   }
 
   return {
+    ofPoint: (point) => ofPlace(point.name, point, facts.of('points', point)),
     at: ({ point, installations, depths, photos, ...station }) => [
-      ofPlace(point.name, point, facts.of('points', point)),
       ...installations.map((part) =>
         caption(
           part.kind,

@@ -4,8 +4,8 @@ import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { Corner } from '@/trench/schema';
-import { captionsOf, captionText, type Caption } from './captions';
-import { DxfSheet, isHidden, TEXT_HEIGHT_M, type Spot } from './DxfSheet';
+import { captionsOf, captionText, isMinor, type Caption } from './captions';
+import { DxfSheet, TEXT_HEIGHT_M, type Spot } from './DxfSheet';
 import { inBatches } from './inBatches';
 import { onGrid, type GridOptions } from './onGrid';
 import { shapedIn } from './shapes';
@@ -47,7 +47,7 @@ export async function toDxf(
   const columns = new Map<Offset, Caption[]>();
   function write(spot: Offset, column: Caption[]): void {
     const shownFirst = [false, true].flatMap((hidden) =>
-      column.filter(({ layer }) => isHidden(layer) === hidden),
+      column.filter(({ layer }) => isMinor(layer) === hidden),
     );
     let northM = spot.northM + TEXT_HEIGHT_M;
     for (const caption of shownFirst) {
@@ -66,10 +66,12 @@ export async function toDxf(
     // A point's height is the ground's, or whatever was surveyed there, and not each pipe's.
     const isGround = shaped.table === 'lines' || shaped.table === 'areas';
     const path = outline.places.map((place) => (isGround ? withHeight(place) : spots.get(place)!));
+    await progress(0.2);
     sheet.path(told[0].layer, path, outline.ring);
     if (shaped.table === 'areas')
       for (const spot of path as Spot[])
         if (spot.heightM !== undefined) sheet.point('corners', spot);
+    await progress(0.2);
     sheet.flush();
     const start = spots.get(outline.places[0]!)!;
     columns.set(start, (columns.get(start) ?? []).concat(told));
@@ -78,7 +80,7 @@ export async function toDxf(
   await inBatches([...stations.values()], partOf(progress, 0.2, 1), (batch) => {
     for (const station of batch) {
       const { point, installations } = station;
-      const [spot, told] = [spots.get(point), captions.at(station)];
+      const [spot, told] = [spots.get(point), [captions.ofPoint(point), ...captions.at(station)]];
       if (!spot) {
         unplaced.push(...told);
         continue;
@@ -106,6 +108,7 @@ export async function toDxf(
   const below = { ...southWest, northM: southWest.northM - 2 * LINE_PITCH_M };
   write(below, [...about.map(note), ...unplaced]);
   sheet.flush();
+  await progress(1);
   // The zone stands at opposite corners, so the drawing opens on the whole trench.
   for (const corner of [southWest, northEast]) sheet.text('notes', corner, options.zone.name);
   return sheet.finish();

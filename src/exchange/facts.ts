@@ -1,8 +1,8 @@
-import mapValues from 'lodash/mapValues';
 import memoize from 'lodash/memoize';
 import snakeCase from 'lodash/snakeCase';
 import type { Language } from '@/i18n/language';
 import { formatFall } from '@/trench/fall';
+import type { Reference } from '@/trench/Kind';
 import { anchorName, lineName, nameInTrench, pointName } from '@/trench/names';
 import { kindOf, type Row, type Table, type TrenchRecords } from '@/trench/records';
 import { trenchFactNames, type Anchor } from '@/trench/schema';
@@ -29,6 +29,21 @@ const tidied: Record<string, (value: never) => Fact> = {
 const innerName = memoize((field: string): string | null => {
   const name = kindOf('points').facts[field];
   return name === undefined ? snakeCase(field.replace(/Id$/, '')) : name;
+});
+
+interface ExportedField {
+  field: string;
+  name: string | null;
+  to?: Reference<unknown>['to'];
+}
+
+const fieldsOf = memoize((table: Table | 'trench'): ExportedField[] => {
+  const kind = table === 'trench' ? undefined : kindOf(table);
+  return Object.entries(kind?.facts ?? trenchFactNames).map(([field, name]) => ({
+    field,
+    name,
+    to: kind?.references[field]?.to,
+  }));
 });
 
 export interface FactReader {
@@ -61,17 +76,17 @@ export function factReader(records: TrenchRecords, language: Language): FactRead
     if (Array.isArray(value)) return value.map((item) => valueOf('', item));
     if ('areaId' in value! || Object.keys(value!).join() === 'pointId')
       return anchorName(records, value as Anchor, language);
-    const names = mapValues(value as Record<string, unknown>, (_, inner) => innerName(inner));
-    return factsFrom(value!, names);
+    return factsFrom(
+      value!,
+      Object.keys(value!).map((inner) => ({ field: inner, name: innerName(inner) })),
+    );
   }
 
-  function factsFrom(row: object, names: Record<string, string | null>, table?: Table): Facts {
+  function factsFrom(row: object, fields: readonly ExportedField[]): Facts {
     const facts: Facts = {};
-    const references = table && kindOf(table).references;
-    for (const field in names) {
-      const [name, stored] = [names[field], row[field as keyof typeof row] as unknown];
+    for (const { field, name, to = 'anchors' } of fields) {
+      const stored: unknown = row[field as keyof typeof row];
       if (!name || stored === undefined) continue;
-      const to = references?.[field]?.to ?? 'anchors';
       facts[name] = to === 'anchors' ? valueOf(field, stored) : nameOf(to, stored as string);
     }
     return facts;
@@ -79,13 +94,13 @@ export function factReader(records: TrenchRecords, language: Language): FactRead
 
   return {
     of(table, row) {
-      const facts = factsFrom(row, kindOf(table).facts, table);
+      const facts = factsFrom(row, fieldsOf(table));
       if ('fallPct' in row) facts.fall_as_typed = formatFall(row, language) || undefined;
       // The time of a picture that had no date is only when it was added.
       if (facts.undated) [facts.added_at, facts.taken_at] = [facts.taken_at, undefined];
       return facts;
     },
-    ofTrench: () => factsFrom(records.trench, trenchFactNames),
+    ofTrench: () => factsFrom(records.trench, fieldsOf('trench')),
     nameOf,
   };
 }

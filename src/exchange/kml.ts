@@ -85,7 +85,7 @@ export async function toKml(
   const points = await inBatches(stations, progress, (batch) =>
     batch
       .map((station) => {
-        const [own, ...more] = captions.at(station);
+        const [own, more] = [captions.ofPoint(station.point), captions.at(station)];
         return placemark(pointAt(station.point), own, [...more.map(captionText), ...own.details]);
       })
       .join('\n'),

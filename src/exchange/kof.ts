@@ -1,3 +1,4 @@
+import sumBy from 'lodash/sumBy';
 import { dayOf, joined } from '@/i18n/format';
 import { factTexts } from '@/i18n/texts/facts';
 import { terms } from '@/i18n/texts/terms';
@@ -6,13 +7,14 @@ import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { Corner } from '@/trench/schema';
-import { captionsOf } from './captions';
+import { captionsOf, isMinor } from './captions';
 import { kofCodeOf } from './coordinates/grids';
 import { inBatches } from './inBatches';
 import { onGrid, type GridOptions } from './onGrid';
 import { shapedIn } from './shapes';
 import { stationsOf } from './stations';
 
+const NEWLINE = '\r\n';
 const [NAME_WIDTH, CODE_WIDTH, COMMENT_WIDTH] = [10, 8, 76];
 
 /** Surveyors' programs count a row's columns in bytes, so the file is Latin-1. */
@@ -32,6 +34,17 @@ const field = (text: string, width: number): string =>
 const commentLines = RegExp(`\\S.{0,${COMMENT_WIDTH - 1}}(?= |$)|\\S{${COMMENT_WIDTH}}`, 'g');
 const comment = (text: string): string[] =>
   (inLatin1(text).match(commentLines) ?? []).map((line) => ` 00 ${line}`);
+
+async function bytesOf(blocks: readonly string[], progress: Progress): Promise<Uint8Array> {
+  const bytes = new Uint8Array(sumBy(blocks, (block) => block.length + NEWLINE.length));
+  let at = 0;
+  for (const block of blocks) {
+    await progress(at / bytes.length);
+    const text = block + NEWLINE;
+    for (let i = 0; i < text.length; i++) bytes[at++] = text.charCodeAt(i);
+  }
+  return bytes;
+}
 
 /** Points and lines for a surveyor, as the bytes of a KOF file with north first. */
 export async function toKof(
@@ -55,26 +68,23 @@ export async function toKof(
     return short;
   }
 
-  /** What is said of a place stands before its first row. Import reads the part in brackets. */
+  /** What is said of a place stands before its row. Import reads the part in brackets. */
   function rowsOf(place: Corner & { id?: string }, fullName: string): string[] {
     const said: string[] = [];
     if (!names.has(place)) {
       const name = shortName(fullName);
       names.set(place, name);
       const station = stations.get(place.id ?? '');
-      const recorded = (station ? captions.at(station) : []).filter(
-        ({ layer }) => !['point_facts', 'photo', 'reading'].includes(layer),
-      );
+      const recorded = (station ? captions.at(station) : []).filter(({ layer }) => !isMinor(layer));
       const about = [name !== fullName && fullName, ...recorded.map(({ title }) => title)];
       for (const text of about) if (text) said.push(...comment(`${name}: ${text}`));
-      const { source = 'crosshair', accuracyM } = place;
-      const facts = joined(
-        [`source=${source}`, accuracyM && `accuracy_m=${+accuracyM.toFixed(3)}`],
-        ' ',
-      );
+    }
+    const { source = 'crosshair', accuracyM } = place;
+    if (source !== 'survey' || accuracyM) {
       const standing =
         source === 'survey' ? terms[language].source.survey : factTexts[language].notSurveyed;
-      if (source !== 'survey' || accuracyM) said.push(` 00 ${name}: ${standing} [${facts}]`);
+      const accuracy = accuracyM ? ` accuracy_m=${Number(accuracyM.toFixed(3))}` : '';
+      said.push(` 00 ${names.get(place)}: ${standing} [source=${source}${accuracy}]`);
     }
     const { northM, eastM } = spots.get(place)!;
     const columns = [
@@ -97,7 +107,7 @@ export async function toKof(
         comment(text ?? ''),
       ),
       ` 01 ${field(trench.name, 12).padEnd(12)} ${day}${month}${year}   2 ${system}      $11100000000`,
-    ].join('\r\n'),
+    ].join(NEWLINE),
   ];
   let areaNo = 0;
   for (const shaped of shapedIn(records)) {
@@ -112,7 +122,7 @@ export async function toKof(
     const rows = await inBatches(
       placed,
       () => progress(0.7),
-      (batch) => batch.flatMap(({ place, name }) => rowsOf(place, name)).join('\r\n'),
+      (batch) => batch.flatMap(({ place, name }) => rowsOf(place, name)).join(NEWLINE),
     );
     if (placed.length < 2) {
       blocks.push(...rows);
@@ -127,8 +137,5 @@ export async function toKof(
       end,
     );
   }
-  const text = `${blocks.join('\r\n')}\r\n`;
-  const bytes = new Uint8Array(text.length);
-  for (let i = 0; i < text.length; i++) bytes[i] = text.charCodeAt(i);
-  return bytes;
+  return bytesOf(blocks, partOf(progress, 0.9, 1));
 }

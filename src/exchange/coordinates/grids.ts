@@ -39,12 +39,12 @@ export function gridName(grid: Grid): string {
 /** What a file or a text says of its coordinates. `other` is a system that the app cannot place. */
 export type Stated = { grid: Grid } | { other: string };
 
-/** Degrees, on WGS 84 or EUREF89, with or without a height. */
-const degreeCodes = [4326, 4979, 4258, 4937, 5942];
+/** Degrees on WGS 84 or EUREF89, and Norway's heights. None of them is a grid, or a foreign datum. */
+const neutralCodes = [4326, 4979, 4258, 4937, 5942, 5941, 5776];
 
 /** EPSG has a second code for each grid joined to NN2000 or NN54 heights, or with north first. */
 function statedByCode(code: number): Stated | undefined {
-  if (degreeCodes.includes(code)) return undefined;
+  if (neutralCodes.includes(code)) return undefined;
   const withHeights = [5940, 6140].map((base) => code - base).find((zone) => zone > 4 && zone < 37);
   let grid = code > 3040 && code < 3049 ? eurefUtm(code - 3012) : code;
   if (withHeights) grid = withHeights > 30 ? eurefUtm(withHeights) : NTM + withHeights;
@@ -58,7 +58,7 @@ export function statedUtm(zone: number, letter = ''): Stated {
   return zone >= 1 && zone <= 60 ? { grid } : { other: `UTM ${zone}` };
 }
 
-const epsg = /(?:EPSG[\s:_-]{0,3}|@)(\d{4,5})(?![\d.])/i;
+const epsg = /(?:EPSG[\s:_-]{0,3}|(?<=\d\s?)@)(\d{4,5})(?![\d.])/i;
 const zoned =
   /(?:(?:^|[^a-z])([UN]TM)[\s_,:-]{0,3}(?:[sz]one)?|\b[sz]one)[\s_:-]{0,2}(\d{1,2})([c-x](?![a-z]))?(?!\d)/i;
 const foreign =
@@ -67,7 +67,8 @@ const foreign =
 /** The system that a heading, a comment or a pasted text names. */
 export function statedIn(text: string): Stated | undefined {
   const code = epsg.exec(text)?.[1];
-  if (code) return statedByCode(Number(code));
+  const byCode = code && statedByCode(Number(code));
+  if (byCode) return byCode;
   const other = foreign.exec(text.replace(/transvers\w+ mercator/gi, ''))?.[1];
   if (other) return { other };
   const [, family = /NTM/i.test(text) ? 'NTM' : '', zone, letter] = zoned.exec(text) ?? [];

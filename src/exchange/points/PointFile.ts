@@ -99,7 +99,7 @@ const LEAST_EASTING_M = 10_000;
 export function pairIndexIn(fields: readonly string[]): number {
   const numbers = fields
     .slice(0, 40)
-    .map((text) => (text.length < 30 ? parseDecimal(text) : undefined));
+    .map((text) => (text.length < 30 && /\d$/.test(text) ? parseDecimal(text) : undefined));
   const find = (fits: (pair: Pair, fewestDecimals: number, at: number) => boolean): number =>
     numbers.findIndex((a, at) => {
       const b = numbers[at + 1];

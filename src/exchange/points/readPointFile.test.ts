@@ -81,6 +81,7 @@ describe('the system', () => {
 
   test.each([
     [`EUREF89 UTM sone 33\nPunkt;Nord;Øst\n${row}`, 25833],
+    [`UTM33, heights in EPSG:5941, site@2027\nPunkt;Nord;Øst\n${row}`, 25833],
     [`Punkt;Nord_UTM35;Øst_UTM35\n${row}`, 25835],
     [`Punkt;Nord;Øst;Sone\n${row};33`, 25833],
     [`Punkt;Nord;Øst;EPSG\n${row};5973`, 25833],
