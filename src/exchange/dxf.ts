@@ -5,7 +5,7 @@ import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { Corner } from '@/trench/schema';
 import { captionsOf, captionText, isMinor, type Caption } from './captions';
-import { DxfSheet, TEXT_HEIGHT_M, type Spot } from './DxfSheet';
+import { DxfDrawing, TEXT_HEIGHT_M, type Spot } from './DxfDrawing';
 import { inBatches } from './inBatches';
 import { onGrid, type GridOptions } from './onGrid';
 import { shapedIn } from './shapes';
@@ -40,7 +40,7 @@ export async function toDxf(
   const { spots, outlineOf, warning } = await onGrid(records, options, partOf(progress, 0, 0.2));
   const captions = captionsOf(records, options.language);
   const [job, ...unplaced] = captions.ofJob();
-  const sheet = new DxfSheet();
+  const drawing = new DxfDrawing();
   const withHeight = (place: Corner): Spot => ({ ...spots.get(place)!, heightM: place.heightM });
 
   /** All that is said of one spot stands in a column to its right, the hidden layers last. */
@@ -52,7 +52,7 @@ export async function toDxf(
     let northM = spot.northM + TEXT_HEIGHT_M;
     for (const caption of shownFirst) {
       const topLeft = { eastM: spot.eastM + TEXT_HEIGHT_M, northM };
-      northM -= LINE_PITCH_M * sheet.text(caption.layer, topLeft, captionText(caption));
+      northM -= LINE_PITCH_M * drawing.text(caption.layer, topLeft, captionText(caption));
     }
   }
 
@@ -67,12 +67,12 @@ export async function toDxf(
     const isGround = shaped.table === 'lines' || shaped.table === 'areas';
     const path = outline.places.map((place) => (isGround ? withHeight(place) : spots.get(place)!));
     await progress(0.2);
-    sheet.path(told[0].layer, path, outline.ring);
+    drawing.path(told[0].layer, path, outline.ring);
     if (shaped.table === 'areas')
       for (const spot of path as Spot[])
-        if (spot.heightM !== undefined) sheet.point('corners', spot);
+        if (spot.heightM !== undefined) drawing.point('corners', spot);
     await progress(0.2);
-    sheet.flush();
+    drawing.flush();
     const start = spots.get(outline.places[0]!)!;
     columns.set(start, (columns.get(start) ?? []).concat(told));
   }
@@ -85,8 +85,8 @@ export async function toDxf(
         unplaced.push(...told);
         continue;
       }
-      sheet.point('points', withHeight(point));
-      for (const { kind } of installations) sheet.point(kind, withHeight(point));
+      drawing.point('points', withHeight(point));
+      for (const { kind } of installations) drawing.point(kind, withHeight(point));
       write(spot, [
         { ...note(point.name), layer: 'point_names' },
         ...told,
@@ -94,7 +94,7 @@ export async function toDxf(
       ]);
       columns.delete(spot);
     }
-    sheet.flush();
+    drawing.flush();
   });
   for (const [spot, column] of columns) write(spot, column);
 
@@ -107,9 +107,9 @@ export async function toDxf(
   ].flat();
   const below = { ...southWest, northM: southWest.northM - 2 * LINE_PITCH_M };
   write(below, [...about.map(note), ...unplaced]);
-  sheet.flush();
+  drawing.flush();
   await progress(1);
   // The zone stands at opposite corners, so the drawing opens on the whole trench.
-  for (const corner of [southWest, northEast]) sheet.text('notes', corner, options.zone.name);
-  return sheet.finish();
+  for (const corner of [southWest, northEast]) drawing.text('notes', corner, options.zone.name);
+  return drawing.finish();
 }

@@ -98,7 +98,7 @@ export async function readCsv(lines: readonly string[], progress: Progress): Pro
   const headingAt = head.findIndex(
     ({ cells }) => columnsNamedBy(cells) && !holdsCoordinate(cells.join(' ')),
   );
-  const start = headingAt >= 0 ? headingAt + 1 : head.findIndex(({ cells }) => columnsLike(cells));
+  let start = headingAt >= 0 ? headingAt + 1 : head.findIndex(({ cells }) => columnsLike(cells));
   if (start < 0) {
     const odd = head.find(({ cells, broken }) => broken || holdsCoordinate(cells.join(' ')));
     if (!odd) throw refusal(pointFileTexts, (t) => t.noCoordinates);
@@ -108,6 +108,10 @@ export async function readCsv(lines: readonly string[], progress: Progress): Pro
   }
   const headings = head[headingAt]?.cells ?? [];
   const columns: Columns = columnsNamedBy(headings) ?? columnsLike(head[start]!.cells)!;
+  // With no headings, a first row may have had too few decimals to be known for a point.
+  const hasNumbers = ({ cells }: Cells): boolean =>
+    columns.pairs[0]!.at.every((at) => parseDecimal(cells[at]?.slice(0, 40) ?? '') !== undefined);
+  while (start > 0 && hasNumbers(head[start - 1]!)) start--;
   const above = head.slice(0, start).flatMap(({ cells }) => cells);
   const besides = headingAt < 0 ? head[start]!.cells.slice(columns.pairs[0]!.at[1] + 1) : [];
   const ofFile =

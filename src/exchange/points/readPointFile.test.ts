@@ -150,6 +150,10 @@ test("a KOF file's lines and polygons stay so, also when several lines were meas
   ]);
 });
 
+test('a first row with few decimals is a point, and no title', async () => {
+  expect((await placedFile('1,59.91,10.75\n2,59.91001,10.75001', oslo)).rows).toHaveLength(2);
+});
+
 test('points numbered 01 to 06 in a list are no KOF blocks', async () => {
   const list = [1, 2, 3, 4, 5, 6].map((n) => `0${n} ${N} ${E} 41.2`).join('\n');
   expect((await placedFile(list, oslo)).rows).toHaveLength(6);

@@ -2,7 +2,7 @@ import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import Earth from 'lucide-react-native/icons/earth';
 import FolderArchive from 'lucide-react-native/icons/folder-archive';
 import LandPlot from 'lucide-react-native/icons/land-plot';
-import Sheet from 'lucide-react-native/icons/sheet';
+import Spreadsheet from 'lucide-react-native/icons/sheet';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -25,7 +25,7 @@ import { useJob } from '../shared/useJob';
 import { ExportChoices } from './ExportChoices';
 
 const icons: Record<DataFormat, Glyph> = {
-  csv: Sheet,
+  csv: Spreadsheet,
   geojson: Waypoints,
   kml: Earth,
   dxf: DraftingCompass,

@@ -66,7 +66,7 @@ class SplittingDxfier extends Dxfier {
 }
 
 /** A drawing in metres. Layers are made as they are used. */
-export class DxfSheet {
+export class DxfDrawing {
   private readonly writer = new DxfWriter();
   private readonly written: string[] = [];
 
