@@ -33,7 +33,7 @@ const layerColours: Record<string, number> = {
   GAS: 42,
   TRENCH: 8,
   EXISTING: 8,
-  BACKFILL: 9,
+  BACKFILL: 36,
 };
 
 const asCode = (letter: string): string =>

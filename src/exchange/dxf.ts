@@ -1,3 +1,4 @@
+import partition from 'lodash/partition';
 import { terms } from '@/i18n/texts/terms';
 import type { Offset } from '@/trench/geometry';
 import { partOf } from '@/trench/partOf';
@@ -39,16 +40,14 @@ export async function toDxf(
   const stations = await stationsOf(records, progress);
   const { spots, outlineOf, warning } = await onGrid(records, options, partOf(progress, 0, 0.2));
   const captions = captionsOf(records, options.language);
-  const [job, ...unplaced] = captions.ofJob();
+  const [job, ...belowPlan] = captions.ofJob();
   const drawing = new DxfDrawing();
   const withHeight = (place: Corner): Spot => ({ ...spots.get(place)!, heightM: place.heightM });
 
   /** All that is said of one spot stands in a column to its right, the hidden layers last. */
   const columns = new Map<Offset, Caption[]>();
   function write(spot: Offset, column: Caption[]): void {
-    const shownFirst = [false, true].flatMap((hidden) =>
-      column.filter(({ layer }) => isMinor(layer) === hidden),
-    );
+    const shownFirst = partition(column, ({ layer }) => !isMinor(layer)).flat();
     let northM = spot.northM + TEXT_HEIGHT_M;
     for (const caption of shownFirst) {
       const topLeft = { eastM: spot.eastM + TEXT_HEIGHT_M, northM };
@@ -60,7 +59,7 @@ export async function toDxf(
     await progress(0.2);
     const [outline, told] = [outlineOf(shaped), captions.along(shaped)];
     if (!outline) {
-      unplaced.push(...told);
+      belowPlan.push(...told);
       continue;
     }
     // A point's height is the ground's, or whatever was surveyed there, and not each pipe's.
@@ -74,7 +73,11 @@ export async function toDxf(
     await progress(0.2);
     drawing.flush();
     const start = spots.get(outline.places[0]!)!;
-    columns.set(start, (columns.get(start) ?? []).concat(told));
+    // Only its name stands in the plan. The rest would run across the next points.
+    const [own, ...more] = told;
+    const [minor, listed] = partition(more, ({ layer }) => isMinor(layer));
+    columns.set(start, (columns.get(start) ?? []).concat({ ...own, details: [] }, minor));
+    if (own.details.length > 0) belowPlan.push(own, ...listed);
   }
 
   await inBatches([...stations.values()], partOf(progress, 0.2, 1), (batch) => {
@@ -82,7 +85,7 @@ export async function toDxf(
       const { point, installations } = station;
       const [spot, told] = [spots.get(point), [captions.ofPoint(point), ...captions.at(station)]];
       if (!spot) {
-        unplaced.push(...told);
+        belowPlan.push(...told);
         continue;
       }
       drawing.point('points', withHeight(point));
@@ -106,7 +109,7 @@ export async function toDxf(
     warning ?? [],
   ].flat();
   const below = { ...southWest, northM: southWest.northM - 2 * LINE_PITCH_M };
-  write(below, [...about.map(note), ...unplaced]);
+  write(below, [...about.map(note), ...belowPlan]);
   drawing.flush();
   await progress(1);
   // The zone stands at opposite corners, so the drawing opens on the whole trench.

@@ -9,7 +9,6 @@ import { fullTrench } from '~testing/fullTrench';
 /** The app's own bookkeeping, which is no fact about the trench. A name covers all inside it. */
 const bookkeeping = `deletions logos trench.lastPointNo readings.unfitted
   points.carriedTo points.sideChosen areas.corners.carriedTo areas.corners.sideChosen
-  points.measurements areas.taped
   photos.sizeBytes photos.crc32 photos.sha256
   attachments.sizeBytes attachments.crc32 attachments.sha256`;
 

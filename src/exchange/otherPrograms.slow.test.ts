@@ -158,7 +158,10 @@ describe('DXF', () => {
       water.coordinates[1],
     );
     expect(textsOn(features, 'POINT_NAMES')).toEqual(['P1', 'P2', 'P3', 'P4']);
-    expect(textsOn(features, 'OUTLINE')).toEqual(['Bryggerhus ÆØÅ – Merknad: Timber']);
+    expect(textsOn(features, 'OUTLINE')).toEqual([
+      'Bryggerhus ÆØÅ',
+      'Bryggerhus ÆØÅ – Merknad: Timber',
+    ]);
     expect(textsOn(features, 'NOTES')).toEqual(
       expect.arrayContaining(['=1+1', 'Adresse: Åsveien 3', terms.nb.notASurvey, 'EUREF89 UTM 32']),
     );

@@ -96,7 +96,8 @@ export async function readKof(lines: readonly string[], progress: Progress): Pro
   let ofLine: Pick<FileGroup, 'role' | 'label'> | undefined;
 
   function comment(text: string): void {
-    const [, source, accuracy] = /\[source=(\w+)(?: accuracy_m=(\d+\.?\d*))?\]$/.exec(text) ?? [];
+    const [, source, accuracy] =
+      /\[source=(\w+)(?: accuracy_m=(\d{1,6}(?:\.\d{1,3})?))?\]$/.exec(text) ?? [];
     const [said, kind = ''] = /\[kind=(main|branch|existing|outline|dug_out)\]$/.exec(text) ?? [];
     const known = pointSchema.shape.source.safeParse(source).data;
     if (known) ofPoint = { source: known, accuracyM: Number(accuracy) || undefined };

@@ -154,6 +154,11 @@ test('a first row with few decimals is a point, and no title', async () => {
   expect((await placedFile('1,59.91,10.75\n2,59.91001,10.75001', oslo)).rows).toHaveLength(2);
 });
 
+test("a comment's endless number is no accuracy", async () => {
+  const kof = ` 00 [source=gps accuracy_m=${'9'.repeat(400)}]\n 05 1 ${N} ${E}`;
+  expect((await placedFile(kof, oslo)).rows[0].accuracyM).toBeUndefined();
+});
+
 test('points numbered 01 to 06 in a list are no KOF blocks', async () => {
   const list = [1, 2, 3, 4, 5, 6].map((n) => `0${n} ${N} ${E} 41.2`).join('\n');
   expect((await placedFile(list, oslo)).rows).toHaveLength(6);
