@@ -23,6 +23,7 @@ const HEAD_ROWS = 60;
 const BATCH_LINES = 100;
 const MOST_CELLS = 200;
 const DELIMITERS = [';', '\t', ',', '|', ' '];
+const SUMMARY = /^(sum|totalt?|average|gjennomsnitt):?$/i;
 const NO_VALUE = /^(|-+|–|n\/?a|#n\/a|null|none|nan|\?)$/i;
 
 /** The rows that hold anything, in `lines`, of which the first has the number `line`. */
@@ -69,6 +70,15 @@ function delimiterOf(lines: readonly string[]): string {
   })!;
 }
 
+/** A spreadsheet's 6.64241E+06 has lost its metres, so an exponent needs this many decimals. */
+const EXPONENT = /^-?\d[.,]\d{7,}e[+-]?0?\d$/i;
+
+function coordinateIn(text: string): number | undefined {
+  if (EXPONENT.test(text)) return Number(text.replace(',', '.'));
+  const isAngle = /[°º]|^[NSEØWV]|[NSEØWV]$/.test(text);
+  return isAngle ? angleIn(text) : parseDecimal(text.replace(/ ?m$/, ''));
+}
+
 /** A sign that stands twice in one of the two, or before another sign, parts thousands in both. */
 function pairIn(texts: string[], line: number): Pair {
   const thousands = /^-?\d{1,3}([.,'’])\d{3}[.,'’]\d/;
@@ -76,11 +86,7 @@ function pairIn(texts: string[], line: number): Pair {
   const [first, second] = texts.map((text) => {
     if (NO_VALUE.test(text)) throw refusalAt(line, (t) => t.noPosition);
     const digits = sign ? text.split(sign).join('') : text;
-    const value =
-      text.length < 40
-        ? (parseDecimal(digits.replace(/ ?m$/, '')) ??
-          (/[°º]|^[NSEØWV]|[NSEØWV]$/.test(text) ? angleIn(text) : undefined))
-        : undefined;
+    const value = text.length < 40 ? coordinateIn(digits) : undefined;
     if (value === undefined) throw refusalAt(line, (t) => t.notACoordinate(excerpt(text)));
     return value;
   });
@@ -129,7 +135,11 @@ export async function readCsv(lines: readonly string[], progress: Progress): Pro
   /** In metres, whatever unit its heading has. */
   function lengthIn({ line, cells }: Cells, column: 'height' | 'accuracy'): number | undefined {
     const at = columns[column] ?? -1;
-    const text = (cells[at] ?? '').replace(/^±/, '');
+    const text = (cells[at] ?? '')
+      .replace(/^±/, '')
+      .replace(/^-?\d([.,]\d+)?e[+-]?0?\d$/i, (number) =>
+        Number(number.replace(',', '.')).toFixed(4),
+      );
     if (NO_VALUE.test(text)) return undefined;
     const measure = text.length < 30 ? parseMeasure(text, 'm') : undefined;
     if (!measure || (column === 'accuracy' && measure.value < 0))
@@ -158,8 +168,8 @@ export async function readCsv(lines: readonly string[], progress: Progress): Pro
     if (row.broken) throw refusalAt(line, (t) => t.openQuote);
     if (columns.recordType !== undefined && cell(columns.recordType) !== 'point')
       return file.skip(line, cells.slice(columns.recordType).join(' '));
-    if (cells[0]!.startsWith('#') && !cell(columns.pairs[0]!.at[0]))
-      return file.skip(line, cells.join(' '));
+    const isComment = cells[0]!.startsWith('#') && !cell(columns.pairs[0]!.at[0]);
+    if (isComment || SUMMARY.test(cells[0]!)) return file.skip(line, cells.join(' '));
     const filled = ({ at }: Columns['pairs'][number]): boolean =>
       at.some((i) => /\d/.test(cells[i] ?? ''));
     chosen ??= columns.pairs.find(filled);

@@ -35,6 +35,7 @@ test.each<[string, string | Buffer]>([
     'quoted decimal commas',
     `sep=,\n"Name","N","E","H","Code"\n"Æ1","${comma(N)}","${comma(E)}","41,2","KUM"`,
   ],
+  ['exponents', 'Name,N,E,H,Code\nÆ1,6.642407746E+06,5.98049092e5,4.12E+01,KUM'],
   ['no headings', `Æ1,${N},${E},41.2,KUM`],
   ['no headings, the code first', comma(`Job 12\nÆ1;KUM;${E};${N};41.2`)],
   ['spaces', `  Æ1   ${N}   ${E}  41.2  KUM\n`],
@@ -165,10 +166,10 @@ test('points numbered 01 to 06 in a list are no KOF blocks', async () => {
 });
 
 test('what is not read as a point is listed by its line', async () => {
-  const csv = `Job 12\n\nName,N,E,Code\n1,${N},${E},"two\nlines"\nName,N,E,Code\n2,${N},${E},\nMeasured in rain`;
+  const csv = `Job 12\n\nName,N,E,Code\n1,${N},${E},"two\nlines"\nName,N,E,Code\n2,${N},${E},\nMeasured in rain\nSum,13284815.492,1196098.184`;
   const { rows, skipped } = await placedFile(csv, oslo);
   expect(rows.map(({ line }) => line)).toEqual([4, 7]);
-  expect(skipped.map(({ line }) => line)).toEqual([1, 6, 8]);
+  expect(skipped.map(({ line }) => line)).toEqual([1, 6, 8, 9]);
   const kof = await placedFile(
     ` 00 Job\n-05 1 ${N} ${E}\n 05 2 ${N} ${E}\n 03 3 100.1234 99.1234 12.345`,
     oslo,
