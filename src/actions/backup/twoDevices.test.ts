@@ -7,8 +7,9 @@ import { checkChanges } from '@/trench/integrity';
 import { routeOf } from '@/trench/layout';
 import { wholeId } from '@/trench/merge/mergePipes';
 import { filePathsOf, tables } from '@/trench/records';
-import { everythingIn, exportZip, importZip } from '~testing/backups';
+import { everythingIn, exportZip, importZip, noProgress } from '~testing/backups';
 import { sharedTrench } from '~testing/colleagues';
+import { job } from '~testing/job';
 import { oslo } from '~testing/seededTrench';
 import { copyOfApp, ENOSPC, testCore, watchedApp } from '~testing/testCore';
 import { saveArea } from '../areas';
@@ -18,6 +19,7 @@ import { saveReadings } from '../readings';
 import { deleteRecord } from '../records';
 import { sweep } from '../sweep';
 import { undo } from '../undo';
+import { joinTrenches } from './joinTrenches';
 
 const pick = (rows, n) => rows[n % rows.length];
 const place = (n, eastM = 0, northM = 0) =>
@@ -148,8 +150,8 @@ const moves = fc.array(
   },
 );
 
-async function editedApart(all) {
-  const devices = await sharedTrench(3, (j) => j.pipe());
+async function editedApart(all, given?) {
+  const devices = given ?? (await sharedTrench(3, (j) => j.pipe()));
   for (const [who, name, m, n] of all) {
     const j = devices[who];
     if (j.records().points.length === 0) await j.add();
@@ -212,4 +214,38 @@ test('a full disk or a kill at any write leaves the trench as it was, or with al
       }
     }),
     seeded(4),
+  ));
+
+test('a join keeps every record of both halves, and every pipe’s way', () =>
+  fc.assert(
+    fc.asyncProperty(moves, number, async (all, n) => {
+      const a = await job({ points: 2 });
+      const b = await job({ points: 2, core: a.core });
+      await editedApart(
+        all.filter(([, name]) => name !== 'exchange'),
+        [a, b],
+      );
+      const halves = [a.records(), b.records()];
+      fc.pre(halves.every(({ points }) => points.length > 1));
+      const pointId = pick([undefined, ...halves[0].points], n)?.id;
+      const request = { trenchId: a.id, otherId: b.id, pointId };
+      expect((await joinTrenches(a.core, request, noProgress)).leftOut).toEqual([]);
+      const joined = a.records();
+      const ways = (records, pipes) =>
+        pipes.map((pipe) => routeOf(records, pipe).map(({ id }) => id));
+      for (const half of halves) {
+        for (const table of deletable.filter((t) => t !== 'lines' && t !== 'backfillLayers')) {
+          expect([...idsIn(joined, table)]).toEqual(
+            expect.arrayContaining([...idsIn(half, table)]),
+          );
+        }
+        expect(ways(joined, joined.linearInstallations)).toEqual(
+          expect.arrayContaining(
+            ways(half, half.linearInstallations).filter((way) => way.length > 1),
+          ),
+        );
+      }
+      expect((await joinTrenches(a.core, request, noProgress)).added).toEqual([]);
+    }),
+    seeded(30),
   ));

@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { deleteJoined, joinTrenches } from '@/actions/backup/joinTrenches';
+import { planAtAGlance } from '@/drawing/glance';
 import { formatNumber, lines } from '@/i18n/format';
 import { backupTexts } from '@/i18n/texts/backup';
 import { controlTexts } from '@/i18n/texts/controls';
 import { mergeTexts } from '@/i18n/texts/merge';
-import { join, meetingOf } from '@/trench/merge/join';
+import { join, meetingOf, wereJoined } from '@/trench/merge/join';
 import type { TrenchRecords } from '@/trench/records';
 import { Button } from '@/ui/Button';
+import { Drawing } from '@/ui/Drawing';
 import { confirm, toast } from '@/ui/messages';
 import { Notice } from '@/ui/Notice';
 import { Text } from '@/ui/Text';
@@ -66,6 +68,7 @@ function JoinPlan({ records, otherId, onChooseAnother }: PlanProps): ReactElemen
   const [core, job, { run, busy }] = [useCore(), useJob(), useAction()];
   const { entitled, mayEdit } = useRecording(records);
   const [pointId, setPointId] = useState<string>();
+  const [width, setWidth] = useState(328);
   const loaded = useTrench(otherId);
   const { trench } = records;
   const other = typeof loaded === 'string' ? undefined : loaded.records;
@@ -79,6 +82,9 @@ function JoinPlan({ records, otherId, onChooseAnother }: PlanProps): ReactElemen
   const { name } = other.trench;
   const meeting = meetingOf(records, other, pointId);
   const plan = join(records, other, pointId, core.newId);
+  const drawing = planAtAGlance(plan.records, { width, height: 180 });
+  // After an earlier join, the other trench may hold corrections that this one has not taken.
+  const isFirstJoin = !wereJoined(records, other);
   const notes = mergeLines(plan, language);
 
   async function joinNow(): Promise<void> {
@@ -87,6 +93,7 @@ function JoinPlan({ records, otherId, onChooseAnother }: PlanProps): ReactElemen
       (await mayEdit()) && (await job.run((progress) => joinTrenches(core, request, progress)));
     if (!joined) return;
     const agreed =
+      isFirstJoin &&
       joined.leftOut.length === 0 &&
       (await confirm({
         title: t.deleteOther(name),
@@ -118,6 +125,9 @@ function JoinPlan({ records, otherId, onChooseAnother }: PlanProps): ReactElemen
     >
       {plan.added.length > 0 && <Text>{t.brings(name, countsText(plan.added, language))}</Text>}
       {plan.added.length === 0 && !busy && <Text>{t.bringsNothing(name)}</Text>}
+      <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
+        {drawing && <Drawing drawing={drawing} />}
+      </View>
       {meeting && (
         <>
           <PointPicker

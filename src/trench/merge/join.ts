@@ -20,7 +20,7 @@ export interface Meeting {
   gapM: number;
 }
 
-const wereJoined = (ours: TrenchRecords, theirs: TrenchRecords): boolean =>
+export const wereJoined = (ours: TrenchRecords, theirs: TrenchRecords): boolean =>
   theirs.points.some(({ id }) => layoutOf(ours).pointById.has(id));
 
 /** The nearest, or the nearest at `pointId`. Nothing when there are no two lines to connect. */
