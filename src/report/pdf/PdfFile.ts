@@ -58,7 +58,7 @@ function encoderOf(font: EmbeddedFont): Encoder {
 }
 
 /** Smaller chunks are joined before they are written: each write is a call into the platform. */
-const WRITE_BYTES = 1 << 19;
+const WRITE_BYTES = 1 << 16;
 const utf8 = new TextEncoder();
 
 /** Writes a PDF to a sink as it is made, and so never holds more than one photo. */

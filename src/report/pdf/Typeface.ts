@@ -50,15 +50,20 @@ export class Typeface {
   /** In ems, by UTF-16 unit. */
   private readonly advances: number[] = [];
 
-  constructor(bytes: Uint8Array) {
-    // Latin, Sami, Greek and Cyrillic need no shaping, and shaping is most of a PDF's time on a
-    // phone. So pdfkit gets a font whose layout is one glyph for one character.
-    this.font = Object.assign(create(bytes) as unknown as Font, {
-      layout: (character: string) => ({
-        glyphs: [this.glyphOf(character.charCodeAt(0))],
-        positions: [{}],
-      }),
-    });
+  /** Each of these changes to the font spares work that is slow without a JIT, and of no use. */
+  constructor(bytes: Uint8Array, name: string) {
+    // Latin, Sami, Greek and Cyrillic need no shaping: one glyph for one character.
+    const layout = (character: string): object => {
+      const glyph = this.glyphOf(character.charCodeAt(0));
+      // The subsetter copies an outline as it is, but would first decode every point of it.
+      return { glyphs: [Object.assign(glyph, { _decodeSimple() {} })], positions: [{}] };
+    };
+    this.font = Object.create(create(bytes), {
+      layout: { value: layout },
+      // All that pdfkit asks of two long tables of names.
+      postscriptName: { value: name },
+      post: { value: { italicAngle: 0, isFixedPitch: name.includes('Mono') } },
+    }) as Font;
   }
 
   /** Text as the page can show it: composed letters, `\n` for any line break, and look-alikes. */
@@ -107,10 +112,14 @@ let loaded: Typefaces | undefined;
 
 /** They are parsed once, and kept. */
 export async function loadTypefaces(assets: Assets): Promise<Typefaces> {
-  async function load(asset: AssetName): Promise<Typeface> {
+  async function load(asset: AssetName, name: string): Promise<Typeface> {
     const source = (await assets.open(asset))!;
-    return new Typeface(await source.read(0, source.size).finally(() => source.close()));
+    return new Typeface(await source.read(0, source.size).finally(() => source.close()), name);
   }
-  loaded ??= { sans: await load('sans'), bold: await load('sansBold'), mono: await load('mono') };
+  loaded ??= {
+    sans: await load('sans', 'IBMPlexSans'),
+    bold: await load('sansBold', 'IBMPlexSans-SemiBold'),
+    mono: await load('mono', 'IBMPlexMono'),
+  };
   return loaded;
 }
