@@ -105,5 +105,5 @@ export function PinMap({ records, including, phone, map, onMap, onAnchor }: Prop
 
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
-  layers: { position: 'absolute', top: space.s, right: space.m },
+  layers: { position: 'absolute', top: space.s, left: space.s },
 });
