@@ -1,9 +1,9 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { terms } from '@/i18n/texts/terms';
 import type { MapHandle } from '@/map/MapViewProps';
-import { Screen } from '@/ui/Screen';
+import { Screen, useTight } from '@/ui/Screen';
 import { colour, size } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
@@ -16,7 +16,7 @@ import { usesGps } from './aim';
 import { Controls } from './controls/Controls';
 import { LengthsOffer } from './controls/LengthsOffer';
 import { StatusStrip } from './controls/StatusStrip';
-import { EditorContext, useEditor } from './useEditor';
+import { EditorContext, LatestEditorContext, useEditor } from './useEditor';
 import { useEditorOf } from './useEditorOf';
 import { EditorMap } from './view/EditorMap';
 import { LayerButton } from './view/LayerButton';
@@ -34,59 +34,45 @@ const Accuracy = (): ReactElement => <GpsBadge status={useEditor().gps.status} /
 /** The accuracy matters only while GPS is in use, and a small map cannot spare a banner. */
 function GpsTrouble({ hasRoom }: { hasRoom: boolean }): ReactElement | null {
   const editor = useEditor();
-  const inUse = !editor.gpsUsable || usesGps(editor);
-  const matters = editor.entitled && inUse && (hasRoom || editor.task?.kind === 'area');
+  const matters = editor.entitled && (editor.gpsUsable ? usesGps(editor) : hasRoom);
   return matters ? <GpsNotice gps={editor.gps} /> : null;
 }
 
-interface FrameProps {
-  trenchId: string;
-  name: string;
+interface SplitProps {
   /** Something is selected or under way, and its controls may take more than half. */
   busy: boolean;
   mapRef: Ref<MapHandle>;
 }
 
 /** The map, with its controls below or beside it. Turning the device remounts neither. */
-function Frame({ trenchId, name, busy, mapRef }: FrameProps): ReactElement {
+function Split({ busy, mapRef }: SplitProps): ReactElement {
   const { width, height } = useWindowDimensions();
-  const [bodyDp, setBodyDp] = useState(0);
   const beside = useWide() || (width > height && width >= LYING_PHONE_DP);
   const roomy = beside && height >= ROOMY_HEIGHT_DP;
+  const [bodyDp, setBodyDp] = useState(0);
   const maxHeight = busy ? Math.max(LEAST_BUSY_DP, bodyDp * BUSY_SHARE) : '50%';
+  // Hiding the map in any other way would take the platform's own down.
+  const coversMap = useTight();
   return (
-    <Screen
-      body="fill"
-      title={useTexts(terms).section.map}
-      subtitle={name}
-      onBack={() => goBack(trenchPath(trenchId))}
-      actions={
-        <>
-          <View>
-            <Accuracy />
-          </View>
-          <LayerButton />
-        </>
-      }
+    <View
+      style={[styles.fill, beside && styles.across]}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setBodyDp(layout.height)}
     >
-      <View
-        style={[styles.fill, beside && styles.across]}
-        onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setBodyDp(layout.height)}
-      >
-        <View style={styles.fill}>
-          <StatusStrip />
-          <ScrollView style={styles.notices}>
-            <EntitlementNotice pinned />
-            <LengthsOffer />
-            <GpsTrouble hasRoom={roomy || !busy} />
-          </ScrollView>
-          <EditorMap mapRef={mapRef} />
-        </View>
-        <View style={beside ? styles.beside : [styles.below, { maxHeight }]}>
-          <Controls roomy={roomy} />
-        </View>
+      <View style={styles.fill}>
+        <StatusStrip />
+        <ScrollView style={styles.notices}>
+          <EntitlementNotice pinned />
+          <LengthsOffer />
+          <GpsTrouble hasRoom={roomy || !busy} />
+        </ScrollView>
+        <EditorMap mapRef={mapRef} />
       </View>
-    </Screen>
+      <View
+        style={coversMap ? styles.over : beside ? styles.beside : [styles.below, { maxHeight }]}
+      >
+        <Controls roomy={roomy} />
+      </View>
+    </View>
   );
 }
 
@@ -94,17 +80,38 @@ export function MapScreen({ params, ...trench }: TrenchScreenProps): ReactElemen
   const { id, name } = trench.records.trench;
   const [map, setMap] = useState<MapHandle | null>(null);
   const editor = useEditorOf(trench, map, params.point);
+  const latest = useRef(editor);
+  useLayoutEffect(() => void (latest.current = editor), [editor]);
+  const title = useTexts(terms).section.map;
   const busy = !!editor.task || !!editor.selectedId;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <EditorContext value={editor}>
-      <Frame trenchId={id} name={name} busy={busy} mapRef={setMap} />
-    </EditorContext>
+    <LatestEditorContext value={latest}>
+      <EditorContext value={editor}>
+        <Screen
+          body="fill"
+          title={title}
+          subtitle={name}
+          onBack={() => goBack(trenchPath(id))}
+          actions={
+            <>
+              <View>
+                <Accuracy />
+              </View>
+              <LayerButton />
+            </>
+          }
+        >
+          <Split busy={busy} mapRef={setMap} />
+        </Screen>
+      </EditorContext>
+    </LatestEditorContext>
   );
 }
 
 const styles = StyleSheet.create({
   fill: { flex: 1, overflow: 'hidden' },
+  over: { position: 'absolute', inset: 0, backgroundColor: colour.paper },
   across: { flexDirection: 'row' },
   notices: { flexGrow: 0, maxHeight: '40%' },
   below: { flexShrink: 1, borderTopWidth: size.heavyRule, borderColor: colour.ink },

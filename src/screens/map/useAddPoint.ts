@@ -5,7 +5,7 @@ import type { Point } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { askIfFar } from '../placing/askIfFar';
 import { useCore } from '../shared/useCore';
-import type { Editor } from './useEditor';
+import { useLatestEditor, type Editor } from './useEditor';
 
 /** `repeatable` makes a point of each tap; otherwise a double tap makes one. */
 export type AddPoint = (
@@ -13,15 +13,17 @@ export type AddPoint = (
   options?: { repeatable: boolean },
 ) => Promise<Point | undefined>;
 
-export function useAddPoint(editor: Editor): AddPoint {
+export function useAddPoint(_editor?: Editor): AddPoint {
+  const latest = useLatestEditor();
   const core = useCore();
   const language = useLanguage();
   const t = editorTexts[language];
-  const trenchId = editor.records.trench.id;
   const previous = useRef<Promise<unknown>>(undefined);
 
   // Where a point goes depends on the one before it, which may still be on its way to the disk.
   async function addAfter(before: unknown, placed: Promise<Placing> | Placing): Promise<Point> {
+    const editor = latest();
+    const trenchId = editor.records.trench.id;
     const [placing] = await Promise.all([placed, before]);
     const { records } = core.state.getState().trenches.get(trenchId)!;
     if ('lat' in placing) await askIfFar(records, placing, language);
@@ -30,7 +32,7 @@ export function useAddPoint(editor: Editor): AddPoint {
   }
 
   return (place, options) =>
-    editor.record(
+    latest().record(
       () => {
         const added = addAfter(previous.current, place());
         previous.current = added.catch(() => undefined);

@@ -1,4 +1,4 @@
-import { createContext, use } from 'react';
+import { createContext, use, type RefObject } from 'react';
 import type { MapHandle } from '@/map/MapViewProps';
 import type { Slot } from '@/trench/edits/points';
 import type { TrenchRecords } from '@/trench/records';
@@ -48,4 +48,12 @@ export const EditorContext = createContext<Editor | undefined>(undefined);
 /** It changes with every point and position, so what only lays parts out does without it. */
 export function useEditor(): Editor {
   return use(EditorContext)!;
+}
+
+export const LatestEditorContext = createContext<RefObject<Editor> | undefined>(undefined);
+
+/** For what a tap does. It never changes, so a button that looks the same is not drawn again. */
+export function useLatestEditor(): () => Editor {
+  const latest = use(LatestEditorContext)!;
+  return () => latest.current;
 }

@@ -1,7 +1,9 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { IconButton, type ButtonProps } from '@/ui/Button';
+import { Bands } from '@/ui/Screen';
+import { Scroll } from '@/ui/Scroll';
 import { Heading } from '@/ui/Text';
 import { colour, size, space } from '@/ui/tokens';
 
@@ -17,30 +19,24 @@ interface Props {
 
 /** The controls below or beside the map. They never cover it, so the crosshair stays its middle. */
 export function Dock({ title, actions, close, footer, children }: Props): ReactElement {
-  return (
-    <>
-      {!!title && (
-        <View style={styles.header}>
-          <Heading
-            aria-live="polite"
-            style={styles.title}
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {title}
-          </Heading>
-          {actions}
-          {close && <IconButton kind="quiet" icon={X} {...close} />}
-        </View>
-      )}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.body, !!title && styles.aboveRule]}
+  const header = !!title && (
+    <View style={styles.header}>
+      <Heading
+        aria-live="polite"
+        style={styles.title}
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.4}
       >
-        {children}
-      </ScrollView>
-      <View style={[styles.footer, !!title && styles.ruled]}>{footer}</View>
-    </>
+        {title}
+      </Heading>
+      {actions}
+      {close && <IconButton kind="quiet" icon={X} {...close} />}
+    </View>
+  );
+  return (
+    <Bands header={header} footer={footer} footerStyle={!!title && styles.ruled}>
+      <Scroll contentContainerStyle={[styles.body, !!title && styles.aboveRule]}>{children}</Scroll>
+    </Bands>
   );
 }
 
@@ -57,5 +53,4 @@ const styles = StyleSheet.create({
   body: { paddingHorizontal: space.s, paddingTop: space.s, gap: space.s },
   aboveRule: { paddingBottom: space.s },
   ruled: { borderTopWidth: size.rule, borderColor: colour.rule },
-  footer: { padding: space.s, gap: space.s },
 });

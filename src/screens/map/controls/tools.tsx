@@ -25,7 +25,7 @@ import { aim, canAim } from '../aim';
 import { blankTape } from '../tape/readTape';
 import { TapeMenu } from '../tape/TapeMenu';
 import { useAddPoint } from '../useAddPoint';
-import { useEditor, type Editor } from '../useEditor';
+import { useEditor, useLatestEditor, type Editor } from '../useEditor';
 import { bringIntoView } from '../view/bringIntoView';
 
 const NARROW_DP = 360;
@@ -71,9 +71,10 @@ export function lineToMeasure({ records, slot }: Editor): LaidLine | undefined {
 
 export function Toolbar(): ReactElement {
   const editor = useEditor();
-  const { records, entitled, begin } = editor;
+  const { records, entitled } = editor;
+  const latest = useLatestEditor();
   const [choosingTape, setChoosingTape] = useState(false);
-  const latest = records.points.at(-1);
+  const hasPoints = records.points.length > 0;
   const line = lineToMeasure(editor)?.line.id;
   // A selected point has its own Start branch.
   const pointOpen = layoutOf(records).pointById.has(editor.selectedId ?? '');
@@ -86,15 +87,17 @@ export function Toolbar(): ReactElement {
           {...quiet}
           name="branch"
           icon={GitBranch}
-          disabled={!entitled || !latest}
-          onPress={() => begin({ kind: 'branch', pointId: latest!.id })}
+          disabled={!entitled || !hasPoints}
+          onPress={() =>
+            latest().begin({ kind: 'branch', pointId: latest().records.points.at(-1)!.id })
+          }
         />
       )}
       <Tool
         {...quiet}
         name="area"
         icon={Pentagon}
-        onPress={() => begin({ kind: 'area', areaKind: 'dug_out', corners: [] })}
+        onPress={() => latest().begin({ kind: 'area', areaKind: 'dug_out', corners: [] })}
       />
       <Tool {...quiet} name="tape" icon={Ruler} onPress={() => setChoosingTape(true)} />
       {!!line && (
@@ -102,7 +105,7 @@ export function Toolbar(): ReactElement {
           {...quiet}
           name="lengths"
           icon={MoveHorizontal}
-          onPress={() => openPage(records.trench.id, 'lengths', { line })}
+          onPress={() => openPage(latest().records.trench.id, 'lengths', { line })}
         />
       )}
       {choosingTape && <TapeMenu onClose={() => setChoosingTape(false)} />}
@@ -136,11 +139,13 @@ export function PointTools({ pointId }: { pointId: string }): ReactElement {
 }
 
 export function AddPointButton(): ReactElement {
-  const editor = useEditor();
+  const shown = useEditor();
   const t = useTexts(editorTexts);
-  const addPoint = useAddPoint(editor);
+  const latest = useLatestEditor();
+  const addPoint = useAddPoint();
 
   async function add(): Promise<void> {
+    const editor = latest();
     const point = await addPoint(() => aim(editor), { repeatable: true });
     if (!point) return;
     if (editor.selectedId) editor.select(point.id);
@@ -151,9 +156,9 @@ export function AddPointButton(): ReactElement {
     <Button
       repeats
       kind="main"
-      icon={editor.byCrosshair ? Crosshair : MapPinPlus}
-      label={editor.byCrosshair ? t.addAtCrosshair : t.addHere}
-      disabled={!canAim(editor)}
+      icon={shown.byCrosshair ? Crosshair : MapPinPlus}
+      label={shown.byCrosshair ? t.addAtCrosshair : t.addHere}
+      disabled={!canAim(shown)}
       onPress={add}
     />
   );

@@ -32,7 +32,7 @@ export function TapeDock({ task }: TaskProps<'tape'>): ReactElement {
   const core = useCore();
   const language = useLanguage();
   const t = tapeTexts[language];
-  const addPoint = useAddPoint(editor);
+  const addPoint = useAddPoint();
   const mayBeSaved = useReadingQuestions(records);
   const [tried, setTried] = useState(false);
   const form = tapeForm(editor, task);

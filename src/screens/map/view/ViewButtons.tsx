@@ -12,11 +12,11 @@ import { positionsOf } from '@/trench/layout';
 import { Button } from '@/ui/Button';
 import { colour, size } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
-import { useEditor } from '../useEditor';
+import { useEditor, useLatestEditor } from '../useEditor';
 import { isFarOut } from './bringIntoView';
 
 function ZoomButton({ steps }: { steps: 1 | -1 }): ReactElement {
-  const { map } = useEditor();
+  const latest = useLatestEditor();
   const t = useTexts(editorTexts);
   const look = steps > 0 ? { icon: Plus, label: t.zoomIn } : { icon: Minus, label: t.zoomOut };
   return (
@@ -25,29 +25,42 @@ function ZoomButton({ steps }: { steps: 1 | -1 }): ReactElement {
       layout="icon"
       style={styles.button}
       {...look}
-      onPress={() => map?.zoomBy(steps)}
+      onPress={() => latest().map?.zoomBy(steps)}
     />
   );
 }
 
 /** Goes to the phone, and from there to the whole trench. */
 function ShowButton({ camera }: { camera: MapCamera }): ReactElement {
-  const { map, gps, records } = useEditor();
+  const { gps, records } = useEditor();
+  const latest = useLatestEditor();
   const t = useTexts(editorTexts);
   const fix = gps.status.kind === 'fix' ? gps.status.fix : undefined;
-  const away = fix && distanceM(fix, camera.centre) / camera.metresPerDp > size.touch / 2;
-  const closer = isFarOut(camera) ? WORKING_METRES_PER_DP : undefined;
   const empty = records.points.length + records.areas.length === 0;
-  const button =
-    fix && (away || empty)
-      ? { icon: LocateFixed, label: t.showMe, onPress: () => map?.centreOn(fix, closer) }
-      : {
-          icon: Scan,
-          label: t.showTrench,
-          disabled: empty,
-          onPress: () => map?.fit(positionsOf(records)),
-        };
-  return <Button layout="icon" style={styles.button} {...button} />;
+  const isAway = !!fix && distanceM(fix, camera.centre) / camera.metresPerDp > size.touch / 2;
+  const toPhone = isAway || (!!fix && empty);
+  const closer = isFarOut(camera) ? WORKING_METRES_PER_DP : undefined;
+
+  function show(): void {
+    const {
+      map,
+      gps: { status },
+      records: now,
+    } = latest();
+    if (toPhone && status.kind === 'fix') map?.centreOn(status.fix, closer);
+    else map?.fit(positionsOf(now));
+  }
+
+  return (
+    <Button
+      layout="icon"
+      icon={toPhone ? LocateFixed : Scan}
+      label={toPhone ? t.showMe : t.showTrench}
+      disabled={empty && !toPhone}
+      style={styles.button}
+      onPress={show}
+    />
+  );
 }
 
 interface Props {

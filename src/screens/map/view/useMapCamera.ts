@@ -41,7 +41,7 @@ export function useMapCamera(editor: Editor): FollowedCamera {
   const fix = gps.status.kind === 'fix' ? gps.status.fix : undefined;
   useEffect(() => {
     if (!opening.awaitsPosition || !camera || untouched.current === 'left') return;
-    untouched.current ??= camera;
+    untouched.current = untouched.current ?? camera;
     const movedDp = distanceM(untouched.current.centre, camera.centre) / camera.metresPerDp;
     // The view of all Norway shifts by itself as the map is laid out.
     const isMoved = movedDp > 2 && !isFarOut(camera);
