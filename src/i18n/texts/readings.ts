@@ -26,8 +26,8 @@ export const readingTexts = defineTexts(
     unknownAccuracy: 'accuracy unknown',
     hold: { fixed: 'Fixed by readings', gps: 'Rests on GPS', hand: 'Placed by eye' },
     checkTitle: 'Check this reading',
-    checkText: (reading: string, off: string) =>
-      `${reading}. That is ${off} from what the other readings give. If you keep it, it stays as you typed it.`,
+    checkText: (reading: string) =>
+      `${reading}. The readings do not agree, so there may be a slip in this or in another. If you keep it, it stays as you typed it.`,
     keep: 'Keep it',
     change: 'Change it',
     fitTitle: 'Fit the plan to the tape?',
@@ -80,8 +80,8 @@ export const readingTexts = defineTexts(
     unknownAccuracy: 'ukjent nøyaktighet',
     hold: { fixed: 'Låst av målene', gps: 'Hviler på GPS', hand: 'Satt på øyemål' },
     checkTitle: 'Se over dette målet',
-    checkText: (reading, off) =>
-      `${reading}. Det er ${off} fra det de andre målene gir. Beholder du det, blir det stående slik du skrev det.`,
+    checkText: (reading) =>
+      `${reading}. Målene går ikke opp, så dette eller et annet kan være lest eller skrevet feil. Beholder du det, blir det stående slik du skrev det.`,
     keep: 'Behold det',
     change: 'Endre det',
     fitTitle: 'Tilpasse tegningen til målene?',

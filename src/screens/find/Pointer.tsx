@@ -64,7 +64,7 @@ export function Pointer({ target }: { target: Position }): ReactElement {
 
 const styles = StyleSheet.create({
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s },
-  distance: { flexGrow: 1, flexBasis: 160 },
+  distance: { flexGrow: 1, flexShrink: 1, flexBasis: 160 },
   dial: { alignSelf: 'center' },
   hint: { textAlign: 'center' },
 });

@@ -28,7 +28,7 @@ import { path, text, type Drawing, type Shape } from '@/drawing/shapes';
 /** A house further off than this is no help in finding a point. */
 const NEAR_HOUSE_M = 60;
 const LEAST_SPAN_M = 8;
-const EDGE = 30;
+const EDGE = 34;
 const MOST_NAMES = 30;
 
 /** The house that the point was taped from, or else the nearest. */
@@ -137,6 +137,8 @@ export function findSketch(records: Tables, point: Point, language: Language, si
   function label(at: Position, words: string, style = lettering(15, 'bold'), gaps = [6, 14]): void {
     shapes.push(...(space.place(view.toPaper(at), [{ words, style }], { gaps }) ?? []));
   }
+  const name = [{ words: point.name, style: lettering(15, 'bold') }];
+  shapes.push(...(space.place(spot, name, { gaps: [16, 26], leaderFrom: 9 }) ?? []));
   for (const corner of corners) label(corner, corner.name);
   const style = lettering(13, 'mono', inks.blue);
   tapes.forEach(([, , words], i) => {
@@ -148,13 +150,13 @@ export function findSketch(records: Tables, point: Point, language: Language, si
         ...(space.place(middleOf([from, to]), [{ words, style }], { gaps: [9, 22, 40] }) ?? []),
       );
   });
-  label(point, point.name, lettering(15, 'bold'), [15, 24, 36]);
+
   for (const other of others) label(other, other.name, lettering(12, 'mono', inks.pencil), [6]);
   const middle = house && middleOf(house.corners.map(view.toPaper));
   if (middle && space.isFreeAround(middle, 16, weights.none)) {
-    const name = areaName(house, language).slice(0, 14);
+    const words = areaName(house, language).slice(0, 14);
     shapes.push(
-      text(name, [middle[0], middle[1] + 4], lettering(12, 'sans', inks.pencil), 'middle'),
+      text(words, [middle[0], middle[1] + 4], lettering(12, 'sans', inks.pencil), 'middle'),
     );
   }
   return { ...size, shapes: shapes.filter((shape) => shape.kind !== 'path' || shape.d) };

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
 import { agreeToFit } from '@/actions/readings';
-import { formatFixed } from '@/i18n/format';
+
 import type { Language } from '@/i18n/language';
 import { readingTexts } from '@/i18n/texts/readings';
 import { movedBetween } from '@/trench/edits/moves';
@@ -62,8 +62,7 @@ export function useReadingQuestions(records: TrenchRecords): (edit: PureEdit) =>
     if (waiting.length > 0 && !(await mayMove(records, after, language))) return false;
     const reading = toCheck(agreed, after);
     if (reading) {
-      const off = `${formatFixed(misfitM(after, reading), language, 2)} m`;
-      const text = t.checkText(readingText(after, reading, language), off);
+      const text = t.checkText(readingText(after, reading, language));
       const question = { title: t.checkTitle, text, confirmLabel: t.keep, cancelLabel: t.change };
       if (!(await confirm(question))) return false;
     }

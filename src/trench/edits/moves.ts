@@ -1,7 +1,7 @@
 import { anchorsOfReading, awaitsFit, figureOf, readingsNaming, withPlaces } from '../fit/figures';
 import { withFigureFitted } from '../fit/fit';
 import { bearingDeg, distanceM, planeAt } from '../geometry';
-import { anchorId, anchorKey, anchorPosition, layoutOf } from '../layout';
+import { anchorId, anchorPosition, layoutOf } from '../layout';
 import { isSame } from '../readings';
 import type { Tables, TrenchRecords } from '../records';
 import type { Anchor, Corner, Position } from '../schema';
@@ -80,6 +80,22 @@ export function withFigureMoved(
   return pivot ? withOneByHand(moved, pivot, move.to) : moved;
 }
 
+/** Whether the readings let it lie there while every other hold stays, to a tenth of the move. */
+function goesAlone(
+  moved: TrenchRecords,
+  anchor: Anchor,
+  holds: readonly Anchor[],
+  wayM: number,
+): boolean {
+  const figure = figureOf(moved, anchorId(anchor))!;
+  if (holds.length === 0 || awaitsFit(figure)) return false;
+  const fitted = withFigureFitted(moved, figure);
+  return [anchor, ...holds].every(
+    (each) =>
+      distanceM(anchorPosition(fitted, each)!, anchorPosition(moved, each)!) < wayM / 10 + STILL_M,
+  );
+}
+
 /** Puts a point or a corner there by hand, and takes along what its readings make follow. */
 export function withPlaceMoved(
   records: TrenchRecords,
@@ -92,37 +108,26 @@ export function withPlaceMoved(
   const isRead = readingsNaming(records, id).some((reading) =>
     anchorsOfReading(reading).some((other) => isSame(other, anchor)),
   );
+  // A corner of a typed house has no place of its own: the house hangs on its corner A.
+  const isTypedCorner = 'areaId' in anchor && from.source === 'tape';
   if (!isRead) return alone;
 
-  const others = membersOf(records, id).filter((other) => anchorKey(other) !== anchorKey(anchor));
-  const places = others.map((other) => anchorPosition(records, other)!);
-  const surveyed = places.filter(({ source }) => source === 'survey');
-  const holds = places.filter(({ source }) => source !== 'gps' && source !== 'tape');
-  const hasHouse = others.some((other) => 'areaId' in other);
-  const isTapedCorner =
-    'areaId' in anchor &&
-    others.some(
-      (other, i) =>
-        anchorId(other) === id && (places[i]!.source === 'tape' || from.source === 'tape'),
-    );
-  if (holds.length > 0 && !isTapedCorner && !awaitsFit(figureOf(records, id)!)) {
-    // The readings may let it go there with the other holds left where they are.
-    const fitted = withFigureFitted(alone, figureOf(alone, id)!);
-    const shortM = distanceM(anchorPosition(fitted, anchor)!, to);
-    const stays = (other: Anchor, i: number): boolean =>
-      !holds.includes(places[i]!) ||
-      distanceM(anchorPosition(fitted, other)!, places[i]!) < 0.1 * distanceM(from, to) + STILL_M;
-    if (shortM < 0.1 * distanceM(from, to) + STILL_M && others.every(stays)) return alone;
-  }
-  if (surveyed.length > 1) return alone;
-  const hold = surveyed[0] ?? (hasHouse ? undefined : holds[0]);
+  const placeOf = (other: Anchor): Corner => anchorPosition(records, other)!;
+  const others = membersOf(records, id).filter((other) => !isSame(other, anchor));
+  const holds = others.filter((other) => !['gps', 'tape'].includes(placeOf(other).source ?? ''));
+  const isOfTypedHouse = others.some(
+    (other) => anchorId(other) === id && placeOf(other).source === 'tape',
+  );
+  if (!isOfTypedHouse && goesAlone(alone, anchor, holds, distanceM(from, to))) return alone;
+
+  const [surveyed, second] = holds.map(placeOf).filter(({ source }) => source === 'survey');
+  if (second) return alone;
+  // It swings about another hold, but a house is turned only when the user turns it.
+  const hold =
+    surveyed ?? (others.some((other) => 'areaId' in other) ? undefined : holds.map(placeOf)[0]);
   const turnDeg = hold ? bearingDeg(hold, to) - bearingDeg(hold, from) : 0;
-  const move = surveyed[0]
-    ? { from: surveyed[0], to: surveyed[0], turnDeg }
-    : { from, to, turnDeg };
-  const along = carried(records, id, move);
-  // A house that was typed wall by wall hangs on its corner A, whichever corner it is moved by.
-  return isTapedCorner && from.source === 'tape' ? along : withOneByHand(along, anchor, to);
+  const along = carried(records, id, { from: surveyed ?? from, to: surveyed ?? to, turnDeg });
+  return isTypedCorner ? along : withOneByHand(along, anchor, to);
 }
 
 export interface Moved {

@@ -39,12 +39,13 @@ export function bodiesOf(net: Net, mayGuess: boolean): Body[][] {
   const keep = (body: Body): void => body.forEach((_, m) => bodies[m]!.push(body));
   const [xy, placed] = [new Float64Array(aims.length), new Uint8Array(members.length)];
   // Bodies seldom overlap. Where they do, finding them all would take the square of the time.
-  let stepsLeft = 6 * members.length + 100;
+  let stepsLeft = 20 * members.length + 200;
+  const hasTurn = members.map((member) => member.links.some((link) => link.isTurn));
 
   for (const { isTurn, role, a, b, value } of links) {
     if (role === 'guess' && !mayGuess) continue;
     if (isTurn || stepsLeft < 0 || bodies[a]!.some((body) => body.has(b))) continue;
-    if (!members[a]!.links.some((link) => link.isTurn)) continue;
+    if (!hasTurn[a] || !hasTurn[b]) continue;
     const body: Body = new Map();
     const waiting = new Set<number>();
     const put = (m: number, spot: Spot): void => {
@@ -58,13 +59,14 @@ export function bodiesOf(net: Net, mayGuess: boolean): Body[][] {
     put(b, [0, value]);
     for (const m of waiting) {
       waiting.delete(m);
+      stepsLeft--;
       const spots = placed[m]
         ? undefined
         : bestMeeting(lociOf(net, m, xy, placed, mayGuess), xy)?.spots;
       if (spots?.length === 1) put(m, spots[0]!);
     }
     body.forEach((_, m) => (placed[m] = 0));
-    stepsLeft -= body.size;
+
     if (body.size > 2) keep(body);
   }
 

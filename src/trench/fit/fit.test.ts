@@ -161,6 +161,27 @@ describe('two places that fit', () => {
     expect(() => withFlipped(d.records, bend)).toThrow('no other place');
   });
 
+  it('fixes a bend that only a mirror of the whole job could put elsewhere', () => {
+    const d = drawing();
+    const [a, b] = d.house();
+    const fixes = [
+      [9, -2],
+      [-2, 6],
+      [-1, 11],
+      [9, 9],
+      [13, 13],
+      [10, 23],
+    ];
+    const path = fixes.map(([eastM, northM]) => d.point(eastM, northM, { accuracyM: 8 }));
+    d.read(
+      ...[4, 4, 4, 5, 5].map((lengthM, i) => distance(path[i], path[i + 1], lengthM)),
+      ...[1, 2, 4].map((i) => turn(path[i - 1], path[i], path[i + 1])),
+      ...[distance(a, path[4], 17), distance(b, path[4], 15.13), distance(a, path[3], 12.65)],
+      onWall(d.records, { from: a, toward: b }, path[0], 4, 0),
+    );
+    expect(path.map((point) => holdOf(d.records, point))).toEqual(Array(6).fill('fixed'));
+  });
+
   it('keeps the side of a taped point while its distances do not meet', () => {
     const d = drawing();
     const [a, b] = [d.point(0, 0, byHand), d.point(8, 0, byHand)];

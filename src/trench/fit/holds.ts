@@ -104,11 +104,14 @@ function holdsOf(net: Net, solution: Solution): Hold[] {
   // What is loose could have lain elsewhere, so it is no evidence for a side.
   let firm: { net: Net; cost: number } | undefined;
   let triesLeft = 2 * triesFor(net);
+  // The search for sides is not exhaustive. Where it went against a clear fix, it may have missed.
+  const isAgainstFix = steps.some(
+    ({ member, choice }) => solution.sides.has(member) && (choice?.fixGap ?? 0) < -CLEAR_GAP,
+  );
   function hasOtherSide(step: Step): boolean {
     const { member, choice } = step;
     if (!choice || choice.isSure) return false;
-    // The search for sides is not exhaustive, so one that goes against a clear fix stays in doubt.
-    const isAgainstFix = solution.sides.has(member) && choice.fixGap < -CLEAR_GAP;
+
     if (isAgainstFix || (triesLeft -= 3) < 0) return true;
     if (!firm) {
       const part = withLinks(

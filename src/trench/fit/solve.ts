@@ -113,11 +113,18 @@ function dampingOf(member: Member): number {
 
 function solveOnce(net: Net, sides: Sides): Solution & { setOut: Xy } {
   const { xy: setOut, steps } = construct(net, sides);
-  const start = relaxed(net, aligned(net, setOut, steps), steps);
+  const damping = net.members.map(dampingOf);
   const rounds = net.members.length > 300 ? 12 : 40;
-  const met = adjusted(net, start, { damping: net.members.map(dampingOf), slackM: 0, rounds });
-  const xy = aligned(net, met, steps);
-  return { xy, setOut, steps, sides, cost: costOf(net, xy) };
+  function meeting(start: Xy): Solution & { setOut: Xy } {
+    const xy = aligned(net, adjusted(net, start, { damping, slackM: 0, rounds }), steps);
+    return { xy, setOut, steps, sides, cost: costOf(net, xy) };
+  }
+  const placed = aligned(net, setOut, steps);
+  const swung = relaxed(net, placed, steps);
+  const solution = meeting(swung);
+  // The fixes can fold a long, loose line so that it does not come straight again.
+  const isFolded = swung !== placed && solution.cost > costOf(net, placed) + TELLING_COST;
+  return isFolded ? meeting(placed) : solution;
 }
 
 /** What comes after a step is set out anew when that step changes, so it forgets its sides. */
@@ -174,7 +181,7 @@ function fixCost({ members, aims }: Net, xy: Xy): number {
 export const TELLING_COST = 10;
 
 /** How many more solutions there is time to try. */
-export const triesFor = ({ members }: Net): number => Math.floor(400 / members.length);
+export const triesFor = ({ members }: Net): number => Math.ceil(400 / members.length);
 
 /** A side taken early can be wrong, and only a later reading shows it. Then the other is tried. */
 export function solveStrained(
@@ -195,7 +202,8 @@ export function solveStrained(
     const open = choicesBehind(best, strained).filter(
       ({ member, choice }) => !choice!.isForced && !tried.has(member),
     );
-    const step = open.find(({ choice }) => !choice!.isSure) ?? open[0];
+    // Whoever pins a side asks what is likely beside it, not what is possible at all.
+    const step = open.find(({ choice }) => !choice!.isSure) ?? (pinned.size ? undefined : open[0]);
     if (!step) break;
     tried.add(step.member);
     const other = solveFlipped(net, best, step, pinned);
