@@ -114,7 +114,7 @@ export function TrenchList({ selectedId, onOpen }: Props): ReactElement | null {
     <FlashList
       data={summaries}
       keyExtractor={({ trench }) => trench.id}
-      keyboardShouldPersistTaps="handled"
+      renderScrollComponent={Scroll}
       maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={loadMore}
       ListHeaderComponent={header}
