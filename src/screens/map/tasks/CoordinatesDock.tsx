@@ -31,7 +31,7 @@ export function CoordinatesDock({ task }: TaskProps<'coordinates'>): ReactElemen
   const editor = useEditor();
   const language = useLanguage();
   const t = coordinateTexts[language];
-  const addPoint = useAddPoint(editor);
+  const addPoint = useAddPoint();
   const [tried, setTried] = useState(false);
 
   const { status } = editor.gps;
