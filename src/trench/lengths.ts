@@ -1,3 +1,4 @@
+import { readingsNaming } from './fit/figures';
 import { holdOf } from './fit/holds';
 import { UNKNOWN_ACCURACY_M } from './fit/net';
 import { distanceM } from './geometry';
@@ -14,59 +15,63 @@ export interface Length {
 
 const anchorOf = ({ id }: Point): Anchor => ({ pointId: id });
 
-function doubtM(records: Tables, point: Point): number {
-  return point.source === 'gps' && holdOf(records, anchorOf(point)) === 'gps'
-    ? (point.accuracyM ?? UNKNOWN_ACCURACY_M)
-    : 0;
+const isRead = (records: Tables, { id }: Point): boolean => readingsNaming(records, id).length > 0;
+
+function isFixed(records: Tables, point: Point): boolean {
+  return isRead(records, point)
+    ? holdOf(records, anchorOf(point)) === 'fixed'
+    : point.source === 'survey';
 }
 
 function stretchLength(records: Tables, a: Point, b: Point): Length | undefined {
   const lengthM = distanceM(a, b);
-  if (distanceBetween(records, anchorOf(a), anchorOf(b))) return { lengthM, isMeasured: true };
-  const worstM = Math.max(doubtM(records, a), doubtM(records, b));
-  if (worstM > 0 && lengthM <= 2 * worstM) return undefined;
-  const isMeasured = [a, b].every(
-    (point) => point.source === 'tape' || holdOf(records, anchorOf(point)) === 'fixed',
-  );
+  if (isRead(records, a) && distanceBetween(records, anchorOf(a), anchorOf(b)))
+    return { lengthM, isMeasured: true };
+  let isMeasured = true;
+  for (const point of [a, b]) {
+    if (point.source === 'tape' || isFixed(records, point)) continue;
+    if (point.source === 'gps' && lengthM <= 2 * (point.accuracyM ?? UNKNOWN_ACCURACY_M))
+      return undefined;
+    isMeasured = false;
+  }
   return { lengthM, isMeasured };
 }
 
-function total(lengths: readonly (Length | undefined)[]): Length | undefined {
-  const sum = { lengthM: 0, isMeasured: true };
-  for (const length of lengths) {
-    if (!length) return undefined;
-    sum.lengthM += length.lengthM;
-    sum.isMeasured &&= length.isMeasured;
-  }
-  return sum.lengthM > 0 ? sum : undefined;
+function isStraightAt(records: Tables, path: readonly Point[], index: number): boolean {
+  if (index >= path.length - 1 || !isRead(records, path[index]!)) return false;
+  const [from, at, to] = path.slice(index - 1, index + 2).map(anchorOf);
+  return turnBetween(records, from!, at!, to!)?.turnDeg === 0;
 }
 
-function stretchLengths(records: Tables, path: readonly Point[]): (Length | undefined)[] {
-  const lengths: (Length | undefined)[] = [];
-  for (let start = 0, end = 1; end < path.length; start = end++) {
-    const anchorAt = (index: number): Anchor => anchorOf(path[index]!);
-    const isStraightAt = (index: number): boolean =>
-      turnBetween(records, anchorAt(index - 1), anchorAt(index), anchorAt(index + 1))?.turnDeg ===
-      0;
-    while (end < path.length - 1 && isStraightAt(end)) end++;
-    const own = path
-      .slice(start, end)
-      .map((point, i) => stretchLength(records, point, path[start + i + 1]!));
-    // A straight run is as long as its ends are apart, wherever the points between may lie.
-    lengths.push(
-      ...(own.includes(undefined) ? [stretchLength(records, path[start]!, path[end]!)] : own),
-    );
+function totalLength(records: Tables, paths: readonly (readonly Point[])[]): Length | undefined {
+  const total = { lengthM: 0, isMeasured: true };
+  for (const path of paths) {
+    for (let start = 0, end = 1; end < path.length; start = end++) {
+      while (isStraightAt(records, path, end)) end++;
+      let parts = [];
+      for (let i = start; i < end; i++) parts.push(stretchLength(records, path[i]!, path[i + 1]!));
+      // A straight run is as long as its ends are apart, wherever the points between may lie.
+      if (parts.includes(undefined)) parts = [stretchLength(records, path[start]!, path[end]!)];
+      for (const part of parts) {
+        if (!part) return undefined;
+        total.lengthM += part.lengthM;
+        total.isMeasured &&= part.isMeasured;
+      }
+    }
   }
-  return lengths;
+  return total.lengthM > 0 ? total : undefined;
 }
 
 /** Along these points. Nothing where it would mean nothing, as between GPS points that lie close. */
 export function lengthOf(records: Tables, path: readonly Point[]): Length | undefined {
-  return total(stretchLengths(records, path));
+  return totalLength(records, [path]);
 }
 
 export function trenchLength(records: Tables): Length | undefined {
-  return total(layoutOf(records).lines.flatMap(({ path }) => stretchLengths(records, path)));
+  return totalLength(
+    records,
+    layoutOf(records).lines.map(({ path }) => path),
+  );
 }
 
 /** Two neighbours with no length between them lie closer than their accuracy. */

@@ -71,3 +71,10 @@ it('shows a misfit that was there, and lets no edit move the plan until that is 
   expect(texts().join()).not.toContain('on the plan');
   expect(movedBetween(old, d.records)).toEqual({ points: 1, corners: 0 });
 });
+
+it('stops waiting once the reading that was at odds is corrected', () => {
+  const { d, old } = oldTrench(at(3 + 5 * Math.cos(Math.PI / 6), 6.5));
+  d.read({ ...d.records.readings.at(-1), turnDeg: 120 });
+  expect(d.records.readings.filter(({ unfitted }) => unfitted)).toEqual([]);
+  expect(exactly(d.records)).toEqual(exactly(old));
+});

@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import Ruler from 'lucide-react-native/icons/ruler';
+import Trash from 'lucide-react-native/icons/trash';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInputInstance } from 'react-native';
 import { saveReadings } from '@/actions/readings';
+import { controlTexts } from '@/i18n/texts/controls';
 import { readingTexts } from '@/i18n/texts/readings';
 import { terms } from '@/i18n/texts/terms';
 import { withReadings, type ReadingChanges } from '@/trench/edits/readings';
@@ -12,10 +14,11 @@ import { readingText, readingWords } from '@/trench/planWording';
 import { Cancelled } from '@/trench/Progress';
 import { misfitM, SHOWN_MISFIT_M, type Turn } from '@/trench/readings';
 import type { TrenchRecords } from '@/trench/records';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { Checkbox, Choices } from '@/ui/Choices';
 import { Empty } from '@/ui/Empty';
 import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
@@ -25,9 +28,10 @@ import { FormScreen } from '../shared/FormScreen';
 import { goBack, trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { useCore } from '../shared/useCore';
+import { useDeletion } from '../shared/useDeletion';
 import { draftOf, useDraftForm } from '../shared/useDraftForm';
 import { AwaitsFitNotice } from './AwaitsFitNotice';
-import { changesSchema, legsOf, savedValues } from './lengthsForm';
+import { changesSchema, legsOf, otherReadings, savedValues } from './lengthsForm';
 import { useReadingQuestions } from './useReadingQuestions';
 
 const LEGS_AT_A_TIME = 40;
@@ -60,6 +64,8 @@ function LengthsForm({ records, laid, lines }: Props): ReactElement {
   const ask = useReadingQuestions(records);
   const inputs = useRef<(TextInputInstance | null)[]>([]);
   const legs = legsOf(records, laid);
+  const others = otherReadings(records, legs);
+  const remove = useDeletion(records);
   const initial = savedValues(legs, language);
   const schema = changesSchema(legs);
   const form = useDraftForm({
@@ -144,10 +150,29 @@ function LengthsForm({ records, laid, lines }: Props): ReactElement {
       {legs.length > shown && (
         <Button label={t.more} onPress={() => setShown(shown + LEGS_AT_A_TIME)} />
       )}
+      {others.length > 0 && (
+        <Section title={t.others}>
+          {others.slice(0, shown).map((reading) => {
+            const words = readingText(records, reading, language);
+            return (
+              <View key={reading.id} style={styles.other}>
+                <Text style={styles.words}>{words}</Text>
+                <IconButton
+                  icon={Trash}
+                  label={`${controlTexts[language].delete} ${words}`}
+                  onPress={() => remove('readings', reading.id, words)}
+                />
+              </View>
+            );
+          })}
+        </Section>
+      )}
     </FormScreen>
   );
 }
 
 const styles = StyleSheet.create({
   between: { marginLeft: space.xl, gap: space.xs },
+  other: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  words: { flex: 1 },
 });

@@ -2,10 +2,11 @@ import * as z from 'zod';
 import { formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import type { ReadingChanges, ReadingInput } from '@/trench/edits/readings';
-import type { LaidLine } from '@/trench/layout';
+import { anchorsOfReading } from '@/trench/fit/figures';
+import { anchorId, type LaidLine } from '@/trench/layout';
 import { distanceBetween, turnBetween, type Distance, type Turn } from '@/trench/readings';
 import type { Tables } from '@/trench/records';
-import { tapeDistanceSchema, type Anchor, type Point } from '@/trench/schema';
+import { tapeDistanceSchema, type Anchor, type Point, type Reading } from '@/trench/schema';
 import { typedNumber } from '../shared/typed';
 
 /** A stretch, and the point at its end where the line goes on. A field is named by its points. */
@@ -30,7 +31,7 @@ export function legsOf(records: Tables, { line, path }: LaidLine): Leg[] {
   });
 }
 
-export type Values = Record<string, string | boolean>;
+type Values = Record<string, string | boolean>;
 
 export function savedValues(legs: readonly Leg[], language: Language): Values {
   const values: Values = {};
@@ -73,4 +74,16 @@ export function changesSchema(legs: readonly Leg[]): z.ZodType<Required<ReadingC
     }
     return { put, remove };
   });
+}
+
+/** Readings among the line's points that no field shows, as when a point was put between two. */
+export function otherReadings(records: Tables, legs: readonly Leg[]): Reading[] {
+  const shown = new Set<Reading | undefined>(
+    legs.flatMap(({ taped, onward }) => [taped, onward?.turn]),
+  );
+  const ids = new Set(legs.flatMap(({ from, to }) => [from.id, to.id]));
+  return records.readings.filter(
+    (reading) =>
+      !shown.has(reading) && anchorsOfReading(reading).every((end) => ids.has(anchorId(end))),
+  );
 }

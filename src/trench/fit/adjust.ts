@@ -1,4 +1,5 @@
-import { residual, type Link, type Net, type Xy } from './net';
+import { residual, type Link, type Xy } from './links';
+import type { Net } from './net';
 import { sparseMatrix, type SparseMatrix } from './sparse';
 
 /** One weighted least-squares problem on a net. Weights are one over a squared standard error. */

@@ -1,5 +1,7 @@
 import { bestMeeting, locusOf, type Locus, type Spot } from './loci';
-import { Rank, type Net, type Xy } from './net';
+import type { Xy } from './links';
+import type { Net } from './net';
+import { Rank } from './Rank';
 
 /** Members whose readings leave them only one shape, each at its spot in a frame of their own. */
 export type Body = Map<number, Spot>;

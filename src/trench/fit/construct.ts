@@ -1,6 +1,8 @@
 import { addNeighbours, bodiesOf, lociOf, type Body } from './bodies';
 import { bestMeeting, circle, nearestOn, type Locus, type Spot } from './loci';
-import { Rank, wayOf, type Link, type Net, type Xy } from './net';
+import { wayOf, type Link, type Xy } from './links';
+import type { Net } from './net';
+import { Rank } from './Rank';
 import { chooseSide, type Choice } from './sides';
 
 /** How one member came to its spot. */

@@ -1,12 +1,15 @@
 import { refusal } from '@/i18n/Refusal';
 import { readingTexts } from '@/i18n/texts/readings';
+import { withFitAgreed } from '../edits/readings';
 import { anchorId } from '../layout';
 import { anchorName } from '../names';
+import { misfitM, SHOWN_MISFIT_M } from '../readings';
 import { difference, type TrenchRecords } from '../records';
 import type { Anchor, Corner, Point, Position, Reading } from '../schema';
 import { anchorsOfReading, awaitsFit, figureOf, withPlaces, type Figure } from './figures';
 import { flipOf } from './holds';
-import { aimOf, netOf, type Net, type Xy } from './net';
+import type { Xy } from './links';
+import { aimOf, netOf, type Net } from './net';
 import { solve } from './solve';
 
 /** A member that the fit leaves this near its aim is drawn exactly there. */
@@ -91,9 +94,15 @@ export function withFiguresFitted(after: TrenchRecords, before: TrenchRecords): 
     if (!figure) alone.add(id);
     else figures.add(figure);
   }
-  return [...figures]
-    .filter((figure) => !awaitsFit(figure))
-    .reduce(withFigureFitted, alone.size > 0 ? withPlaces(after, alone, released) : after);
+  let records = alone.size > 0 ? withPlaces(after, alone, released) : after;
+  for (const figure of figures) {
+    if (!awaitsFit(figure)) records = withFigureFitted(records, figure);
+    // With its misfits corrected or deleted, there is nothing left to ask about.
+    else if (figure.readings.every((reading) => misfitM(after, reading) <= SHOWN_MISFIT_M)) {
+      records = withFitAgreed(records, [...figure.ids]);
+    }
+  }
+  return records;
 }
 
 /** Takes the other of two places that fit, and keeps to it in later fits. */

@@ -4,17 +4,9 @@ import type { Anchor } from '../schema';
 import { costOf, standardErrorsM } from './adjust';
 import type { Step } from './construct';
 import { awaitsFit, figureOf, type Figure } from './figures';
-import {
-  apart,
-  netOf,
-  placesOf,
-  Rank,
-  residual,
-  withLinks,
-  type Link,
-  type Net,
-  type Xy,
-} from './net';
+import { apart, residual, type Link, type Xy } from './links';
+import { netOf, placesOf, withLinks, type Net } from './net';
+import { Rank } from './Rank';
 import {
   choicesBehind,
   solve,
@@ -136,7 +128,9 @@ function holdsOf(net: Net, solution: Solution): Hold[] {
     if (place.source === 'survey') return 'fixed';
     const isFixed = datum.has(m)
       ? own.some(({ role }) => role === 'own')
-      : own.length > 0 && !doubted.has(m) && errorsM[m]! < FIXED_WITHIN_M;
+      : own.length > 0 &&
+        !doubted.has(m) &&
+        errorsM[m]! + shiftM(xy, net.drawn, m) < FIXED_WITHIN_M;
     if (isFixed) return 'fixed';
     return place.source === 'gps' || (place.source === 'tape' && onGps.has(m)) ? 'gps' : 'hand';
   });

@@ -1,4 +1,4 @@
-import { apart, wayOf, type Link, type Xy } from './net';
+import { apart, wayOf, type Link, type Xy } from './links';
 
 /** Where one reading lets a member lie: on a circle round a placed member, or on a ray from one. */
 export interface Locus {

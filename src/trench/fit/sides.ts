@@ -1,5 +1,7 @@
 import { handedness, missOf, type Locus, type Meeting, type Spot } from './loci';
-import { Rank, type Net, type Xy } from './net';
+import type { Xy } from './links';
+import type { Net } from './net';
+import { Rank } from './Rank';
 
 /** Which of two mirrored spots a member took. */
 export interface Choice {
