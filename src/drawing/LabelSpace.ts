@@ -139,7 +139,7 @@ export class LabelSpace {
     const shares = Array.from({ length: steps + 1 }, (_, step) => step / steps - 0.5);
     for (const offset of offsets) {
       for (const part of [0.5, 0.3, 0.7, 0.15, 0.85]) {
-        const [x, y] = [part * length, way * offset];
+        const [x, y] = [(way > 0 ? part : 1 - part) * length, way * offset];
         if (Math.min(x, length - x) < width / 2) continue;
         const lettersAt = (off: number): Xy[] =>
           shares.map((share) => {

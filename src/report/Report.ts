@@ -2,6 +2,7 @@ import type { PlanSubject } from '@/drawing/plan/Canvas';
 import type { Picture } from '@/drawing/shapes';
 import type { UtmZone } from '@/exchange/utmZone';
 import type { Language } from '@/i18n/language';
+import type { Length } from '@/trench/lengths';
 import type { TrenchRecords } from '@/trench/records';
 import type { Area, StoredFile } from '@/trench/schema';
 import type { Flow } from './layout/Flow';
@@ -25,6 +26,8 @@ export interface Report extends ReportContent {
   inNorway: boolean;
   flow: Flow;
   subject: PlanSubject;
+  /** Nothing where it would mean nothing. */
+  length: Length | undefined;
   /** Those that no plan so far has named in full. */
   unnamedAreas: Set<Area>;
   /** Writes the picture into the file, once. Nothing when it cannot be read. */

@@ -2,6 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { planSubject } from '@/drawing/plan/Canvas';
 import type { Picture } from '@/drawing/shapes';
 import { positionsOf } from '@/trench/layout';
+import { trenchLength } from '@/trench/lengths';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';
@@ -58,10 +59,15 @@ export async function reportPages(
   const flow = new Flow(faces, language);
   const pictures = new Map<StoredFile, Picture | undefined>();
   const logo = records.logos[0] && atob(records.logos[0].jpegBase64);
+  const inNorway = background.covers(positionsOf(records));
+  await progress(0);
+  const length = trenchLength(records);
+  await progress(0);
   const shared: Omit<Report, 'pause'> = {
     ...sources,
     flow,
-    inNorway: background.covers(positionsOf(records)),
+    inNorway,
+    length,
     subject: planSubject(records, language),
     unnamedAreas: new Set(records.areas),
     logo: logo

@@ -15,7 +15,7 @@ import type { PlanView, Size } from './PlanView';
 export interface PlanSubject {
   records: Tables;
   language: Language;
-  strands: Strand[];
+  strands: (Strand & { widestLane: number })[];
   stretches: Stretch[];
   crossings: Crossing[];
   partsAt: Map<string, PointInstallation[]>;
@@ -42,7 +42,10 @@ export function planSubject(records: Tables, language: Language): PlanSubject {
   return {
     records,
     language,
-    strands: strandsOf(records),
+    strands: strandsOf(records).map((strand) => ({
+      ...strand,
+      widestLane: Math.max(0, ...[...new Set(strand.lanes)].map(Math.abs)),
+    })),
     stretches: stretchesOf(records),
     crossings: crossingsOf(records),
     partsAt: byPoint(records.pointInstallations),

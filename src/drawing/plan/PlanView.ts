@@ -1,3 +1,4 @@
+import range from 'lodash/range';
 import { boundsOf, centreOf, planeAt, type Bounds, type LocalPlane } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
 import type { Xy } from '../shapes';
@@ -50,8 +51,11 @@ function turned(plane: LocalPlane, turnDeg: number): (position: Position) => Xy 
   };
 }
 
-export function extentOf(positions: readonly Position[], turnDeg: number): Extent {
-  const centre = centreOf(boundsOf(positions)!);
+export function extentOf(
+  positions: readonly Position[],
+  turnDeg: number,
+  centre = centreOf(boundsOf(positions)!),
+): Extent {
   const place = turned(planeAt(centre), turnDeg);
   let [left, top, right, bottom] = [Infinity, Infinity, -Infinity, -Infinity];
   for (let i = 0; i < positions.length; i++) {
@@ -126,3 +130,28 @@ export function isOnPaper({ width, height }: Size, at: Xy, margin = 0): boolean 
 
 export const shows = (view: PlanView, position: Position, margin = 0): boolean =>
   view.sideOf(position) === 0 && isOnPaper(view, view.toPaper(position), margin);
+
+const RUN = 64;
+const runBounds = new WeakMap<readonly Position[], Bounds[]>();
+
+/**
+ * The runs of a long list that may touch the view, as first and last places. Each ends where the
+ * next begins. A long trench has many views, and each shows little of it.
+ */
+export function runsNear(view: PlanView, positions: readonly Position[]): [number, number][] {
+  const last = positions.length - 1;
+  if (last <= RUN) return last < 0 ? [] : [[0, last]];
+  if (!runBounds.has(positions))
+    runBounds.set(
+      positions,
+      range(0, last, RUN).map((at) => boundsOf(positions.slice(at, at + RUN + 1))!),
+    );
+  const runs: [number, number][] = [];
+  runBounds.get(positions)!.forEach(({ west, south, east, north }, index) => {
+    if (view.sideOf({ lat: south, lon: west }) & view.sideOf({ lat: north, lon: east })) return;
+    const [start, end] = [index * RUN, Math.min(last, (index + 1) * RUN)];
+    if (runs.at(-1)?.[1] === start) runs.at(-1)![1] = end;
+    else runs.push([start, end]);
+  });
+  return runs;
+}

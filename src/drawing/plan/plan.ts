@@ -1,4 +1,3 @@
-import { layoutOf } from '@/trench/layout';
 import type { Area, Point } from '@/trench/schema';
 import { inks, lettering } from '../inks';
 import { LabelSpace } from '../LabelSpace';
@@ -72,7 +71,7 @@ export async function plan(
   const areas = areaShapes(canvas);
   const { reach, band, lines, pipeTags, stretchTags } = await planLines(canvas);
   const crossings = crossingShapes(canvas, reach);
-  const { shown, crowded } = await spotsIn(canvas);
+  const { inView, shown, crowded } = await spotsIn(canvas);
   const markers = markerShapes(canvas, shown);
   await pause();
   const circles = accuracyCircles(canvas, shown);
@@ -98,7 +97,7 @@ export async function plan(
     width: view.width,
     height: view.height,
     shapes: framed([drawn, ...labels, names.shapes, markers, fixed].flat(), view),
-    cramped: crowded.size ? layoutOf(subject.records).points.filter((p) => crowded.has(p)) : [],
+    cramped: inView.filter((point) => crowded.has(point)),
     unnamedAreas: names.unnamed,
   };
 }

@@ -13,7 +13,7 @@ import { polyline } from '../paths';
 import { path, type Paint, type Shape, type Xy } from '../shapes';
 import { shortened } from '../textWidth';
 import { cutLine, type Canvas, type PlanSubject } from './Canvas';
-import type { PlanView } from './PlanView';
+import { runsNear, type PlanView } from './PlanView';
 
 export const PIPE_WIDTH = 1.2;
 const LANE = 2.8;
@@ -38,21 +38,23 @@ export function linesOnPaper(
   lanes?: readonly number[],
 ): Xy[][] {
   const runs: { corners: Xy[]; offsets: number[] }[] = [];
-  let run: (typeof runs)[number] | undefined;
-  let lastSide = positions[0] ? view.sideOf(positions[0]) : 0;
-  for (let i = 1; i < positions.length; i++) {
-    const side = view.sideOf(positions[i]!);
-    if (side & lastSide) run = undefined;
-    else {
-      if (!run) runs.push((run = { corners: [view.toPaper(positions[i - 1]!)], offsets: [] }));
-      const at = view.toPaper(positions[i]!);
-      const last = run.corners[run.corners.length - 1]!;
-      if (Math.abs(at[0] - last[0]) + Math.abs(at[1] - last[1]) > GRAIN) {
-        run.corners.push(at);
-        run.offsets.push((lanes?.[i - 1] ?? 0) * LANE);
+  for (const [first, end] of runsNear(view, positions)) {
+    let run: (typeof runs)[number] | undefined;
+    let lastSide = view.sideOf(positions[first]!);
+    for (let i = first + 1; i <= end; i++) {
+      const side = view.sideOf(positions[i]!);
+      if (side & lastSide) run = undefined;
+      else {
+        if (!run) runs.push((run = { corners: [view.toPaper(positions[i - 1]!)], offsets: [] }));
+        const at = view.toPaper(positions[i]!);
+        const last = run.corners[run.corners.length - 1]!;
+        if (Math.abs(at[0] - last[0]) + Math.abs(at[1] - last[1]) > GRAIN) {
+          run.corners.push(at);
+          run.offsets.push((lanes?.[i - 1] ?? 0) * LANE);
+        }
       }
+      lastSide = side;
     }
-    lastSide = side;
   }
   return runs.flatMap(({ corners, offsets }) =>
     cutLine(lanes ? offsetLine(corners, offsets) : corners, view),
@@ -128,10 +130,11 @@ export async function planLines(canvas: Canvas): Promise<DrawnLines> {
   const pipes: Shape[] = [];
   const pipeTags: Tag[] = [];
   let [widestLane, under] = [0, ''];
-  for (const { installation, count, points, lanes } of strands) {
+  for (const { installation, count, points, lanes, widestLane: own } of strands) {
     const pieces = await piecesOf(points, lanes);
     if (!pieces[0]) continue;
-    for (const lane of new Set(lanes)) widestLane = Math.max(widestLane, Math.abs(lane));
+
+    widestLane = Math.max(widestLane, own);
     const d = pathOf(pieces);
     under += d;
     pipes.push(path(d, linearPaint(installation.type, PIPE_WIDTH)));

@@ -18,7 +18,7 @@ export const accuracyPaint: Paint = { stroke: '#8A93A8', strokeWidth: 0.4, dash:
 /** One whose direction was not recorded is dotted. */
 export const crossingPaint = (hasDirection: boolean): Paint => ({
   stroke: '#B3261E',
-  strokeWidth: 1.5,
+  strokeWidth: 2.2,
   dash: hasDirection ? [] : [1.5, 1.5],
 });
 

@@ -5,6 +5,7 @@ import { bearingDeg, boundsOf, centreOf, distanceM, planeAt } from '@/trench/geo
 import { anchorPosition } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
 import type { Point, Position } from '@/trench/schema';
+import type { Pause } from '../shapes';
 import {
   EDGE,
   extentOf,
@@ -13,6 +14,7 @@ import {
   roundScales,
   scaleFor,
   shows,
+  type Extent,
   type Frame,
   type PlanView,
 } from './PlanView';
@@ -60,8 +62,8 @@ export function framedPositions(records: Tables): Position[] {
 }
 
 /** The turn, within a quarter of north up, that lays the positions' longest way across the page. */
-function levellingTurn(positions: readonly Position[]): number {
-  const { toOffset } = planeAt(centreOf(boundsOf(positions)!));
+function levellingTurn(positions: readonly Position[], centre: Position): number {
+  const { toOffset } = planeAt(centre);
   let [east, north, easts, norths, both] = [0, 0, 0, 0, 0];
   for (const position of positions) {
     const { eastM, northM } = toOffset(position);
@@ -76,28 +78,39 @@ function levellingTurn(positions: readonly Position[]): number {
   return (Math.atan2(2 * (both - (east * north) / n), spread) * 90) / Math.PI;
 }
 
-/** All of the trench. North is up, unless turning the house square or the line level gains much. */
-export function wholeView(records: Tables, positions: Position[], frame: Frame): PlanView {
-  const level = levellingTurn(positions);
-  const widestM = records.points.reduce(
-    (most, { id }) => Math.max(most, circleM(records, { pointId: id }) ?? 0),
-    0,
-  );
-  const circle = 2 * Math.min(widestM, WIDEST_SHOWN_CIRCLE_M) * POINTS_PER_METRE;
-  const finest = Math.max(FINEST_PLAN, circle / frame.height);
+/**
+ * Gives the view of all the trench in a frame. North is up, unless turning the house square or the
+ * line level gains much.
+ */
+export async function wholeViews(
+  records: Tables,
+  positions: Position[],
+  pause: Pause,
+): Promise<(frame: Frame) => PlanView> {
+  const centre = centreOf(boundsOf(positions)!);
+  const level = levellingTurn(positions, centre);
   const [a, b] = records.areas.find(({ kind }) => kind === 'outline')?.corners ?? [];
   const wall = a && b && -bearingDeg(a, b);
   const square = wall === undefined ? level : wall + 90 * Math.round((level - wall) / 90);
-  const choices = [
-    { turnDeg: 0, cost: 1 },
-    { turnDeg: square, cost: 1.3 },
-    { turnDeg: level, cost: 1.65 },
-  ].map(({ turnDeg, cost }) => {
-    const extent = extentOf(positions, turnDeg);
-    return { extent, cost, scale: scaleFor(extent, frame, finest) };
-  });
-  const { extent, scale } = minBy(choices, (choice) => choice.scale * choice.cost)!;
-  return planView(extent, scale, frame);
+  const choices: { extent: Extent; cost: number }[] = [];
+  for (const [turnDeg, cost] of [
+    [0, 1],
+    [square, 1.3],
+    [level, 1.65],
+  ] as const) {
+    await pause();
+    choices.push({ extent: extentOf(positions, turnDeg, centre), cost });
+  }
+  const circles = records.points
+    .slice(0, 100)
+    .map(({ id }) => circleM(records, { pointId: id }) ?? 0);
+  const circle = 2 * Math.min(Math.max(0, ...circles), WIDEST_SHOWN_CIRCLE_M) * POINTS_PER_METRE;
+  return (frame) => {
+    const scaleOf = (extent: Extent): number =>
+      scaleFor(extent, frame, Math.max(FINEST_PLAN, circle / frame.height));
+    const { extent } = minBy(choices, (choice) => scaleOf(choice.extent) * choice.cost)!;
+    return planView(extent, scaleOf(extent), frame);
+  };
 }
 
 /** The scale at which nine in ten of the positions stand `gap` from the one before. */

@@ -4,7 +4,7 @@ import { layoutOf } from '@/trench/layout';
 import { pointInstallationSchema, type Point, type PointInstallation } from '@/trench/schema';
 import type { Xy } from '../shapes';
 import type { Canvas } from './Canvas';
-import { shows } from './PlanView';
+import { runsNear, shows } from './PlanView';
 
 /** Markers stand at least this far apart on paper. */
 export const MARKER_GAP = 10;
@@ -20,7 +20,9 @@ export interface Spot {
 }
 
 export interface Spots {
-  /** Those with a part come first, and then those with a depth or a tie. */
+  /** Along the trench. */
+  inView: Point[];
+  /** Those with a part come first, and then those with a depth. */
   shown: Spot[];
   /** Points with no room for a marker of their own, and those in their way. */
   crowded: Set<Point>;
@@ -33,13 +35,18 @@ export async function spotsIn({ records, view, partsAt, depthsAt, pause }: Canva
   function rank(point: Point): number {
     const parts = partsAt.get(point.id);
     if (parts) return Math.min(...parts.map(partRank));
-    return kindOrder.length + (depthsAt.has(point.id) || point.ties ? 0 : 1);
+    return kindOrder.length + (depthsAt.has(point.id) ? 0 : 1);
   }
+  const inView: Point[] = [];
   const ranked: Point[][] = [];
   const { points } = layoutOf(records);
-  for (let i = 0; i < points.length; i++) {
-    if (i % 2048 === 0) await pause();
-    if (shows(view, points[i]!)) (ranked[rank(points[i]!)] ??= []).push(points[i]!);
+  for (const [first, last] of runsNear(view, points)) {
+    for (let i = first; i <= last; i++) {
+      if (i % 1024 === 0) await pause();
+      if (!shows(view, points[i]!)) continue;
+      inView.push(points[i]!);
+      (ranked[rank(points[i]!)] ??= []).push(points[i]!);
+    }
   }
   const ordered = ranked.flat();
 
@@ -70,5 +77,5 @@ export async function spotsIn({ records, view, partsAt, depthsAt, pause }: Canva
     }
   }
   for (const spot of shown) if (spot.parts.length > 1) spot.parts = sortBy(spot.parts, partRank);
-  return { shown, crowded };
+  return { inView, shown, crowded };
 }

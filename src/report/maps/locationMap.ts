@@ -53,6 +53,7 @@ export async function locationMap(report: Report, size: Size): Promise<Shape[]> 
     { words: reportTexts[language].theTrench, style: lettering(7, 'bold', inks.blue) },
     ...here.slice(0, 1).map((place) => ({ words: place.name, style: placeStyle })),
   ];
+  await pause();
   const trench = layoutOf(records).lines.flatMap((laid) => linesOnPaper(view, laid.path));
   const shapes: Shape[] = [
     ...(await basemapShapes(map, view, pause, 0.45)),

@@ -2,12 +2,12 @@ import chunk from 'lodash/chunk';
 import { crossSection } from '@/drawing/crossSection';
 import { lettering } from '@/drawing/inks';
 import { group, type Shape } from '@/drawing/shapes';
-import { joined } from '@/i18n/format';
+import { joined, lines } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { stretchExtent, stretchName, type Stretch } from '@/trench/backfill';
 import type { BackfillLayer } from '@/trench/schema';
-import { body, LEADING, textLines } from '../layout/Flow';
+import { body, LEADING, noteStyle, textLines } from '../layout/Flow';
 import { Table, type Column } from '../layout/Table';
 import { wrap } from '../layout/wrap';
 import type { Report } from '../Report';
@@ -18,6 +18,8 @@ const SHRINK = 0.69;
 const TALLEST = 560;
 /** Smaller than this, its text is hard to read, so the layers stand in a table too. */
 const LEGIBLE = 0.55;
+/** More about compaction than this goes in the table. */
+const MOST_NOTE_LINES = 7;
 const titleStyle = lettering(8.5, 'bold');
 
 interface Row {
@@ -63,14 +65,26 @@ export async function backfill({ flow, records, language, subject, pause }: Repo
         ...textLines(title, x, 2, titleStyle),
         group(drawing.shapes, { at: [x, top], scale }),
       );
-      height = Math.max(height, top + drawing.height * scale + 4);
+
       const own = stretch.layers.map((layer, i) => ({
         section: index + 1,
         number: i + 1,
         layer,
         isLegible: scale >= LEGIBLE,
       }));
-      rows.push(...own.filter(({ layer, isLegible }) => layer.compaction || !isLegible).reverse());
+      const told = own.filter(({ layer, isLegible }) => layer.compaction || !isLegible).reverse();
+      const compaction = told.map(({ number, layer }) =>
+        t.compactionOf(number, layer.compaction ?? ''),
+      );
+      const notes = told.length > 0 ? wrap(flow.faces, lines(compaction), noteStyle, width) : [];
+      const bottom = top + drawing.height * scale;
+      const isNoted = scale >= LEGIBLE && notes.length <= MOST_NOTE_LINES;
+      if (isNoted) shapes.push(...textLines(notes, x, bottom, noteStyle));
+      else rows.push(...told);
+      height = Math.max(
+        height,
+        bottom + (isNoted ? notes.length : 0) * noteStyle.size * LEADING + 4,
+      );
     }
     flow.addToSection({ height, shapes });
   }

@@ -8,7 +8,7 @@ import { detailsOf, framedPositions, type Detail } from '@/drawing/plan/planView
 import { stripsOf } from '@/drawing/plan/strips';
 import { formatNumber, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
-import { trenchLength } from '@/trench/lengths';
+
 import { lineName } from '@/trench/names';
 import { emptyTables } from '@/trench/records';
 import type { Point } from '@/trench/schema';
@@ -71,7 +71,7 @@ export async function addStrips(report: Report, first: FirstPlan): Promise<Detai
   const { records, language, subject, pause } = report;
   const t = reportTexts[language];
   const strips = await stripsOf(records, first.view, stripFrame, () => pause());
-  const hasLength = !!trenchLength(records);
+
   const details: Detail[] = [];
   const seen = new Set<Point>();
   for (const [index, strip] of strips.entries()) {
@@ -89,7 +89,7 @@ export async function addStrips(report: Report, first: FirstPlan): Promise<Detai
     for (const point of closer.flatMap(({ points }) => points)) seen.add(point);
 
     const metres = [fromM, toM].map((alongM) => formatNumber(alongM, language, 0)).join('–');
-    const extent = joined([span([...own]), hasLength && t.fromStart(metres)]);
+    const extent = joined([span([...own]), !!report.length && t.fromStart(metres)]);
     planHeading(report, `${lineName(line, language)}: ${extent}`, view);
     const depths = depthStrip(subject, strip);
     addNoted(report, depths ? [made, depths] : [made], [

@@ -1,7 +1,7 @@
 import { lettering } from '@/drawing/inks';
 import { legend, type LegendEntry } from '@/drawing/plan/legend';
-import type { PlanView } from '@/drawing/plan/PlanView';
-import { detailsOf, framedPositions, wholeView } from '@/drawing/plan/planViews';
+import type { Frame, PlanView } from '@/drawing/plan/PlanView';
+import { detailsOf, framedPositions, wholeViews } from '@/drawing/plan/planViews';
 import { COARSEST_WHOLE } from '@/drawing/plan/strips';
 import { group, text, type Shape } from '@/drawing/shapes';
 import { joined } from '@/i18n/format';
@@ -9,7 +9,7 @@ import { contentTexts } from '@/i18n/texts/contents';
 import { creditTexts } from '@/i18n/texts/credits';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
-import type { Position } from '@/trench/schema';
+
 import { body, HEADING_ROOM, type Block, type Flow } from '../layout/Flow';
 import { groundOf } from '../maps/groundOf';
 import type { Report } from '../Report';
@@ -54,13 +54,12 @@ function depthsNote({ records, language, subject: { usualSurface } }: Report): s
 
 /** `roomWith` gives the height left for the plan beside so many rows of the table of parts. */
 function firstView(
-  { records }: Report,
-  positions: Position[],
+  viewOf: (frame: Frame) => PlanView,
   roomWith: (rows: number) => number,
   { valves, all }: { valves: number; all: number },
 ): PlanView {
   const viewIn = (height: number, leastHeight = height): PlanView =>
-    wholeView(records, positions, { width: body.width, height, leastHeight });
+    viewOf({ width: body.width, height, leastHeight });
   const withFirst = Math.max(roomWith(valves || Math.min(all, 1)), roomWith(0) - VALVE_ROOM);
   const largest = viewIn(Math.max(LEAST_PLAN, withFirst), LEAST_PLAN);
   const withAll = roomWith(Math.min(all, 30));
@@ -80,12 +79,12 @@ export async function plans(report: Report): Promise<void> {
   const positions = framedPositions(records);
   if (positions.length === 0) return flow.add(flow.note(t.noPoints));
   const key = legendBlock(flow, legend(subject));
+  await pause();
   const { table, valves, all } = findingTable(report);
   await pause();
 
   const view = firstView(
-    report,
-    positions,
+    await wholeViews(records, positions, () => pause()),
     (rows) =>
       flow.room -
       HEADING_ROOM -

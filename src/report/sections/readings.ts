@@ -19,17 +19,25 @@ interface Entry {
 const MOST_ALIKE = 12;
 
 /** For a reading that holds and is often repeated: what it is, and the one place that it is at. */
-function repeated({ records, language }: Report, reading: Reading): [kind: Entry, place: string] | undefined {
+function repeated(
+  { records, language }: Report,
+  reading: Reading,
+): [kind: Entry, place: string] | undefined {
   if (reading.kind !== 'turn' || reading.toward) return undefined;
   const { from, at, to, turnDeg } = reading;
   if ('pointId' in at) {
     const isPlain = turnDeg === 0 && 'pointId' in from && 'pointId' in to;
-    return isPlain ? [{ what: '', value: readingTexts[language].straight }, pointName(records, at.pointId)] : undefined;
+    return isPlain
+      ? [{ what: '', value: readingTexts[language].straight }, pointName(records, at.pointId)]
+      : undefined;
   }
   const area = records.areas.find(({ id }) => id === at.areaId)!;
   const isOwn = [from, to].every((anchor) => 'areaId' in anchor && anchor.areaId === area.id);
   if (!isOwn || Math.abs(turnDeg) !== 90) return undefined;
-  return [{ what: areaName(area, language), value: reportTexts[language].square }, cornerLetter(at.corner)];
+  return [
+    { what: areaName(area, language), value: reportTexts[language].square },
+    cornerLetter(at.corner),
+  ];
 }
 
 /** The readings that "Where to find it" does not give, each with the plan's figure if that differs. */
@@ -45,12 +53,29 @@ export async function readings(report: Report): Promise<void> {
     const { what, value, onPlan } = readingWords(records, reading, language);
     const short = !onPlan && repeated(report, reading);
     if (short) alike.push(short);
-    else entries.push({ what, value: onPlan ? `${value} (${readingTexts[language].onPlan(onPlan)})` : value });
+    else
+      entries.push({
+        what,
+        value: onPlan ? `${value} (${readingTexts[language].onPlan(onPlan)})` : value,
+      });
   }
   for (const group of Object.values(groupBy(alike, ([{ what, value }]) => `${value} ${what}`))) {
     for (const some of chunk(group, MOST_ALIKE)) {
       const { what, value } = some[0]![0];
-      entries.push({ what: joined([what, joined(some.map(([, place]) => place))], ': '), value });
+      entries.push({
+        what: joined(
+          [
+            what,
+            joined(
+              some
+                .map(([, place]) => place)
+                .sort((a, b) => a.length - b.length || (a < b ? -1 : 1)),
+            ),
+          ],
+          ': ',
+        ),
+        value,
+      });
     }
   }
 

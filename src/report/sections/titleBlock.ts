@@ -7,7 +7,7 @@ import { group, path, text, type Shape } from '@/drawing/shapes';
 import { formatDate, formatDay, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
-import { trenchLength } from '@/trench/lengths';
+
 import { lengthText } from '@/trench/planWording';
 import { body, LEADING, noteStyle, textLines, type Block, type Flow } from '../layout/Flow';
 import { wrap } from '../layout/wrap';
@@ -27,7 +27,13 @@ const labelStyle = lettering(6.3, 'sans', inks.pencil);
 const valueStyle = lettering(8.5, 'bold');
 const pen = { stroke: inks.ink, strokeWidth: 0.5 };
 
-function factRow(flow: Flow, facts: Fact[], width: number, least: number, style = valueStyle): Block {
+function factRow(
+  flow: Flow,
+  facts: Fact[],
+  width: number,
+  least: number,
+  style = valueStyle,
+): Block {
   const shares = facts.map((_, i) => (i === 0 && facts.length === 3 ? FIRST_SHARE : 1));
   const widths = shares.map((share) => (share * width) / sum(shares));
   const values = facts.map(([, value], i) =>
@@ -53,7 +59,11 @@ function banner({ flow, records: { trench }, language, logo }: Report): Block {
   const height = 23 + name.length * style.size * LEADING;
   const { purpose, example } = terms[language];
   const { title } = reportTexts[language];
-  const kind = [title, trench.purpose !== 'other' && purpose[trench.purpose], trench.example && example];
+  const kind = [
+    title,
+    trench.purpose !== 'other' && purpose[trench.purpose],
+    trench.example && example,
+  ];
   const shapes: Shape[] = [
     path(rectangle({ x: 0, y: 0, width, height }), { fill: inks.blue }),
     path(rectangle({ x: 0, y: 0, width: body.width, height }), pen),
@@ -62,13 +72,16 @@ function banner({ flow, records: { trench }, language, logo }: Report): Block {
   ];
   if (logo) {
     const scale = Math.min((LOGO_WIDTH - 12) / logo.width, (height - 8) / logo.height);
-    const at = [width + (LOGO_WIDTH - logo.width * scale) / 2, (height - logo.height * scale) / 2] as const;
+    const at = [
+      width + (LOGO_WIDTH - logo.width * scale) / 2,
+      (height - logo.height * scale) / 2,
+    ] as const;
     shapes.push(group([], { picture: logo, at, scale }));
   }
   return { height, shapes, bookmark: title };
 }
 
-function factsOf({ records, language }: Report): Fact[][] {
+function factsOf({ records, language, length }: Report): Fact[][] {
   const { trench } = records;
   const { firm = {}, filledOn } = trench;
   const { field, status } = terms[language];
@@ -90,9 +103,11 @@ function factsOf({ records, language }: Report): Fact[][] {
       [field.jobRef, trench.jobRef],
     ],
     [
-      [t.length, lengthText(trenchLength(records), language)],
+      [t.length, lengthText(length, language)],
       [t.started, formatDate(trench.createdAt, language)],
-      filledOn ? [field.filledOn, formatDay(filledOn, language)] : [field.status, status[trench.status]],
+      filledOn
+        ? [field.filledOn, formatDay(filledOn, language)]
+        : [field.status, status[trench.status]],
       [t.lastEdited, formatDate(trench.updatedAt, language)],
     ],
   ];
