@@ -5,10 +5,11 @@ import { refusalTexts } from '@/i18n/texts/refusals';
 import { distanceM, nearest } from '../geometry';
 import { layoutOf } from '../layout';
 import { limits } from '../limits';
+import { highestNumber } from '../merge/freeNames';
 import type { TrenchRecords } from '../records';
 import type { Area, Corner, Line, Point, Position } from '../schema';
 import { shapeFault } from '../shape';
-import { highestNumber, withPointsSurveyed, type Survey } from './points';
+import { withPointsSurveyed, type Survey } from './points';
 import type { Stamp } from './rows';
 
 /** What a run of imported points becomes. `line` goes on from the end of the main line. */
