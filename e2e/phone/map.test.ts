@@ -65,8 +65,14 @@ test('a name does not take the tap from a point beneath it, and only a held poin
   const { map, points } = await openMap(1);
   await map.pan([0, 40]);
   await driver.settle();
-  for (const name of ['P1', 'P2', 'P1']) {
-    map.tap(map.picture().markers[name]!);
+  // Each tap is a little towards the other point, and so within that one's marker too.
+  for (const [name, byDp] of [
+    ['P1', 3],
+    ['P2', -3],
+    ['P1', 3],
+  ] as const) {
+    const [x, y] = map.picture().markers[name]!;
+    map.tap([x + byDp, y - byDp]);
     await driver.sees(`${name} · Main line`);
     // It stands on its point without the map being moved.
     const point = points.find((each) => each.name === name)!;

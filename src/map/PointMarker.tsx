@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colour, font } from '@/ui/tokens';
 import type { MapLabel } from './MapViewProps';
@@ -73,7 +73,7 @@ export const PhoneMarker = (): ReactElement => <View testID="map-phone" style={s
 const disc = (sizeDp: number, borderWidth: number, borderColor: string) =>
   ({ width: sizeDp, height: sizeDp, borderRadius: sizeDp / 2, borderWidth, borderColor }) as const;
 
-const lettering = ({ fontSize, heightDp }: typeof LABEL) => ({
+const lettering = ({ fontSize, heightDp }: typeof LABEL): TextStyle => ({
   fontFamily: font.mono,
   fontSize,
   lineHeight: heightDp,

@@ -12,6 +12,9 @@ const cameraOf = ({ center, zoom }) => cameraAt(fromLngLat(center), zoom);
 
 /** MLRNMapView and MLRNPointAnnotation. */
 class MapLibre extends NativeMap {
+  /** The one that was made last lies on top. */
+  readonly annotations = new Set<View>();
+
   protected initialCamera = () => cameraOf(this.all('MLRNCamera')[0]!.props.initialViewState);
 
   protected onMoved() {
@@ -33,7 +36,7 @@ class MapLibre extends NativeMap {
   }
 
   protected markers() {
-    return this.all('MLRNPointAnnotation').map((marker) => {
+    return [...this.annotations].map((marker) => {
       const { lngLat, anchor, offset = { x: 0, y: 0 } } = marker.props;
       const { width, height } = this.app.layout.placeOf(viewsIn(marker)[0]!);
       const [x, y] = this.screen.toXy(fromLngLat(lngLat));
@@ -81,10 +84,15 @@ class MapLibre extends NativeMap {
 
 /** The native half of @maplibre/maplibre-react-native. */
 export function mapLibre(app: AppProcess): NativeSide {
-  const mapOf = (view: View) => NativeMap.of.get(view)!;
+  const mapOf = (view: View) => (NativeMap.of.get(view) ?? new MapLibre(app, view)) as MapLibre;
   return {
     views: {
-      MLRNAndroidTextureMapView: (view) => new MapLibre(app, view).start('onDidFinishLoadingStyle'),
+      MLRNAndroidTextureMapView: (view) => mapOf(view).start('onDidFinishLoadingStyle'),
+      MLRNPointAnnotation(annotation) {
+        const { annotations } = mapOf(annotation.parent!);
+        annotations.add(annotation);
+        return () => void annotations.delete(annotation);
+      },
     },
     commands: {},
     turboModules: {

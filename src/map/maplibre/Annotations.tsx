@@ -1,6 +1,6 @@
 import { ViewAnnotation, type ViewAnnotationProps } from '@maplibre/maplibre-react-native';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 import { distanceM } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
 import { FLAG, textWidthDp, type Marker } from '../markers';
@@ -13,7 +13,7 @@ const NEIGHBOUR_DP = 90;
 const offset: ViewAnnotationProps['offset'] = [-HALF_DP, HALF_DP];
 
 /** The picture ends at its view's edges, so the view makes room for the flag. */
-function roomFor({ name, showsName }: Marker) {
+function roomFor({ name, showsName }: Marker): ViewStyle {
   return {
     width: Math.max(MARKER_DP, showsName ? HALF_DP + 1 + textWidthDp(name, FLAG) : 0),
     paddingTop: FLAG.tallPoleDp + FLAG.heightDp - HALF_DP,
