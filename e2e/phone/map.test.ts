@@ -22,10 +22,11 @@ afterEach(async () => {
   expect(complaints.mock.calls.splice(0)).toEqual([]);
 });
 
-/** Opens the map on P1 and on P2, which lies `apartM` to its north-east. */
+/** Opens the map on P1, P2 that lies `apartM` to its north-east, and P3 as far to its north-west. */
 async function openMap(apartM: number, change = async (trench) => trench) {
-  const trench = seededTrench(1, { points: 2, bare: true });
+  const trench = seededTrench(1, { points: 3, bare: true });
   Object.assign(trench.records.points[1], destination(oslo, apartM, 45));
+  Object.assign(trench.records.points[2], destination(oslo, apartM, 315));
   await app.map.open(await app.seed(await change(trench)));
   await driver.sees('±30 m');
   const map = await driver.map();
@@ -40,9 +41,9 @@ test('a tap inside the accuracy circle and an area adds one corner, where the fi
   await driver.tap('Draw area');
   await driver.settle();
   const [x, y] = map.picture().markers.P1!;
-  // The first is on P1's name, which is an annotation of its own on Android.
+  // The first is on the clear part of P1's annotation on Android.
   const spots: Xy[] = [
-    [x + 18, y - 22],
+    [x - 17, y - 35],
     [x + 120, y - 20],
     [x + 120, y - 90],
     [x + 100, y - 40],
@@ -52,12 +53,14 @@ test('a tap inside the accuracy circle and an area adds one corner, where the fi
     tapped.push(map.screen.toPosition([...spot]));
     map.tap(spot);
     await driver.settle();
+    expect(driver.app!.screen.queryAllByText(/corner there already/).length).toBe(0);
   }
   await driver.tap('Finish');
   await driver.settle();
   const { corners } = (await app.stored()).areas[0]!;
   expect(corners).toHaveLength(4);
-  for (const i of [1, 2, 3]) expect(distanceM(corners[i]!, tapped[i])).toBeLessThan(0.01);
+  for (const [i, corner] of corners.entries())
+    expect(distanceM(corner, tapped[i])).toBeLessThan(0.01);
 });
 
 test('a name does not take the tap from a point beneath it, and only a held point is dragged', async () => {

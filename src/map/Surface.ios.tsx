@@ -1,7 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import MapKit, { UrlTile, type MapPressEvent, type MarkerPressEvent } from 'react-native-maps';
+import MapKit, { UrlTile, type MapPressEvent } from 'react-native-maps';
 import { createStore } from 'zustand/vanilla';
+import type { Position } from '@/trench/schema';
 import { cameraAt, MAX_ZOOM } from './camera';
 import { positionOf, regionOf } from './mapkit/coordinates';
 import { Markers } from './mapkit/Markers';
@@ -23,9 +24,9 @@ export function Surface(props: SurfaceProps): ReactElement {
   const [moves] = useState(() => createStore(() => 0));
   const [isReady, setReady] = useState(false);
 
-  function onMarkerPress({ nativeEvent }: MarkerPressEvent): void {
+  function onMarkerPress(position: Position): void {
     markerTapAtMs.current = Date.now();
-    onTap(positionOf(nativeEvent.coordinate));
+    onTap(position);
   }
 
   function onPress({ nativeEvent }: MapPressEvent): void {

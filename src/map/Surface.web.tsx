@@ -10,6 +10,8 @@ import type { SurfaceProps } from './SurfaceProps';
 /** Starting WebGL holds the page up, so the flat map is painted first. */
 const GL_AFTER_MS = 150;
 
+const fetchGlMap = (): Promise<typeof import('./browser/GlMap')> => import('./browser/GlMap');
+
 /**
  * MapLibre draws the same layers as on Android. A flat map in SVG serves until it has drawn them,
  * and for good where it cannot run.
@@ -30,7 +32,7 @@ export function Surface(props: SurfaceProps): ReactElement {
 
   useEffect(() => {
     const load = (): Promise<void> =>
-      import('./browser/GlMap').then(
+      fetchGlMap().then(
         (loaded) => setGlMap(() => loaded.GlMap),
         () => undefined,
       );

@@ -1,6 +1,7 @@
+import clamp from 'lodash/clamp';
 import range from 'lodash/range';
 import { offsetLine } from '@/drawing/offsetLine';
-import { destination } from '@/trench/geometry';
+import { destination, planeAt } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
 import type { Extent } from './extent';
 import type { MapLine, MapPoint, MapShapes, PhonePosition } from './MapViewProps';
@@ -52,13 +53,21 @@ function strokesOf({ path, offsetDp, colour, widthDp, dashDp }: MapLine, extent:
     .map((run) => ({ path: run, colour, widthDp, dashDp }));
 }
 
-const circle = (centre: Position, radiusM: number): Position[] =>
-  range(0, 361, 7.5).map((headingDeg) => destination(centre, radiusM, headingDeg));
+/** In as few sides as look round at this zoom, since every corner is sent to the map at each edit. */
+function circle(centre: Position, radiusM: number, zoom: number): Position[] {
+  const radiusDp = radiusM / metresPerDpAt(centre.lat, zoom);
+  const sides = clamp(Math.ceil(3 * Math.sqrt(radiusDp)), 12, 60);
+  const { toPosition } = planeAt(centre);
+  return range(sides + 1).map((side) => {
+    const turn = (2 * Math.PI * side) / sides;
+    return toPosition({ eastM: radiusM * Math.sin(turn), northM: radiusM * Math.cos(turn) });
+  });
+}
 
 /** The circle that the phone says it is within. */
-export function phoneLinework(phone: PhonePosition | undefined): Linework {
+export function phoneLinework(phone: PhonePosition | undefined, { zoom }: Extent): Linework {
   if (!phone?.accuracyM) return noLinework;
-  const path = circle(phone, phone.accuracyM);
+  const path = circle(phone, phone.accuracyM, zoom);
   return {
     fills: [{ rings: [path], colour: '#1A73E812' }],
     strokes: [{ path, colour: '#1A73E866', widthDp: 1 }],
@@ -67,7 +76,7 @@ export function phoneLinework(phone: PhonePosition | undefined): Linework {
 
 function circleOf({ position, accuracyM = 0 }: MapPoint, zoom: number): Stroke[] {
   if (accuracyM < LEAST_CIRCLE_DP * metresPerDpAt(position.lat, zoom)) return [];
-  return [{ path: circle(position, accuracyM), colour: '#3E486266', widthDp: 1 }];
+  return [{ path: circle(position, accuracyM, zoom), colour: '#3E486266', widthDp: 1 }];
 }
 
 function barOf({ position, bar }: MapPoint, zoom: number): Stroke[] {

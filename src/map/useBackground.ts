@@ -2,7 +2,7 @@ import { useNetworkState } from 'expo-network';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import { assets } from '@/device/assets';
-import { Cancelled } from '@/trench/Progress';
+import { Cancelled, type Progress } from '@/trench/Progress';
 import type { Extent } from './extent';
 import { noLinework, type Linework } from './Linework';
 import type { TileService } from './tileServices';
@@ -31,7 +31,13 @@ async function answers(url: string): Promise<boolean> {
   }
 }
 
-/** The bundled map of the extent, once it has been read. Its code is loaded on first need. */
+/** A background that cannot be read leaves the grid, and is no reason to stop recording. */
+const readBundled = (extent: Extent, progress: Progress): Promise<Linework> =>
+  import('./bundledLinework')
+    .then(({ bundledLinework }) => bundledLinework(assets, extent, MAX_SHAPES, progress))
+    .catch(() => noLinework);
+
+/** The bundled map of the extent, once it has been read. */
 function useBundled(extent: Extent | undefined): Linework {
   const [linework, setLinework] = useState(noLinework);
 
@@ -47,10 +53,7 @@ function useBundled(extent: Extent | undefined): Linework {
       if (!isWanted) throw new Cancelled();
     }
     const timer = setTimeout(async () => {
-      // A background that cannot be read leaves the grid, and is no reason to stop recording.
-      const read = await import('./bundledLinework')
-        .then(({ bundledLinework }) => bundledLinework(assets, extent, MAX_SHAPES, progress))
-        .catch(() => noLinework);
+      const read = await readBundled(extent, progress);
       if (isWanted) setLinework(read);
     }, AT_REST_MS);
     return () => {

@@ -43,7 +43,7 @@ export function useMapContent(
   const markers = useMemo(() => markersIn(points, extent), [points, extent]);
   // Always drawn: no map says for sure that its tiles came, and a garden is blank on them anyway.
   const grid = useMemo(() => gridLinework(extent), [extent]);
-  const accuracy = useMemo(() => phoneLinework(phone), [phone]);
+  const accuracy = useMemo(() => phoneLinework(phone, extent), [phone, extent]);
   const trench = useMemo(() => {
     const linework = trenchLinework({ areas, lines, points: markers }, extent);
     return layer === 'satellite' ? withWhiteEdges(linework) : linework;

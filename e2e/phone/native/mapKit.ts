@@ -4,7 +4,7 @@ import type { Xy } from '../../Driver';
 import type { AppProcess } from '../AppProcess';
 import { flat, viewsIn, type View } from '../layout/Layout';
 import { emit, type NativeSide } from './hostViews';
-import { NativeMap, runsThrough } from './NativeMap';
+import { isOn, NativeMap, runsThrough } from './NativeMap';
 
 const fromLatLng = ({ latitude: lat, longitude: lon }) => ({ lat, lon });
 const toLatLng = ({ lat: latitude, lon: longitude }) => ({ latitude, longitude });
@@ -65,7 +65,9 @@ class MapKit extends NativeMap {
   tap(spot: Xy) {
     const coordinate = toLatLng(this.screen.toPosition([...spot]));
     const pathOf = ({ props }: View) => props.coordinates.map(fromLatLng).map(this.screen.toXy);
-    const marker = this.markerAt(spot);
+    const { marker, box } = this.markers().findLast((each) => isOn(spot, each.box)) ?? {};
+    const finger = box && { locationX: spot[0] - box.x, locationY: spot[1] - box.y };
+    if (marker) emit(viewsIn(marker)[0]!, 'onTouchStart', finger);
     if (marker)
       emit(marker, 'onPress', { action: 'marker-press', coordinate: marker.props.coordinate });
     for (const polygon of this.all('RNMapsPolygon')) {

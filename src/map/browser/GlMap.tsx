@@ -116,7 +116,8 @@ export function GlMap(props: GlMapProps): ReactElement {
     };
   }, [live]);
 
-  useEffect(() => draw());
+  // After the frame that shows the tap's answer. The shapes go by way of a worker in any case.
+  useEffect(() => void requestAnimationFrame(() => setTimeout(() => draw())));
   useLayoutEffect(() => styled.current && fillView(styled.current.map), [size]);
 
   const visibility = isShown ? undefined : 'hidden';

@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Marker as Annotation, type MarkerPressEvent } from 'react-native-maps';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { Marker as Annotation } from 'react-native-maps';
+import { planeAt } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
 import type { Marker } from '../markers';
-import { LabelMarker, PhoneMarker, PointMarker } from '../PointMarker';
+import { LabelMarker, MARKER_DP, PhoneMarker, PointMarker } from '../PointMarker';
 import type { SurfaceProps } from '../SurfaceProps';
 import { latLngOf, positionOf } from './coordinates';
 
@@ -25,28 +26,34 @@ function Speck(props: { at: Position; zIndex: number; children: ReactNode }): Re
   );
 }
 
-interface GripProps extends Pick<SurfaceProps, 'onDrag'> {
+interface GripProps extends Pick<SurfaceProps, 'camera' | 'onDrag'> {
   point: Marker;
-  onPress(event: MarkerPressEvent): void;
+  onPress(position: Position): void;
 }
 
 /** A finger needs more than a speck, so this one is given a new coordinate once it has been lifted. */
-function Grip({ point, onPress, onDrag }: GripProps): ReactElement {
+function Grip({ point, camera, onPress, onDrag }: GripProps): ReactElement {
   const [nudgeDeg, setNudgeDeg] = useState(NUDGE_DEG);
   useEffect(() => {
     const timer = setTimeout(setNudgeDeg, LAID_OUT_MS, 0);
     return () => clearTimeout(timer);
   }, []);
+  // Its press gives the marker's own position, though the finger may be on a point beside it.
+  const finger = useRef({ eastM: 0, northM: 0 });
+  function onTouchStart({ nativeEvent: { locationX, locationY } }: GestureResponderEvent): void {
+    const metres = (dp: number): number => (dp - MARKER_DP / 2) * camera.metresPerDp;
+    finger.current = { eastM: metres(locationX), northM: -metres(locationY) };
+  }
   const { lat, lon } = point.position;
   return (
     <Annotation
       draggable
       coordinate={latLngOf({ lat: lat + nudgeDeg, lon })}
       zIndex={4}
-      onPress={onPress}
+      onPress={() => onPress(planeAt(point.position).toPosition(finger.current))}
       onDragEnd={({ nativeEvent }) => onDrag(point.id, positionOf(nativeEvent.coordinate))}
     >
-      <View collapsable={false} style={styles.grip}>
+      <View collapsable={false} style={styles.grip} onTouchStart={onTouchStart}>
         <PointMarker point={point} />
       </View>
     </Annotation>
@@ -55,7 +62,7 @@ function Grip({ point, onPress, onDrag }: GripProps): ReactElement {
 
 type Props = SurfaceProps & Pick<GripProps, 'onPress'>;
 
-export function Markers({ phone, labels, markers, onPress, onDrag }: Props): ReactElement {
+export function Markers({ camera, phone, labels, markers, onPress, onDrag }: Props): ReactElement {
   // A dragged marker stays where it was dropped, until it is made anew.
   const [drags, setDrags] = useState(0);
   const onDrop: Props['onDrag'] = (pointId, to) => {
@@ -76,7 +83,13 @@ export function Markers({ phone, labels, markers, onPress, onDrag }: Props): Rea
       )}
       {markers.map((point) =>
         point.draggable ? (
-          <Grip key={`${point.id} ${drags}`} point={point} onPress={onPress} onDrag={onDrop} />
+          <Grip
+            key={`${point.id} ${drags}`}
+            point={point}
+            camera={camera}
+            onPress={onPress}
+            onDrag={onDrop}
+          />
         ) : (
           <Speck key={point.id} at={point.position} zIndex={point.selected ? 3 : 2}>
             <PointMarker point={point} />
@@ -89,5 +102,5 @@ export function Markers({ phone, labels, markers, onPress, onDrag }: Props): Rea
 
 const styles = StyleSheet.create({
   speck: { width: 1, height: 1, alignItems: 'center', justifyContent: 'center' },
-  grip: { alignSelf: 'flex-start' },
+  grip: { alignSelf: 'flex-start', pointerEvents: 'box-only' },
 });
