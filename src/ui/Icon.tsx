@@ -1,4 +1,4 @@
-import { memo, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { View } from 'react-native';
 import { colour, size as sizes } from './tokens';
 
@@ -11,14 +11,10 @@ interface Props {
   size?: number;
 }
 
-export const Icon = memo(function Icon({
-  glyph: Shape,
-  tone = 'blue',
-  size = sizes.icon,
-}: Props): ReactElement {
+export function Icon({ glyph: Shape, tone = 'blue', size }: Props): ReactElement {
   return (
     <View aria-hidden>
-      <Shape color={colour[tone]} size={size} />
+      <Shape color={colour[tone]} size={size ?? sizes.icon} />
     </View>
   );
-});
+}

@@ -18,7 +18,8 @@ function QuestionPanel(): ReactElement | null {
   const question = useMessages((messages) => messages.questions[0]);
   const t = useTexts(controlTexts);
   if (!question) return null;
-  const { title, text, confirmLabel, cancelLabel = confirmLabel ? t.cancel : t.close } = question;
+  const { title, text, confirmLabel } = question;
+  const cancelLabel = question.cancelLabel ?? (confirmLabel ? t.cancel : t.close);
   const answer = (agreed: boolean) => (): void => question.answer(agreed);
   return (
     <SuddenOverlay label={title} onClose={answer(false)}>

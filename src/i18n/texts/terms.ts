@@ -62,7 +62,7 @@ export const terms = defineTexts(
       other: 'Other',
     },
     measuredFrom: {
-      ground: 'Ground now',
+      ground: 'Ground when dug',
       finished_ground: 'Finished ground',
       foundation_top: 'Top of foundation wall',
     },
@@ -221,7 +221,7 @@ export const terms = defineTexts(
       other: 'Annet',
     },
     measuredFrom: {
-      ground: 'Dagens terreng',
+      ground: 'Terreng ved graving',
       finished_ground: 'Ferdig terreng',
       foundation_top: 'Topp grunnmur',
     },

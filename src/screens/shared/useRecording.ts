@@ -37,12 +37,12 @@ export function useRecording(records?: TrenchRecords): Recording {
     return confirm({ title: t.reopenQuestion, confirmLabel: t.reopen });
   }
 
-  const record: Recording['record'] = (write, { saved = t.saved, repeatable } = {}) =>
+  const record: Recording['record'] = (write, { saved, repeatable } = {}) =>
     (repeatable && records?.trench.status !== 'closed' ? attempt : run)(async () => {
       if (!(await mayEdit())) return undefined;
       const result = await write();
       buzz('saved');
-      toast(typeof saved === 'string' ? saved : saved(result));
+      toast(typeof saved === 'function' ? saved(result) : (saved ?? t.saved));
       return result;
     });
 

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { listTrenches } from '@/actions/readTrench';
@@ -62,17 +62,13 @@ export function TrenchList({ selectedId, onOpen }: Props): ReactElement | null {
   const near = typeof order === 'string' ? undefined : order;
   const { summaries, loadMore } = useTrenchList({ search, near });
   const isEmpty = useIsEmpty(summaries);
-  // While it stays the same, a keystroke in the search does not redraw the rows.
-  const row = useCallback(
-    ({ item }: { item: TrenchSummary }) => (
-      <TrenchRow
-        summary={item}
-        from={near}
-        selected={item.trench.id === selectedId}
-        onPress={() => onOpen(item.trench.id)}
-      />
-    ),
-    [near, selectedId, onOpen],
+  const row = ({ item }: { item: TrenchSummary }): ReactElement => (
+    <TrenchRow
+      summary={item}
+      from={near}
+      selected={item.trench.id === selectedId}
+      onPress={() => onOpen(item.trench.id)}
+    />
   );
   if (!summaries || isEmpty === undefined) return null;
 
