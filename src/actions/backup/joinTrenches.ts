@@ -11,6 +11,7 @@ import type { TrenchRecords } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';
 import type { Core } from '../Core';
 import { readTrench } from '../readTrench';
+import { renewCopies } from '../recovery';
 import { announceFiles } from '../releaseFiles';
 import { deleteTrench } from '../trenches';
 import { changeTrench, editTrench, requireEntitlement } from '../writePath';
@@ -83,5 +84,6 @@ export async function joinTrenches(
 /** From now on the joined trench holds the only copy, so the join must not be undone. */
 export async function deleteJoined(core: Core, trenchId: string, otherId: string): Promise<void> {
   await changeTrench(core, trenchId, ({ records }) => ({ records, undoSteps: [] }));
+  await renewCopies(core);
   await deleteTrench(core, otherId);
 }
