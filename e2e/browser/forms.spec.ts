@@ -130,6 +130,7 @@ test('copying onto layers asks first, and a double tap moves a layer once', asyn
   }
   await driver.doubleTap('Move layer 1 up');
   await driver.tap('Add stretch');
+  await driver.sees('From point');
   await driver.tap('Back');
   await expect(layers).toHaveText([/Cover/, /Bedding/, /Side fill/]);
   await expectAccessible(page);

@@ -28,6 +28,7 @@ test('a depth is edited, moved to another point, deleted and brought back', asyn
   await driver.sees('No depths yet');
   await driver.tap('Back');
   await driver.tap('Undo last: delete depth');
+  await driver.tap('Undo');
   await driver.sees('Undone: delete depth');
   const { depths, points } = await app.stored();
   expect(depths).toMatchObject([{ depthCm: 125, pointId: points[0].id }]);
@@ -104,7 +105,7 @@ test('on a tablet the list searches, sorts by nearest and stays beside the overv
   Object.assign(near.records.trench, { name: 'Åsen', updatedAt: '2027-01-01T00:00:00.000Z' });
   await app.seed(far, near);
   await driver.launch('/');
-  const rows = page.getByRole('button', { name: /points/ });
+  const rows = page.getByRole('button', { name: /\d points/ });
   const top = async (name: string) => (await rows.filter({ hasText: name }).boundingBox())!.y;
   expect(await top('Østre')).toBeLessThan(await top('Åsen'));
   await driver.tap('Nearest first');
