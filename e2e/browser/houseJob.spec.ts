@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { readingTexts } from '@/i18n/texts/readings';
 import { planeAt } from '@/trench/geometry';
 import { readArchive } from '../../testing/backupArchive';
 import { readPdf } from '../../testing/readPdf';
@@ -6,6 +7,8 @@ import { expect, test } from '../chromium/fixtures';
 import { Worker } from '../pages/Worker';
 
 test.use({ locale: 'nb-NO', viewport: { width: 360, height: 640 } });
+
+const { fixed, gps } = readingTexts.nb.hold;
 
 /** Metres east and north of the house's corner A: where each point is, and where the phone says. */
 const walk = [
@@ -37,15 +40,20 @@ test('a 22 m house connection, walked with a phone 5–8 m off and then taped, p
   await driver.tap('Åpne P6');
   await driver.tap('Forrige punkt');
   await worker.tape.distances({ A: '17', B: '15,13' });
-  await driver.sees('Låst av målene');
+  await driver.sees(fixed);
   await driver.tap('Forrige punkt');
-  await driver.sees('Hviler på GPS');
+  await driver.sees(gps);
   await worker.tape.distances({ A: '12,65' });
   for (const name of ['P3', 'P2', 'P1']) {
     await driver.tap('Forrige punkt');
     await driver.sees(`${name} · Hovedgrøft`);
   }
   await worker.tape.onWall('A', '4');
+  for (const name of ['P2', 'P3', 'P4', 'P5', 'P6']) {
+    await driver.tap('Neste punkt');
+    await driver.sees(`${name} · Hovedgrøft`);
+    await driver.sees(fixed);
+  }
   await driver.tap('Lukk');
   await expect(offer).toHaveCount(0);
 

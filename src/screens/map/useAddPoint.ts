@@ -5,7 +5,7 @@ import type { Point } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { askIfFar } from '../placing/askIfFar';
 import { useCore } from '../shared/useCore';
-import { useLatestEditor, type Editor } from './useEditor';
+import { useLatestEditor } from './useEditor';
 
 /** `repeatable` makes a point of each tap; otherwise a double tap makes one. */
 export type AddPoint = (
@@ -13,7 +13,7 @@ export type AddPoint = (
   options?: { repeatable: boolean },
 ) => Promise<Point | undefined>;
 
-export function useAddPoint(_editor?: Editor): AddPoint {
+export function useAddPoint(): AddPoint {
   const latest = useLatestEditor();
   const core = useCore();
   const language = useLanguage();

@@ -2,10 +2,11 @@ import { linearPaint, pointSymbols } from '@/drawing/installationStyle';
 import { strandsOf, type Strand } from '@/drawing/strands';
 import type { MapArea, MapLine, MapPoint, MapShapes } from '@/map/MapViewProps';
 import { crossingsOf } from '@/trench/crossings';
+import { figureOf } from '@/trench/fit/figures';
 import { circleM, holdOf } from '@/trench/fit/holds';
 import { layoutOf, routeOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
-import type { Area } from '@/trench/schema';
+import type { Area, Point } from '@/trench/schema';
 import { colour } from '@/ui/tokens';
 
 const PIPE_DP = 3;
@@ -82,13 +83,16 @@ function lineShapes(records: Tables, activeLineId: string | undefined): MapLine[
   ].filter(({ path }) => path.length > 1);
 }
 
+/** Most points of a long trench look the same after an edit as before it. */
+const plainShapes = new WeakMap<Point, MapPoint>();
+
 function pointShapes(records: Tables, emphasis: Emphasis): MapPoint[] {
   // Where several things share a point, the first one recorded gives the symbol.
   const kinds = new Map([...records.pointInstallations].reverse().map((p) => [p.pointId, p.kind]));
   const bars = new Map(
     crossingsOf(records).map(({ point, headingDeg }) => [point, { headingDeg, colour: GREY }]),
   );
-  return records.points.map((point) => {
+  function shapeOf(point: Point): MapPoint {
     const kind = kinds.get(point.id);
     const selected = point.id === emphasis.pointId;
     const anchor = { pointId: point.id };
@@ -104,6 +108,13 @@ function pointShapes(records: Tables, emphasis: Emphasis): MapPoint[] {
       accuracyM: circleM(records, anchor),
       bar: bars.get(point),
     };
+  }
+  const hasReadings = records.readings.length > 0;
+  return records.points.map((point) => {
+    const { id } = point;
+    const isMarked = id === emphasis.pointId || kinds.has(id) || emphasis.namedIds?.has(id);
+    if (isMarked || (hasReadings && figureOf(records, id))) return shapeOf(point);
+    return plainShapes.get(point) ?? plainShapes.set(point, shapeOf(point)).get(point)!;
   });
 }
 

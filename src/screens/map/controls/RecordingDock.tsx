@@ -17,7 +17,7 @@ import { blankHouse } from '../tape/readHouse';
 import { useEditor } from '../useEditor';
 import { Dock } from './Dock';
 import { LinesAndAreas } from './LinesAndAreas';
-import { AddPointButton, PointTools, Tool, Toolbar, ToolRow } from './tools';
+import { AddPointButton, PointTools, StackedButton, Tool, Toolbar, ToolRow } from './tools';
 
 function NewestPoint({ point }: { point: Point }): ReactElement {
   const { records, entitled, select } = useEditor();
@@ -30,7 +30,7 @@ function NewestPoint({ point }: { point: Point }): ReactElement {
       </Touch>
       <PointTools pointId={point.id} />
       {depthAgain ? (
-        <Button grow kind="choice" layout="stacked" icon={Repeat} {...depthAgain} />
+        <StackedButton kind="choice" icon={Repeat} {...depthAgain} />
       ) : (
         records.linearInstallations.length === 0 && (
           <Tool

@@ -8,7 +8,7 @@ import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pentagon from 'lucide-react-native/icons/pentagon';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { lineOfSlot } from '@/actions/nextPoint';
 import { editorTexts } from '@/i18n/texts/editor';
@@ -30,23 +30,35 @@ import { bringIntoView } from '../view/bringIntoView';
 
 const NARROW_DP = 360;
 
-interface ToolProps extends Omit<ButtonProps, 'label'> {
-  name: keyof typeof editorTexts.en.tool;
-}
+type StackedProps = Pick<
+  ButtonProps,
+  'label' | 'spokenLabel' | 'icon' | 'kind' | 'selected' | 'disabled' | 'onPress'
+>;
 
-/** An icon over one word. A screen reader hears the whole command. */
-export function Tool({ name, ...button }: ToolProps): ReactElement {
-  const [label, spokenLabel] = useTexts(editorTexts).tool[name];
+/** An icon over one word. What a tap does changes with each new point, and that draws nothing. */
+export function StackedButton(props: StackedProps): ReactElement {
+  const { label, spokenLabel, icon, kind, selected, disabled, onPress } = props;
+  const press = useRef(onPress);
+  useLayoutEffect(() => void (press.current = onPress), [onPress]);
   return (
     <Button
       grow
       layout="stacked"
-      label={label}
-      spokenLabel={spokenLabel}
       style={styles.tight}
-      {...button}
+      {...{ label, spokenLabel, icon, kind, selected, disabled }}
+      onPress={() => press.current()}
     />
   );
+}
+
+interface ToolProps extends Omit<StackedProps, 'label'> {
+  name: keyof typeof editorTexts.en.tool;
+}
+
+/** A screen reader hears the whole command. */
+export function Tool({ name, ...button }: ToolProps): ReactElement {
+  const [label, spokenLabel] = useTexts(editorTexts).tool[name];
+  return <StackedButton label={label} spokenLabel={spokenLabel} {...button} />;
 }
 
 export function ToolRow({ children }: { children: ReactNode }): ReactElement {
@@ -71,10 +83,9 @@ export function lineToMeasure({ records, slot }: Editor): LaidLine | undefined {
 
 export function Toolbar(): ReactElement {
   const editor = useEditor();
-  const { records, entitled } = editor;
-  const latest = useLatestEditor();
+  const { records, entitled, begin } = editor;
   const [choosingTape, setChoosingTape] = useState(false);
-  const hasPoints = records.points.length > 0;
+  const newest = records.points.at(-1);
   const line = lineToMeasure(editor)?.line.id;
   // A selected point has its own Start branch.
   const pointOpen = layoutOf(records).pointById.has(editor.selectedId ?? '');
@@ -87,17 +98,15 @@ export function Toolbar(): ReactElement {
           {...quiet}
           name="branch"
           icon={GitBranch}
-          disabled={!entitled || !hasPoints}
-          onPress={() =>
-            latest().begin({ kind: 'branch', pointId: latest().records.points.at(-1)!.id })
-          }
+          disabled={!entitled || !newest}
+          onPress={() => begin({ kind: 'branch', pointId: newest!.id })}
         />
       )}
       <Tool
         {...quiet}
         name="area"
         icon={Pentagon}
-        onPress={() => latest().begin({ kind: 'area', areaKind: 'dug_out', corners: [] })}
+        onPress={() => begin({ kind: 'area', areaKind: 'dug_out', corners: [] })}
       />
       <Tool {...quiet} name="tape" icon={Ruler} onPress={() => setChoosingTape(true)} />
       {!!line && (
@@ -105,7 +114,7 @@ export function Toolbar(): ReactElement {
           {...quiet}
           name="lengths"
           icon={MoveHorizontal}
-          onPress={() => openPage(latest().records.trench.id, 'lengths', { line })}
+          onPress={() => openPage(records.trench.id, 'lengths', { line })}
         />
       )}
       {choosingTape && <TapeMenu onClose={() => setChoosingTape(false)} />}
