@@ -14,7 +14,7 @@ const complaints = jest.spyOn(console, 'error');
 beforeEach(async () => {
   driver = new PhoneDriver();
   app = new App(driver);
-  await driver.moveTo({ ...oslo, accuracyM: 30 });
+  await driver.moveTo({ ...destination(oslo, 3, 180), accuracyM: 30 });
 });
 
 afterEach(async () => {
@@ -77,14 +77,14 @@ test('a name does not take the tap from a point beneath it, and only a held poin
     const [x, y] = map.picture().markers[name]!;
     map.tap([x + byDp, y - byDp]);
     await driver.sees(`${name} · Main line`);
+    // Past the echo of the tap, and whatever the editor does to show the point.
+    await new Promise((resolve) => setTimeout(resolve, 700));
     // It stands on its point without the map being moved.
     const point = points.find((each) => each.name === name)!;
     await driver.seesOnMap(`${name} on its point`, ({ markers }) => {
       const [[x, y], shown] = [map.screen.toXy(point), markers[name]!];
       return Math.hypot(shown[0] - x, shown[1] - y) < 1;
     });
-    // A second tap so soon would be a double tap.
-    await new Promise((resolve) => setTimeout(resolve, 700));
   }
 
   const [x, y] = map.picture().markers.P1!;
