@@ -40,6 +40,8 @@ type Height = 'ample' | 'low' | 'tight' | 'flat';
 const isTight = (height: Height): boolean => height === 'tight' || height === 'flat';
 
 const HeightContext = createContext<Height>('ample');
+/** The most that a footer may take, where the body would otherwise be left too little. */
+const FooterDpContext = createContext<number | undefined>(undefined);
 
 /** Whether the keyboard leaves room only for the field being typed in and the main action. */
 export const useTight = (): boolean => isTight(use(HeightContext));
@@ -57,17 +59,23 @@ export function Room(props: { style?: StyleProp<ViewStyle>; children: ReactNode 
   const isTyping = useSyncExternalStore(followKeyboard, () => Keyboard.isVisible());
   const textScale = useTextScale();
   const tightDp = TIGHT_DP * (isTyping ? textScale : 1);
+  const footerDp = heightDp * (textScale > 1.2 ? 0.3 : 0.5);
   const tight = useWindowDimensions().width >= SIDE_BY_SIDE_DP ? 'flat' : 'tight';
   return (
     <View
       style={[bands.room, props.style]}
       onLayout={({ nativeEvent: { layout } }) => {
         // A screen beneath another has no size in a browser.
-        if (layout.height > 0) setHeightDp(layout.height < 2 * TIGHT_DP ? layout.height : Infinity);
+        if (layout.height > 0)
+          setHeightDp(layout.height < 2 * TIGHT_DP * textScale ? layout.height : Infinity);
       }}
     >
       <HeightContext value={heightDp < tightDp ? tight : heightDp < LOW_DP ? 'low' : 'ample'}>
-        {props.children}
+        <FooterDpContext
+          value={heightDp < Infinity ? Math.max(footerDp, size.mainAction + space.l) : undefined}
+        >
+          {props.children}
+        </FooterDpContext>
       </HeightContext>
     </View>
   );
@@ -92,7 +100,7 @@ export function Bands({ header, footer, footerStyle, fills, children }: BandsPro
   const height = use(HeightContext);
   const foot = useRef<ScrollViewInstance>(null);
   const [isWide, setWide] = useState(false);
-  const minHeight = size.mainAction * useTextScale();
+  const maxHeight = use(FooterDpContext);
   const beside = height === 'flat' || (height === 'low' && isWide);
   const showEnd = (): void => foot.current?.scrollToEnd({ animated: false });
   return (
@@ -102,15 +110,13 @@ export function Bands({ header, footer, footerStyle, fills, children }: BandsPro
         style={[bands.rest, fills && bands.filling, beside && bands.across]}
         onLayout={({ nativeEvent: { layout } }) => setWide(layout.width >= SIDE_BY_SIDE_DP)}
       >
-        <View style={[bands.body, (fills || beside) && bands.filling, !beside && { minHeight }]}>
-          {children}
-        </View>
+        <View style={[bands.body, (fills || beside) && bands.filling]}>{children}</View>
         {!!footer && (
           <ScrollView
             ref={foot}
             keyboardShouldPersistTaps="handled"
             alwaysBounceVertical={false}
-            style={beside ? bands.beside : [bands.below, fills && bands.ruled]}
+            style={beside ? bands.beside : [bands.below, { maxHeight }, fills && bands.ruled]}
             contentContainerStyle={[bands.footer, footerStyle, beside && bands.narrow]}
             onLayout={showEnd}
             onContentSizeChange={showEnd}
@@ -212,10 +218,9 @@ const bands = StyleSheet.create({
   gone: { display: 'none' },
   rest: { flexGrow: 1, flexShrink: 1 },
   across: { flexDirection: 'row' },
-  // It gives way first, down to its least height.
-  body: { flexGrow: 1, flexShrink: 10_000 },
+  body: { flexGrow: 1, flexShrink: 1 },
   filling: { flexBasis: 0 },
-  below: { flexGrow: 0, minHeight: size.touch },
+  below: { flexGrow: 0, flexShrink: 0 },
   ruled: { borderTopWidth: size.rule, borderColor: colour.rule },
   beside: {
     flexGrow: 0,
