@@ -32,6 +32,8 @@ import { useTexts } from './useTexts';
 const LOW_DP = 400;
 /** A title, one field with its label, and the main action, in text of the usual size. */
 const TIGHT_DP = 240;
+/** On the map there are two titles, and a second row of buttons. */
+const TIGHT_TYPING_DP = 320;
 const SIDE_BY_SIDE_DP = 520;
 
 /** `flat` is tight, and on its side. */
@@ -58,7 +60,7 @@ export function Room(props: { style?: StyleProp<ViewStyle>; children: ReactNode 
   // A browser does not tell of its keyboard, but nothing else makes a window that low.
   const isTyping = useSyncExternalStore(followKeyboard, () => Keyboard.isVisible());
   const textScale = useTextScale();
-  const tightDp = TIGHT_DP * (isTyping ? textScale : 1);
+  const tightDp = isTyping ? Math.max(TIGHT_TYPING_DP, TIGHT_DP * textScale) : TIGHT_DP;
   const footerDp = heightDp * (textScale > 1.2 ? 0.3 : 0.5);
   const tight = useWindowDimensions().width >= SIDE_BY_SIDE_DP ? 'flat' : 'tight';
   return (

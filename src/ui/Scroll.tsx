@@ -18,9 +18,11 @@ function revealFocusedField(scroll: ScrollViewInstance | null): void {
   if (!scroll || !input || !content?.contains(input)) return;
   const [field, frame] = [input.getBoundingClientRect(), scroll.getBoundingClientRect()];
   const marginDp = clamp((frame.height - field.height) / 4, 0, space.l);
-  const hiddenDp = field.bottom + marginDp - frame.bottom;
+  const belowDp = field.bottom + marginDp - frame.bottom;
+  // Of a field taller than the view, the end is where one types.
+  const byDp = Math.max(belowDp, Math.min(0, field.top - 3 * marginDp - frame.top));
   const scrolledDp = frame.top - content.getBoundingClientRect().top;
-  if (hiddenDp > 0) scroll.scrollTo({ y: scrolledDp + hiddenDp, animated: false });
+  if (byDp !== 0) scroll.scrollTo({ y: Math.max(0, scrolledDp + byDp), animated: false });
 }
 
 type Props = ScrollViewProps & { ref?: Ref<ScrollViewInstance> };

@@ -5,6 +5,7 @@ import { terms } from '@/i18n/texts/terms';
 import type { MapHandle } from '@/map/MapViewProps';
 import { Screen, useTight } from '@/ui/Screen';
 import { colour, size } from '@/ui/tokens';
+import { useLargeText } from '@/ui/useLargeText';
 import { useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { GpsBadge } from '../shared/GpsBadge';
@@ -28,6 +29,7 @@ const ROOMY_HEIGHT_DP = 560;
 /** A title, one field with its error, and the main action. A keyboard squeezes the map first. */
 const LEAST_BUSY_DP = 300;
 const BUSY_SHARE = 0.6;
+const BUSY_SHARE_IN_LARGE_TEXT = 0.75;
 
 const Accuracy = (): ReactElement => <GpsBadge status={useEditor().gps.status} />;
 
@@ -50,7 +52,8 @@ function Split({ busy, mapRef }: SplitProps): ReactElement {
   const beside = useWide() || (width > height && width >= LYING_PHONE_DP);
   const roomy = beside && height >= ROOMY_HEIGHT_DP;
   const [bodyDp, setBodyDp] = useState(0);
-  const maxHeight = busy ? Math.max(LEAST_BUSY_DP, bodyDp * BUSY_SHARE) : '50%';
+  const share = useLargeText() ? BUSY_SHARE_IN_LARGE_TEXT : BUSY_SHARE;
+  const maxHeight = busy ? Math.max(LEAST_BUSY_DP, bodyDp * share) : '50%';
   // Hiding the map in any other way would take the platform's own down.
   const coversMap = useTight();
   return (
