@@ -38,9 +38,12 @@ export function Pointer({ target }: { target: Position }): ReactElement {
   const spoken =
     hasCompass && typeof needle === 'number' && t.onTheClock(sectorOf(needle, 12) || 12);
 
+  // With no position to wait for, the notice says all there is, and the sketch gets the room.
+  if (gps.status.kind !== 'fix' && gps.status.kind !== 'searching')
+    return <GpsNotice gps={gps} onlyObstacles />;
+
   return (
     <Stack>
-      <GpsNotice gps={gps} onlyObstacles />
       <View style={styles.figures}>
         <View accessible style={styles.distance}>
           {way && <Text variant="bigFigure">{distanceText(way.distanceM, language)}</Text>}

@@ -27,7 +27,7 @@ import { useLanguage } from '@/ui/useTexts';
 import { FormScreen } from '../shared/FormScreen';
 import { goBack, trenchPath } from '../shared/routes';
 import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { useCore } from '../shared/useCore';
+import { useCore, useEntitled } from '../shared/useCore';
 import { useDeletion } from '../shared/useDeletion';
 import { draftOf, useDraftForm } from '../shared/useDraftForm';
 import { AwaitsFitNotice } from './AwaitsFitNotice';
@@ -78,7 +78,8 @@ function LengthsForm({ records, laid, lines }: Props): ReactElement {
     const typed = legs.map(({ field }) => form.values[field] !== initial[field]);
     return Math.max(firstBlank, typed.lastIndexOf(true), 0) + LEGS_AT_A_TIME;
   });
-  const changes = form.changed ? schema.safeParse(form.values).data : undefined;
+  // Without a subscription, fields can still be emptied.
+  const changes = !useEntitled() && form.changed ? schema.safeParse(form.values).data : undefined;
 
   async function save(typed: ReadingChanges): Promise<TrenchRecords> {
     if (!(await ask((old, stamp) => withReadings(old, typed, stamp)))) throw new Cancelled();
