@@ -3,6 +3,7 @@ import { refusalTexts } from '@/i18n/texts/refusals';
 import { figureOf } from '../fit/figures';
 import { laidLine, layoutOf } from '../layout';
 import { limits } from '../limits';
+import { highestNumber } from '../merge/freeNames';
 import type { TrenchRecords } from '../records';
 import type { Point, Position, Tie } from '../schema';
 import { withFitAgreed } from './readings';
@@ -17,9 +18,6 @@ export type Placement = Position & Pick<Point, 'source' | 'accuracyM' | 'heightM
 export function mainLineEnd(records: TrenchRecords): Slot {
   return { at: 'end', lineId: existing(layoutOf(records).lines[0]).line.id };
 }
-
-export const highestNumber = (names: readonly string[]): number =>
-  names.reduce((most, name) => Math.max(most, Number(/^P?(\d{1,9})$/.exec(name)?.[1] ?? 0)), 0);
 
 function nextPointNo(records: TrenchRecords): number {
   const { points, trench } = records;

@@ -432,6 +432,20 @@ describe('moving by hand', () => {
     expect([points(d), corners(d)[1]]).toEqual([[[3, 4]], [10, 0]]);
   });
 
+  it('keeps a house as it was turned, through later fits, and the fixes as they were found', () => {
+    const { d, house, valve } = valveJob();
+    const move = { from: at(0, 0), to: at(1, 1), turnDeg: 90 };
+    d.edit((records) => withFigureMoved(records, house[0].areaId, move));
+    correct(d, house[1], house[2], 9);
+    expect(corners(d)).toEqual([
+      [1, 1],
+      [1, -9],
+      [-8, -9],
+      [-8, 1],
+    ]);
+    expect([cm(place(d, valve)), place(d, valve).found]).toEqual([[13, -3], at(8, 15)]);
+  });
+
   it('turns a figure about a GPS point, which stays what it was', () => {
     const d = drawing();
     const first = d.point(0, 0);
