@@ -3,6 +3,7 @@ import { destination } from '@/trench/geometry';
 import { emptyTables } from '@/trench/records';
 import { linearInstallationSchema, pointInstallationSchema } from '@/trench/schema';
 import { seededJpeg } from './seededJpeg';
+import { seededRandom } from './seededRandom';
 import { berlin, oslo, seededTrench } from './seededTrench';
 
 export const manyScripts = 'Kárášjohka čđŋŧž Łukasz Олена Ø110 ‰';
@@ -166,3 +167,87 @@ export const edgeTrenches = {
     return seeded;
   },
 };
+
+/**
+ * Any shape, from a huddle to a mile, with rings, branches and readings that do not hold. Every
+ * depth and every taped distance has a figure of its own, to be looked for.
+ */
+export function randomTrench(seed) {
+  const random = seededRandom(seed);
+  const whole = (from, to) => from + Math.floor(random() * (to - from + 1));
+  const oneOf = (items) => items[whole(0, items.length - 1)];
+  const some = (most, make) => range(whole(0, most)).map((i) => ({ trenchId, ...make(i) }));
+  const [count, stepM, bendDeg] = [
+    [2, 3, 5, 8, 14, 30],
+    [0.3, 2, 5, 20, 60],
+    [5, 40, 120],
+  ].map(oneOf);
+  const { records, files } = seededTrench(seed, { points: count });
+  const trenchId = records.trench.id;
+  const onMain = count > 4 && random() < 0.5 ? whole(3, count - 1) : count;
+  let [at, headingDeg] = [oneOf([oslo, berlin, { lat: -17, lon: 179.9998 }]), whole(0, 359)];
+  const points = [];
+  for (const [i, point] of records.points.entries()) {
+    const lengthM = random() < 0.1 ? 0 : stepM * (0.2 + 1.6 * random());
+    at = destination(
+      i === onMain ? points[1] : at,
+      lengthM,
+      (headingDeg += whole(-bendDeg, bendDeg)),
+    );
+    points.push({ ...point, ...at, lineId: i < onMain ? point.lineId : 'branch' });
+  }
+  const main = { ...records.lines[0], ring: onMain > 2 && random() < 0.3 };
+  const branch = {
+    id: 'branch',
+    trenchId,
+    kind: 'branch',
+    label: '1',
+    parentPointId: points[1].id,
+  };
+  const corners = [20, 110, 200, 290].map((to) =>
+    destination(destination(points[0], 9, 200), 7, to),
+  );
+  const pipes = some(4, (i) => ({
+    ...records.linearInstallations[0],
+    id: `pipe${i}`,
+    type: oneOf(['water', 'sewer', 'duct']),
+    wholeLineId: undefined,
+    toPointId: points[whole(1, count - 1)].id,
+  }));
+  const changes = {
+    points,
+    lines: onMain < count ? [main, branch] : [main],
+    areas: [
+      { id: 'area', trenchId, kind: oneOf(['outline', 'existing']), label: 'House', corners },
+    ],
+    linearInstallations: pipes,
+    pointInstallations: some(7, (i) => ({
+      id: `part${i}`,
+      pointId: oneOf(points).id,
+      kind: oneOf(['stop_valve', 'crossing', 'chamber', 'bend']),
+    })),
+    depths: some(2 * count, (i) => ({
+      id: `depth${i}`,
+      pointId: oneOf(points).id,
+      installationId: oneOf(pipes)?.id,
+      depthCm: 301 + i,
+      reference: oneOf(['top_of_pipe', 'pipe_invert', 'trench_bottom']),
+      measuredFrom: oneOf([undefined, 'ground', 'foundation_top']),
+    })),
+    readings: some(6, (i) => ({
+      id: `reading${i}`,
+      from: { areaId: 'area', corner: i % 4 },
+      to: { pointId: oneOf(points).id },
+      ...oneOf([
+        { kind: 'distance', distanceM: 71.01 + i },
+        {
+          kind: 'wall',
+          toward: { areaId: 'area', corner: (i + 1) % 4 },
+          alongM: 71.01 + i,
+          outM: 1,
+        },
+      ]),
+    })),
+  };
+  return { records: { ...records, ...changes }, files };
+}

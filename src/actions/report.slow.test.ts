@@ -14,7 +14,7 @@ import { writeReport } from '@/report/writeReport';
 import { fillFile } from '@/storage/storeFile';
 import { planeAt } from '@/trench/geometry';
 import { readPdf } from '~testing/readPdf';
-import { edgeTrenches, everyFieldHolding } from '~testing/reportEdges';
+import { edgeTrenches, everyFieldHolding, randomTrench } from '~testing/reportEdges';
 import { fibreJob, houseJob, lillehammer, tapedDrainJob, withSiteMap } from '~testing/reportJobs';
 import { readReport, reportOf } from '~testing/reportOf';
 import { seededJpeg } from '~testing/seededJpeg';
@@ -71,6 +71,29 @@ describe('the report at the edges', () => {
     const records = await job(core);
     for (const language of languages)
       expectSound(await readReport(core, records, language), language);
+  });
+
+  it('names every point, gives every depth and tells every misfit, of 25 random trenches', async () => {
+    const core = await testCore();
+    for (const seed of range(1, 26)) {
+      const { records } = randomTrench(seed * 77);
+      const report = await readReport(core, records);
+      const text = report.text.replace(/\s+/g, ' ');
+      expectSound(report);
+      const lacking = [
+        ...records.points.map(({ name }) => name).filter((name) => !namesOnPlans(report).has(name)),
+        ...records.depths.map(({ depthCm }) => `${depthCm} cm`).filter((cm) => !text.includes(cm)),
+        ...records.readings
+          .map(({ distanceM, alongM }) => `${(distanceM ?? alongM).toFixed(2)} m`)
+          .filter((metres) => {
+            const after = text.split(metres).slice(1);
+            return !after.length || !after.every((rest) => /^[^(]{0,40}\(on the plan: /.test(rest));
+          }),
+      ];
+      expect(lacking, `seed ${seed}`).toEqual([]);
+      if (records.pointInstallations.some(({ kind }) => kind === 'stop_valve'))
+        expect(report.pages[0].text).toMatch(/Where to find it.*Stop valve/s);
+    }
   });
 
   it('shows the streets under the plan, and 20 m round the trench', async () => {

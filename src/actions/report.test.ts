@@ -90,7 +90,7 @@ describe('the report', () => {
     const under = (name) => words.filter((word) => word.text === name).at(-1);
     const apart = under('P12').x - under('P11').x;
     expect((apart * 1000) / POINTS_PER_METRE).toBeCloseTo(400 / 12, 1);
-    expect(under('45').y).toBeGreaterThan(under('70').y);
+    expect(under('45 cm').y).toBeGreaterThan(under('70 cm').y);
     for (const marking of ['red', 'green', 'yellow'])
       expect(pages[0].text).toContain(`DU 40 ${marking}`);
   });

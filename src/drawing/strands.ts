@@ -15,7 +15,7 @@ export interface Strand {
 }
 
 /** The band is never wider. Where more pipes share a stretch, one line stands for each type. */
-export const MOST_LANES = 6;
+const MOST_LANES = 6;
 
 interface Place {
   lane: number;

@@ -2,7 +2,7 @@ import { anyInNorway } from '@/basemap/anyInNorway';
 import { readOverview, readStreets } from '@/basemap/readBasemap';
 import { sureGround } from '@/basemap/sureGround';
 import type { Assets } from '@/storage/Assets';
-import type { ReportBackground } from './ReportBackground';
+import type { ReportBackground } from './Report';
 
 /** The map of Norway that ships with the app. It makes no request. */
 export function bundledBackground(assets: Assets): ReportBackground {

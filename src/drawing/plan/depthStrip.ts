@@ -5,7 +5,8 @@ import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { formatNumber, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
-import type { Depth } from '@/trench/schema';
+import { terms } from '@/i18n/texts/terms';
+import type { Depth, LinearInstallation } from '@/trench/schema';
 import { inks, lettering } from '../inks';
 import { linearPaint, symbolShape } from '../installationStyle';
 import { LabelSpace } from '../LabelSpace';
@@ -15,6 +16,7 @@ import { textWidth } from '../textWidth';
 import type { PlanSubject } from './Canvas';
 import { roundStep } from './furniture';
 import { POINTS_PER_METRE } from './PlanView';
+import { depthFigure } from './pointLabels';
 import type { Station, Strip } from './strips';
 
 /** Depths lie between these. Above are the points' names, and below the metres. */
@@ -80,10 +82,14 @@ export function depthStrip(subject: PlanSubject, strip: Strip): Drawing | undefi
     }
   }
 
-  const paintOf = ({ installationId }: Depth): Paint => {
-    const pipe = records.linearInstallations.find(({ id }) => id === installationId);
-    return pipe ? linearPaint(pipe.type, 0.9) : plainPaint;
-  };
+  const pipes = records.linearInstallations;
+  const hasSeveralTypes = pipes.some(({ type }) => type !== pipes[0]!.type);
+  const typeOf = (depth: Depth): LinearInstallation['type'] | undefined =>
+    pipes.find(({ id }) => id === depth.installationId)?.type;
+  function paintOf(depth: Depth): Paint {
+    const type = typeOf(depth);
+    return type ? linearPaint(type, 0.9) : plainPaint;
+  }
   const series = groupBy(
     sortBy([...marks, ...beyond.flatMap(marksAt)], ({ at }) => at[0]).filter(
       ({ depth }) => !depth.partId,
@@ -97,7 +103,7 @@ export function depthStrip(subject: PlanSubject, strip: Strip): Drawing | undefi
     for (const piece of pieces) space.avoid(piece);
     shapes.push(path(pieces.map(polyline).join(''), paint));
   }
-  const distinct = uniqBy(marks, ({ depth, at }) => `${at} ${depth.partId}`);
+  const distinct = uniqBy(marks, ({ depth, at }) => `${at} ${depth.partId} ${typeOf(depth)}`);
   for (const { depth, at } of distinct) {
     const part = partsAt.get(depth.pointId)?.find(({ id }) => id === depth.partId);
     shapes.push(
@@ -108,11 +114,13 @@ export function depthStrip(subject: PlanSubject, strip: Strip): Drawing | undefi
     space.blockAround(at, part ? 3 : 1);
   }
   for (const { depth, at } of distinct) {
-    const reference = depth.reference !== 'top_of_pipe' && t.shortReference[depth.reference];
-    const label = [
-      { words: joined([String(depth.depthCm), reference], ' '), style: lettering(7, 'mono') },
-    ];
-    shapes.push(...(space.place(at, label, { gaps: [6, 11, 18], leaderFrom: 1.5 }) ?? []));
+    const type = hasSeveralTypes && typeOf(depth);
+    const words = joined(
+      [type && terms[language].linearCode[type], depthFigure(subject, depth)],
+      ' ',
+    );
+    const label = [{ words, style: lettering(7, 'mono') }];
+    shapes.push(...(space.place(at, label, { gaps: [6, 11, 18, 28], leaderFrom: 1.5 }) ?? []));
   }
   shapes.push(
     path(rectangle({ x: 0, y: 0, width, height: BOTTOM }), { stroke: inks.ink, strokeWidth: 0.8 }),

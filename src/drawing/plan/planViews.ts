@@ -113,12 +113,17 @@ export async function wholeViews(
   };
 }
 
-/** The scale at which nine in ten of the positions stand `gap` from the one before. */
-export function scaleToPart(positions: readonly Position[], gap: number): number {
-  const gapsM = Float64Array.from(positions, (at, i) => distanceM(positions[i - 1] ?? at, at))
-    .filter((gapM) => gapM > SAME_SPOT_M)
-    .sort();
-  return ((gapsM[Math.floor(gapsM.length / 10)] ?? Infinity) * POINTS_PER_METRE) / gap;
+/** The scale at which nine in ten of the positions stand `gap` from the `looksBack` before. */
+export function scaleToPart(positions: readonly Position[], gap: number, looksBack = 1): number {
+  const gapsM = Float64Array.from(positions, (at, i) => {
+    let leastM = Infinity;
+    for (let other = Math.max(0, i - looksBack); other < i; other++) {
+      const gapM = distanceM(positions[other]!, at);
+      if (gapM > SAME_SPOT_M) leastM = Math.min(leastM, gapM);
+    }
+    return leastM;
+  }).sort();
+  return (gapsM[Math.floor(gapsM.length / 10)]! * POINTS_PER_METRE) / gap;
 }
 
 /** A closer view, and the points that it is there for. */
@@ -158,7 +163,7 @@ function cover(
 export function detailsOf(cramped: readonly Point[], parent: PlanView, frame: Frame): Detail[] {
   if (cramped.length === 0) return [];
   const most = Math.min(MOST_DETAILS, 2 + Math.ceil(cramped.length / POINTS_FOR_A_DETAIL));
-  const parting = scaleToPart(cramped, DETAIL_GAP);
+  const parting = scaleToPart(cramped, DETAIL_GAP, 20);
   let best: Detail[] = [];
   for (const scale of roundScales.filter((finer) => finer <= parent.scale / 2).reverse()) {
     const details = cover(cramped, { scale, turnDeg: parent.turnDeg }, frame, most);

@@ -12,7 +12,7 @@ import { lettering } from '../inks';
 import type { LabelLine } from '../LabelSpace';
 import type { Lettering, Shape } from '../shapes';
 import { shortened, textWidth } from '../textWidth';
-import type { Canvas } from './Canvas';
+import type { Canvas, PlanSubject } from './Canvas';
 import type { Spot } from './spots';
 
 const LABEL_WIDTH = 170;
@@ -28,7 +28,7 @@ const line = (words: string, style: Lettering): LabelLine => ({
 });
 
 /** "170 cm", and how it was measured where that is not as the note under the plan says. */
-function figure({ language, usualSurface }: Canvas, depth: Depth): string {
+export function depthFigure({ language, usualSurface }: PlanSubject, depth: Depth): string {
   const t = reportTexts[language];
   const { measuredFrom } = depth;
   const surface = measuredFrom
@@ -47,7 +47,7 @@ function depthLines(canvas: Canvas, depths: Depth[]): LabelLine[] {
   const measured = sortBy(
     depths.map((depth) => ({
       place: places.get(depth.installationId ?? '') ?? pipes.length,
-      words: figure(canvas, depth),
+      words: depthFigure(canvas, depth),
     })),
     'place',
   );
@@ -85,7 +85,7 @@ function labelsOf(
     const what = joined([terms[language].pointKind[part.kind], part.owner]);
     const name = line(index === 0 ? `${names} ${what}` : what, nameStyle);
     if (!own) return [name];
-    const depth = figure(canvas, own);
+    const depth = depthFigure(canvas, own);
     const both = { words: `${name.words} ${depth}`, style: nameStyle };
     return textWidth(both.words, nameStyle) < SHORT_LINE ? [both] : [name, line(depth, nameStyle)];
   }

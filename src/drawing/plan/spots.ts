@@ -8,8 +8,8 @@ import { runsNear, shows } from './PlanView';
 
 /** Markers stand at least this far apart on paper. */
 export const MARKER_GAP = 10;
-/** Points this close share a marker at any scale. */
-export const SAME_SPOT_M = 0.05;
+/** Points this close share a marker, as even 1:20 would not part them. */
+export const SAME_SPOT_M = 0.075;
 
 /** One marker on the plan. */
 export interface Spot {

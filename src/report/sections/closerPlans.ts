@@ -109,7 +109,11 @@ export async function addDetails(
   for (const [index, { view, points }] of details.entries()) {
     const ground = await closerGround(report, view, first);
     const made = await drawPlan(report, { view, ground });
-    planHeading(report, `${t.detail(index + 1)}: ${span(points)}`, view);
+    planHeading(
+      report,
+      `${t.detail(index + 1)}: ${points.length > 4 ? span(points) : joined(points.map(({ name }) => name))}`,
+      view,
+    );
     const lacksRoom = made.cramped.some((point) => points.includes(point));
     addNoted(report, [made], [creditOf(ground, first), lacksRoom && t.noRoom]);
   }

@@ -10,6 +10,7 @@ import { creditTexts } from '@/i18n/texts/credits';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 
+import { distanceM } from '@/trench/geometry';
 import { body, HEADING_ROOM, type Block, type Flow } from '../layout/Flow';
 import { groundOf } from '../maps/groundOf';
 import type { Report } from '../Report';
@@ -105,7 +106,8 @@ export async function plans(report: Report): Promise<void> {
   planHeading(report, t.plan, view);
   flow.lead(made);
   flow.lead(key);
-  const hasStrips = isLong && records.points.length > 1;
+  const hasStrips =
+    isLong && records.points.some((point) => distanceM(point, records.points[0]!) > 0);
   const notes = [
     depthsNote(report),
     subject.strands.length > 1 && t.sideBySide,
