@@ -70,12 +70,14 @@ const rest = (count: number): LabelLine[] => (count > 0 ? [line(`+${count}`, dep
 /** What a marker's label says, and shorter ones for want of room. */
 function labelsOf(
   canvas: Canvas,
-  { points, parts }: Spot,
+  { points, hidden, parts }: Spot,
   inStrip: boolean,
 ): { whole: LabelLine[]; cut: LabelLine[][] } {
   const { language, depthsAt } = canvas;
   const more = points.length > MOST_NAMES && `+${points.length - MOST_NAMES}`;
-  const names = joined([joined(points.slice(0, MOST_NAMES).map(({ name }) => name)), more], ' ');
+  const namesOf = (some: Point[]): string => joined(some.map(({ name }) => name));
+  const near = hidden.length > 0 && hidden.length < MOST_NAMES && `(${namesOf(hidden)})`;
+  const names = joined([namesOf(points.slice(0, MOST_NAMES)), more, near], ' ');
   const bare = [line(names, nameStyle)];
   const depths = points.flatMap(({ id }) => depthsAt.get(id) ?? []);
   if (parts.length + depths.length === 0) return { whole: bare, cut: [] };

@@ -15,6 +15,8 @@ export const SAME_SPOT_M = 0.075;
 export interface Spot {
   at: Xy;
   points: Point[];
+  /** Near it, with no room for a marker of their own. */
+  hidden: Point[];
   /** What is at these points, the thing that people most often dig for first. */
   parts: PointInstallation[];
 }
@@ -64,7 +66,7 @@ export async function spotsIn({ records, view, partsAt, depthsAt, pause }: Canva
       ?.find((spot) => Math.hypot(spot.at[0] - at[0], spot.at[1] - at[1]) < MARKER_GAP);
     const parts = partsAt.get(point.id) ?? [];
     if (!near) {
-      const spot = { at, points: [point], parts };
+      const spot: Spot = { at, points: [point], hidden: [], parts };
       shown.push(spot);
       for (const step of [-1001, -1000, -999, -1, 0, 1, 999, 1000, 1001]) {
         if (!cells.get(cellOf(at) + step)?.push(spot)) cells.set(cellOf(at) + step, [spot]);
@@ -73,6 +75,7 @@ export async function spotsIn({ records, view, partsAt, depthsAt, pause }: Canva
       near.points.push(point);
       near.parts = near.parts.concat(parts);
     } else {
+      near.hidden.push(point);
       crowded.add(point).add(near.points[0]!);
     }
   }

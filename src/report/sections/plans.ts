@@ -49,7 +49,7 @@ function depthsNote({ records, language, subject: { usualSurface } }: Report): s
   if (records.depths.length === 0) return '';
   const from = usualSurface && terms[language].measuredFrom[usualSurface];
   return reportTexts[language].depthsAre(
-    from ? ` ${contentTexts[language].measuredFrom(from)}` : '',
+    from ? `, ${contentTexts[language].measuredFrom(from)}` : '',
   );
 }
 
