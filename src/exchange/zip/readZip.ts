@@ -1,7 +1,7 @@
 import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { buf as crc32Of } from 'crc-32';
-import { Inflate } from 'fflate';
 import clamp from 'lodash/clamp';
+import { Inflate } from 'pako';
 import { say } from '@/i18n/language';
 import { refusal, Refusal } from '@/i18n/Refusal';
 import { zipTexts } from '@/i18n/texts/zip';
@@ -30,8 +30,6 @@ export interface ZipEntry {
 const [STORED, DEFLATE, DEFLATE_64] = [0, 8, 9];
 const LOCAL_HEADER_BYTES = 30;
 const [LEAST_INFLATE_BYTES, MOST_INFLATE_BYTES] = [1 << 10, 1 << 16];
-/** No deflate block is this long without giving a byte. */
-const MOST_IDLE_BYTES = 1 << 18;
 /** The list of entries is read whole. This is room for a million. */
 const MOST_DIRECTORY_BYTES = 100_000_000;
 
@@ -57,7 +55,7 @@ const inflateBytes = ({ compressedSize, uncompressedSize }: FileEntry): number =
     MOST_INFLATE_BYTES,
   );
 
-/** Without a JIT, fflate is three times as fast as zip.js. */
+/** Without a JIT, pako is half as fast again as zip.js. */
 function inflating(
   packed: ChunkReader,
   name: string,
@@ -66,24 +64,17 @@ function inflating(
 ): ChunkReader {
   return async (each) => {
     const inflated: Uint8Array[] = [];
-    const inflate = new Inflate((chunk) => inflated.push(chunk));
-    let [done, idleBytes] = [0, 0];
-    async function push(chunk: Uint8Array, isLast = false): Promise<void> {
-      try {
-        inflate.push(chunk, isLast);
-      } catch {
-        throw damaged(name);
-      }
-      idleBytes += chunk.length;
-      for (const out of inflated.splice(0).filter(({ length }) => length > 0)) {
-        [done, idleBytes] = [done + out.length, 0];
-        if (done > size) throw damaged(name);
+    const inflate = new Inflate({ raw: true });
+    inflate.onData = (chunk) => void inflated.push(chunk);
+    let done = 0;
+    await packed(async (chunk) => {
+      if (!inflate.push(chunk)) throw damaged(name);
+      for (const out of inflated.splice(0)) {
+        if ((done += out.length) > size) throw damaged(name);
         await each(out);
       }
-      if (idleBytes > MOST_IDLE_BYTES || (isLast && done < size)) throw damaged(name);
-    }
-    await packed(push, stepBytes);
-    if (size > 0) await push(new Uint8Array(), true);
+    }, stepBytes);
+    if (done < size) throw damaged(name);
   };
 }
 

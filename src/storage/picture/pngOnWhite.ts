@@ -1,4 +1,4 @@
-import { Unzlib } from 'fflate';
+import { Inflate } from 'pako';
 
 /** Deflate can grow a thousandfold, and the screen waits while one piece is worked on. */
 const PIECE_BYTES = 1024;
@@ -86,7 +86,8 @@ export async function pngOnWhite(
     [row, above, filled] = [above, row, step - 1];
   }
 
-  const inflater = new Unzlib((bytes) => {
+  const inflater = new Inflate();
+  inflater.onData = (bytes) => {
     for (let at = 0; at < bytes.length;) {
       const part = bytes.subarray(at, at + row.length - filled);
       row.set(part, filled);
@@ -94,9 +95,9 @@ export async function pngOnWhite(
       filled += part.length;
       if (filled === row.length) finishRow();
     }
-  });
+  };
   async function push(piece: Uint8Array, fraction: number): Promise<void> {
-    inflater.push(piece, fraction === 1);
+    if (!inflater.push(piece, fraction === 1)) throw new Error(inflater.msg);
     for (const bgr of done) await write(bgr, fraction);
     done = [];
   }
