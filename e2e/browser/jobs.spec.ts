@@ -112,7 +112,12 @@ async function drainage(worker: Worker) {
   await driver.tap(words.back);
   await worker.backfill([4, '0'], [5, '40']);
   await driver.sees(/^7 (of|av) 7$/);
-  return ['1:200', words.measuredFrom.foundation_top, words.form.layer.suggestions[4], /52\sm/];
+  return [
+    '1:200',
+    words.contents.measuredFrom(words.measuredFrom.foundation_top),
+    words.form.layer.suggestions[4],
+    /52\sm/,
+  ];
 }
 
 async function fibreAndPower(worker: Worker) {

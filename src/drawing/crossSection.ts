@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 import type { Language } from '@/i18n/language';
 import { contentTexts } from '@/i18n/texts/contents';
 import { terms } from '@/i18n/texts/terms';
-import { stretchesOf, type Stretch } from '@/trench/backfill';
+import type { Stretch } from '@/trench/backfill';
 import { pipesInLayers } from '@/trench/pipesInLayers';
 import type { Tables } from '@/trench/records';
 import type { BackfillLayer } from '@/trench/schema';
@@ -134,7 +134,7 @@ function trenchShapes(bands: Band[], floorY: number): Shape[] {
 export function crossSection(
   records: Tables,
   language: Language,
-  stretch: Stretch = stretchesOf(records)[0]!,
+  stretch: Stretch,
   width = 360,
 ): Drawing {
   const lying = pipesInLayers(records, stretch);

@@ -37,15 +37,15 @@ export function inLines(words: string, style: Lettering, width: number): string[
   return lines.map((line) => line.trim());
 }
 
-/** Centred lines, each on a patch that hides the hatching. */
+const widthOf = (lines: string[]): number => max(lines.map((line) => textWidth(line, codeStyle)))!;
+
+/** Centred lines on a patch that hides the hatching. */
 export function patched(lines: string[], [x, top]: Xy, fill: string = inks.paper): Shape[] {
-  return lines.flatMap((line, index) => {
-    const [width, y] = [textWidth(line, codeStyle) + 4, top + index * LINE];
-    return [
-      path(rectangle({ x: x - width / 2, y, width, height: LINE + 0.5 }), { fill }),
-      text(line, [x, y + 8.7], codeStyle, 'middle'),
-    ];
-  });
+  const [width, height] = [widthOf(lines) + 6, lines.length * LINE + 1];
+  return [
+    path(rectangle({ x: x - width / 2, y: top - 0.5, width, height }), { fill }),
+    ...lines.map((line, index) => text(line, [x, top + index * LINE + 8.7], codeStyle, 'middle')),
+  ];
 }
 
 const radiusOf = ({ pipe }: LyingPipe): number =>
@@ -71,7 +71,7 @@ export function pipeRows(
 
   function alone(lying: LyingPipe): Block {
     const label = labelOf(lying, width - 44);
-    const half = max(label.map((line) => textWidth(line, codeStyle)))! / 2;
+    const half = widthOf(label) / 2;
     const height = Math.max(2 * radiusOf(lying) + 3, label.length * LINE) + 4;
     return {
       height,

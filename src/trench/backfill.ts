@@ -16,7 +16,7 @@ export interface Stretch {
 }
 
 /** The same for both ways between two neighbours. */
-export const legKey = (a: Point, b: Point): string =>
+const legKey = (a: Point, b: Point): string =>
   a.id < b.id ? `${a.id} ${b.id}` : `${b.id} ${a.id}`;
 
 export const legsOf = (route: readonly Point[]): string[] =>

@@ -70,7 +70,7 @@ export const formTexts = defineTexts(
       names: ['Driveway', 'Lawn', 'Road', 'Pavement', 'Field'],
     },
     tie: {
-      hint: 'Measure from things that will stay, such as house corners. Two ties fix a point.',
+      hint: 'For things that are not drawn, such as a lamp post. A tie stays words and moves nothing. For a corner or a point on the map, use Measure.',
       from: (number: number) => `Fixed point ${number}`,
       distance: (number: number) => `Distance ${number}`,
       add: 'Add tie',
@@ -173,7 +173,7 @@ export const formTexts = defineTexts(
       names: ['Innkjørsel', 'Plen', 'Vei', 'Fortau', 'Jorde'],
     },
     tie: {
-      hint: 'Mål fra noe som blir stående, for eksempel hushjørner. To mål bestemmer et punkt.',
+      hint: 'For ting som ikke er tegnet, som en lyktestolpe. Målet blir stående som tekst og flytter ingenting. Til et hjørne eller punkt i kartet bruker du Mål.',
       from: (number) => `Fast punkt ${number}`,
       distance: (number) => `Avstand ${number}`,
       add: 'Legg til mål',

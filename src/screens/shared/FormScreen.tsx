@@ -82,9 +82,10 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
     return () => setWrongLabels((labels) => labels.filter((other) => other !== label));
   }, []);
 
-  function finish(leave = (): void => goBack(parentPath)): void {
+  function finish(leave?: () => void): void {
     finished.current = true;
-    leave();
+    if (leave) leave();
+    else goBack(parentPath);
     form.discard();
   }
 

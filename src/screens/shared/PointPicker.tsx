@@ -25,7 +25,8 @@ interface Props extends FieldProps {
 
 /** Steps to the point before or after, or opens the whole list. */
 export function PointPicker(props: Props): ReactElement {
-  const { records, label, onChange, among = layoutOf(records).points } = props;
+  const { records, label, onChange } = props;
+  const among = props.among ?? layoutOf(records).points;
   const t = useTexts(controlTexts);
   const language = useLanguage();
   const [listing, setListing] = useState(false);

@@ -75,7 +75,7 @@ export function moveDraft(core: Core, from: DraftAddress, to: DraftAddress): voi
 }
 
 /** A draft that the disk refuses is still in memory, and Save will name the cause. */
-export function storeDraft(
+function storeDraft(
   core: Core,
   preference: Preference<Draft | undefined>,
   draft: Draft | undefined,
