@@ -1,6 +1,9 @@
+import sortBy from 'lodash/sortBy';
 import { bearingDeg, distanceM, planeAt } from '@/trench/geometry';
 import { oslo } from '../../testing/seededTrench';
+import { nearQuay } from '../../testing/smallExtract';
 import { expect, expectAccessible, test } from '../chromium/fixtures';
+import { serveStreets } from '../chromium/serveStreets';
 import { TapePage } from '../pages/TapePage';
 
 test.use({ viewport: { width: 360, height: 640 } });
@@ -192,4 +195,44 @@ test('an L-shaped house, a leg square to its wall, and a GPS point taped to the 
     { distanceM: 5 },
   ]);
   expect(distanceM(points[1], points[2])).toBeCloseTo(5, 1);
+});
+
+test('a tapped building is the house, and a point is taped from two tapped corners and flipped', async ({
+  app,
+  driver,
+  page,
+}, { outputDir }) => {
+  await serveStreets(page, outputDir);
+  // In a building of 70 × 20 m.
+  await driver.moveTo(nearQuay(0, 5));
+  await app.createTrench('Quay');
+  await driver.sees(/© OpenStreetMap contributors/);
+  await driver.sees('10 m');
+  await page.getByTestId('map').click({ position: { x: 150, y: 130 } });
+  await driver.sees(/^The outline is the map’s/);
+  await driver.seesValue('Wall A to B', '');
+  await expectInSight(page, 'A', 'B', 'C', 'D');
+  await driver.tap('Add house');
+  await app.map.addPoint('P1', { ...nearQuay(-48, 5), accuracyM: 6 });
+
+  await driver.tap('Open P1');
+  await driver.tap('Measure');
+  await expectInSight(page, 'P1', 'A', 'B', 'C', 'D');
+  const corners = await Promise.all(
+    ['A', 'B', 'C', 'D'].map(async (name) => ({ name, at: await middleOf(page, name) })),
+  );
+  const [north, south] = sortBy(sortBy(corners, 'at.0').slice(0, 2), 'at.1');
+  for (const { name } of [south, north]) {
+    await expectInSight(page, name);
+    await page.mouse.click(...(await middleOf(page, name)));
+    await driver.type(`Distance from ${name}`, '26');
+  }
+  await driver.tap('Save');
+  await driver.sees('GPS ±6 m, fitted to tape');
+  await driver.tap('Flip to the other side');
+  await driver.seesControl('Undo last: flip P1');
+
+  const { points, areas } = await app.stored();
+  expect(areas[0].corners).toHaveLength(4);
+  expect(distanceM(points[0], nearQuay(-6, 5))).toBeLessThan(0.5);
 });

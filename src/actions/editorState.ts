@@ -99,7 +99,8 @@ const editorSchema = z.object({
   /** The last two that were measured from. */
   places: z.array(anchorSchema).optional().catch(undefined),
   lengthsOffered: z.boolean().optional().catch(undefined),
-  hidesSiteMap: z.boolean().optional().catch(undefined),
+  /** The attachment's id, so that one which is pinned later shows. */
+  hiddenSiteMap: z.string().optional().catch(undefined),
   task: z.union([taskSchema, rectangleSchema]).optional().catch(undefined),
 });
 

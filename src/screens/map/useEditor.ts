@@ -9,7 +9,7 @@ import type { EditorState, Task, TaskOf } from '@/actions/editorState';
 
 /** What every part of the map editor works with. */
 export interface Editor
-  extends Recording, Pick<EditorState, 'places' | 'hidesSiteMap' | 'lengthsOffered'> {
+  extends Recording, Pick<EditorState, 'places' | 'hiddenSiteMap' | 'lengthsOffered'> {
   records: TrenchRecords;
   /** Absent until the map is mounted. */
   map: MapHandle | null;

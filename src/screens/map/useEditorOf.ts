@@ -80,7 +80,7 @@ export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId
     byCrosshair: state.crosshair || !gpsUsable,
     gpsUsable,
     places: state.places,
-    hidesSiteMap: state.hidesSiteMap,
+    hiddenSiteMap: state.hiddenSiteMap,
     lengthsOffered: state.lengthsOffered,
     select,
     read: () => readPreference(core, preference),

@@ -71,8 +71,8 @@ export function PointDock({ point, roomy }: Props): ReactElement {
       </ToolRow>
       <FlipButton anchor={anchor} />
       <PointFacts point={point} />
-      <Readings anchor={anchor} readings={readingsAt(records, anchor)} />
       <PointRecords records={records} point={point} />
+      <Readings anchor={anchor} readings={readingsAt(records, anchor)} />
       <PointCommands point={point} />
     </SelectionDock>
   );

@@ -1,6 +1,7 @@
 import BrickWall from 'lucide-react-native/icons/brick-wall';
 import Ruler from 'lucide-react-native/icons/ruler';
 import { useState, type ReactElement } from 'react';
+import { holdsWork } from '@/actions/editorState';
 import { saveReadings } from '@/actions/readings';
 import { controlTexts } from '@/i18n/texts/controls';
 import { editorTexts } from '@/i18n/texts/editor';
@@ -69,7 +70,14 @@ export function TapeDock({ task }: TaskProps<'tape'>): ReactElement {
     });
     if (!saved) return;
     rememberPlaces();
-    editor.returnTo(anchorId(subject));
+    // What was typed for the other way of measuring is not saved yet, so that form stays.
+    const { first, second, wall, along, out } = task;
+    const left: TapeTask =
+      method === 'wall'
+        ? { ...blankTape('distances'), to, first, second }
+        : { ...blankTape('wall'), to, wall, along, out };
+    if (holdsWork(left)) editor.begin(left);
+    else editor.returnTo(anchorId(subject));
   }
 
   const otherWay = to && wallsOf(records, to).length > 0 && (

@@ -51,7 +51,7 @@ function scaleShowing(
 /** The map with the trench on it. Only the zoom buttons and a hint lie over it. */
 export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement {
   const editor = useEditor();
-  const { records, slot, task, selectedId, entitled, places, gps, hidesSiteMap } = editor;
+  const { records, slot, task, selectedId, entitled, places, gps, hiddenSiteMap } = editor;
   const language = useLanguage();
   const t = editorTexts[language];
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
@@ -61,6 +61,9 @@ export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement 
   const situation = { records, slot, task, selectedId, entitled, places, centre, language };
   const { asked, ...shapes } = editorShapes(situation);
   const siteMap = useUnderlay(records);
+  const hidesSiteMap = records.attachments.some(
+    (each) => each.underlay && each.id === hiddenSiteMap,
+  );
 
   // Controls take room from the map, and must not push out what they ask about.
   const showAsked = useEffectEvent(() => {

@@ -25,7 +25,7 @@ export const layerPreference: Preference<MapLayer> = {
 };
 
 export function LayerButton(): ReactElement {
-  const { map, records, hidesSiteMap, update } = useEditor();
+  const { map, records, hiddenSiteMap, update } = useEditor();
   const core = useCore();
   const attempt = useAttempt();
   const language = useLanguage();
@@ -33,6 +33,8 @@ export function LayerButton(): ReactElement {
   // The layers on offer depend on where the map is. The sheet is open while this is set.
   const [centre, setCentre] = useState<Position>();
   const t = editorTexts[language];
+  const siteMapId = underlaysOf(records).at(-1)?.attachment.id;
+  const hidesSiteMap = siteMapId === hiddenSiteMap;
   const open = async (): Promise<void> => setCentre((await map?.readCamera())?.centre);
 
   function closeAnd(command?: () => unknown): void {
@@ -47,11 +49,13 @@ export function LayerButton(): ReactElement {
       <Button kind="quiet" layout="icon" icon={Layers} label={t.layers} onPress={open} />
       {centre && (
         <Sheet title={t.layers} onClose={() => closeAnd()}>
-          {underlaysOf(records).length > 0 ? (
+          {siteMapId ? (
             <Button
               icon={hidesSiteMap ? Eye : EyeOff}
               label={hidesSiteMap ? t.showSiteMap : t.hideSiteMap}
-              onPress={() => closeAnd(() => update({ hidesSiteMap: !hidesSiteMap }))}
+              onPress={() =>
+                closeAnd(() => update({ hiddenSiteMap: hidesSiteMap ? undefined : siteMapId }))
+              }
             />
           ) : (
             <Button
