@@ -3,7 +3,7 @@ import { bearingDeg, distanceM, planeAt } from '@/trench/geometry';
 import { oslo } from '../../testing/seededTrench';
 import { nearQuay } from '../../testing/smallExtract';
 import { expect, expectAccessible, test } from '../chromium/fixtures';
-import { serveStreets } from '../chromium/serveStreets';
+import { serveStreets } from './serveStreets';
 import { TapePage } from '../pages/TapePage';
 
 test.use({ viewport: { width: 360, height: 640 } });
