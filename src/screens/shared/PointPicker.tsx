@@ -52,7 +52,7 @@ export function PointPicker(props: Props): ReactElement {
           icon={ChevronLeft}
           label={t.previousPoint}
           disabled={!previous}
-          onPress={() => onChange(previous!.id)}
+          onPress={() => previous && onChange(previous.id)}
         />
         <Button
           kind="choice"
@@ -66,7 +66,7 @@ export function PointPicker(props: Props): ReactElement {
           icon={ChevronRight}
           label={t.nextPoint}
           disabled={!next}
-          onPress={() => onChange(next!.id)}
+          onPress={() => next && onChange(next.id)}
         />
       </Across>
       {listing && (
