@@ -182,6 +182,30 @@ describe('two places that fit', () => {
     expect(path.map((point) => holdOf(d.records, point))).toEqual(Array(6).fill('fixed'));
   });
 
+  it('is not sure of a spot behind a house that was never turned to the map', () => {
+    const d = drawing();
+    const house = d.house();
+    const valve = d.point(5, -17);
+    d.read(distance(house[0], valve, 17), distance(house[1], valve, Math.hypot(2, 15)));
+    expect([holdOf(d.records, valve), canFlip(d.records, valve)]).toEqual(['gps', true]);
+  });
+
+  it('does not run the trench through a house that was drawn far from its fixes', () => {
+    const d = drawing();
+    const [a, b] = d.house([11, 9]);
+    const line = [-19, -14, -10, -6, -9].map((northM) => d.point(5, northM, { accuracyM: 7 }));
+    d.read(
+      onWall(d.records, { from: a, toward: b }, line[0], 3, 0),
+      ...[3.5, 4.5, 3, 5].map((lengthM, i) => distance(line[i], line[i + 1], lengthM)),
+      turn(line[0], line[1], line[2]),
+      turn(line[1], line[2], line[3]),
+      distance(b, line[3], Math.hypot(8, 11)),
+      distance(a, line[4], 15),
+      distance(b, line[4], Math.hypot(11, 15)),
+    );
+    expect(points(d).map(([, northM]) => northM)).toEqual([0, 3.5, 8, 11, 15]);
+  });
+
   it('keeps the side of a taped point while its distances do not meet', () => {
     const d = drawing();
     const [a, b] = [d.point(0, 0, byHand), d.point(8, 0, byHand)];
@@ -462,6 +486,35 @@ describe('moving by hand', () => {
 });
 
 describe('readings that disagree', () => {
+  it('calls no point fixed that a slip may have put in its place', () => {
+    const d = drawing();
+    const [a, b] = d.house();
+    const [entry, valve] = [d.point(4, 1), d.point(5, 12)];
+    d.read(
+      onWall(d.records, { from: a, toward: b }, entry, 4, 0),
+      distance(a, valve, Math.hypot(4, 12)),
+      distance(b, valve, Math.hypot(6, 12)),
+    );
+    const holds = () => [entry, valve].map((point) => holdOf(d.records, point));
+    expect(holds()).toEqual(['fixed', 'fixed']);
+    d.read(distance(entry, valve, 13));
+    expect(holds()).toEqual(['gps', 'gps']);
+  });
+
+  it('trusts “straight on” for a few metres past the last tie, and no further', () => {
+    const holds = [4, 8].map((lengthM) => {
+      const { d, house, valve } = valveJob();
+      const [entry, end] = [d.point(4, 1), d.point(4, 20)];
+      d.read(
+        onWall(d.records, { from: house[0], toward: house[1] }, entry, 4, 0),
+        distance(valve, end, lengthM),
+        turn(entry, valve, end),
+      );
+      return holdOf(d.records, end);
+    });
+    expect(holds).toEqual(['fixed', 'gps']);
+  });
+
   it('keeps two that miss by 12 cm, and gives the plan’s figure beside them', () => {
     const d = drawing();
     const [a, b] = d.house();

@@ -10,8 +10,7 @@ import { Rank } from './Rank';
 import {
   choicesBehind,
   solve,
-  solveFlipped,
-  solveStrained,
+  solveOtherSide,
   TELLING_COST,
   triesFor,
   type Solution,
@@ -21,11 +20,13 @@ import {
 export type Hold = 'fixed' | 'gps' | 'hand';
 
 /** At this standard error, half a metre off is rare. */
-const FIXED_WITHIN_M = 0.17;
+const FIXED_WITHIN_M = 0.21;
 /** A reading that is further off than this puts its ends in doubt. */
-const DOUBTFUL_M = 0.15;
+const DOUBTFUL_M = 0.1;
 /** In squared standard errors. */
 const CLEAR_GAP = 5;
+/** Real readings never agree this well, unless none of them checks another. */
+const UNSTRAINED_COST = 1e-6;
 /** Two spots closer than this are one. */
 const SAME_PLACE_M = 0.3;
 
@@ -43,7 +44,7 @@ const shiftM = (one: Xy, other: Xy, m: number): number =>
   Math.hypot(one[2 * m]! - other[2 * m]!, one[2 * m + 1]! - other[2 * m + 1]!);
 
 function flippedAt({ net, solution, flipped }: Analysis, step: Step): Solution {
-  if (!flipped.has(step)) flipped.set(step, solveFlipped(net, solution, step));
+  if (!flipped.has(step)) flipped.set(step, solveOtherSide(net, solution, step));
   return flipped.get(step)!;
 }
 
@@ -93,18 +94,25 @@ function holdsOf(net: Net, solution: Solution): Hold[] {
       })
       .flatMap(endsOf),
   );
+  // The slip can be in any reading that led here, not only in the one that shows it.
+  const stepOf = new Map(steps.map((step) => [step.member, step]));
+  for (const m of strained) for (const need of stepOf.get(m)?.needs ?? []) strained.add(need);
   // What is loose could have lain elsewhere, so it is no evidence for a side.
   let firm: { net: Net; cost: number } | undefined;
   let triesLeft = 2 * triesFor(net);
-  // The search for sides is not exhaustive. Where it went against a clear fix, it may have missed.
-  const isAgainstFix = steps.some(
-    ({ member, choice }) => solution.sides.has(member) && (choice?.fixGap ?? 0) < -CLEAR_GAP,
+  // The search tries one side at a time. It may have missed where it went against a clear fix, or
+  // where it had several sides to combine and no reading to spare that would check the result.
+  const open = steps.filter(({ choice }) => choice?.isSure === false);
+  const isUnchecked = open.length > 2 && solution.cost < UNSTRAINED_COST;
+  const mayHaveMissed = steps.some(
+    ({ member, choice }) =>
+      solution.sides.has(member) && (isUnchecked || (choice?.fixGap ?? 0) < -CLEAR_GAP),
   );
   function hasOtherSide(step: Step): boolean {
     const { member, choice } = step;
     if (!choice || choice.isSure) return false;
 
-    if (isAgainstFix || (triesLeft -= 3) < 0) return true;
+    if (mayHaveMissed || (triesLeft -= 3) < 0) return true;
     if (!firm) {
       const part = withLinks(
         net,
@@ -112,8 +120,7 @@ function holdsOf(net: Net, solution: Solution): Hold[] {
       );
       firm = { net: part, cost: costOf(part, xy) };
     }
-    const pinned = new Map([[member, 1 - choice.side]]);
-    const other = solveStrained(firm.net, solveFlipped(firm.net, solution, step), 5, pinned);
+    const other = solveOtherSide(firm.net, solution, step);
     return other.cost < firm.cost + 2 * TELLING_COST && shiftM(xy, other.xy, member) > SAME_PLACE_M;
   }
   const doubted = followers(

@@ -7,7 +7,7 @@ const RADIANS = Math.PI / 180;
 /** Standard errors, in metres and radians. */
 const sigma = {
   tape: 0.02,
-  turn: RADIANS,
+  turn: 2 * RADIANS,
   wall: 0.01,
   corner: 0.3 * RADIANS,
   drawnSide: 0.3,

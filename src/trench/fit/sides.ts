@@ -23,6 +23,8 @@ const WALL_M = 0.15;
 /** In squared standard errors. A fix that favours a spot by this much is wrong once in thousands. */
 const SURE_GAP = 14;
 const LIKELY_GAP = 3;
+/** A fix further than this from both spots says that the house is drawn elsewhere than it stands. */
+const STRAY_FIX = 6;
 
 function isInside(corners: readonly number[], xy: Xy, [x, y]: Spot): boolean {
   let inside = false;
@@ -35,6 +37,13 @@ function isInside(corners: readonly number[], xy: Xy, [x, y]: Spot): boolean {
     if (toY < 0 !== toY < wallY && toX < (toY / wallY) * wallX) inside = !inside;
   }
   return inside;
+}
+
+/** The points that lie in a house, where a trench seldom runs. */
+export function indoorMembers({ members, houses }: Net, xy: Xy): number[] {
+  return members.flatMap(({ area }, m) =>
+    !area && houses.some((corners) => isInside(corners, xy, [xy[2 * m]!, xy[2 * m + 1]!])) ? m : [],
+  );
 }
 
 /**
@@ -68,14 +77,9 @@ export function chooseSide(
     : net.houses.filter((corners) => corners.every((each) => placed[each]));
   const isIndoors = (spot: Spot): boolean => houses.some((corners) => isInside(corners, xy, spot));
   const indoors = gap((spot) => Number(isIndoors(spot)));
-  const fix = gap(([x, y]) => (x - aims[2 * m]!) ** 2 + (y - aims[2 * m + 1]!) ** 2) / sigmaM ** 2;
-
-  const liked = sideBy(chosen || indoors || fix);
-  const side = Math.abs(miss) > TELLING_MISS_M ? sideBy(miss) : liked;
-  const choice = { side, isForced: false, isSure: false, fixGap: side ? -fix : fix, meeting };
-  if (side !== liked) return choice;
-  if (chosen || indoors || choice.fixGap > SURE_GAP) return { ...choice, isSure: true };
-
+  const offFix = ([x, y]: Spot): number =>
+    ((x - aims[2 * m]!) ** 2 + (y - aims[2 * m + 1]!) ** 2) / sigmaM ** 2;
+  const fix = gap(offFix);
   // No tape is pulled through a house.
   const isBehind = ([x, y]: Spot): boolean =>
     pair.some(({ from }) =>
@@ -86,7 +90,14 @@ export function chooseSide(
         ]),
       ),
     );
-  const isSure =
-    choice.fixGap > LIKELY_GAP && isBehind(spots[1 - side]!) && !isBehind(spots[side]!);
-  return { ...choice, isSure };
+  const behind = chosen || indoors ? 0 : gap((spot) => Number(isBehind(spot)));
+  const isStray = rank === Rank.gps && spots.every((spot) => offFix(spot) > STRAY_FIX);
+
+  const liked = sideBy(chosen || indoors || (isStray && behind) || fix);
+  const side = Math.abs(miss) > TELLING_MISS_M ? sideBy(miss) : liked;
+  const choice = { side, isForced: false, isSure: false, fixGap: side ? -fix : fix, meeting };
+  if (side !== liked) return choice;
+  if (chosen || indoors) return { ...choice, isSure: true };
+  if (behind) return { ...choice, isSure: sideBy(behind) === side && choice.fixGap > LIKELY_GAP };
+  return { ...choice, isSure: !isStray && choice.fixGap > SURE_GAP };
 }

@@ -5,6 +5,7 @@ import { handedness } from './loci';
 import { residual, type Xy } from './links';
 import type { Member, Net } from './net';
 import { Rank } from './Rank';
+import { indoorMembers } from './sides';
 
 /** Choices between two spots that are overruled, by member. */
 type Sides = ReadonlyMap<number, number>;
@@ -95,7 +96,7 @@ function solveWith(net: Net, sides: Sides): Solution {
 }
 
 /** The same, with the other spot taken at this step. Its cost is infinite if that cannot hold. */
-export const solveFlipped = (
+const solveFlipped = (
   net: Net,
   solution: Solution,
   step: Step,
@@ -124,7 +125,7 @@ export const TELLING_COST = 10;
 export const triesFor = ({ members }: Net): number => Math.ceil(400 / members.length);
 
 /** A side taken early can be wrong, and only a later reading shows it. Then the other is tried. */
-export function solveStrained(
+function solveStrained(
   net: Net,
   first: Solution,
   tries: number,
@@ -156,6 +157,28 @@ export function solveStrained(
   return best;
 }
 
+/** With the other spot taken at this step, and later sides mended to suit it. */
+export function solveOtherSide(net: Net, solution: Solution, step: Step): Solution {
+  const pinned = new Map([[step.member, 1 - step.choice!.side]]);
+  return solveStrained(net, solveFlipped(net, solution, step), 5, pinned);
+}
+
+/** A spot outside the house can still drag the points that follow it through the house. */
+function outdoors(net: Net, solution: Solution): Solution {
+  const indoors = indoorMembers(net, solution.xy);
+  if (indoors.length === 0) return solution;
+  const behind = choicesBehind(solution, indoors).filter(({ choice }) => !choice!.isForced);
+  const isChosen = ({ member }: Step): boolean =>
+    Boolean(net.members[member]!.place.sideChosen) || net.members[member]!.rank === Rank.tape;
+  if (behind.some(isChosen)) return solution;
+  for (const step of behind.reverse().slice(0, triesFor(net) / 8)) {
+    const other = solveOtherSide(net, solution, step);
+    const fitsAsWell = other.cost < solution.cost + TELLING_COST;
+    if (fitsAsWell && indoorMembers(net, other.xy).length === 0) return other;
+  }
+  return solution;
+}
+
 export function solve(net: Net): Solution {
   let best = solveStrained(net, solveWith(net, new Map()), triesFor(net));
   // Where a member's own fix leaves its side in doubt, the fixes of those that follow it have a say.
@@ -173,5 +196,5 @@ export function solve(net: Net): Solution {
     const other = solveFlipped(net, best, step);
     if (other.cost + fixCost(net, other.xy) < best.cost + fixCost(net, best.xy) - 0.1) best = other;
   }
-  return best;
+  return outdoors(net, best);
 }
