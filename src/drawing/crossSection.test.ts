@@ -102,6 +102,12 @@ describe('the cross-section', () => {
     expect(among(section(fields, 1))).toEqual(['Topsoil', 'W 32', 'C']);
   });
 
+  it('gives the ends of a pipe that runs in only a part of the stretch', () => {
+    const cable = { id: 'c', type: 'cable', fromPointId: 'P2', toPointId: 'P3' };
+    const { words } = section({ linearInstallations: [water, cable], backfillLayers: thin });
+    expect(words.filter((word) => word.startsWith('P'))).toEqual(['P2–P3']);
+  });
+
   it('writes a long label in full', () => {
     const material = 'Crushed stone 8–16 mm from the quarry, compacted in two passes';
     expect(section({ backfillLayers: stack([material, 5]) }).words.join(' ')).toContain(material);

@@ -63,10 +63,10 @@ export function pipeRows(
   width: number,
   language: Language,
 ): Block[] {
-  function labelOf({ pipe, depthsCm }: LyingPipe, room: number): string[] {
+  function labelOf({ pipe, extent, depthsCm }: LyingPipe, room: number): string[] {
     const range = depthsCm.length ? `${uniq([min(depthsCm), max(depthsCm)]).join('–')} cm` : '';
     const code = inLines(pipeCode(records, pipe, language), codeStyle, room);
-    return range ? [...code, range] : code;
+    return [...code, ...inLines(extent, codeStyle, room), range].filter(Boolean);
   }
 
   function alone(lying: LyingPipe): Block {

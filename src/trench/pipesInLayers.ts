@@ -3,13 +3,16 @@ import maxBy from 'lodash/maxBy';
 import meanBy from 'lodash/meanBy';
 import sumBy from 'lodash/sumBy';
 import uniq from 'lodash/uniq';
-import { pipesIn, type Stretch } from './backfill';
+import { legsOf, pipesIn, type Stretch } from './backfill';
+import { routeOf } from './layout';
 import type { Tables } from './records';
 import type { BackfillLayer, Depth, LinearInstallation } from './schema';
 
 /** What the records say of where a pipe lies in a stretch. */
 export interface LyingPipe {
   pipe: LinearInstallation;
+  /** "P8–P16", for one that runs in only a part of the stretch. */
+  extent: string;
   /** The figures that were measured to it there. */
   depthsCm: number[];
   /** Ranks it among the others, and is never shown. */
@@ -53,6 +56,7 @@ export function pipesInLayers(records: Tables, stretch: Stretch): LyingPipe[] {
   const counts = countBy(toPipes, spot);
   const commonSpot = maxBy(Object.keys(counts), (each) => counts[each]);
   const said = layers.filter(({ holdsPipes }) => holdsPipes);
+  const legs = stretch.routes.flatMap(legsOf);
 
   return pipesIn(records, stretch).map((pipe) => {
     const own = toPipes.filter(({ installationId }) => installationId === pipe.id);
@@ -64,8 +68,12 @@ export function pipesInLayers(records: Tables, stretch: Stretch): LyingPipe[] {
       ),
     );
     const agrees = others.length === 0 && (said.length === 0 || found?.holdsPipes);
+    const route = routeOf(records, pipe);
+    const ownLegs = new Set(legsOf(route));
+    const isPartial = route.length > 1 && legs.some((leg) => !ownLegs.has(leg));
     return {
       pipe,
+      extent: isPartial ? `${route[0]!.name}–${route.at(-1)!.name}` : '',
       depthsCm: own.map(({ depthCm }) => depthCm),
       levelCm: own[0] && meanBy(ranking[0] ? ranking : own, (depth) => topCm(depth, pipe)),
       layer: said.length === 1 ? said[0] : agrees ? found : undefined,
