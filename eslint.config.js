@@ -79,6 +79,12 @@ const untranslatedText = [
   `JSXAttribute[name.name=${shownProps}] > Literal[value=${word}]`,
 ].map((selector) => ({ selector, message: 'Put words in src/i18n/texts, in both languages.' }));
 
+const readWhileRendering = {
+  selector:
+    ':function[id.name=/^(use|[A-Z])/] :function MemberExpression[computed=false] > TSNonNullExpression.object > :matches(Identifier, MemberExpression[computed=false])',
+  message: 'React Compiler may read this while rendering, when it is not there. Use ?. or a guard.',
+};
+
 module.exports = defineConfig(
   globalIgnores(['dist', '.cache', '.expo', 'ios', 'android', 'test-results', 'expo-env.d.ts']),
   expo,
@@ -129,7 +135,12 @@ module.exports = defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       'no-console': 'error',
-      'no-restricted-syntax': ['error', ...untranslatedText, ...hermesLacksSyntax],
+      'no-restricted-syntax': [
+        'error',
+        ...untranslatedText,
+        ...hermesLacksSyntax,
+        readWhileRendering,
+      ],
     },
   },
   {

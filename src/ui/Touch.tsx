@@ -22,7 +22,7 @@ export function Touch(props: Props): ReactElement {
   return (
     <Pressable
       role="button"
-      onPress={(event) => (repeats || admitTap(event)) && onPress?.(event)}
+      onPress={(event) => admitTap(event, !!repeats) && onPress?.(event)}
       style={({ pressed }) => [styles.touch, style, pressed && { backgroundColor: pressedColour }]}
       {...rest}
     />

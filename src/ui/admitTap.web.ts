@@ -2,10 +2,10 @@ import type { GestureResponderEvent } from 'react-native';
 import { doubleTap } from './tokens';
 
 /** Covers the spot for a moment, so the second tap of a double tap lands on nothing. */
-export function admitTap({ nativeEvent }: GestureResponderEvent): boolean {
+export function admitTap({ nativeEvent }: GestureResponderEvent, repeats: boolean): boolean {
   const { clientX, clientY, detail } = nativeEvent as unknown as MouseEvent;
   // A press from the keyboard counts no clicks.
-  if (!detail) return true;
+  if (!detail || repeats) return true;
   const { withinDp, withinMs } = doubleTap;
   const cover = document.createElement('div');
   cover.style.cssText = `position: fixed; z-index: 2147483647; border-radius: 50%;
