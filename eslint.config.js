@@ -81,7 +81,7 @@ const untranslatedText = [
 
 const readWhileRendering = {
   selector:
-    ':function[id.name=/^(use|[A-Z])/] :function MemberExpression[computed=false] > TSNonNullExpression.object > :matches(Identifier, MemberExpression[computed=false])',
+    ':function[id.name=/^(use|[A-Z])/] :function MemberExpression[computed=false] > TSNonNullExpression.object > :matches(Identifier, MemberExpression[computed=false][property.name!="current"])',
   message: 'React Compiler may read this while rendering, when it is not there. Use ?. or a guard.',
 };
 

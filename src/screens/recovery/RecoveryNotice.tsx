@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import orderBy from 'lodash/orderBy';
 import partition from 'lodash/partition';
 import type { ReactElement } from 'react';
 import { savePreference } from '@/actions/preferences';
@@ -38,8 +39,8 @@ export function RecoveryNotice(): ReactElement {
   const recoveries = usePreference(recoveriesPreference);
   const strays = useCoreState(({ strayPaths }) => strayPaths.length);
   const [copied, hurt] = partition(recoveries, ({ copiedAt, lost }) => copiedAt && lost === 0);
-  copied.sort((a, b) => b.copiedAt!.localeCompare(a.copiedAt!));
-  const named = [...hurt, ...copied.slice(0, MOST_NAMED)];
+
+  const named = [...hurt, ...orderBy(copied, 'copiedAt', 'desc').slice(0, MOST_NAMED)];
   const more = recoveries.length - named.length;
   const dismiss = (): unknown => attempt(() => savePreference(core, recoveriesPreference, []));
   return (
