@@ -99,7 +99,7 @@ export function Toolbar(): ReactElement {
           name="branch"
           icon={GitBranch}
           disabled={!entitled || !newest}
-          onPress={() => begin({ kind: 'branch', pointId: newest!.id })}
+          onPress={() => newest && begin({ kind: 'branch', pointId: newest.id })}
         />
       )}
       <Tool

@@ -52,7 +52,7 @@ export function PointDock({ point, roomy }: Props): ReactElement {
   const anchor = { pointId: point.id };
   const stepTo = (step: number): Omit<ButtonProps, 'label' | 'icon'> => {
     const other = points[points.indexOf(point) + step];
-    return { repeats: true, disabled: !other, onPress: () => editor.select(other!.id) };
+    return { repeats: true, disabled: !other, onPress: () => editor.select(other?.id) };
   };
   return (
     <SelectionDock

@@ -42,7 +42,7 @@ export function TapeDock({ task }: TaskProps<'tape'>): ReactElement {
 
   function rememberPlaces(): void {
     const { places, wall } = form;
-    const used = method === 'wall' ? [wall!.from, wall!.toward] : places;
+    const used = method === 'wall' && wall ? [wall.from, wall.toward] : places;
     if (used.length > 0) editor.update({ places: used });
   }
 
