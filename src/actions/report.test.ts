@@ -33,6 +33,7 @@ describe('the report', () => {
       'Section 1: Driveway, P1–P4',
       'Point fixed by tape',
       'Stop valve 32 mm Spindle under an iron lid 18.42 m from House, corner A 21.34 m from House, corner B 3.15 m from the lamp post',
+      '70° to the line 6 m along the trench from P1',
       'Place Date Signature',
     ])
       expect(pages[0].text.replace(/\s+/g, ' ')).toContain(words);
@@ -91,6 +92,7 @@ describe('the report', () => {
     const apart = under('P12').x - under('P11').x;
     expect((apart * 1000) / POINTS_PER_METRE).toBeCloseTo(400 / 12, 1);
     expect(under('45 cm').y).toBeGreaterThan(under('70 cm').y);
+    expect(pages[0].text).toMatch(/End cap\s61\.1232\d+° N/);
     for (const marking of ['red', 'green', 'yellow'])
       expect(pages[0].text).toContain(`DU 40 ${marking}`);
   });

@@ -14,6 +14,8 @@ export interface Placing {
   /** Where its leader begins. With none given, only a label that stands far off has a leader. */
   leaderFrom?: number;
   leaderColor?: string;
+  /** Places that it could be taken to name. It keeps away from them where it can. */
+  rivals?: readonly Xy[];
 }
 
 /**
@@ -26,6 +28,7 @@ const { none, thin, solid } = weights;
 const CELL = 2;
 const LEADING = 1.2;
 const NEAR = 9;
+const RIVAL_GAP = 28;
 /** Kept free beside a label, so that two never read as one. */
 const MARGIN = 2.5;
 const towards = (degrees: number): Xy => {
@@ -115,6 +118,9 @@ export class LabelSpace {
           const y = at[1] + dy * gap + (height * (Math.sign(dy) - 1)) / 2;
           const box = { x, y, width, height };
           if (!this.isFree(box, worst)) continue;
+          const misleads = (rival: Xy): boolean =>
+            distanceTo(box, rival) < Math.min(gap, RIVAL_GAP);
+          if (worst === none && placing.rivals?.some(misleads)) continue;
           const along = (reach: number): Xy => [at[0] + dx * reach, at[1] + dy * reach];
           const { leaderFrom = gap > NEAR ? 2 : undefined } = placing;
           // What the leader starts from is solid too, so only the way on from there must be clear.
@@ -166,7 +172,7 @@ export class LabelSpace {
   }
 
   private take(box: Box, lines: readonly LabelLine[], [from, to]: Xy[], stroke: string): Shape[] {
-    const shapes: Shape[] = [this.backing(box)];
+    const shapes: Shape[] = [];
     if (from && to) {
       shapes.push(path(segment(...from, ...to), { stroke, strokeWidth: 0.4 }));
       this.avoid([from, to], solid);
@@ -181,8 +187,12 @@ export class LabelSpace {
     const x = flushRight ? box.x + box.width - 1 : box.x + 1;
     let top = box.y;
     for (const { words, style } of lines) {
+      const [width, height] = [textWidth(words, style) + 2, style.size * LEADING];
+      shapes.unshift(
+        this.backing({ x: flushRight ? x + 1 - width : box.x, y: top, width, height }),
+      );
       shapes.push(text(words, [x, top + style.size * 0.95], style, flushRight ? 'end' : 'start'));
-      top += style.size * LEADING;
+      top += height;
     }
     return shapes;
   }
@@ -201,6 +211,13 @@ export class LabelSpace {
     }
     return true;
   }
+}
+
+function distanceTo({ x, y, width, height }: Box, at: Xy): number {
+  return Math.hypot(
+    Math.max(x - at[0], 0, at[0] - x - width),
+    Math.max(y - at[1], 0, at[1] - y - height),
+  );
 }
 
 function boxAround(at: Xy, radius: number): Box {

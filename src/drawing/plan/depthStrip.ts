@@ -1,7 +1,7 @@
 import { clipPolyline, type Point as Pair } from 'lineclip';
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
-import sortBy from 'lodash/sortBy';
+
 import uniqBy from 'lodash/uniqBy';
 import { formatNumber, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
@@ -21,6 +21,7 @@ import type { Station, Strip } from './strips';
 
 /** Depths lie between these. Above are the points' names, and below the metres. */
 const [TOP, BOTTOM, HEIGHT] = [12, 72, 84];
+const MOST_BEYOND = 12;
 const axisStyle = lettering(6.5, 'mono', inks.pencil);
 const gridPaint = { stroke: inks.rule, strokeWidth: 0.3 };
 const plainPaint: Paint = { stroke: inks.pencil, strokeWidth: 0.6, dash: [1, 2] };
@@ -36,9 +37,16 @@ interface Mark {
  */
 export function depthStrip(subject: PlanSubject, strip: Strip): Drawing | undefined {
   const { records, language, depthsAt, partsAt } = subject;
-  const { view, fromM, toM, stations, beyond } = strip;
+  const { view, fromM, toM, stations, lineStations } = strip;
   const measured = stations.filter(({ point }) => depthsAt.has(point.id));
   if (measured.length === 0) return undefined;
+  const onLine = lineStations.filter(({ point }) => depthsAt.has(point.id));
+  const first = onLine.indexOf(measured[0]!);
+  // The lines run on to the edge, towards the next depths wherever those are.
+  const joinedUp = onLine.slice(
+    Math.max(0, first - MOST_BEYOND),
+    first + measured.length + MOST_BEYOND,
+  );
   const { width } = view;
   const perMetre = POINTS_PER_METRE / view.scale;
   const xOf = (alongM: number): number => width / 2 + (alongM - (fromM + toM) / 2) * perMetre;
@@ -91,9 +99,7 @@ export function depthStrip(subject: PlanSubject, strip: Strip): Drawing | undefi
     return type ? linearPaint(type, 0.9) : plainPaint;
   }
   const series = groupBy(
-    sortBy([...marks, ...beyond.flatMap(marksAt)], ({ at }) => at[0]).filter(
-      ({ depth }) => !depth.partId,
-    ),
+    joinedUp.flatMap(marksAt).filter(({ depth }) => !depth.partId),
     ({ depth }) => `${depth.installationId} ${depth.reference} ${depth.measuredFrom}`,
   );
   for (const alike of Object.values(series)) {

@@ -124,11 +124,13 @@ export async function pointLabels(
   stripLineId: string | undefined,
 ): Promise<PointLabels> {
   const { space, pause } = canvas;
+  const symbols = spots.filter(({ parts }) => parts[0]).map(({ at }) => at);
   let waiting = spots.map((spot) => {
+    const rivals = symbols.filter((at) => at !== spot.at);
     const inStrip = spot.points.every(({ lineId }) => lineId === stripLineId);
     const placing = spot.parts[0]
-      ? { gaps: [16, 26, 38, 54, 74], leaderFrom: 5.5 }
-      : { gaps: [12, 18, 28, 42, 60], leaderFrom: 2 };
+      ? { gaps: [16, 26, 38, 54, 74], leaderFrom: 5.5, rivals }
+      : { gaps: [12, 18, 28, 42, 60], leaderFrom: 2, rivals };
     function place(labels: LabelLine[][]): Shape[] | undefined {
       let placed: Shape[] | undefined;
       for (const label of labels) placed ??= space.place(spot.at, label, placing);

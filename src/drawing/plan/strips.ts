@@ -40,8 +40,8 @@ export interface Strip {
   toM: number;
   /** Those on it, or just beyond its ends. */
   stations: Station[];
-  /** The last before those and the first after them, where the line goes on. */
-  beyond: Station[];
+  /** Those of its whole line. */
+  lineStations: Station[];
 }
 
 function stationsOf({ path }: LaidLine): Station[] {
@@ -117,8 +117,8 @@ export async function stripsOf(
       let [from, to] = [first, next];
       while (from > 0 && all[from - 1]!.alongM > fromM - overlapM) from--;
       while (to < all.length && all[to]!.alongM < toM + overlapM) to++;
-      const beyond = [all[from - 1] ?? [], all[to] ?? []].flat();
-      strips.push({ line, view, fromM, toM, stations: all.slice(from, to), beyond });
+
+      strips.push({ line, view, fromM, toM, stations: all.slice(from, to), lineStations: all });
     }
   }
   return strips;

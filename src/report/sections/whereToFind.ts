@@ -5,9 +5,10 @@ import { formatFixed, joined, lines } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
 import { holdOf } from '@/trench/fit/holds';
-import { layoutOf } from '@/trench/layout';
+import { laidLine, layoutOf } from '@/trench/layout';
+import { lengthOf } from '@/trench/lengths';
 import { nameInTrench } from '@/trench/names';
-import { findingTexts, readingText, sourceText } from '@/trench/planWording';
+import { findingTexts, lengthText, readingText, sourceText } from '@/trench/planWording';
 import { readingsAt } from '@/trench/readings';
 import type { Depth, Point, PointInstallation, Reading } from '@/trench/schema';
 import { crossingText, depthBasis, pipeMeasuredTo } from '@/trench/wording';
@@ -34,6 +35,18 @@ export function findingReadings({ records, subject }: Report, point: Point): Rea
   );
 }
 
+/** On a longer line, a tape is not run from its end. */
+const MOST_POINTS_ALONG = 50;
+
+/** "6 m along the line from P1". The first point is told from the last. */
+function alongLine({ records, language }: Report, point: Point): string {
+  const { path } = laidLine(records, point.lineId)!;
+  const index = path.indexOf(point);
+  const way = index > 0 ? path.slice(0, index + 1) : [...path].reverse();
+  const length = way[0] !== point && way.length <= MOST_POINTS_ALONG && lengthOf(records, way);
+  return length ? reportTexts[language].alongLine(lengthText(length, language), way[0]!.name) : '';
+}
+
 function whereOf(report: Report, { point, part }: Row): string {
   const { records, language } = report;
   const place = { pointId: point.id };
@@ -44,13 +57,15 @@ function whereOf(report: Report, { point, part }: Row): string {
       .map((reading) => readingText(records, reading, language, place)),
   );
   const found = findingTexts(records, point, language).filter((words) => !others.has(words));
-  if (!isValve(part) || (found.length > 1 && holdOf(records, place) === 'fixed'))
-    return lines(found);
+  const isFixed = holdOf(records, place) === 'fixed';
+  if (isValve(part) ? found.length > 1 && isFixed : found.length > 0) return lines(found);
+  const along = !isValve(part) && isFixed && alongLine(report, point);
+  if (along) return along;
   const degrees = (value: number, sides: string): string =>
     `${formatFixed(Math.abs(value), language, 6)}° ${sides[value < 0 ? 1 : 0]}`;
   const { northSouth, eastWest } = reportTexts[language];
   const position = `${degrees(point.lat, northSouth)}  ${degrees(point.lon, eastWest)}`;
-  return lines([...found, position, `(${sourceText(point, language)})`]);
+  return lines([...found, `${position} (${sourceText(point, language)})`]);
 }
 
 /** A part's own depths. For a stop valve with none, those of the water pipe that it sits on. */
