@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import type { Page } from '@playwright/test';
 import { PMTiles } from 'pmtiles';
@@ -7,8 +6,9 @@ import { areaColours, landColour } from '@/basemap/basemapStyle';
 import { destination, distanceM, planeAt } from '@/trench/geometry';
 import { withSiteMap } from '../../testing/pinnedSiteMap';
 import { oslo, seededTrench } from '../../testing/seededTrench';
-import { nearQuay, smallExtract } from '../../testing/smallExtract';
+import { nearQuay } from '../../testing/smallExtract';
 import { expect, test } from '../chromium/fixtures';
+import { serveStreets } from './serveStreets';
 
 async function middleOf(page: Page, testId: string) {
   await expect(page.getByTestId(testId)).toBeVisible();
@@ -172,20 +172,7 @@ test('with no signal the bundled streets are drawn, and tiles when it is back', 
   driver,
   page,
 }, { outputDir }) => {
-  const [extract, streets] = [`${outputDir}/quay.osm`, `${outputDir}/streets.db`];
-  fs.mkdirSync(outputDir, { recursive: true });
-  fs.writeFileSync(extract, smallExtract());
-  const build = `import('./tools/basemap/buildStreets.ts').then((tool) => tool.buildStreets(...process.argv.slice(1)))`;
-  execFileSync(process.execPath, ['--import', 'tsx', '-e', build, extract, streets]);
-  await page.route('**/streets.db', (route) => route.fulfill({ path: streets }));
-  // A clone has no street file, so the export is told of this one, as the bundler would have done.
-  await page.route('**/_expo/**/*.js', async (route) => {
-    const script = await (await route.fetch()).text();
-    await route.fulfill({
-      contentType: 'text/javascript',
-      body: script.replace(/streets:\w+\.keys\(\).*?\[0]/, "streets:'/streets.db'"),
-    });
-  });
+  const streets = await serveStreets(page, outputDir);
 
   // At 0.1 m to the dp, with the house's south wall 10 dp above the middle and the sea 180 dp below.
   const trench = seededTrench(1, { points: 1, bare: true, origin: nearQuay(10, -6) });

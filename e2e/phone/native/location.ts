@@ -55,7 +55,7 @@ export function location(app: AppProcess) {
 
   app.follow('moved', report);
   if (platform === 'android') {
-    const timer = setInterval(report, ANDROID_INTERVAL_MS);
+    const timer = setInterval(report, ANDROID_INTERVAL_MS).unref();
     app.onKill(() => clearInterval(timer));
   }
   return module;
