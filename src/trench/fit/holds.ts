@@ -203,9 +203,14 @@ export function flipOf(
   );
   if (!step) return undefined;
   const { xy, cost } = flippedAt(analysis, step);
-  const fitsAsWell =
-    cost < solution.cost + TELLING_COST && shiftM(solution.xy, xy, m) > SAME_PLACE_M;
-  return fitsAsWell ? { net, xy, member: step.member } : undefined;
+  const isMoved = (to: Xy): boolean => shiftM(solution.xy, to, m) > SAME_PLACE_M;
+  if (cost >= solution.cost + TELLING_COST || !isMoved(xy)) return undefined;
+  // The fit that follows the flip can swing a loose member back, and then there is none to offer.
+  const members = net.members.map((member, i) =>
+    i === step.member ? { ...member, place: { ...member.place, sideChosen: true } } : member,
+  );
+  const lasts = isMoved(solve({ ...net, members, drawn: xy }).xy);
+  return lasts ? { net, xy, member: step.member } : undefined;
 }
 
 /** Whether another place fits its readings as well. It takes a fit, so ask of one at a time. */

@@ -14,7 +14,7 @@ import { readingWords } from '../planWording';
 import { onWall, withTapedPoint } from '../taped';
 import { readingsNaming } from './figures';
 import { withFlipped } from './fit';
-import { holdOf } from './holds';
+import { canFlip, holdOf } from './holds';
 
 it('brings 9 jobs in 10 within 15 cm, and at no time calls a point fixed that is 50 cm off', () => {
   let [within, fixed, total] = [0, 0, 0];
@@ -47,6 +47,22 @@ it('draws the same plan in whatever order the readings come, also with too few o
       expect(distanceM(point, other.records.points[i]), `seed ${seed}`).toBeLessThan(0.01),
     );
   }
+}, 60_000);
+
+it('moves every point that it offers to flip', () => {
+  let flips = 0;
+  for (let seed = 1; seed <= 60; seed++) {
+    const job = tapedJob(seed);
+    const before = job.read(...job.shuffled().slice(seed % 4));
+    for (const [i, point] of before.points.entries()) {
+      if (!canFlip(before, { pointId: point.id })) continue;
+      job.records = before;
+      const after = job.edit((records) => withFlipped(records, { pointId: point.id }));
+      expect(distanceM(point, after.points[i]), `seed ${seed}`).toBeGreaterThan(0.25);
+      flips++;
+    }
+  }
+  expect(flips).toBeGreaterThan(50);
 }, 60_000);
 
 /** Worked out apart from the app's own measure of a misfit. */

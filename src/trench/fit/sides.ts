@@ -26,23 +26,27 @@ const LIKELY_GAP = 3;
 /** A fix further than this from both spots says that the house is drawn elsewhere than it stands. */
 const STRAY_FIX = 6;
 
-function isInside(corners: readonly number[], xy: Xy, [x, y]: Spot): boolean {
+function isInside(corners: readonly number[], xy: Xy, x: number, y: number): boolean {
   let inside = false;
-  for (let i = 0, last = corners.at(-1)!; i < corners.length; last = corners[i++]!) {
-    const [fromX, fromY] = [xy[2 * last]!, xy[2 * last + 1]!];
-    const [wallX, wallY] = [xy[2 * corners[i]!]! - fromX, xy[2 * corners[i]! + 1]! - fromY];
-    const [toX, toY] = [x - fromX, y - fromY];
-    const share = Math.max(0, Math.min(1, (toX * wallX + toY * wallY) / (wallX ** 2 + wallY ** 2)));
-    if ((toX - share * wallX) ** 2 + (toY - share * wallY) ** 2 < WALL_M ** 2) return false;
+  let nearest = Infinity;
+  for (let i = 0, last = corners[corners.length - 1]!; i < corners.length; last = corners[i++]!) {
+    const wallX = xy[2 * corners[i]!]! - xy[2 * last]!;
+    const wallY = xy[2 * corners[i]! + 1]! - xy[2 * last + 1]!;
+    const toX = x - xy[2 * last]!;
+    const toY = y - xy[2 * last + 1]!;
+    const along = (toX * wallX + toY * wallY) / (wallX * wallX + wallY * wallY);
+    const share = along > 1 ? 1 : along > 0 ? along : 0;
+    const squared = (toX - share * wallX) ** 2 + (toY - share * wallY) ** 2;
+    if (squared < nearest) nearest = squared;
     if (toY < 0 !== toY < wallY && toX < (toY / wallY) * wallX) inside = !inside;
   }
-  return inside;
+  return inside && nearest >= WALL_M ** 2;
 }
 
 /** The points that lie in a house, where a trench seldom runs. */
 export function indoorMembers({ members, houses }: Net, xy: Xy): number[] {
   return members.flatMap(({ area }, m) =>
-    !area && houses.some((corners) => isInside(corners, xy, [xy[2 * m]!, xy[2 * m + 1]!])) ? m : [],
+    !area && houses.some((corners) => isInside(corners, xy, xy[2 * m]!, xy[2 * m + 1]!)) ? m : [],
   );
 }
 
@@ -75,7 +79,8 @@ export function chooseSide(
   const houses = chosen
     ? []
     : net.houses.filter((corners) => corners.every((each) => placed[each]));
-  const isIndoors = (spot: Spot): boolean => houses.some((corners) => isInside(corners, xy, spot));
+  const isIndoors = (spot: Spot): boolean =>
+    houses.some((corners) => isInside(corners, xy, spot[0], spot[1]));
   const indoors = gap((spot) => Number(isIndoors(spot)));
   const offFix = ([x, y]: Spot): number =>
     ((x - aims[2 * m]!) ** 2 + (y - aims[2 * m + 1]!) ** 2) / sigmaM ** 2;
