@@ -94,6 +94,14 @@ test('a name does not take the tap from a point beneath it, and only a held poin
   await driver.seesNo(/^Move P1/);
   await map.drag([x - 25, y], [-50, 0], true);
   await driver.sees(/^Move P1 by 2(\.0\d)? m\?$/);
+
+  // The marker is made anew, and no move of the map puts it right.
+  await driver.tap('Cancel');
+  await driver.settle();
+  await driver.seesOnMap(
+    'P1 back on its point',
+    ({ markers: { P1 } }) => Math.hypot(P1![0] - (x - 25), P1![1] - y) < 1,
+  );
 });
 
 test('a turned site map lies on its corners, also after the map is dragged', async () => {
