@@ -1,3 +1,4 @@
+import escapeRegExp from 'lodash/escapeRegExp';
 import type { Language } from '@/i18n/language';
 import { contentTexts } from '@/i18n/texts/contents';
 import { controlTexts } from '@/i18n/texts/controls';
@@ -188,7 +189,11 @@ export class Worker {
       if (marking) await this.driver.tap(marking);
       if (index === markings.length - 1) return this.save();
       await this.driver.tap(this.words.form.installation.saveAndAnother);
-      await this.driver.seesValue(this.words.field.marking, '');
+      // The first has no number until it has a like.
+      const saved = marking || (index > 0 ? `(${index + 1})` : '');
+      await this.driver.sees(
+        new RegExp(`${escapeRegExp(this.words.form.installation.nextOne(saved))}$`),
+      );
     }
   }
 
