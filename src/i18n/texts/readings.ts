@@ -79,7 +79,7 @@ export const readingTexts = defineTexts(
     onPlan: (figure) => `på tegningen: ${figure}`,
     fitted: 'tilpasset målene',
     unknownAccuracy: 'ukjent nøyaktighet',
-    hold: { fixed: 'Låst av målene', gps: 'Hviler på GPS', hand: 'Satt på øyemål' },
+    hold: { fixed: 'Fastlagt med mål', gps: 'Hviler på GPS', hand: 'Satt på øyemål' },
     checkTitle: 'Se over dette målet',
     checkText: (reading) =>
       `${reading}. Målene går ikke opp, så dette eller et annet kan være lest eller skrevet feil. Beholder du det, blir det stående slik du skrev det.`,

@@ -1,6 +1,4 @@
-import maxBy from 'lodash/maxBy';
 import { agreeToFit } from '@/actions/readings';
-
 import type { Language } from '@/i18n/language';
 import { readingTexts } from '@/i18n/texts/readings';
 import { movedBetween } from '@/trench/edits/moves';
@@ -9,24 +7,12 @@ import { previewOf, type PureEdit } from '@/trench/edits/settled';
 import { awaitsFit, figureOf } from '@/trench/fit/figures';
 import { anchorId } from '@/trench/layout';
 import { movedText, readingText } from '@/trench/planWording';
-import { CHECKED_MISFIT_M, misfitM } from '@/trench/readings';
 import { difference, type TrenchRecords } from '@/trench/records';
 import type { Reading } from '@/trench/schema';
+import { toCheck } from '@/trench/toCheck';
 import { confirm } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useCore } from '../shared/useCore';
-
-/** The reading that the edit leaves furthest from the plan, if it is the edit that puts it there. */
-function toCheck(before: TrenchRecords, after: TrenchRecords): Reading | undefined {
-  const typed = difference(before.readings, after.readings).put as Reading[];
-  const figures = new Set(typed.map(({ to }) => figureOf(after, anchorId(to))!));
-  const off = [...figures]
-    .flatMap(({ readings }) => readings)
-    .filter((reading) => misfitM(after, reading) > CHECKED_MISFIT_M)
-    .filter((reading) => typed.includes(reading) || misfitM(before, reading) <= CHECKED_MISFIT_M);
-  const own = off.filter((reading) => typed.includes(reading));
-  return maxBy(own.length > 0 ? own : off, (reading) => misfitM(after, reading));
-}
 
 /** Asks whether the first fit may move a version 1 plan, unless it moves nothing. */
 export async function mayMove(
@@ -60,9 +46,9 @@ export function useReadingQuestions(records: TrenchRecords): (edit: PureEdit) =>
     const after = waiting.length ? previewOf(agreed, edit) : unfitted;
 
     if (waiting.length > 0 && !(await mayMove(records, after, language))) return false;
-    const reading = toCheck(agreed, after);
-    if (reading) {
-      const text = t.checkText(readingText(after, reading, language));
+    const suspect = toCheck(agreed, after);
+    if (suspect) {
+      const text = t.checkText(readingText(suspect.plan, suspect.reading, language));
       const question = { title: t.checkTitle, text, confirmLabel: t.keep, cancelLabel: t.change };
       if (!(await confirm(question))) return false;
     }

@@ -105,8 +105,10 @@ export function construct(net: Net, sides: ReadonlyMap<number, number>): Constru
     let choice = chooseSide(net, member, meeting, loci, xy, placed);
     if (!mayChoose && !choice.isForced) return void mirrored.add(member);
     const side = sides.get(member) ?? choice.side;
-    if (side !== choice.side)
-      choice = { ...choice, side, isForced: false, isSure: false, fixGap: -choice.fixGap };
+    if (side !== choice.side) {
+      const [fixGap, isInFront] = [-choice.fixGap, choice.isInFront === false];
+      choice = { meeting, side, isForced: false, isSure: false, fixGap, isInFront };
+    }
     put({ member, needs: loci.flatMap(({ needs }) => needs), isFree: false, choice }, spots[side]!);
   }
 

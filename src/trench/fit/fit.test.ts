@@ -11,6 +11,7 @@ import { trenchLength } from '../lengths';
 import { findingTexts, lengthText, readingText, sourceText } from '../planWording';
 import { distanceBetween, misfitM } from '../readings';
 import { onWall, withTapedPoint } from '../taped';
+import { toCheck } from '../toCheck';
 import { withFlipped } from './fit';
 import { canFlip, circleM, holdOf } from './holds';
 
@@ -204,6 +205,7 @@ describe('two places that fit', () => {
       distance(b, line[4], Math.hypot(11, 15)),
     );
     expect(points(d).map(([, northM]) => northM)).toEqual([0, 3.5, 8, 11, 15]);
+    expect(holdOf(d.records, line[4])).toBe('fixed');
   });
 
   it('keeps the side of a taped point while its distances do not meet', () => {
@@ -499,6 +501,19 @@ describe('readings that disagree', () => {
     expect(holds()).toEqual(['fixed', 'fixed']);
     d.read(distance(entry, valve, 13));
     expect(holds()).toEqual(['gps', 'gps']);
+  });
+
+  it('asks about the length with the lost comma, not the readings that it strains', () => {
+    const { d, house, valve } = valveJob();
+    const line = [d.point(4, 1), d.point(3, 5), d.point(6, 7), valve];
+    const before = d.read(onWall(d.records, { from: house[0], toward: house[1] }, line[0], 4, 0));
+    const after = d.read(
+      ...[3.5, 45, 4].map((lengthM, i) => distance(line[i], line[i + 1], lengthM)),
+      turn(line[0], line[1], line[2]),
+      turn(line[1], line[2], line[3]),
+    );
+    const { plan, reading } = toCheck(before, after);
+    expect(readingText(plan, reading, 'en')).toBe('P3 to P4: 45.00 m (on the plan: 4.50 m)');
   });
 
   it('trusts “straight on” for a few metres past the last tie, and no further', () => {

@@ -7,6 +7,7 @@ import { awaitsFit, figureOf, type Figure } from './figures';
 import { apart, residual, type Link, type Xy } from './links';
 import { netOf, placesOf, withLinks, type Net } from './net';
 import { Rank } from './Rank';
+import { indoorMembers } from './sides';
 import {
   choicesBehind,
   solve,
@@ -104,10 +105,13 @@ function holdsOf(net: Net, solution: Solution): Hold[] {
   // where it had several sides to combine and no reading to spare that would check the result.
   const open = steps.filter(({ choice }) => choice?.isSure === false);
   const isUnchecked = open.length > 2 && solution.cost < UNSTRAINED_COST;
+  const isAgainstFix = ({ member, choice }: Step): boolean =>
+    member !== solution.movedOut && (choice?.fixGap ?? 0) < -CLEAR_GAP;
   const mayHaveMissed = steps.some(
-    ({ member, choice }) =>
-      solution.sides.has(member) && (isUnchecked || (choice?.fixGap ?? 0) < -CLEAR_GAP),
+    (step) => solution.sides.has(step.member) && (isUnchecked || isAgainstFix(step)),
   );
+  const indoorCount = (of: Xy): number =>
+    indoorMembers(net, of).filter((m) => !loose.has(m)).length;
   function hasOtherSide(step: Step): boolean {
     const { member, choice } = step;
     if (!choice || choice.isSure) return false;
@@ -121,7 +125,10 @@ function holdsOf(net: Net, solution: Solution): Hold[] {
       firm = { net: part, cost: costOf(part, xy) };
     }
     const other = solveOtherSide(firm.net, solution, step);
-    return other.cost < firm.cost + 2 * TELLING_COST && shiftM(xy, other.xy, member) > SAME_PLACE_M;
+    if (other.cost >= firm.cost + 2 * TELLING_COST) return false;
+    const isTied = choice.isInFront && choice.meeting.pair.every(({ from }) => datum.has(from));
+    const isThroughHouse = isTied && indoorCount(other.xy) > 0 && indoorCount(xy) === 0;
+    return !isThroughHouse && shiftM(xy, other.xy, member) > SAME_PLACE_M;
   }
   const doubted = followers(
     steps,

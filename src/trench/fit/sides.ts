@@ -10,6 +10,8 @@ export interface Choice {
   isForced: boolean;
   /** There is no real doubt of it, even if the readings allow the other spot too. */
   isSure: boolean;
+  /** Whether it is the other spot that only a tape through the house reaches, if either is. */
+  isInFront?: boolean;
   /** How much nearer this spot is to its fix than the other, in squared standard errors. */
   fixGap: number;
   meeting: Meeting;
@@ -100,9 +102,17 @@ export function chooseSide(
 
   const liked = sideBy(chosen || indoors || (isStray && behind) || fix);
   const side = Math.abs(miss) > TELLING_MISS_M ? sideBy(miss) : liked;
-  const choice = { side, isForced: false, isSure: false, fixGap: side ? -fix : fix, meeting };
+  const isInFront = behind ? sideBy(behind) === side : undefined;
+  const choice = {
+    side,
+    isForced: false,
+    isSure: false,
+    isInFront,
+    fixGap: side ? -fix : fix,
+    meeting,
+  };
   if (side !== liked) return choice;
   if (chosen || indoors) return { ...choice, isSure: true };
-  if (behind) return { ...choice, isSure: sideBy(behind) === side && choice.fixGap > LIKELY_GAP };
+  if (behind) return { ...choice, isSure: isInFront === true && choice.fixGap > LIKELY_GAP };
   return { ...choice, isSure: !isStray && choice.fixGap > SURE_GAP };
 }

@@ -15,6 +15,8 @@ export interface Solution {
   steps: Step[];
   sides: Sides;
   cost: number;
+  /** The member whose side was overruled to take the trench out of the house. */
+  movedOut?: number;
 }
 
 /** Lets what the readings leave free swing towards its fixes. */
@@ -174,7 +176,8 @@ function outdoors(net: Net, solution: Solution): Solution {
   for (const step of behind.reverse().slice(0, triesFor(net) / 8)) {
     const other = solveOtherSide(net, solution, step);
     const fitsAsWell = other.cost < solution.cost + TELLING_COST;
-    if (fitsAsWell && indoorMembers(net, other.xy).length === 0) return other;
+    if (fitsAsWell && indoorMembers(net, other.xy).length === 0)
+      return { ...other, movedOut: step.member };
   }
   return solution;
 }
