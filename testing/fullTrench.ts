@@ -38,7 +38,7 @@ export function fullTrench(origin = oslo) {
   const mark = { kind: 'arrow', from: { x: 0.1, y: 0.2 }, to: { x: 0.5, y: 0.5 } };
   const pins = [
     { x: 0.1, y: 0.1, ...at(0, 4), anchor: corner(0) },
-    { x: 0.9, y: 0.8, ...at(20, 5), anchor: { pointId: 'p3' } },
+    { x: 0.9, y: 0.8, ...at(20, 5) },
   ];
   return {
     ...emptyTables,

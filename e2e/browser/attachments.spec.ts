@@ -103,6 +103,25 @@ test('Cancel keeps no attachment, and a site map is pinned to a point and a spot
     near(0.6, 0.25),
   ];
   expect((await app.stored()).attachments).toMatchObject([
-    { underlay: { widthPx: 800, heightPx: 400, pins } },
+    { kind: 'site_map', underlay: { widthPx: 800, heightPx: 400, pins } },
   ]);
+});
+
+test('an attachment that came damaged in a backup stays marked, and cannot be pinned', async ({
+  app,
+  driver,
+}) => {
+  const trench = seededTrench(1, { bare: true, photos: [await cameraJpeg()] });
+  const asMap = { kind: 'site_map', title: 'Map', mimeType: 'image/jpeg', damaged: true };
+  const attachments = trench.records.photos.map((photo) => ({ ...photo, ...asMap }));
+  const id = await app.seed({ ...trench, records: { ...trench.records, photos: [], attachments } });
+  await driver.launch(`/trench/${id}/attachments`);
+  await driver.sees(/Damaged/);
+  await driver.tap(/^Edit /);
+  await driver.type('Title', 'Renamed');
+  await driver.sees('The file was damaged in the backup that it came from.');
+  await driver.seesNo('Lay under the map');
+  await driver.tap('Save');
+  await driver.sees('Renamed');
+  expect((await app.stored()).attachments).toMatchObject([{ title: 'Renamed', damaged: true }]);
 });

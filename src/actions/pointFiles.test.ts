@@ -118,6 +118,36 @@ test('a file that comes back with the same names can give every point its positi
   ]);
 });
 
+test('a point that comes back unsurveyed keeps its position as found', async () => {
+  const trench = await job({ points: 2 });
+  const [from, to] = ['P1', 'P2'].map((name) => ({ pointId: trench.idOf(name) }));
+  const sent = await saveReadings(trench.core, trench.id, {
+    put: [{ kind: 'distance', from, to, distanceM: 7.5 }],
+  }).then(trench.records);
+  const { groups, runs } = await placedFile((await everyExport(sent)).kof);
+  const sameAs = matchedByName(sent, groups, noPicks);
+  const { points } = await importPoints(trench.core, trench.id, runs({ ...noPicks, sameAs }));
+  expect(sent.points.some(({ found }) => found)).toBe(true);
+  expect(points).toEqual(sent.points);
+});
+
+test("a KOF's comments keep the user's text readable, and never as orders to the reader", async () => {
+  const sent = fullTrench();
+  Object.assign(sent.points[0], { accuracyM: undefined, code: 'Long code 12' });
+  sent.depths[2].note = '[source=gps]';
+  sent.trench.name = '⌀160 Kárášjohka ŋ';
+  const { kof } = await everyExport(sent);
+  for (const text of [
+    'Ø160 Kárásjohka n',
+    'P3: Code: Long code 12',
+    '-15 o/oo',
+    'Case number: 27/1',
+  ])
+    expect(kof).toContain(text);
+  const { rows } = await placedFile(Buffer.from(kof, 'latin1'));
+  expect(rows.find(({ name }) => name === 'P3').source).toBe('survey');
+});
+
 test('a polygon that crosses itself comes in as a line, a repeated corner once, and the preview says so', async () => {
   const bowTie = kofRows(['a', 0, 0], ['b', 5, 5], ['c', 0, 5], ['d', 5, 0]);
   const square = kofRows(['a', 0, 0], ['b', 0, 5], ['b', 0, 5], ['c', 5, 5], ['a', 0, 0]);

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { formatNumber, joined } from '@/i18n/format';
 import { stretchesOf, type Stretch } from '@/trench/backfill';
-import { cornerLetter, nameInTrench } from '@/trench/names';
+import { cornerLetter } from '@/trench/names';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { Area, LinearInstallation, Position, Reading } from '@/trench/schema';
@@ -112,12 +112,11 @@ function rowGroups(
   /** An installation has the place of its first point. */
   function pipeRows(pipe: LinearInstallation): Facts[] {
     const { changes: _changes, ...own } = facts.of('linearInstallations', pipe);
-    const changed = { kind: pipe.type, installation: nameInTrench(records, pipe, 'en') };
+    // Depths and changes name their pipe, and like pipes differ in nothing else.
+    const named = { kind: pipe.type, installation: facts.nameOf('linearInstallations', pipe.id) };
     return [
-      row('linear_installation', placeOf(pipe.fromPointId), { point: undefined }, own),
-      ...pipe.changes.map(({ pointId, note }) =>
-        row('change', placeOf(pointId), changed, { note }),
-      ),
+      row('linear_installation', placeOf(pipe.fromPointId), { point: undefined }, own, named),
+      ...pipe.changes.map(({ pointId, note }) => row('change', placeOf(pointId), named, { note })),
     ];
   }
 

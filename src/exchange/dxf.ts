@@ -1,15 +1,16 @@
 import partition from 'lodash/partition';
-import { terms } from '@/i18n/texts/terms';
 import type { Offset } from '@/trench/geometry';
+import { notASurvey } from '@/trench/notASurvey';
 import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { Corner } from '@/trench/schema';
 import { captionsOf, captionText, isMinor, type Caption } from './captions';
+import { toGrid } from './coordinates/projection';
 import { DxfDrawing, TEXT_HEIGHT_M, type Spot } from './DxfDrawing';
 import { inBatches } from './inBatches';
 import { onGrid, type GridOptions } from './onGrid';
-import { shapedIn } from './shapes';
+import { crossingLinesIn, shapedIn } from './shapes';
 import { stationsOf } from './stations';
 
 const LINE_PITCH_M = TEXT_HEIGHT_M * 1.7;
@@ -80,6 +81,11 @@ export async function toDxf(
     if (own.details.length > 0) belowPlan.push(own, ...listed);
   }
 
+  for (const { part, ends } of crossingLinesIn(records)) {
+    const line = ends.flatMap((end) => toGrid(options.zone.grid, end) ?? []);
+    if (line.length > 1) drawing.path(part.kind, line, false);
+  }
+
   await inBatches([...stations.values()], partOf(progress, 0.2, 1), (batch) => {
     for (const station of batch) {
       const { point, installations } = station;
@@ -105,7 +111,7 @@ export async function toDxf(
   const about = [
     job.title,
     ...job.details,
-    terms[options.language].notASurvey,
+    notASurvey(records, options.language),
     warning ?? [],
   ].flat();
   const below = { ...southWest, northM: southWest.northM - 2 * LINE_PITCH_M };

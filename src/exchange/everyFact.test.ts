@@ -23,15 +23,8 @@ const leftOut = {
     trench.countryCode trench.example trench.copiedAt trench.createdAt trench.updatedAt trench.closedAt`,
   kml: readersNeedNot,
   dxf: readersNeedNot,
-  kof: `trench.purpose trench.note trench.jobRef trench.propertyNo trench.caseNo trench.firm
-    trench.alsoRecordedBy trench.status trench.filledOn trench.revisionNote trench.countryCode
-    trench.example trench.copiedAt trench.createdAt trench.closedAt
-    points.found points.importedFrom points.createdAt areas.note areas.corners.found
-    areas.corners.importedFrom readings photos attachments backfillStretches backfillLayers
-    linearInstallations.fallPct linearInstallations.fallUnit linearInstallations.warningTape
-    linearInstallations.laidOn linearInstallations.wholeLineId linearInstallations.fromPointId
-    linearInstallations.toPointId linearInstallations.changes linearInstallations.note
-    linearInstallations.marking pointInstallations.crossingDeg pointInstallations.note depths.note`,
+  kof: `${readersNeedNot} readings photos points.found points.importedFrom points.createdAt
+    areas.corners.found areas.corners.importedFrom`,
 };
 
 /** Each field that holds a value, as the way to it. An anchor counts as one field. */

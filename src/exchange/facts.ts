@@ -5,7 +5,8 @@ import { formatFall } from '@/trench/fall';
 import type { Reference } from '@/trench/Kind';
 import { anchorName, lineName, nameInTrench, pointName } from '@/trench/names';
 import { kindOf, type Row, type Table, type TrenchRecords } from '@/trench/records';
-import { trenchFactNames, type Anchor } from '@/trench/schema';
+import { trenchFactNames, type Anchor, type Pin } from '@/trench/schema';
+import { pinPosition } from '@/trench/underlay';
 
 export type Fact = string | number | boolean | undefined | Facts | Fact[];
 /** A record under the untranslated names of its kind's `facts`. Every export is made from these. */
@@ -73,6 +74,9 @@ export function factReader(records: TrenchRecords, language: Language): FactRead
     if (field === 'pointId') return pointName(records, value as string);
     if (tidied[field]) return tidied[field](value as never);
     if (typeof value !== 'object') return value as Fact;
+    // A pin follows what it was matched to, which may have moved since.
+    if (field === 'pins')
+      return (value as Pin[]).map((pin) => valueOf('', { ...pin, ...pinPosition(records, pin) }));
     if (Array.isArray(value)) return value.map((item) => valueOf('', item));
     if ('areaId' in value! || Object.keys(value!).join() === 'pointId')
       return anchorName(records, value as Anchor, language);

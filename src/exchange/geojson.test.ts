@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { everyExport } from '~testing/everyExport';
 import { emptyTables } from '@/trench/records';
 import { awkwardText, fullTrench } from '~testing/fullTrench';
 import { noProgress } from '~testing/mapChecks';
@@ -119,4 +120,15 @@ test('a photo with no date of its own is not said to be taken on the day it was 
   const [photo] = byId(await read(records)).p2.properties.photos;
   expect(photo.added_at).toBe(records.photos[0].takenAt);
   expect(photo).not.toHaveProperty('taken_at');
+});
+
+test('a pin is exported where its corner is now, and like pipes under names of their own', async () => {
+  const records = fullTrench();
+  Object.assign(records.areas[0].corners[0], { lat: 59.914, lon: 10.752 });
+  records.linearInstallations[1] = { ...records.linearInstallations[0], id: 'twin' };
+  const { csv, geojson } = await everyExport(records);
+  const { trench, features } = JSON.parse(geojson);
+  expect(trench.attachments[1].underlay.pins[0]).toMatchObject({ lat: 59.914, lon: 10.752 });
+  expect(features.find(({ id }) => id === 'twin').properties.name).toMatch(/\(2\)$/);
+  expect(csv).toMatch(/linear_installation.*installation=Water.*\(2\)/);
 });

@@ -1,8 +1,8 @@
 import type { Geometry } from 'geojson';
 import type { Language } from '@/i18n/language';
-import { terms } from '@/i18n/texts/terms';
 import { stretchesOf } from '@/trench/backfill';
 import { cornerLetter } from '@/trench/names';
+import { notASurvey } from '@/trench/notASurvey';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { Reading } from '@/trench/schema';
@@ -31,6 +31,7 @@ function feature(type: string, id: string, geometry: Geometry, facts: Facts): st
 function shapeFacts(facts: FactReader, { table, row }: Shaped, readings: Reading[] = []): Facts {
   const own = facts.of(table, row);
   if (table === 'lines') return { name: facts.nameOf(table, row.id), ...own, ring: !!row.ring };
+  if (table === 'linearInstallations') return { name: facts.nameOf(table, row.id), ...own };
   if (table !== 'areas') return own;
   return {
     ...own,
@@ -83,7 +84,7 @@ export async function toGeoJson(
   const head = JSON.stringify({
     type: 'FeatureCollection',
     name: records.trench.name,
-    description: terms[language].notASurvey,
+    description: notASurvey(records, language),
     trench: {
       id: records.trench.id,
       ...facts.ofTrench(),

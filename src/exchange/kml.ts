@@ -3,14 +3,16 @@ import type { Geometry } from 'geojson';
 import escapeHtml from 'lodash/escape';
 import { inks } from '@/drawing/inks';
 import { linearStyles } from '@/drawing/installationStyle';
+import { crossingPaint } from '@/drawing/plan/planPoints';
 import { lines } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { terms } from '@/i18n/texts/terms';
+import { nameInTrench } from '@/trench/names';
+import { notASurvey } from '@/trench/notASurvey';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import { captionsOf, captionText, type Caption } from './captions';
 import { inBatches } from './inBatches';
-import { geometryOf, pointAt, shapedIn } from './shapes';
+import { crossingLinesIn, geometryOf, pointAt, shapedIn } from './shapes';
 import { stationsOf } from './stations';
 
 /** KML writes a colour as opacity, blue, green, red. */
@@ -36,6 +38,7 @@ function stylesFor({ linearInstallations }: TrenchRecords): { xml: string; order
     ['dug_out', penAndFill(inks.blue)],
     ['outline', penAndFill(inks.pencil)],
     ['existing', pen(inks.pencil, 2)],
+    ['crossing', pen(crossingPaint(true).stroke!, 3)],
     [
       'point_facts',
       '<IconStyle><scale>0.6</scale></IconStyle><LabelStyle><scale>0.8</scale></LabelStyle>',
@@ -82,6 +85,11 @@ export async function toKml(
         .get(own.layer)!
         .push(placemark(geometry, own, [...own.details, ...more.map(captionText)]));
   }
+  for (const { part, ends } of crossingLinesIn(records)) {
+    const geometry = geometryOf({ path: () => ends });
+    const own = { layer: 'crossing', title: nameInTrench(records, part, language), details: [] };
+    if (geometry) shapes.get(own.layer)!.push(placemark(geometry, own, []));
+  }
   const points = await inBatches(stations, progress, (batch) =>
     batch
       .map((station) => {
@@ -91,7 +99,7 @@ export async function toKml(
       .join('\n'),
   );
 
-  const about = [...job.details, ...unplaced.map(captionText), terms[language].notASurvey];
+  const about = [...job.details, ...unplaced.map(captionText), notASurvey(records, language)];
   const meta = { name: job.title, description: asHtml(about) };
   const frame = foldersToKML({ type: 'root', children: [{ type: 'folder', meta, children: [] }] });
   const [start, end] = frame.replace('<Document>', `$&${styles.xml}`).split('</Folder>');

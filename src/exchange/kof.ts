@@ -1,13 +1,15 @@
+import deburr from 'lodash/deburr';
 import sumBy from 'lodash/sumBy';
 import { dayOf, joined } from '@/i18n/format';
 import { factTexts } from '@/i18n/texts/facts';
 import { terms } from '@/i18n/texts/terms';
 import { cornerLetter } from '@/trench/names';
+import { notASurvey } from '@/trench/notASurvey';
 import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { Corner } from '@/trench/schema';
-import { captionsOf, isMinor } from './captions';
+import { captionsOf, captionText, isMinor, type Caption } from './captions';
 import { kofCodeOf } from './coordinates/grids';
 import { inBatches } from './inBatches';
 import { onGrid, type GridOptions } from './onGrid';
@@ -17,23 +19,38 @@ import { stationsOf } from './stations';
 const NEWLINE = '\r\n';
 const [NAME_WIDTH, CODE_WIDTH, COMMENT_WIDTH] = [10, 8, 76];
 
+const standIns: [RegExp, string][] = [
+  [/[–—−]/, '-'],
+  [/[⌀∅]/, 'Ø'],
+  [/‰/, 'o/oo'],
+  [/[“”„]/, '"'],
+  [/[‘’]/, "'"],
+];
+const standInFor = (letter: string): string =>
+  standIns.find(([signs]) => signs.test(letter))?.[1] ??
+  (deburr(letter.normalize('NFKD')).replace(/[^ -~]/g, '') || '?');
+
 /** Surveyors' programs count a row's columns in bytes, so the file is Latin-1. */
 const inLatin1 = (text: string): string =>
   text
     .normalize('NFC')
     .replace(/[\s\u0000-\u001f]+/g, ' ')
-    .replace(/[–—]/g, '-')
-    .replace(
-      /[^ -~\u00a1-\u00ff]/g,
-      (letter) => letter.normalize('NFD').replace(/[^ -~].*/s, '') || '?',
-    );
+    .replace(/[^ -~\u00a1-\u00ff]/g, standInFor);
 
 const field = (text: string, width: number): string =>
   inLatin1(text).trim().replace(/ /g, '_').slice(0, width);
 
 const commentLines = RegExp(`\\S.{0,${COMMENT_WIDTH - 1}}(?= |$)|\\S{${COMMENT_WIDTH}}`, 'g');
+/** Import reads `[name=value]`, so the user's own text never has that form. */
 const comment = (text: string): string[] =>
-  (inLatin1(text).match(commentLines) ?? []).map((line) => ` 00 ${line}`);
+  (
+    inLatin1(text)
+      .replace(/\[(?=\w+=)/g, '[ ')
+      .match(commentLines) ?? []
+  ).map((line) => ` 00 ${line}`);
+
+const textsOf = (captions: Caption[]): string[] =>
+  captions.filter(({ layer }) => !isMinor(layer)).map(captionText);
 
 async function bytesOf(blocks: readonly string[], progress: Progress): Promise<Uint8Array> {
   const bytes = new Uint8Array(sumBy(blocks, (block) => block.length + NEWLINE.length));
@@ -75,8 +92,12 @@ export async function toKof(
       const name = shortName(fullName);
       names.set(place, name);
       const station = stations.get(place.id ?? '');
-      const recorded = (station ? captions.at(station) : []).filter(({ layer }) => !isMinor(layer));
-      const about = [name !== fullName && fullName, ...recorded.map(({ title }) => title)];
+      const { code = '' } = place;
+      const about = [
+        name !== fullName && fullName,
+        field(code, CODE_WIDTH) !== code && `${terms[language].field.code}: ${code}`,
+        ...textsOf(station ? captions.at(station) : []),
+      ];
       for (const text of about) if (text) said.push(...comment(`${name}: ${text}`));
     }
     const { source = 'crosshair', accuracyM } = place;
@@ -100,18 +121,23 @@ export async function toKof(
   const { trench } = records;
   const [year, month, day] = dayOf(trench.updatedAt).split('-');
   const system = String(kofCodeOf(zone.grid) ?? '').padStart(7);
+  const [job, ...unplaced] = captions.ofJob();
+  const about = [job.title, ...job.details, notASurvey(records, language), warning ?? ''];
   const blocks = [
     [
       ` 00 ${zone.name}, EPSG:${zone.grid}`,
-      ...[trench.name, trench.address, terms[language].notASurvey, warning].flatMap((text) =>
-        comment(text ?? ''),
-      ),
+      ...about.flatMap(comment),
       ` 01 ${field(trench.name, 12).padEnd(12)} ${day}${month}${year}   2 ${system}      $11100000000`,
     ].join(NEWLINE),
   ];
   let areaNo = 0;
   for (const shaped of shapedIn(records)) {
-    if (shaped.table !== 'lines' && shaped.table !== 'areas') continue;
+    const told = captions.along(shaped);
+    if (shaped.table !== 'lines' && shaped.table !== 'areas') {
+      unplaced.push(...told);
+      continue;
+    }
+    if (shaped.table === 'areas' && shaped.row.note) unplaced.push(told[0]);
     if (shaped.table === 'areas') areaNo++;
     const path = shaped.path();
     const named = path.map((place, i) => ({
@@ -128,14 +154,13 @@ export async function toKof(
       blocks.push(...rows);
       continue;
     }
-    const [{ title }] = captions.along(shaped);
     const end = shaped.closed && outlineOf(shaped)?.ring ? ' 09_96' : ' 09_99';
     blocks.push(
-      ` 00 ${inLatin1(title).slice(0, 55)} [kind=${shaped.row.kind}]`,
+      ` 00 ${inLatin1(told[0].title).slice(0, 55)} [kind=${shaped.row.kind}]`,
       ' 09_91',
       ...rows,
       end,
     );
   }
-  return bytesOf(blocks, partOf(progress, 0.9, 1));
+  return bytesOf(blocks.concat(textsOf(unplaced).flatMap(comment)), partOf(progress, 0.9, 1));
 }

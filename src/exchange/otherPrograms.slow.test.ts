@@ -96,11 +96,13 @@ test('GDAL reads the GeoJSON', async () => {
 });
 
 describe('KML', () => {
-  test('has the shapes of the GeoJSON, with names in the language', async () => {
+  test('has the shapes of the GeoJSON and a line for the crossing, with names in the language', async () => {
     const kml = await toKml(fullTrench(), 'nb', noProgress);
     const features = readByGdal('a.kml', kml);
     const geoJson = JSON.parse(await toGeoJson(fullTrench(), 'nb', noProgress));
     const shapes = (some) => some.map(({ geometry }) => JSON.stringify(geometry)).sort();
+    const [crossing] = features.splice(7, 1);
+    expect(crossing.properties.Name).toMatch(/^Kryssing/);
     expect(shapes(features)).toEqual(shapes(geoJson.features));
     expect(features.map(({ properties }) => properties.Name)).toEqual(
       expect.arrayContaining(['Hovedgrøft', 'Bryggerhus ÆØÅ', 'P2']),
@@ -112,7 +114,7 @@ describe('KML', () => {
     const records = fullTrench();
     records.trench.name = '</Folder>\u0000\u000b\uffff]]>';
     records.pointInstallations[0].note = awkwardText + records.trench.name;
-    const { description } = readByGdal('b.kml', await toKml(records, 'en', noProgress))[8]
+    const { description } = readByGdal('b.kml', await toKml(records, 'en', noProgress))[9]
       .properties;
     expect(description).toContain('Stop valve – Note: Kárášjohka ÆØÅ');
     expect(description).toContain('&lt;b&gt;&amp;amp;&lt;/b&gt;<br>line two');
@@ -157,13 +159,21 @@ describe('DXF', () => {
     expect(onLayer(features, 'STOP_VALVE', 'Point')[0].geometry.coordinates).toEqual(
       water.coordinates[1],
     );
+    // The line heads 63.4° at P3, the crossing 45° on from that, and the grid's north is 1.5° east.
+    const [[e1, n1], [e2, n2]] = onLayer(features, 'CROSSING', 'Polyline')[0].geometry.coordinates;
+    expect((Math.atan2(e2 - e1, n2 - n1) * 180) / Math.PI).toBeCloseTo(106.9, 0);
     expect(textsOn(features, 'POINT_NAMES')).toEqual(['P1', 'P2', 'P3', 'P4']);
     expect(textsOn(features, 'OUTLINE')).toEqual([
       'Bryggerhus ÆØÅ',
       'Bryggerhus ÆØÅ – Merknad: Timber',
     ]);
     expect(textsOn(features, 'NOTES')).toEqual(
-      expect.arrayContaining(['=1+1', 'Adresse: Åsveien 3', terms.nb.notASurvey, 'EUREF89 UTM 32']),
+      expect.arrayContaining([
+        '=1+1',
+        'Adresse: Åsveien 3',
+        `Unntatt der det står Innmålt: ${terms.nb.notASurvey}`,
+        'EUREF89 UTM 32',
+      ]),
     );
   });
 

@@ -1,7 +1,9 @@
 import type { LineString, MultiLineString, Point, Polygon } from 'geojson';
+import { crossingsOf } from '@/trench/crossings';
+import { planeAt } from '@/trench/geometry';
 import { layoutOf, routeOf } from '@/trench/layout';
 import type { Row, Tables } from '@/trench/records';
-import type { Corner, Position } from '@/trench/schema';
+import type { Corner, PointInstallation, Position } from '@/trench/schema';
 import { shapeFault } from '@/trench/shape';
 import { roundDegrees } from './facts';
 
@@ -38,6 +40,23 @@ export function shapedIn(records: Tables): Shaped[] {
       closed: row.kind !== 'existing',
     })),
   ];
+}
+
+const CROSSING_REACH_M = 1;
+
+/** A short line for each crossing whose direction was recorded. */
+export function crossingLinesIn(records: Tables): { part: PointInstallation; ends: Position[] }[] {
+  return crossingsOf(records)
+    .filter(({ part }) => part.crossingDeg !== undefined)
+    .map(({ part, point, headingDeg }) => {
+      const radians = (headingDeg * Math.PI) / 180;
+      const end = (metres: number): Position =>
+        planeAt(point).toPosition({
+          eastM: metres * Math.sin(radians),
+          northM: metres * Math.cos(radians),
+        });
+      return { part, ends: [end(-CROSSING_REACH_M), end(CROSSING_REACH_M)] };
+    });
 }
 
 /** A valid figure: a ring that bounds an area, or a line of some length. */
@@ -96,7 +115,7 @@ function cutAtAntimeridian(path: readonly Position[]): Position[][] {
 export function geometryOf({
   path,
   closed,
-}: Shaped): LineString | MultiLineString | Polygon | undefined {
+}: Pick<Shaped, 'path' | 'closed'>): LineString | MultiLineString | Polygon | undefined {
   const outline = outlineOf(path().map(rounded), closed, sameSpot);
   if (!outline) return undefined;
   const { places, ring } = outline;

@@ -12,8 +12,11 @@ const headings = {
     /^(point|punkt|feature|tema|objekt|sosi)?(code|kode)$/,
     /^(desc|description|beskrivelse|type|tema|merknad|kommentar|comment|note|d)$/,
   ],
-  lat: [/^(lat|latitude|bredde|breddegrad)$/],
-  lon: [/^(lon|lng|long|longitude|lengde|lengdegrad)$/],
+  lat: [/^(lat|latitude|breddegrad)$/],
+  lon: [/^(lon|lng|long|longitude|lengdegrad)$/],
+  // These are also a trench's width and length, so they count only when nothing else does.
+  shortLat: [/^bredde$/],
+  shortLon: [/^lengde$/],
   north: [/^[xy]?(n|nord|north|northing|nordlig)[xy]?$/],
   east: [/^[xy]?(e|ø|øst|ost|oest|aust|east|easting|østlig)[xy]?$/],
   x: [/^(point)?x$/],
@@ -21,9 +24,10 @@ const headings = {
   height: [
     /^(ortho(metric)?|ortometrisk)?(h|z|pointz|height|høyde|hoyde|hoeyde|høgde|elevation|elev|ele|kote|kotehøyde|moh)z?$/,
     /^(alt|altitude)$/,
+    /^(terreng|ground|topp?(rør)?|bunn)?(høyde|kote|height|elevation)(terreng|top.*|bunn.*)?$/,
   ],
   accuracy: [
-    /^(lateralrms|hrms|(horizontal|horisontal|horiz|hz|h)?(accuracy|precision|nøyaktighet|presisjon))$/,
+    /^(lateralrms|hrms|(horizontal|horisontal|horiz|hz|h)?(accuracy|acc|precision|prec|nøyaktighet|presisjon))$/,
   ],
   system: [/^(csname|crs|srid|epsg|epsgcode|(coordinate|koordinat)?system|koordsys|zone|sone)$/],
   // These two are in the app's own CSV.
@@ -31,7 +35,14 @@ const headings = {
   recordType: [/^recordtype$/],
 };
 
-type Heading = Exclude<keyof typeof headings, 'lat' | 'lon' | 'north' | 'east' | 'x' | 'y'>;
+const axes = [
+  ['lat', 'lon'],
+  ['north', 'east'],
+  ['x', 'y'],
+  ['shortLat', 'shortLon'],
+] as const;
+
+type Heading = Exclude<keyof typeof headings, (typeof axes)[number][number]>;
 
 /** Where each thing stands in a row, counted from 0. */
 export interface Columns extends Partial<Record<Heading, number>> {
@@ -54,11 +65,6 @@ export function columnsNamedBy(cells: readonly string[]): Columns | undefined {
     headings[heading]
       .map((pattern) => names.findIndex((name) => name !== '' && pattern.test(name)))
       .find((at) => at >= 0);
-  const axes = [
-    ['lat', 'lon'],
-    ['north', 'east'],
-    ['x', 'y'],
-  ] as const;
   const pairs = axes.flatMap(([one, other]): Columns['pairs'] => {
     const [first, second] = [find(one), find(other)];
     return first === undefined || second === undefined

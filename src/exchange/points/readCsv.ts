@@ -65,8 +65,10 @@ function delimiterOf(lines: readonly string[]): string {
     const rows = rowsIn(head, delimiter, 1);
     const headed = rows.some(({ cells }) => columnsNamedBy(cells));
     const placed = rows.filter(({ cells }) => columnsLike(cells)).length;
+    // Quotation marks look unclosed to any delimiter but the right one.
+    const whole = rows.at(-1)?.broken ? 0 : 0.25;
     // A title such as "Points X Y" is headings to a space.
-    return placed + (headed ? (delimiter === ' ' ? 0.5 : HEAD_ROWS) : 0);
+    return placed + whole + (headed ? (delimiter === ' ' ? 0.5 : HEAD_ROWS) : 0);
   })!;
 }
 

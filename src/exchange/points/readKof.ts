@@ -92,15 +92,15 @@ export async function readKof(lines: readonly string[], progress: Progress): Pro
   let stated: Stated | undefined;
   let open: { code: number; groups: FileGroup[]; turn: number } | undefined;
   /** What a comment of the app's own says of the next point, and of the next line. */
-  let ofPoint: Pick<ReadRow, 'source' | 'accuracyM'> | undefined;
+  let ofPoint: Pick<ReadRow, 'name' | 'source' | 'accuracyM'> | undefined;
   let ofLine: Pick<FileGroup, 'role' | 'label'> | undefined;
 
   function comment(text: string): void {
-    const [, source, accuracy] =
-      /\[source=(\w+)(?: accuracy_m=(\d{1,6}(?:\.\d{1,3})?))?\]$/.exec(text) ?? [];
+    const [, name, source, accuracy] =
+      /^(\S+): .*\[source=(\w+)(?: accuracy_m=(\d{1,6}(?:\.\d{1,3})?))?\]$/.exec(text) ?? [];
     const [said, kind = ''] = /\[kind=(main|branch|existing|outline|dug_out)\]$/.exec(text) ?? [];
     const known = pointSchema.shape.source.safeParse(source).data;
-    if (known) ofPoint = { source: known, accuracyM: Number(accuracy) || undefined };
+    if (known) ofPoint = { name, source: known, accuracyM: Number(accuracy) || undefined };
     else if (said) ofLine = { role: roles[kind], label: text.slice(0, -said.length).trim() };
     else if (file.groups.length === 0) stated ??= statedIn(text);
   }
@@ -125,7 +125,10 @@ export async function readKof(lines: readonly string[], progress: Progress): Pro
     const code = block === '09' && (start.endsWith('_') ? /^\d\d\b/ : /^\s*\d\d$/).exec(rest);
     if (block === '05') {
       const group = open?.groups[open.groups.length > 1 ? lineOfTurn(open.code, open.turn++) : 0];
-      file.add({ source: 'survey', ...ofPoint, ...coordinateBlock(rest, line), stated }, group);
+      const row = coordinateBlock(rest, line);
+      // The surveyor may have taken out the row that the comment stood before.
+      const said = ofPoint?.name === row.name ? ofPoint : undefined;
+      file.add({ source: 'survey', ...said, ...row, stated }, group);
       ofPoint = undefined;
     } else if (block === '01') stated = statedByKofCode(systemCode(text)) ?? stated;
     else if (code) {

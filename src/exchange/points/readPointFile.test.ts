@@ -155,8 +155,21 @@ test('a first row with few decimals is a point, and no title', async () => {
   expect((await placedFile('1,59.91,10.75\n2,59.91001,10.75001', oslo)).rows).toHaveLength(2);
 });
 
+test("a trench's length and width are no position, though Norwegian has the same words for both", async () => {
+  const list = `Punkt;Lengde;Bredde;Nord;Øst;Terrenghøyde\nA;12.5;0.6;${N};${E};41.2`;
+  const [row] = (await placedFile(list, oslo)).rows;
+  expect(distanceM(row, opera)).toBeLessThan(0.01);
+  expect(row.heightM).toBe(41.2);
+  expect((await placedFile('Lengde;Bredde\n10,7531;59,9075')).rows).toMatchObject([opera]);
+});
+
+test('a comment speaks only for the point that it names', async () => {
+  const kof = ` 00 P1: not surveyed [source=gps accuracy_m=5]\n 05 P2 ${N} ${E}`;
+  expect((await placedFile(kof, oslo)).rows).toMatchObject([{ source: 'survey' }]);
+});
+
 test("a comment's endless number is no accuracy", async () => {
-  const kof = ` 00 [source=gps accuracy_m=${'9'.repeat(400)}]\n 05 1 ${N} ${E}`;
+  const kof = ` 00 1: [source=gps accuracy_m=${'9'.repeat(400)}]\n 05 1 ${N} ${E}`;
   expect((await placedFile(kof, oslo)).rows[0].accuracyM).toBeUndefined();
 });
 
@@ -200,6 +213,7 @@ const listed = (...rows) => ['Name;N;E;H;Code', `1;${N};${E};41.2;`, ...rows].jo
 test.each<[string | Buffer, RegExp]>([
   ['', /No coordinates/],
   ['Name;Price\nPipe;12,50', /No coordinates/],
+  ['Name,Price\n"Pipe",12', /No coordinates/],
   ['Name;N;E\n', /no points/],
   [Buffer.from('PK\x03\x04\0\0'), /not a KOF, CSV or GPX/],
   ['<kml></kml>', /not a KOF, CSV or GPX/],

@@ -38,7 +38,7 @@ interface Props {
 }
 
 /** The way to lay a picture under the map. A PDF has to be made a picture first. */
-function Pinning({ records, attachment }: Props): ReactElement {
+function Pinning({ records, attachment, onPin }: Props & { onPin(): Promise<void> }): ReactElement {
   const core = useCore();
   const t = attachmentTexts[useLanguage()];
   const { entitled, record } = useRecording(records);
@@ -53,7 +53,7 @@ function Pinning({ records, attachment }: Props): ReactElement {
         icon={Pin}
         label={underlay ? t.changePins : t.layUnderMap}
         disabled={!entitled}
-        onPress={() => openPage(trenchId, 'pin', { record: id })}
+        onPress={onPin}
       />
       {underlay && (
         <Button icon={PinOff} label={t.unpin} disabled={!entitled} onPress={() => record(unpin)} />
@@ -72,13 +72,26 @@ function AttachmentForm({ records, attachment, isNew }: Props & { isNew: boolean
     initial: { kind, title },
     schema,
   });
+  const { record } = useRecording(records);
+  const save = (details: z.output<typeof schema>): Promise<unknown> =>
+    editAttachment(core, trenchId, { id, ...details });
+
+  /** Pinning ends in a Save of its own, and the user takes that for the title's and the kind's too. */
+  async function pin(): Promise<void> {
+    if (form.changed) {
+      const details = form.read();
+      if (!details || !(await record(() => save(details)))) return;
+      form.discard();
+    }
+    openPage(trenchId, 'pin', { record: id });
+  }
 
   return (
     <FormScreen
       title={t.attachment}
       records={records}
       form={form}
-      save={(details) => editAttachment(core, trenchId, { id, ...details })}
+      save={save}
       onCancel={isNew ? () => withdrawAttachment(core, trenchId, id) : undefined}
       deletable={{ table: 'attachments', id, name: t.quoted(title) }}
       parentPath={trenchPath(trenchId, 'attachments')}
@@ -92,7 +105,7 @@ function AttachmentForm({ records, attachment, isNew }: Props & { isNew: boolean
           label={`${t.open} (${describeFile(attachment, language)})`}
           onPress={() => openPage(trenchId, 'view', { record: id })}
         />
-        {!attachment.damaged && <Pinning records={records} attachment={attachment} />}
+        {!attachment.damaged && <Pinning records={records} attachment={attachment} onPin={pin} />}
       </Stack>
     </FormScreen>
   );

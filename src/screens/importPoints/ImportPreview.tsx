@@ -25,6 +25,7 @@ import { SectionScreen } from '../shared/SectionScreen';
 import { useCore, usePreference } from '../shared/useCore';
 import { useRecording } from '../shared/useRecording';
 import { ImportList } from './ImportList';
+import { loadPointFiles } from './startImport';
 
 interface Props {
   records: TrenchRecords;
@@ -59,7 +60,7 @@ export function ImportPreview({
     const { id } = records.trench;
     const saved = t.imported(count(runs.reduce((sum, { places }) => sum + places.length, 0)));
     const write = async (): Promise<unknown> =>
-      (await import('@/actions/pointFiles')).importPoints(core, id, runs);
+      (await loadPointFiles()).importPoints(core, id, runs);
     if (await record(write, { saved })) goBack(trenchPath(id));
   }
 

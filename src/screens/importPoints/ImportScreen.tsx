@@ -22,7 +22,7 @@ import type { TrenchScreenProps } from '../shared/trenchRoute';
 import { useAttempt } from '../shared/useAction';
 import { useJob } from '../shared/useJob';
 import { ImportPreview } from './ImportPreview';
-import { chooseFile, useChosenFile } from './startImport';
+import { chooseFile, loadPointFiles, useChosenFile } from './startImport';
 
 interface Opened {
   name: string;
@@ -57,7 +57,7 @@ export function ImportScreen({ records }: TrenchScreenProps): ReactElement {
   const open = useEffectEvent((picked: PickedFile) =>
     run(picked.name, async (progress) => {
       setOpened(undefined);
-      const { openPointFile } = await import('@/actions/pointFiles');
+      const { openPointFile } = await loadPointFiles();
       const file = await openPointFile(picked, partOf(progress, 0, 0.6));
       const { candidates, system } = systemOf(file, positionsOf(records)[0]);
       setOpened({ name: picked.name, file, candidates });

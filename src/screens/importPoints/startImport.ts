@@ -3,6 +3,10 @@ import { pickFile } from '@/device/pickFile';
 import type { PickedFile } from '@/storage/Files';
 import { openPage } from '../shared/routes';
 
+// React Compiler passes over a component that has an `import()` in it.
+export const loadPointFiles = (): Promise<typeof import('@/actions/pointFiles')> =>
+  import('@/actions/pointFiles');
+
 /** A file on its way from the picker to the Import screen. */
 export const useChosenFile = create<{ picked?: PickedFile }>(() => ({}));
 

@@ -32,6 +32,10 @@ const icons: Record<DataFormat, Glyph> = {
   kof: LandPlot,
 };
 
+const loadExports = (): Promise<typeof import('@/actions/exports')> => import('@/actions/exports');
+const loadHandover = (): Promise<typeof import('@/actions/exportEverything')> =>
+  import('@/actions/exportEverything');
+
 interface Props {
   records: TrenchRecords;
   makePdf: HandoverOptions['makePdf'];
@@ -47,14 +51,14 @@ export function ExportButtons({ records, makePdf }: Props): ReactElement {
 
   const shareData = (format: DataFormat): Promise<void> =>
     dataJob.run(async (progress) => {
-      const { exportData } = await import('@/actions/exports');
+      const { exportData } = await loadExports();
       const file = await exportData(core, records, { format, language }, progress);
       await shareFile(file.path, file);
     });
 
   const shareEverything = (): Promise<void> =>
     handoverJob.run(async (progress) => {
-      const { exportEverything } = await import('@/actions/exportEverything');
+      const { exportEverything } = await loadHandover();
       const file = await exportEverything(core, records, { language, makePdf }, progress);
       const { missing, damaged } = file;
       const title = lines([

@@ -96,8 +96,18 @@ export function withImported(
   stamp: Stamp,
 ): ImportOutcome {
   const all = runs.flatMap(({ places }) => places);
+  // A point that comes back as it was sent keeps its position as found.
+  const isNews = (place: Imported, point?: Point): boolean =>
+    !point ||
+    place.source === 'survey' ||
+    place.source !== point.source ||
+    !isSameSpot(place, point);
   const surveys = new Map(
-    all.flatMap((place) => (place.sameAs ? [[place.sameAs, place as Survey] as const] : [])),
+    all
+      .filter(
+        (place) => place.sameAs && isNews(place, layoutOf(before).pointById.get(place.sameAs)),
+      )
+      .map((place) => [place.sameAs!, place as Survey]),
   );
   const records = withPointsSurveyed(before, surveys);
   const outcome: ImportOutcome = { records, renamed: [], opened: 0, merged: 0 };

@@ -70,8 +70,9 @@ function PinForm(props: { records: TrenchRecords; attachment: Attachment }): Rea
   const leave = (): void => goBack(trenchPath(trenchId, 'attachments'));
 
   function match({ lat, lon }: Position, anchor?: Anchor): void {
-    const { place, spot } = choosing!;
-    const pin = { x: spot!.x, y: spot!.y, lat, lon, ...(anchor && { anchor }) };
+    if (!choosing?.spot) return;
+    const { place, spot } = choosing;
+    const pin = { x: spot.x, y: spot.y, lat, lon, ...(anchor && { anchor }) };
     form.set({ pins: Object.assign([...pins], { [place]: pin }) });
     setListing(false);
     setAsked(undefined);
