@@ -116,7 +116,7 @@ test('an attachment that came damaged in a backup stays marked, and cannot be pi
   const attachments = trench.records.photos.map((photo) => ({ ...photo, ...asMap }));
   const id = await app.seed({ ...trench, records: { ...trench.records, photos: [], attachments } });
   await driver.launch(`/trench/${id}/attachments`);
-  await driver.sees(/Damaged/);
+  await driver.sees(/was damaged in the backup/);
   await driver.tap(/^Edit /);
   await driver.type('Title', 'Renamed');
   await driver.sees('The file was damaged in the backup that it came from.');

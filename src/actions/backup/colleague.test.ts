@@ -67,6 +67,28 @@ describe('Add what is new', () => {
     expect((await preview(a, b)).hasNew).toBe(false);
   });
 
+  test('brings back no tie or change that was corrected or deleted here', async () => {
+    const [a, b] = await sharedTrench(3, async (j) => {
+      await saveTies(j.core, j.id, j.idOf('P2'), [{ from: 'SW corner', distanceM: 4 }]);
+      await j.pipe('P1', 'P3', { changes: [{ pointId: j.idOf('P2'), note: 'To PP' }] });
+    });
+    await saveTies(a.core, a.id, a.idOf('P2'), [{ from: 'SE corner', distanceM: 4 }]);
+    await a.pipe('P1', 'P3', { id: a.records().linearInstallations[0].id, changes: [] });
+    await b.add();
+    await a.addFrom(b);
+    expect(a.paths()).toEqual(['P1 P2 P3 P4']);
+    expect(a.records().points[1].ties).toEqual([{ from: 'SE corner', distanceM: 4 }]);
+    expect(a.records().linearInstallations).toMatchObject([{ changes: [] }]);
+  });
+
+  test('says so when both have recorded layers for one stretch', async () => {
+    const [a, b] = await sharedTrench(3, (j) => saveLayer(j.core, j.id, sand));
+    await saveLayer(b.core, b.id, sand);
+    expect((await preview(a, b)).stacked).toBe(false);
+    await saveLayer(a.core, a.id, sand);
+    expect((await preview(a, b)).stacked).toBe(true);
+  });
+
   test('makes a branch where both went on, with free names and the pipe that their depths name', async () => {
     const [a, b] = await sharedTrench(3, (j) => j.pipe());
     await a.add();

@@ -5,7 +5,7 @@ import { Refusal } from '@/i18n/Refusal';
 import { planeAt } from '@/trench/geometry';
 import { checkChanges } from '@/trench/integrity';
 import { routeOf } from '@/trench/layout';
-import { wholeId } from '@/trench/merge/mergePipes';
+import { wholeId } from '@/trench/merge/madeIds';
 import { filePathsOf, tables } from '@/trench/records';
 import { everythingIn, exportZip, importZip, noProgress } from '~testing/backups';
 import { sharedTrench } from '~testing/colleagues';

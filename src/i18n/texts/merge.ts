@@ -13,6 +13,8 @@ export const mergeTexts = defineTexts(
     branched: (from: string, last: string) =>
       `Their stretch to ${last} becomes a branch from ${from}, with the pipes that they have along it.`,
     renamed: (pairs: string) => `These names were taken, so their points have new ones: ${pairs}.`,
+    stacked:
+      'You have both recorded layers for the same stretch, and theirs go on top. Look for doubles under Backfill.',
     leftOut: (counts: string) =>
       `Not added, as it belongs to something deleted here: ${counts}. A copy has it.`,
     differing: 'Different in the file, and kept as it is on this device:',
@@ -48,6 +50,8 @@ export const mergeTexts = defineTexts(
     branched: (from, last) =>
       `Strekningen deres til ${last} blir en sidegrøft fra ${from}, med ledningene de har der.`,
     renamed: (pairs) => `Disse navnene var i bruk, så punktene deres har nye: ${pairs}.`,
+    stacked:
+      'Dere har begge registrert lag på samme strekning, og lagene i filen legges øverst. Se etter doble lag under «Gjenfylling».',
     leftOut: (counts) =>
       `Tas ikke med, fordi det hører til noe som er slettet her: ${counts}. En kopi har det med.`,
     differing: 'Annerledes i filen, og beholdes slik det er på denne enheten:',

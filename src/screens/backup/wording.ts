@@ -42,12 +42,13 @@ export const newsText = ({ added, mendedFileIds }: Comparison, language: Languag
 
 /** What adding does to their records, beyond adding them. */
 export function mergeLines(merge: Omit<Merge, 'records'>, language: Language): string[] {
-  const { branched, renamed, leftOut } = merge;
+  const { branched, renamed, stacked, leftOut } = merge;
   const t = mergeTexts[language];
   const pairs = some(renamed, ({ from, to }) => `${from} → ${to}`, language);
   return [
     ...some(branched, ({ from, last }) => t.branched(from, last), language),
     ...(pairs.length > 0 ? [t.renamed(joined(pairs))] : []),
+    ...(stacked ? [t.stacked] : []),
     ...(leftOut.length > 0 ? [t.leftOut(countsText(leftOut, language))] : []),
   ];
 }

@@ -1,3 +1,4 @@
+import { entriesIn } from '../merge/madeIds';
 import sumBy from 'lodash/sumBy';
 import { anchorsIn, type Loss } from '../Kind';
 import {
@@ -68,13 +69,17 @@ export function without(records: TrenchRecords, table: Table, id: string): Trenc
   return withLoss(records, (other, otherId) => other === 'points' && own.has(otherId));
 }
 
-/** Notes the id of each record that has gone, and forgets that of each that is back. */
+/** Notes the id of each record, tie and change that has gone, and forgets that of each that is back. */
 export function withDeletionsNoted(after: TrenchRecords, before: Tables): TrenchRecords {
   const changes = tables
     .filter((table) => table !== 'deletions')
     .map((table) => difference(before[table], after[table]));
   const present = new Set(changes.flatMap(({ put }) => put.map(({ id }) => id)));
   const gone = changes.flatMap(({ goneIds }) => goneIds);
+  const [goneRows, entries] = [new Set(gone), entriesIn(after)];
+  for (const id of entries.keys()) present.add(id);
+  for (const [id, holders] of entriesIn(before))
+    if (!entries.has(id) && !holders.some((holder) => goneRows.has(holder))) gone.push(id);
   const kept = revise(before.deletions, (row) => (present.has(row.id) ? undefined : row));
   const own = after.deletions === before.deletions ? [] : after.deletions.map(({ id }) => id);
   if (gone.length + own.length === 0) return { ...after, deletions: kept };

@@ -2,7 +2,7 @@ import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
 import { tables, type AnyRow, type Row, type Table, type TrenchRecords } from '../records';
 import type { Corner } from '../schema';
-import { wholeId } from './mergePipes';
+import { wholeId } from './madeIds';
 
 /** The other device's state of a record that both have, where the two disagree. */
 export type Differing = { [T in Table]: { table: T; row: Row<T> } }[Table] | { table: 'trenches' };

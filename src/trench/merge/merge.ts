@@ -1,3 +1,5 @@
+import differenceBy from 'lodash/differenceBy';
+import intersectionBy from 'lodash/intersectionBy';
 import sortBy from 'lodash/sortBy';
 import uniqBy from 'lodash/uniqBy';
 import { lossesBetween, mended, type Tally } from '../edits/deletion';
@@ -9,6 +11,7 @@ import { limits } from '../limits';
 import { emptyTables, tables, type AnyRow, type Table, type TrenchRecords } from '../records';
 import type { Anchor, BackfillLayer, Depth, Firm, Point, Trench } from '../schema';
 import { withFreeNames, type Renaming } from './freeNames';
+import { tieId } from './madeIds';
 import { mergePipes, pipeFinder } from './mergePipes';
 import { placePoints } from './placePoints';
 import { asStateOf } from './rekeyed';
@@ -27,6 +30,8 @@ export interface Merge {
   leftOut: Tally[];
   renamed: Renaming[];
   branched: Branching[];
+  /** Both have added layers to one stretch, and may have recorded the same ones. */
+  stacked: boolean;
 }
 
 /** These have rules of their own. A trench keeps its own firm's logo, and its own deletions. */
@@ -34,11 +39,16 @@ const notPlain: Table[] = ['lines', 'points', 'linearInstallations', 'logos', 'd
 const SAME_CORNER_M = 0.5;
 
 /** A tie has no id, so it is known by what it was measured from. */
-function withTheirTies(points: readonly Point[], theirs: TrenchRecords): readonly Point[] {
+function withTheirTies(
+  points: readonly Point[],
+  theirs: TrenchRecords,
+  isDeleted: (id: string) => boolean,
+): readonly Point[] {
   const { pointById } = layoutOf(theirs);
   return revise(points, (point) => {
     const own = point.ties ?? [];
-    const isNew = ({ from }: { from: string }): boolean => !own.some((tie) => tie.from === from);
+    const isNew = ({ from }: { from: string }): boolean =>
+      !own.some((tie) => tie.from === from) && !isDeleted(tieId(point.id, from));
     const added = pointById.get(point.id)?.ties?.filter(isNew);
     return added?.length ? { ...point, ties: own.concat(added) } : point;
   });
@@ -141,13 +151,15 @@ export function merge(ours: TrenchRecords, other: TrenchRecords, newId: () => st
   const { branchIds, ...placed } = placePoints(ours, theirs, isDeleted, newId);
   const highest = Math.max(ours.trench.lastPointNo ?? 0, theirs.trench.lastPointNo ?? 0);
   const { points, lastPointNo, renamed } = withFreeNames(placed.points, highest);
-  const laid = { ...ours, lines: placed.lines, points: withTheirTies(points, theirs) };
+  const laid = { ...ours, lines: placed.lines, points: withTheirTies(points, theirs, isDeleted) };
   const { pipes, leftOut: lostPipes } = mergePipes(ours, theirs, laid, isDeleted);
   const leftOut = Object.fromEntries(tables.map((table) => [table, [] as AnyRow[]]));
   const piped = { ...laid, linearInstallations: pipes };
   const merged = withPlainRecords(piped, theirs, isDeleted, leftOut as Record<Table, AnyRow[]>);
 
   const added = lossesBetween(merged, ours);
+  const layersOnlyHere = differenceBy(ours.backfillLayers, theirs.backfillLayers, 'id');
+  const layersAdded = merged.backfillLayers.slice(ours.backfillLayers.length);
   const countryCode = ours.trench.countryCode ?? theirs.trench.countryCode;
   const trench = withCredits({ ...ours.trench, lastPointNo, countryCode }, [
     theirs.trench.firm,
@@ -161,6 +173,7 @@ export function merge(ours: TrenchRecords, other: TrenchRecords, newId: () => st
       emptyTables,
     ),
     renamed,
+    stacked: intersectionBy(layersOnlyHere, layersAdded, 'stretchId').length > 0,
     branched: branchIds.map((lineId) => {
       const { path } = laidLine(merged, lineId)!;
       return { from: path[0]!.name, last: path.at(-1)!.name };

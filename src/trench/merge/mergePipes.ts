@@ -1,17 +1,9 @@
-import { str as crc32Of } from 'crc-32';
 import { laidLine, layoutOf, routeOf } from '../layout';
 import type { Tables } from '../records';
 import type { LinearInstallation, Point } from '../schema';
+import { changeId, partId, wholeId } from './madeIds';
 
 type Pipe = LinearInstallation;
-
-// A pipe has one route. Where the other device has it along a stretch that it does not reach here,
-// that stretch gets a like pipe. Its id tells which pipe it is a part of, on every device.
-const PART_SUFFIX = /_on_[\da-f]{1,8}$/;
-export const wholeId = (pipeId: string): string => pipeId.replace(PART_SUFFIX, '').slice(0, 52);
-
-const partId = (pipe: Pipe, first: Point): string =>
-  `${wholeId(pipe.id)}_on_${(crc32Of(first.id) >>> 0).toString(16)}`;
 
 const idsOf = (route: readonly Point[]): string[] => route.map(({ id }) => id);
 
@@ -73,7 +65,7 @@ function partsOf(pipe: Pipe, route: Point[], unreached: Set<Point>, merged: Tabl
         !!pipe.wholeLineId && stretch.length === path.length && !line.ring && !isReversed;
       return {
         ...part,
-        id: partId(pipe, first),
+        id: partId(pipe.id, first.id),
         wholeLineId: isWholeLine ? lineId : undefined,
         changes: [],
       };
@@ -112,12 +104,13 @@ export function mergePipes(
   }
 
   const noted = new Set(
-    pipes.flatMap(({ id, changes }) => changes.map(({ pointId }) => `${wholeId(id)} ${pointId}`)),
+    pipes.flatMap(({ id, changes }) => changes.map(({ pointId }) => changeId(id, pointId))),
   );
   const added = new Map<Pipe | undefined, Pipe['changes']>();
   for (const { id, changes } of theirs.linearInstallations) {
     for (const change of changes) {
-      if (noted.has(`${wholeId(id)} ${change.pointId}`)) continue;
+      const entry = changeId(id, change.pointId);
+      if (noted.has(entry) || isDeleted(entry)) continue;
       const pipe = reachingPipe(id, change.pointId);
       added.set(pipe, [...(added.get(pipe) ?? []), change]);
     }
