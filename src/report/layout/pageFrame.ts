@@ -4,7 +4,7 @@ import { path, text, type Shape } from '@/drawing/shapes';
 import { formatDate, joined } from '@/i18n/format';
 import { reportTexts } from '@/i18n/texts/report';
 import { terms } from '@/i18n/texts/terms';
-import type { Corner } from '@/trench/schema';
+import { notASurvey } from '@/trench/notASurvey';
 import type { Typefaces } from '../pdf/Typeface';
 import type { ReportContent } from '../Report';
 import { firstLine } from './wrap';
@@ -22,11 +22,9 @@ export function pageFrame(
   pageCount: number,
 ): (pageNumber: number) => Shape[] {
   const t = reportTexts[language];
-  const { field, notASurvey, example } = terms[language];
-  const { trench, points, areas } = records;
-  const isSurveyed = ({ source }: Corner): boolean => source === 'survey';
-  const anySurveyed = points.some(isSurveyed) || areas.some(({ corners }) => corners.some(isSurveyed));
-  const footer = joined([anySurveyed && t.exceptSurveyed, notASurvey], ' ');
+  const { field, example } = terms[language];
+  const { trench } = records;
+  const footer = notASurvey(records, language);
   const firm = trench.firm?.name;
   const filedUnder = [
     { label: field.caseNo, value: trench.caseNo },
