@@ -28,7 +28,7 @@ const standIns: [RegExp, string][] = [
 ];
 const standInFor = (letter: string): string =>
   standIns.find(([signs]) => signs.test(letter))?.[1] ??
-  (deburr(letter.normalize('NFKD')).replace(/[^ -~]/g, '') || '?');
+  (deburr(letter.normalize('NFKD')).replace(/[^ -~°]/g, '') || '?');
 
 /** Surveyors' programs count a row's columns in bytes, so the file is Latin-1. */
 const inLatin1 = (text: string): string =>
