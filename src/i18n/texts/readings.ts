@@ -24,7 +24,7 @@ export const readingTexts = defineTexts(
     onPlan: (figure: string) => `on the plan: ${figure}`,
     fitted: 'fitted to tape',
     unknownAccuracy: 'accuracy unknown',
-    hold: { fixed: 'Fixed by readings', gps: 'Rests on GPS', hand: 'Placed by eye' },
+    hold: { fixed: 'Fixed by readings', gps: 'Rests on GPS' },
     checkTitle: 'Check this reading',
     checkText: (reading: string) =>
       `${reading}. The readings do not agree, so there may be a slip in this or in another. If you keep it, it stays as you typed it.`,
@@ -79,7 +79,7 @@ export const readingTexts = defineTexts(
     onPlan: (figure) => `på tegningen: ${figure}`,
     fitted: 'tilpasset målene',
     unknownAccuracy: 'ukjent nøyaktighet',
-    hold: { fixed: 'Fastlagt med mål', gps: 'Hviler på GPS', hand: 'Satt på øyemål' },
+    hold: { fixed: 'Fastlagt med mål', gps: 'Hviler på GPS' },
     checkTitle: 'Se over dette målet',
     checkText: (reading) =>
       `${reading}. Målene går ikke opp, så dette eller et annet kan være lest eller skrevet feil. Beholder du det, blir det stående slik du skrev det.`,

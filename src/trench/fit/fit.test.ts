@@ -525,9 +525,12 @@ describe('readings that disagree', () => {
         distance(valve, end, lengthM),
         turn(entry, valve, end),
       );
-      return holdOf(d.records, end);
+      return [holdOf(d.records, end), circleM(d.records, end)];
     });
-    expect(holds).toEqual(['fixed', 'gps']);
+    expect(holds).toEqual([
+      ['fixed', undefined],
+      ['hand', expect.closeTo(0.85, 1)],
+    ]);
   });
 
   it('keeps two that miss by 12 cm, and gives the plan’s figure beside them', () => {

@@ -22,6 +22,8 @@ export type Hold = 'fixed' | 'gps' | 'hand';
 
 /** At this standard error, half a metre off is rare. */
 const FIXED_WITHIN_M = 0.21;
+/** Up to this standard error, the readings place a point better than any phone. */
+const BY_EYE_M = 1;
 /** A reading that is further off than this puts its ends in doubt. */
 const DOUBTFUL_M = 0.1;
 /** In squared standard errors. */
@@ -38,6 +40,8 @@ interface Analysis {
   solution: Solution;
   indexes: Map<string, number>;
   holds: Hold[];
+  /** The standard error of each member that the readings place, well or not. */
+  errorsM: (number | undefined)[];
   flipped: Map<Step, Solution>;
 }
 
@@ -72,7 +76,7 @@ function followers(
 
 const endsOf = ({ a, b, c, d }: Link): number[] => [a, b, c, d];
 
-function holdsOf(net: Net, solution: Solution): Hold[] {
+function holdsOf(net: Net, solution: Solution): Pick<Analysis, 'holds' | 'errorsM'> {
   const { xy, steps } = solution;
   const { members, links } = net;
   const datum = new Set(steps.filter((step) => isDatum(net, step)).map(({ member }) => member));
@@ -137,17 +141,21 @@ function holdsOf(net: Net, solution: Solution): Hold[] {
   );
 
   const anyFirm = datum.size + doubted.size < steps.length;
-  const errorsM = anyFirm ? standardErrorsM(net, xy, (m) => datum.has(m)) : [];
-  return members.map(({ place, links: own }, m) => {
-    if (place.source === 'survey') return 'fixed';
-    const isFixed = datum.has(m)
-      ? own.some(({ role }) => role === 'own')
-      : own.length > 0 &&
-        !doubted.has(m) &&
-        errorsM[m]! + shiftM(xy, net.drawn, m) < FIXED_WITHIN_M;
-    if (isFixed) return 'fixed';
+  const all = anyFirm ? standardErrorsM(net, xy, (m) => datum.has(m)) : [];
+  const errorsM = members.map(({ links: own }, m) =>
+    own.length === 0 || datum.has(m) || doubted.has(m)
+      ? undefined
+      : all[m]! + shiftM(xy, net.drawn, m),
+  );
+  const holds = members.map(({ place, links: own }, m): Hold => {
+    const errorM = errorsM[m] ?? Infinity;
+    const isFixed = datum.has(m) ? own.some(({ role }) => role === 'own') : errorM < FIXED_WITHIN_M;
+    if (isFixed || place.source === 'survey') return 'fixed';
+    // Such as far out along a line that was only seen to be straight.
+    if (errorM < BY_EYE_M) return 'hand';
     return place.source === 'gps' || (place.source === 'tape' && onGps.has(m)) ? 'gps' : 'hand';
   });
+  return { holds, errorsM };
 }
 
 const analyses = new WeakMap<Figure, Analysis>();
@@ -172,7 +180,7 @@ function analysisOf(records: Tables, anchor: Anchor): Analysis | undefined {
     net,
     solution,
     indexes: new Map(net.members.map((member, m) => [anchorKey(member.anchor), m])),
-    holds: holdsOf(net, solution),
+    ...holdsOf(net, solution),
     flipped: new Map(),
   };
   analyses.set(figure, analysis);
@@ -187,10 +195,13 @@ export function holdOf(records: Tables, anchor: Anchor): Hold {
   return source === 'gps' ? 'gps' : source === 'survey' ? 'fixed' : 'hand';
 }
 
-/** The radius of the accuracy circle, for what still rests on GPS. */
+/** The radius of the accuracy circle of a GPS point that is not fixed. Readings can narrow it. */
 export function circleM(records: Tables, anchor: Anchor): number | undefined {
-  const accuracyM = anchorPosition(records, anchor)?.accuracyM;
-  return accuracyM && holdOf(records, anchor) === 'gps' ? accuracyM : undefined;
+  const { accuracyM, source } = anchorPosition(records, anchor) ?? {};
+  if (!accuracyM || source !== 'gps' || holdOf(records, anchor) === 'fixed') return undefined;
+  const analysis = analysisOf(records, anchor);
+  const errorM = analysis?.errorsM[analysis.indexes.get(anchorKey(anchor))!] ?? Infinity;
+  return Math.min(accuracyM, 3 * errorM);
 }
 
 /** The figure with this member on its other side, and the member whose choice of side that is. */
