@@ -41,6 +41,14 @@ describe('the report', () => {
     expect(pages[0].text).not.toMatch(/GPS accuracy|on the plan:/);
   });
 
+  it('tells the taped metres to a part, though nothing fixes the trench on the map', async () => {
+    const core = await testCore();
+    const records = await houseJob(core);
+    const readings = records.readings.filter(({ from, to }) => from.pointId && to.pointId);
+    const { pages } = await readReport(core, { ...records, readings });
+    expect(count(pages[0].text, '6 m along the trench from P1')).toBe(1);
+  });
+
   it('gives each fact once beside the drawings', async () => {
     const { text } = await reportOn(houseJob);
     expect(count(text, 'P4 170 cm 188 cm 206 cm')).toBe(1);

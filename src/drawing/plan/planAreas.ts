@@ -29,7 +29,8 @@ export function areaShapes({ records, view, space }: Canvas): Shape[] {
   return records.areas.map(({ kind, corners }) => {
     const line = corners.map(view.toPaper);
     const pieces = cutLine(kind === 'existing' ? line : [...line, line[0]!], view);
-    for (const piece of pieces) space.avoid(piece, kind === 'dug_out' ? weights.thin : weights.heavy);
+    for (const piece of pieces)
+      space.avoid(piece, kind === 'dug_out' ? weights.thin : weights.heavy);
     const d = kind === 'existing' ? pieces.map(polyline).join('') : polygon(cutRing(line, view));
     return path(d, areaPaints[kind]);
   });
@@ -67,12 +68,15 @@ function ringLabel({ view, space }: Canvas, ring: Xy[], name: string): Shape[] {
   const style = lettering(8, 'sans', inks.pencil);
   const words = shortened(name, style, NAME_WIDTH);
   const width = textWidth(words, style);
-  const box = { x: x - width / 2, y: y - 5, width, height: 10 };
-  if (!space.isFree(box, weights.none)) {
-    return space.place([x, y], [{ words, style }], { gaps: [4, 16, 30, 48] }) ?? [];
+  // A point's label may have taken the middle. Halfway to a corner is still inside.
+  const spots = [[x, y], ...visible.slice(0, 8).map((corner) => middleOf([[x, y], corner]))];
+  for (const [atX, atY] of spots as Xy[]) {
+    const box = { x: atX - width / 2, y: atY - 5, width, height: 10 };
+    if (!space.isFree(box, weights.none)) continue;
+    space.block(box);
+    return [text(words, [atX, atY + 3], style, 'middle')];
   }
-  space.block(box);
-  return [text(words, [x, y + 3], style, 'middle')];
+  return space.place([x, y], [{ words, style }], { gaps: [4, 16, 30, 48] }) ?? [];
 }
 
 /** The areas' names, and the areas whose names could not stand in full. */

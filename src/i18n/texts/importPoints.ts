@@ -11,6 +11,7 @@ export const importPointTexts = defineTexts(
       'Choose a KOF, CSV or GPX file. You see the points on the map before anything is saved.',
     reading: 'Reading the file',
     import: 'Import',
+    importing: 'Importing…',
     imported: (points: string) => `${points} imported`,
     whichSystem:
       'The file does not say which coordinate system it is in. Ask whoever made it, and choose it here.',
@@ -65,6 +66,7 @@ export const importPointTexts = defineTexts(
     noneHint: 'Velg en KOF-, CSV- eller GPX-fil. Du ser punktene på kartet før noe lagres.',
     reading: 'Leser filen',
     import: 'Importer',
+    importing: 'Importerer …',
     imported: (points) => `${points} importert`,
     whichSystem:
       'Filen sier ikke hvilket koordinatsystem den er i. Spør den som laget den, og velg det her.',

@@ -39,12 +39,13 @@ export function findingReadings({ records, subject }: Report, point: Point): Rea
 const MOST_POINTS_ALONG = 50;
 
 /** "6 m along the line from P1". The first point is told from the last. */
-function alongLine({ records, language }: Report, point: Point): string {
+function alongLine({ records, language }: Report, point: Point, isFixed: boolean): string {
   const { path } = laidLine(records, point.lineId)!;
   const index = path.indexOf(point);
   const way = index > 0 ? path.slice(0, index + 1) : [...path].reverse();
   const length = way[0] !== point && way.length <= MOST_POINTS_ALONG && lengthOf(records, way);
-  return length ? reportTexts[language].alongLine(lengthText(length, language), way[0]!.name) : '';
+  if (!length || !(length.isMeasured || isFixed)) return '';
+  return reportTexts[language].alongLine(lengthText(length, language), way[0]!.name);
 }
 
 function whereOf(report: Report, { point, part }: Row): string {
@@ -59,7 +60,7 @@ function whereOf(report: Report, { point, part }: Row): string {
   const found = findingTexts(records, point, language).filter((words) => !others.has(words));
   const isFixed = holdOf(records, place) === 'fixed';
   if (isValve(part) ? found.length > 1 && isFixed : found.length > 0) return lines(found);
-  const along = !isValve(part) && isFixed && alongLine(report, point);
+  const along = !isValve(part) && alongLine(report, point, isFixed);
   if (along) return along;
   const degrees = (value: number, sides: string): string =>
     `${formatFixed(Math.abs(value), language, 6)}° ${sides[value < 0 ? 1 : 0]}`;

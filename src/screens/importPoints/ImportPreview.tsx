@@ -105,7 +105,7 @@ export function ImportPreview({
       trench={records.trench}
       body="fill"
       add={{
-        label: t.import,
+        label: busy ? t.importing : t.import,
         icon: Check,
         onPress: save,
         ...((busy || refusal || runs.length === 0) && { disabled: true }),
