@@ -1,11 +1,15 @@
 import { useFonts } from 'expo-font';
+import { useLocales } from 'expo-localization';
 import { SplashScreen, Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Core } from '@/actions/Core';
 import { languagePreference } from '@/actions/preferences';
+import { setDocumentLanguage } from '@/device/documentLanguage';
 import { PdfHost } from '@/device/PdfView';
+import { languageFor, type Language } from '@/i18n/language';
+import { terms } from '@/i18n/texts/terms';
 import { PendingPhoto } from '@/screens/photos/PendingPhoto';
 import { CoreContext, useCore, usePreference } from '@/screens/shared/useCore';
 import { CannotStart } from '@/screens/trouble/CannotStart';
@@ -13,8 +17,20 @@ import { Crashed } from '@/screens/trouble/Crashed';
 import { fontFiles } from '@/ui/fonts';
 import { MessageHost } from '@/ui/MessageHost';
 import { colour } from '@/ui/tokens';
-import { LanguageProvider } from './LanguageProvider';
+import { LanguageContext } from '@/ui/useTexts';
 import { keepCopies, startCore } from './startCore';
+
+interface Props {
+  chosen: Language | 'system';
+  children: ReactNode;
+}
+
+function LanguageProvider({ chosen, children }: Props): ReactElement {
+  const languageTags = useLocales().map((locale) => locale.languageTag);
+  const language = chosen === 'system' ? languageFor(languageTags) : chosen;
+  useEffect(() => setDocumentLanguage(language, terms[language].appName), [language]);
+  return <LanguageContext value={language}>{children}</LanguageContext>;
+}
 
 void SplashScreen.preventAutoHideAsync();
 

@@ -1,15 +1,19 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
-import { joined } from '@/i18n/format';
+import { formatDate, formatDay, joined } from '@/i18n/format';
 import { checklistTexts } from '@/i18n/texts/checklist';
 import { terms } from '@/i18n/texts/terms';
 import { trenchTexts } from '@/i18n/texts/trenches';
 import { checklistOf } from '@/trench/checklist';
+import { trenchLength } from '@/trench/lengths';
+import { lengthText } from '@/trench/planWording';
+import type { TrenchRecords } from '@/trench/records';
 import { Button, IconButton } from '@/ui/Button';
 import { Field } from '@/ui/Field';
 import { Pane, Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { TitleBlock } from '@/ui/TitleBlock';
 import { useLanguage } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { ChecklistProgress } from '../checklist/ChecklistProgress';
@@ -20,9 +24,28 @@ import { EntitlementNotice } from '../subscription/EntitlementNotice';
 import { useTrenchListPane } from '../trenchList/useTrenchListPane';
 import { UnfinishedNotice } from '../unfinished/UnfinishedNotice';
 import { Glance } from './Glance';
-import { Summary } from './Summary';
 import { Tiles } from './Tiles';
 import { TrenchActions, UndoAndRedo } from './TrenchActions';
+
+function Summary({ records }: { records: TrenchRecords }): ReactElement {
+  const { trench } = records;
+  const language = useLanguage();
+  const { field, purpose } = terms[language];
+  return (
+    <TitleBlock
+      facts={[
+        { label: field.purpose, value: purpose[trench.purpose] },
+        { label: field.line, value: lengthText(trenchLength(records), language) },
+        { label: field.address, value: trench.address },
+        { label: field.propertyNo, value: trench.propertyNo },
+        { label: field.jobRef, value: trench.jobRef },
+        { label: field.caseNo, value: trench.caseNo },
+        { label: field.filledOn, value: trench.filledOn && formatDay(trench.filledOn, language) },
+        { label: trenchTexts[language].lastEdit, value: formatDate(trench.updatedAt, language) },
+      ]}
+    />
+  );
+}
 
 export function OverviewScreen(props: TrenchScreenProps): ReactElement {
   const { records } = props;

@@ -1,13 +1,36 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { backupTexts } from '@/i18n/texts/backup';
 import { controlTexts } from '@/i18n/texts/controls';
 import { Button } from '@/ui/Button';
-import { ProgressBar } from '@/ui/ProgressBar';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { box, colour } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import type { Job } from './useJob';
+
+function ProgressBar(props: { label: string; fraction: number }): ReactElement {
+  const percent = Math.round(props.fraction * 100);
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={props.label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}
+    >
+      <View style={[styles.done, { width: `${percent}%` }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: { ...box, height: 16 },
+  done: { flex: 1, backgroundColor: colour.blue },
+});
 
 export function JobProgress({ job, label }: { job: Job; label: string }): ReactElement | null {
   return job.fraction === undefined ? null : <Running {...{ job, label }} />;

@@ -17,13 +17,23 @@ import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { BackupReminder } from '../backup/BackupReminder';
 import { RecoveryNotice } from '../recovery/RecoveryNotice';
+import { GpsBadge } from '../shared/GpsBadge';
 import { TrenchRow } from '../shared/TrenchRow';
 import { useCore } from '../shared/useCore';
+import { useGps } from '../shared/useGps';
 import { useTrenchList } from '../shared/useTrenchList';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
-import { NearestFirst } from './NearestFirst';
 import { NoTrenches } from './NoTrenches';
 import { Unfinished } from './Unfinished';
+
+/** Reports the first position it gets. A list that followed every step would shift under the thumb. */
+function NearestFirst({ onFound }: { onFound(position: Position): void }): ReactElement {
+  const { status } = useGps();
+  useEffect(() => {
+    if (status.kind === 'fix') onFound(status.fix);
+  }, [status, onFound]);
+  return <GpsBadge status={status} />;
+}
 
 interface Props {
   selectedId?: string;
