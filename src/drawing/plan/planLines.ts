@@ -23,8 +23,8 @@ const TAG_PLACES = 16;
 const MOST_TAGS = 30;
 
 export const TRENCH_TINT = '#DDE2EC';
-/** Stretches of backfill take these in turn. They differ in grey too. */
-const stretchTints = ['#AEB5C2', '#F6E7B4', '#B5D19F'];
+/** Stretches of backfill take these in turn. In grey too they differ, from each other and from the rest. */
+const stretchTints = ['#A6AEBC', '#EBCB6B', '#7F9F6E'];
 export const centreLinePaint: Paint = { stroke: inks.pencil, strokeWidth: 0.5 };
 
 export function stretchTint({ stretches }: PlanSubject, index: number): string {
