@@ -49,6 +49,21 @@ describe('the report', () => {
     expect(count(pages[0].text, '6 m along the trench from P1')).toBe(1);
   });
 
+  it('keeps the shallowest depth on a label that has no room for all', async () => {
+    const core = await testCore();
+    const records = await houseJob(core);
+    const [{ id, trenchId }] = records.points;
+    const depths = [99, 98, 97, 96, 95, 94, 93, 41].map((depthCm) => ({
+      id: `d${depthCm}`,
+      trenchId,
+      pointId: id,
+      depthCm,
+      reference: 'top_of_pipe',
+    }));
+    const { text } = await readReport(core, { ...records, depths });
+    expect(text).toMatch(/P1 Tapping\s+41 cm\s+93 cm/);
+  });
+
   it('gives each fact once beside the drawings', async () => {
     const { text } = await reportOn(houseJob);
     expect(count(text, 'P4 170 cm 188 cm 206 cm')).toBe(1);

@@ -48,8 +48,10 @@ function depthLines(canvas: Canvas, depths: Depth[]): LabelLine[] {
     depths.map((depth) => ({
       place: places.get(depth.installationId ?? '') ?? pipes.length,
       words: depthFigure(canvas, depth),
+      depthCm: depth.depthCm,
     })),
-    'place',
+    // Where the label is cut short, the one that a bucket meets first must be on it.
+    depths.length > MOST_DEPTHS ? 'depthCm' : 'place',
   );
   const alike = groupBy(measured, ({ place, words }) => `${pipes[place]?.type} ${words}`);
   return Object.values(alike).map((same) => {
