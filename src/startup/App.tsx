@@ -11,7 +11,7 @@ import { PdfHost } from '@/device/PdfView';
 import { languageFor, type Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
 import { PendingPhoto } from '@/screens/photos/PendingPhoto';
-import { CoreContext, useCore, usePreference } from '@/screens/shared/useCore';
+import { CoreContext, useCore, usePreference } from '@/screens/shared/state/useCore';
 import { CannotStart } from '@/screens/trouble/CannotStart';
 import { Crashed } from '@/screens/trouble/Crashed';
 import { fontFiles } from '@/ui/fonts';

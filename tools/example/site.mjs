@@ -1,7 +1,7 @@
 /** Things that lie in a trench, as SVG seen from above. Light comes from the upper left. */
 
-export const WIDTH = 1024;
-export const HEIGHT = 768;
+const WIDTH = 1024;
+const HEIGHT = 768;
 
 export const pipeColours = { water: '#1F6FD0', sewer: '#B4562E', stormwater: '#26282C' };
 

@@ -1,4 +1,4 @@
 import { AreaScreen } from '@/screens/area/AreaScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(AreaScreen);

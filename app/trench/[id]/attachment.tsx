@@ -1,4 +1,4 @@
 import { AttachmentScreen } from '@/screens/attachments/AttachmentScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(AttachmentScreen);

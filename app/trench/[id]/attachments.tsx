@@ -1,4 +1,4 @@
 import { AttachmentsScreen } from '@/screens/attachments/AttachmentsScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(AttachmentsScreen);

@@ -1,4 +1,4 @@
 import { BackfillScreen } from '@/screens/backfill/BackfillScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(BackfillScreen);

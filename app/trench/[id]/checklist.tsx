@@ -1,4 +1,4 @@
 import { ChecklistScreen } from '@/screens/checklist/ChecklistScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(ChecklistScreen);

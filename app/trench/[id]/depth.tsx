@@ -1,4 +1,4 @@
 import { DepthScreen } from '@/screens/depths/DepthScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(DepthScreen);

@@ -1,4 +1,4 @@
 import { DepthsScreen } from '@/screens/depths/DepthsScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(DepthsScreen);

@@ -1,4 +1,4 @@
 import { DetailsScreen } from '@/screens/details/DetailsScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(DetailsScreen);

@@ -1,4 +1,4 @@
 import { FindScreen } from '@/screens/find/FindScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(FindScreen);

@@ -1,4 +1,4 @@
 import { ImportScreen } from '@/screens/importPoints/ImportScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(ImportScreen);

@@ -1,4 +1,4 @@
 import { OverviewScreen } from '@/screens/overview/OverviewScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(OverviewScreen);

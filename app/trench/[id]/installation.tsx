@@ -1,4 +1,4 @@
 import { InstallationScreen } from '@/screens/installations/InstallationScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(InstallationScreen);

@@ -1,4 +1,4 @@
 import { InstallationsScreen } from '@/screens/installations/InstallationsScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(InstallationsScreen);

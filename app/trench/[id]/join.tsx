@@ -1,4 +1,4 @@
 import { JoinScreen } from '@/screens/backup/JoinScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(JoinScreen);

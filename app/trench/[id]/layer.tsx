@@ -1,4 +1,4 @@
 import { LayerScreen } from '@/screens/backfill/LayerScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(LayerScreen);

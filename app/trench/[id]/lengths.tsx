@@ -1,4 +1,4 @@
 import { LengthsScreen } from '@/screens/lengths/LengthsScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(LengthsScreen);

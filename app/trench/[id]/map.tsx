@@ -1,4 +1,4 @@
 import { MapScreen } from '@/screens/map/MapScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(MapScreen);

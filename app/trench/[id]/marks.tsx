@@ -1,4 +1,4 @@
 import { MarksScreen } from '@/screens/photos/MarksScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(MarksScreen);

@@ -1,4 +1,4 @@
 import { PhotoScreen } from '@/screens/photos/PhotoScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(PhotoScreen);

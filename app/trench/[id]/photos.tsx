@@ -1,4 +1,4 @@
 import { PhotosScreen } from '@/screens/photos/PhotosScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(PhotosScreen);

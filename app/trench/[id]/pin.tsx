@@ -1,4 +1,4 @@
 import { PinScreen } from '@/screens/attachments/pin/PinScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(PinScreen);

@@ -1,4 +1,4 @@
 import { PipesScreen } from '@/screens/installations/PipesScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(PipesScreen);

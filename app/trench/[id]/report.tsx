@@ -1,4 +1,4 @@
 import { ReportScreen } from '@/screens/report/ReportScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(ReportScreen);

@@ -1,4 +1,4 @@
 import { StretchScreen } from '@/screens/backfill/StretchScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(StretchScreen);

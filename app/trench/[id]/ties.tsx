@@ -1,4 +1,4 @@
 import { TiesScreen } from '@/screens/ties/TiesScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(TiesScreen);

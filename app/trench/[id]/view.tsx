@@ -1,4 +1,4 @@
 import { ViewScreen } from '@/screens/viewer/ViewScreen';
-import { trenchRoute } from '@/screens/shared/trenchRoute';
+import { trenchRoute } from '@/screens/shared/navigation/trenchRoute';
 
 export default trenchRoute(ViewScreen);

@@ -17,14 +17,14 @@ import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { useReadingQuestions } from '../lengths/useReadingQuestions';
-import { FormScreen } from '../shared/FormScreen';
-import { RecordGone } from '../shared/RecordGone';
-import { trenchPath } from '../shared/routes';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { typedNumber, typedText } from '../shared/typed';
-import { useCore } from '../shared/useCore';
-import { draftOf, useDraftForm } from '../shared/useDraftForm';
-import { useSubject } from '../shared/useSubject';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { RecordGone } from '../shared/navigation/Gone';
+import { trenchPath } from '../shared/navigation/routes';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { typedNumber, typedText } from '../shared/forms/typed';
+import { useCore } from '../shared/state/useCore';
+import { draftOf, useDraftForm } from '../shared/forms/useDraftForm';
+import { useSubject } from '../shared/forms/useSubject';
 
 /** With more sides than this, only those that were taped get a field. */
 const MOST_SIDES = 16;

@@ -16,15 +16,15 @@ import { Notice } from '@/ui/Notice';
 import { Stack } from '@/ui/Stack';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
-import { FormScreen } from '../shared/FormScreen';
-import { RecordGone } from '../shared/RecordGone';
-import { openPage, trenchPath } from '../shared/routes';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { typedText } from '../shared/typed';
-import { useCore } from '../shared/useCore';
-import { draftOf, useDraftForm } from '../shared/useDraftForm';
-import { useRecording } from '../shared/useRecording';
-import { useSubject } from '../shared/useSubject';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { RecordGone } from '../shared/navigation/Gone';
+import { openPage, trenchPath } from '../shared/navigation/routes';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { typedText } from '../shared/forms/typed';
+import { useCore } from '../shared/state/useCore';
+import { draftOf, useDraftForm } from '../shared/forms/useDraftForm';
+import { useRecording } from '../shared/commands/useRecording';
+import { useSubject } from '../shared/forms/useSubject';
 import { describeFile } from './describeFile';
 
 const schema = z.object({

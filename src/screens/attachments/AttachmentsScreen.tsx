@@ -17,14 +17,14 @@ import { toast } from '@/ui/messages';
 import { Row } from '@/ui/Row';
 import { space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
-import { JobProgress } from '../shared/JobProgress';
-import { openPage } from '../shared/routes';
-import { SectionScreen } from '../shared/SectionScreen';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { useAttempt } from '../shared/useAction';
-import { useCore } from '../shared/useCore';
-import { useJob } from '../shared/useJob';
-import { useRecording } from '../shared/useRecording';
+import { JobProgress } from '../shared/commands/JobProgress';
+import { openPage } from '../shared/navigation/routes';
+import { SectionScreen } from '../shared/navigation/SectionScreen';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { useAttempt } from '../shared/commands/useAction';
+import { useCore } from '../shared/state/useCore';
+import { useJob } from '../shared/commands/useJob';
+import { useRecording } from '../shared/commands/useRecording';
 import { describeFile } from './describeFile';
 
 export function AttachmentsScreen({ records }: TrenchScreenProps): ReactElement {

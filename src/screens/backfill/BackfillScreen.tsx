@@ -24,10 +24,10 @@ import { Stack } from '@/ui/Stack';
 import { space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
-import { openPage } from '../shared/routes';
-import { SectionScreen } from '../shared/SectionScreen';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { useEntitled } from '../shared/useCore';
+import { openPage } from '../shared/navigation/routes';
+import { SectionScreen } from '../shared/navigation/SectionScreen';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { useEntitled } from '../shared/state/useCore';
 import { CopyBackfill } from './CopyBackfill';
 import { LayerList } from './LayerList';
 

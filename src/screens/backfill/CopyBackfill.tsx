@@ -12,8 +12,8 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useLanguage } from '@/ui/useTexts';
 import { OtherTrenches } from '../installations/OtherTrenches';
-import { useCore } from '../shared/useCore';
-import { useRecording } from '../shared/useRecording';
+import { useCore } from '../shared/state/useCore';
+import { useRecording } from '../shared/commands/useRecording';
 
 /** What the sheet asks. A question with only one answer is passed over. */
 type Step =

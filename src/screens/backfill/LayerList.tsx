@@ -13,9 +13,9 @@ import { Text } from '@/ui/Text';
 import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
-import { openPage } from '../shared/routes';
-import { useCore } from '../shared/useCore';
-import { useRecording } from '../shared/useRecording';
+import { openPage } from '../shared/navigation/routes';
+import { useCore } from '../shared/state/useCore';
+import { useRecording } from '../shared/commands/useRecording';
 
 interface Props {
   records: TrenchRecords;

@@ -13,15 +13,15 @@ import { backfillLayerSchema, type Trench } from '@/trench/schema';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
-import { FormScreen } from '../shared/FormScreen';
-import { RecordGone } from '../shared/RecordGone';
-import { trenchPath } from '../shared/routes';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { typedNumber, typedText } from '../shared/typed';
-import { useCore, usePreference } from '../shared/useCore';
-import { draftOf, useDraftForm } from '../shared/useDraftForm';
-import { useSubject } from '../shared/useSubject';
-import { keepHabit, useSuggestions } from '../shared/useSuggestions';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { RecordGone } from '../shared/navigation/Gone';
+import { trenchPath } from '../shared/navigation/routes';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { typedNumber, typedText } from '../shared/forms/typed';
+import { useCore, usePreference } from '../shared/state/useCore';
+import { draftOf, useDraftForm } from '../shared/forms/useDraftForm';
+import { useSubject } from '../shared/forms/useSubject';
+import { keepHabit, useSuggestions } from '../shared/forms/useSuggestions';
 
 const { shape } = backfillLayerSchema;
 const schema = z.object({

@@ -11,15 +11,15 @@ import { Choices } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { EndFields } from '../installations/LinearFields';
-import { FormScreen } from '../shared/FormScreen';
-import { RecordGone } from '../shared/RecordGone';
-import { trenchPath } from '../shared/routes';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { reject, typedText } from '../shared/typed';
-import { useCore } from '../shared/useCore';
-import { draftOf, useDraftForm } from '../shared/useDraftForm';
-import { useSubject } from '../shared/useSubject';
-import { useSuggestions } from '../shared/useSuggestions';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { RecordGone } from '../shared/navigation/Gone';
+import { trenchPath } from '../shared/navigation/routes';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { reject, typedText } from '../shared/forms/typed';
+import { useCore } from '../shared/state/useCore';
+import { draftOf, useDraftForm } from '../shared/forms/useDraftForm';
+import { useSubject } from '../shared/forms/useSubject';
+import { useSuggestions } from '../shared/forms/useSuggestions';
 
 /** The choice of `like` for the layers that have no stretch of their own. No id has a space. */
 const REST = 'the rest';

@@ -8,10 +8,10 @@ import { backupTexts } from '@/i18n/texts/backup';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { JobProgress } from '../shared/JobProgress';
-import { useAction } from '../shared/useAction';
-import { useCore } from '../shared/useCore';
-import { useJob } from '../shared/useJob';
+import { JobProgress } from '../shared/commands/JobProgress';
+import { useAction } from '../shared/commands/useAction';
+import { useCore } from '../shared/state/useCore';
+import { useJob } from '../shared/commands/useJob';
 import { loadBackupActions } from './useBackup';
 import { troubleLines } from './wording';
 

@@ -5,7 +5,7 @@ import {
   hasWorkSinceBackup,
   lastBackupPreference,
 } from '@/actions/backup/lastBackup';
-import { useCore, useCoreState, usePreference } from '../shared/useCore';
+import { useCore, useCoreState, usePreference } from '../shared/state/useCore';
 
 export function useWorkSinceBackup(): { lastBackupAt: string | undefined; hasWork: boolean } {
   const core = useCore();

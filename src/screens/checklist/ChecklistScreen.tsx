@@ -10,9 +10,9 @@ import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/Row';
 import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
-import { openPage, type PageParams, type TrenchPage } from '../shared/routes';
-import { SectionScreen } from '../shared/SectionScreen';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
+import { openPage, type PageParams, type TrenchPage } from '../shared/navigation/routes';
+import { SectionScreen } from '../shared/navigation/SectionScreen';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
 import { ChecklistProgress } from './ChecklistProgress';
 
 /** Where an item of the list is recorded. */

@@ -16,7 +16,7 @@ import { TextField } from '@/ui/TextField';
 import { useTextScale } from '@/ui/textScale';
 import { useLanguage } from '@/ui/useTexts';
 import { PipeSwatch } from '../installations/PipeName';
-import type { DraftForm } from '../shared/useDraftForm';
+import type { DraftForm } from '../shared/forms/useDraftForm';
 import { wayOf, type DepthValues } from './depthValues';
 
 interface Props {

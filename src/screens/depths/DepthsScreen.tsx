@@ -17,9 +17,9 @@ import { colour, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useLanguage } from '@/ui/useTexts';
 import { PipeSwatch } from '../installations/PipeName';
-import { openPage } from '../shared/routes';
-import { SectionScreen } from '../shared/SectionScreen';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
+import { openPage } from '../shared/navigation/routes';
+import { SectionScreen } from '../shared/navigation/SectionScreen';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
 
 const [POINT_DP, COLUMN_DP] = [64, 74];
 

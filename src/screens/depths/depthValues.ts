@@ -4,7 +4,7 @@ import { pipesAt, usualReference, usualSurface, type DepthWay } from '@/trench/d
 import type { Input } from '@/trench/edits/rows';
 import type { Tables } from '@/trench/records';
 import { depthSchema, type Depth } from '@/trench/schema';
-import { reject, typedNumber, typedText } from '../shared/typed';
+import { reject, typedNumber, typedText } from '../shared/forms/typed';
 
 export interface DepthValues {
   pointId: string;

@@ -5,8 +5,8 @@ import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { ButtonProps } from '@/ui/Button';
 import { useTexts } from '@/ui/useTexts';
-import { useCore } from '../shared/useCore';
-import { useRecording } from '../shared/useRecording';
+import { useCore } from '../shared/state/useCore';
+import { useRecording } from '../shared/commands/useRecording';
 
 type Chip = Pick<ButtonProps, 'label' | 'spokenLabel' | 'onPress'>;
 

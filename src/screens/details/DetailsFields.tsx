@@ -3,8 +3,8 @@ import { terms } from '@/i18n/texts/terms';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
 import { useTexts } from '@/ui/useTexts';
-import { purposeIcons } from '../shared/purposeIcons';
-import type { DraftForm } from '../shared/useDraftForm';
+import { purposeIcons } from '../trenchList/purposeIcons';
+import type { DraftForm } from '../shared/forms/useDraftForm';
 import type { DetailsValues } from './detailsForm';
 
 export function DetailsFields({ form }: { form: DraftForm<DetailsValues, unknown> }): ReactElement {

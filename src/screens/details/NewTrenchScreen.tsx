@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { createTrench } from '@/actions/trenches';
 import { trenchTexts } from '@/i18n/texts/trenches';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { FormScreen } from '../shared/FormScreen';
-import { openPage, trenchPath } from '../shared/routes';
-import { useCore } from '../shared/useCore';
-import { useDraftForm } from '../shared/useDraftForm';
+import { FormScreen } from '../shared/forms/FormScreen';
+import { openPage, trenchPath } from '../shared/navigation/routes';
+import { useCore } from '../shared/state/useCore';
+import { useDraftForm } from '../shared/forms/useDraftForm';
 import { DetailsFields } from './DetailsFields';
 import { detailsForm, detailsValues } from './detailsForm';
 

@@ -5,7 +5,7 @@ import type { TrenchDetails } from '@/actions/trenches';
 import { formatDay } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { firmSchema, trenchSchema, type Trench } from '@/trench/schema';
-import { typedDay, typedText } from '../shared/typed';
+import { typedDay, typedText } from '../shared/forms/typed';
 
 const [trench, firm] = [trenchSchema.shape, firmSchema.shape];
 

@@ -17,7 +17,7 @@ import { Text } from '@/ui/Text';
 import { box, colour, size } from '@/ui/tokens';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { PhotoStrip } from '../photos/PhotoStrip';
-import { DepthRow } from '../shared/DepthRow';
+import { DepthRow } from '../depths/DepthRow';
 
 const SKETCH_DP = 320;
 

@@ -13,9 +13,9 @@ import { Screen } from '@/ui/Screen';
 import { space } from '@/ui/tokens';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
-import { PointPicker } from '../shared/PointPicker';
-import { goBack, trenchPath } from '../shared/routes';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
+import { PointPicker } from '../shared/forms/PointPicker';
+import { goBack, trenchPath } from '../shared/navigation/routes';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
 import { Clues } from './Clues';
 import { Pointer } from './Pointer';
 

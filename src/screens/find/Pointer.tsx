@@ -1,17 +1,40 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { watchCompass } from '@/device/location/compass';
 import { findTexts } from '@/i18n/texts/find';
 import type { Position } from '@/trench/schema';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { GpsBadge } from '../shared/GpsBadge';
-import { GpsNotice } from '../shared/GpsNotice';
-import { useGps } from '../shared/useGps';
+import { GpsBadge } from '../shared/gps/GpsBadge';
+import { GpsNotice } from '../shared/gps/GpsNotice';
+import { useGps } from '../shared/gps/useGps';
 import { Dial } from './Dial';
-import { useHeading } from './useHeading';
 import { distanceText, sectorOf, wayTo } from './wayTo';
+
+const TABLET_FROM_DP = 600;
+
+/**
+ * Where the top of the screen points. The compass goes by the device's own top edge, which is
+ * sure to be the screen's only on an upright phone.
+ */
+function useHeading(hasPosition: boolean): number | undefined {
+  const { width, height } = useWindowDimensions();
+  const [headingDeg, setHeadingDeg] = useState<number>();
+  const isUsable = hasPosition && height > width && width < TABLET_FROM_DP;
+
+  useEffect(() => {
+    if (!isUsable) return undefined;
+    const stop = watchCompass((latest) => setHeadingDeg(latest && Math.round(latest)));
+    return () => {
+      stop();
+      setHeadingDeg(undefined);
+    };
+  }, [isUsable]);
+
+  return headingDeg;
+}
 
 /** The way from the phone to `target`. It alone is drawn again as the phone moves and turns. */
 export function Pointer({ target }: { target: Position }): ReactElement {

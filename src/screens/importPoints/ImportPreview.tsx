@@ -20,10 +20,10 @@ import { useLanguage } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { trenchShapes } from '../map/content/trenchShapes';
 import { layerPreference } from '../map/view/LayerButton';
-import { goBack, trenchPath } from '../shared/routes';
-import { SectionScreen } from '../shared/SectionScreen';
-import { useCore, usePreference } from '../shared/useCore';
-import { useRecording } from '../shared/useRecording';
+import { goBack, trenchPath } from '../shared/navigation/routes';
+import { SectionScreen } from '../shared/navigation/SectionScreen';
+import { useCore, usePreference } from '../shared/state/useCore';
+import { useRecording } from '../shared/commands/useRecording';
 import { ImportList } from './ImportList';
 import { loadPointFiles } from './startImport';
 

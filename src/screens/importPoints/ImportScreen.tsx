@@ -16,11 +16,11 @@ import { Choices } from '@/ui/Choices';
 import { Empty } from '@/ui/Empty';
 import { Notice } from '@/ui/Notice';
 import { useLanguage } from '@/ui/useTexts';
-import { JobProgress } from '../shared/JobProgress';
-import { SectionScreen } from '../shared/SectionScreen';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { useAttempt } from '../shared/useAction';
-import { useJob } from '../shared/useJob';
+import { JobProgress } from '../shared/commands/JobProgress';
+import { SectionScreen } from '../shared/navigation/SectionScreen';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { useAttempt } from '../shared/commands/useAction';
+import { useJob } from '../shared/commands/useJob';
 import { ImportPreview } from './ImportPreview';
 import { chooseFile, loadPointFiles, useChosenFile } from './startImport';
 

@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { pickFile } from '@/device/pickFile';
 import type { PickedFile } from '@/storage/Files';
-import { openPage } from '../shared/routes';
+import { openPage } from '../shared/navigation/routes';
 
 // React Compiler passes over a component that has an `import()` in it.
 export const loadPointFiles = (): Promise<typeof import('@/actions/pointFiles')> =>

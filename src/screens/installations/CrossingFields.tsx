@@ -6,7 +6,7 @@ import { laidLine, layoutOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
-import type { DraftForm } from '../shared/useDraftForm';
+import type { DraftForm } from '../shared/forms/useDraftForm';
 import type { InstallationValues } from './installationForm';
 
 interface Props {

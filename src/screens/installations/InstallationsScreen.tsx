@@ -17,10 +17,10 @@ import { List } from '@/ui/List';
 import { Row } from '@/ui/Row';
 import { Tag } from '@/ui/Tag';
 import { useLanguage } from '@/ui/useTexts';
-import { openPage } from '../shared/routes';
-import { SectionScreen } from '../shared/SectionScreen';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { useEntitled } from '../shared/useCore';
+import { openPage } from '../shared/navigation/routes';
+import { SectionScreen } from '../shared/navigation/SectionScreen';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { useEntitled } from '../shared/state/useCore';
 
 function describePipe(
   records: TrenchRecords,

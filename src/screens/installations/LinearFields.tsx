@@ -14,9 +14,9 @@ import { Section } from '@/ui/Section';
 import { Stack } from '@/ui/Stack';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
-import { PointPicker } from '../shared/PointPicker';
-import { listIn } from '../shared/listIn';
-import type { DraftForm } from '../shared/useDraftForm';
+import { PointPicker } from '../shared/forms/PointPicker';
+import { listIn } from '../shared/forms/listIn';
+import type { DraftForm } from '../shared/forms/useDraftForm';
 import { BETWEEN, type InstallationValues } from './installationForm';
 
 const fallUnits = { percent: '%', permille: '‰', ratio: '1:n' };

@@ -5,7 +5,7 @@ import { formTexts } from '@/i18n/texts/forms';
 import { terms } from '@/i18n/texts/terms';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
-import { remember, useSuggestions } from '../shared/useSuggestions';
+import { remember, useSuggestions } from '../shared/forms/useSuggestions';
 
 interface Products {
   sizesMm: number[];

@@ -1,4 +1,4 @@
-import type { PageParams } from '../shared/routes';
+import type { PageParams } from '../shared/navigation/routes';
 
 /** What a new installation's form is about. It is in the draft's address, and never in the draft. */
 export interface Where {

@@ -13,7 +13,7 @@ import {
   type LinearInstallation,
   type PointInstallation,
 } from '@/trench/schema';
-import { reject, typedDay, typedNumber, typedText } from '../shared/typed';
+import { reject, typedDay, typedNumber, typedText } from '../shared/forms/typed';
 
 const [linear, atPoint] = [linearInstallationSchema.shape, pointInstallationSchema.shape];
 

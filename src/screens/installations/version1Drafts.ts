@@ -7,7 +7,7 @@ import { readTrench } from '@/actions/readTrench';
 import { unitOf } from '@/trench/fall';
 import { layoutOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
-import { trenchPath, type PageParams } from '../shared/routes';
+import { trenchPath, type PageParams } from '../shared/navigation/routes';
 import { addressOf, shapeFor } from './installationAddress';
 
 const upgradedPreference: Preference<boolean> = {

@@ -6,8 +6,8 @@ import { previewOf } from '@/trench/edits/settled';
 import type { TrenchRecords } from '@/trench/records';
 import { Notice } from '@/ui/Notice';
 import { useLanguage } from '@/ui/useTexts';
-import { useCore } from '../shared/useCore';
-import { useRecording } from '../shared/useRecording';
+import { useCore } from '../shared/state/useCore';
+import { useRecording } from '../shared/commands/useRecording';
 import { mayMove } from './useReadingQuestions';
 
 /** Offers the first fit to a version 1 trench that is at odds with its readings. */

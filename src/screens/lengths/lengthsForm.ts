@@ -7,7 +7,7 @@ import { anchorId, type LaidLine } from '@/trench/layout';
 import { distanceBetween, turnBetween, type Distance, type Turn } from '@/trench/readings';
 import type { Tables } from '@/trench/records';
 import { tapeDistanceSchema, type Anchor, type Point, type Reading } from '@/trench/schema';
-import { typedNumber } from '../shared/typed';
+import { typedNumber } from '../shared/forms/typed';
 
 /** A stretch, and the point at its end where the line goes on. A field is named by its points. */
 export interface Leg {

@@ -12,7 +12,7 @@ import type { Reading } from '@/trench/schema';
 import { toCheck } from '@/trench/toCheck';
 import { confirm } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
-import { useCore } from '../shared/useCore';
+import { useCore } from '../shared/state/useCore';
 
 /** Asks whether the first fit may move a version 1 plan, unless it moves nothing. */
 export async function mayMove(

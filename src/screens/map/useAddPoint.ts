@@ -4,7 +4,7 @@ import { editorTexts } from '@/i18n/texts/editor';
 import type { Point } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { askIfFar } from '../placing/askIfFar';
-import { useCore } from '../shared/useCore';
+import { useCore } from '../shared/state/useCore';
 import { useLatestEditor } from './useEditor';
 
 /** `repeatable` makes a point of each tap; otherwise a double tap makes one. */

@@ -12,7 +12,7 @@ import { useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { PipeName } from '../installations/PipeName';
 import { PhotoStrip } from '../photos/PhotoStrip';
-import { openPage } from '../shared/routes';
+import { openPage } from '../shared/navigation/routes';
 
 const MOST_PIPES = 6;
 

@@ -18,7 +18,7 @@ import { useTextScale } from '@/ui/textScale';
 import { box, colour, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useTexts } from '@/ui/useTexts';
-import { openPage, type TrenchPage } from '../shared/routes';
+import { openPage, type TrenchPage } from '../shared/navigation/routes';
 
 interface TileProps {
   label: string;

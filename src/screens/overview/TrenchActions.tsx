@@ -22,12 +22,12 @@ import { Across } from '@/ui/Stack';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { SendToColleague } from '../backup/SendToColleague';
 import { startImport } from '../importPoints/startImport';
-import { openPage } from '../shared/routes';
-import { useAction, useAttempt } from '../shared/useAction';
-import { useCore } from '../shared/useCore';
-import { describeLosses } from '../shared/useDeletion';
-import { useRecording } from '../shared/useRecording';
-import { useUndo } from '../shared/useUndo';
+import { openPage } from '../shared/navigation/routes';
+import { useAction, useAttempt } from '../shared/commands/useAction';
+import { useCore } from '../shared/state/useCore';
+import { describeLosses } from '../shared/commands/useDeletion';
+import { useRecording } from '../shared/commands/useRecording';
+import { useUndo } from '../shared/commands/useUndo';
 import { useUnfinished } from '../unfinished/UnfinishedNotice';
 
 /** The step is not in sight here, so Undo asks first. */

@@ -12,8 +12,8 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
-import { useAction } from '../shared/useAction';
-import { useCore } from '../shared/useCore';
+import { useAction } from '../shared/commands/useAction';
+import { useCore } from '../shared/state/useCore';
 import { StoredPicture } from './StoredPicture';
 
 interface Props {

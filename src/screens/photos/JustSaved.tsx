@@ -12,8 +12,8 @@ import { Button } from '@/ui/Button';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { Sheet } from '@/ui/Sheet';
 import { useTexts } from '@/ui/useTexts';
-import { useCore } from '../shared/useCore';
-import { useRecording } from '../shared/useRecording';
+import { useCore } from '../shared/state/useCore';
+import { useRecording } from '../shared/commands/useRecording';
 import { pointsInTurn, PointsOfPhotos, type PointIds } from './PointsOfPhotos';
 
 interface Props {

@@ -5,7 +5,7 @@ import { distanceM, nearest } from '@/trench/geometry';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point, Position } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
-import { PointPicker } from '../shared/PointPicker';
+import { PointPicker } from '../shared/forms/PointPicker';
 
 /** Further than this from every point, a photo is of somewhere new. */
 const NEARBY_M = 10;

@@ -10,8 +10,8 @@ import { Text } from '@/ui/Text';
 import { box, colour, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useLanguage } from '@/ui/useTexts';
-import { openPage } from '../shared/routes';
-import { useCoreState } from '../shared/useCore';
+import { openPage } from '../shared/navigation/routes';
+import { useCoreState } from '../shared/state/useCore';
 import { StoredPicture } from './StoredPicture';
 
 interface Props {

@@ -7,7 +7,7 @@ import { Across } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
-import { PointPicker } from '../shared/PointPicker';
+import { PointPicker } from '../shared/forms/PointPicker';
 import { StoredPicture } from './StoredPicture';
 
 export type PointIds = Record<string, string>;

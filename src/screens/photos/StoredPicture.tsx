@@ -10,7 +10,7 @@ import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { colour, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
-import { useCore } from '../shared/useCore';
+import { useCore } from '../shared/state/useCore';
 import { Marks } from './Marks';
 
 interface Props {

@@ -13,9 +13,9 @@ import { limits } from '@/trench/limits';
 import type { TrenchRecords } from '@/trench/records';
 import { confirm } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
-import { useAttempt } from '../shared/useAction';
-import { useCore } from '../shared/useCore';
-import { useRecording } from '../shared/useRecording';
+import { useAttempt } from '../shared/commands/useAction';
+import { useCore } from '../shared/state/useCore';
+import { useRecording } from '../shared/commands/useRecording';
 import { useAnnounce } from './useSaving';
 
 interface PhotoCapture {

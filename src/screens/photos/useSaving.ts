@@ -6,7 +6,7 @@ import { buzz } from '@/device/haptics';
 import { photoTexts } from '@/i18n/texts/photos';
 import { tell, toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
-import { useCore } from '../shared/useCore';
+import { useCore } from '../shared/state/useCore';
 
 const REFUSALS_TOLD = 3;
 

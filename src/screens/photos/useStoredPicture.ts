@@ -5,7 +5,7 @@ import type { MapUnderlay } from '@/map/MapViewProps';
 import type { PictureHeader } from '@/storage/picture/sniff';
 import type { Tables } from '@/trench/records';
 import { underlaysOf } from '@/trench/underlay';
-import { useCore } from '../shared/useCore';
+import { useCore } from '../shared/state/useCore';
 
 export type Size = Pick<Box, 'width' | 'height'>;
 

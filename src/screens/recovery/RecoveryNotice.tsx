@@ -13,8 +13,8 @@ import { trenchTexts } from '@/i18n/texts/trenches';
 import type { Recovery } from '@/storage/recovery/rebuild';
 import { Notice } from '@/ui/Notice';
 import { useLanguage } from '@/ui/useTexts';
-import { useAttempt } from '../shared/useAction';
-import { useCore, useCoreState, usePreference } from '../shared/useCore';
+import { useAttempt } from '../shared/commands/useAction';
+import { useCore, useCoreState, usePreference } from '../shared/state/useCore';
 
 /** Of the trenches that came whole from their copies, only the latest are named. */
 const MOST_NAMED = 5;

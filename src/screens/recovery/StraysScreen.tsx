@@ -24,12 +24,12 @@ import { Touch } from '@/ui/Touch';
 import { useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { StoredPicture } from '../photos/StoredPicture';
-import { JobProgress } from '../shared/JobProgress';
-import { goBack, openPage } from '../shared/routes';
-import { TrenchRow } from '../shared/TrenchRow';
-import { useCore, useCoreState, useEntitled } from '../shared/useCore';
-import { useJob } from '../shared/useJob';
-import { useTrenchList } from '../shared/useTrenchList';
+import { JobProgress } from '../shared/commands/JobProgress';
+import { goBack, openPage } from '../shared/navigation/routes';
+import { TrenchRow } from '../trenchList/TrenchRow';
+import { useCore, useCoreState, useEntitled } from '../shared/state/useCore';
+import { useJob } from '../shared/commands/useJob';
+import { useTrenchList } from '../shared/state/useTrenchList';
 
 function ChooseTrench(props: { onChoose(trenchId: string): void; onClose(): void }): ReactElement {
   const { summaries, loadMore } = useTrenchList({});

@@ -19,9 +19,9 @@ import { Section } from '@/ui/Section';
 import { Across, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { JobProgress } from '../shared/JobProgress';
-import { useCore } from '../shared/useCore';
-import { useJob } from '../shared/useJob';
+import { JobProgress } from '../shared/commands/JobProgress';
+import { useCore } from '../shared/state/useCore';
+import { useJob } from '../shared/commands/useJob';
 import { ExportChoices } from './ExportChoices';
 
 const icons: Record<DataFormat, Glyph> = {

@@ -13,8 +13,8 @@ import type { TrenchRecords } from '@/trench/records';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { Fold } from '@/ui/Fold';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { useAttempt } from '../shared/useAction';
-import { useCore, useCoreState } from '../shared/useCore';
+import { useAttempt } from '../shared/commands/useAction';
+import { useCore, useCoreState } from '../shared/state/useCore';
 
 export function ExportChoices({ records }: { records: TrenchRecords }): ReactElement {
   const core = useCore();

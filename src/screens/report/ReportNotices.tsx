@@ -5,8 +5,8 @@ import { reportScreenTexts } from '@/i18n/texts/reportScreen';
 import type { TrenchRecords } from '@/trench/records';
 import { Notice } from '@/ui/Notice';
 import { useTexts } from '@/ui/useTexts';
-import { useCore, useCoreState } from '../shared/useCore';
-import { useRecording } from '../shared/useRecording';
+import { useCore, useCoreState } from '../shared/state/useCore';
+import { useRecording } from '../shared/commands/useRecording';
 import { UnfinishedNotice } from '../unfinished/UnfinishedNotice';
 import { loadReportCode } from './useReport';
 

@@ -12,8 +12,8 @@ import { Button, IconButton } from '@/ui/Button';
 import { Across } from '@/ui/Stack';
 import { size } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
-import { useAction } from '../shared/useAction';
-import { useCore, usePreference } from '../shared/useCore';
+import { useAction } from '../shared/commands/useAction';
+import { useCore, usePreference } from '../shared/state/useCore';
 
 export function LogoPicture({ jpegBase64 }: { jpegBase64: string }): ReactElement {
   const source = { uri: `data:image/jpeg;base64,${jpegBase64}` };

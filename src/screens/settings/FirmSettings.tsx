@@ -7,9 +7,9 @@ import { limits } from '@/trench/limits';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
-import { FirmFields } from '../shared/FirmFields';
-import { useAttempt } from '../shared/useAction';
-import { useCore, usePreference } from '../shared/useCore';
+import { FirmFields } from './FirmFields';
+import { useAttempt } from '../shared/commands/useAction';
+import { useCore, usePreference } from '../shared/state/useCore';
 import { FirmLogo } from './FirmLogo';
 
 export function FirmSettings(): ReactElement {

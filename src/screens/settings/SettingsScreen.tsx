@@ -10,9 +10,9 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useLanguage } from '@/ui/useTexts';
-import { goBack } from '../shared/routes';
-import { useAttempt } from '../shared/useAction';
-import { useCore, usePreference } from '../shared/useCore';
+import { goBack } from '../shared/navigation/routes';
+import { useAttempt } from '../shared/commands/useAction';
+import { useCore, usePreference } from '../shared/state/useCore';
 import { SubscriptionSettings } from '../subscription/SubscriptionSettings';
 import { FirmSettings } from './FirmSettings';
 

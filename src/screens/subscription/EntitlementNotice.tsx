@@ -11,8 +11,8 @@ import type { Glyph } from '@/ui/Icon';
 import { Notice } from '@/ui/Notice';
 import { useLargeText } from '@/ui/useLargeText';
 import { useTexts } from '@/ui/useTexts';
-import { useAction } from '../shared/useAction';
-import { useCore, usePreference } from '../shared/useCore';
+import { useAction } from '../shared/commands/useAction';
+import { useCore, usePreference } from '../shared/state/useCore';
 
 /**
  * The subscribe prompt, or the request to connect. Nothing while all is well.

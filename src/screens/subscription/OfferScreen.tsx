@@ -10,10 +10,10 @@ import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { explain } from '../shared/explain';
-import { goBack } from '../shared/routes';
-import { useAction } from '../shared/useAction';
-import { useCore } from '../shared/useCore';
+import { explain } from '../shared/commands/explain';
+import { goBack } from '../shared/navigation/routes';
+import { useAction } from '../shared/commands/useAction';
+import { useCore } from '../shared/state/useCore';
 import { RestoreButton, StoreLinks } from './storeControls';
 
 type Plans =

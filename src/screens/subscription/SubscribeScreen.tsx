@@ -4,8 +4,8 @@ import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Heading, Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
-import { goBack } from '../shared/routes';
-import { useEntitled } from '../shared/useCore';
+import { goBack } from '../shared/navigation/routes';
+import { useEntitled } from '../shared/state/useCore';
 import { OfferScreen } from './OfferScreen';
 import { SubscriptionStatus } from './storeControls';
 

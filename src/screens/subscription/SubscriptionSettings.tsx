@@ -8,7 +8,7 @@ import { Choices } from '@/ui/Choices';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
-import { useCore, useEntitled, usePreference } from '../shared/useCore';
+import { useCore, useEntitled, usePreference } from '../shared/state/useCore';
 import { RestoreButton, StoreLinks, SubscriptionStatus } from './storeControls';
 
 function DemoSwitch({ demo }: { demo: Demo }): ReactElement {

@@ -2,8 +2,8 @@ import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { entitlementPreference, savePreference } from '@/actions/preferences';
 import { trialOfferedPreference } from '@/actions/subscription';
-import { useAttempt } from '../shared/useAction';
-import { useCore, usePreference } from '../shared/useCore';
+import { useAttempt } from '../shared/commands/useAction';
+import { useCore, usePreference } from '../shared/state/useCore';
 
 /** Opens the offer from the trench list, the first time the store says there is no subscription. */
 export function TrialOffer(): null {

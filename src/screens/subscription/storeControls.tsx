@@ -9,8 +9,8 @@ import { tell, toast } from '@/ui/messages';
 import { Across } from '@/ui/Stack';
 import { TitleBlock } from '@/ui/TitleBlock';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { useAction, useAttempt } from '../shared/useAction';
-import { useCore, usePreference } from '../shared/useCore';
+import { useAction, useAttempt } from '../shared/commands/useAction';
+import { useCore, usePreference } from '../shared/state/useCore';
 
 /** The store's last answer, and the way to the store's own page. */
 export function SubscriptionStatus(): ReactElement {

@@ -5,9 +5,9 @@ import { trenchTexts } from '@/i18n/texts/trenches';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { useLanguage } from '@/ui/useTexts';
-import { openPage } from '../shared/routes';
-import { useAction } from '../shared/useAction';
-import { useCore } from '../shared/useCore';
+import { openPage } from '../shared/navigation/routes';
+import { useAction } from '../shared/commands/useAction';
+import { useCore } from '../shared/state/useCore';
 
 export function NoTrenches(): ReactElement {
   const core = useCore();

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useShallow } from 'zustand/shallow';
 import { draftPlaces } from '@/actions/drafts';
 import type { TrenchRecords } from '@/trench/records';
-import { useCoreState } from '../shared/useCore';
-import { useTrench } from '../shared/useTrench';
+import { useCoreState } from '../shared/state/useCore';
+import { useTrench } from '../shared/state/useTrench';
 import { Resume, useUnfinished } from '../unfinished/UnfinishedNotice';
 import { trenchesAtWork } from '../unfinished/unfinishedWork';
 

@@ -6,8 +6,8 @@ import { trenchTexts } from '@/i18n/texts/trenches';
 import { Button, IconButton } from '@/ui/Button';
 import type { PaneProps } from '@/ui/Screen';
 import { useTexts } from '@/ui/useTexts';
-import { openPage } from '../shared/routes';
-import { useEntitled } from '../shared/useCore';
+import { openPage } from '../shared/navigation/routes';
+import { useEntitled } from '../shared/state/useCore';
 import { TrenchList } from './TrenchList';
 
 /** The list as a pane: the whole screen on a phone, beside the overview of `selectedId` on a tablet. */

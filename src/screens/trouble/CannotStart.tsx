@@ -6,7 +6,7 @@ import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Screen } from '@/ui/Screen';
 import { useLanguage } from '@/ui/useTexts';
-import { explain } from '../shared/explain';
+import { explain } from '../shared/commands/explain';
 
 export function CannotStart({ error, retry }: { error: unknown; retry(): void }): ReactElement {
   const language = useLanguage();

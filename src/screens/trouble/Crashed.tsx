@@ -10,7 +10,7 @@ import { Empty } from '@/ui/Empty';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useLanguage } from '@/ui/useTexts';
-import { goBack } from '../shared/routes';
+import { goBack } from '../shared/navigation/routes';
 
 /** Takes the place of one screen. The others, and the records, are untouched. */
 export function Crashed({ error, retry }: ErrorBoundaryProps): ReactElement {

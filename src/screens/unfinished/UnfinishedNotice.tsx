@@ -7,7 +7,7 @@ import type { TrenchRecords } from '@/trench/records';
 import { Notice } from '@/ui/Notice';
 import { Stack } from '@/ui/Stack';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { useCoreState } from '../shared/useCore';
+import { useCoreState } from '../shared/state/useCore';
 import { unfinishedWork } from './unfinishedWork';
 
 export function useUnfinished(records: TrenchRecords): DraftPlace[] {

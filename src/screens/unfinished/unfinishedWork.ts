@@ -7,7 +7,7 @@ import { preferenceIn } from '@/actions/preferences';
 import type { Language } from '@/i18n/language';
 import { terms } from '@/i18n/texts/terms';
 import { tables, type TrenchRecords } from '@/trench/records';
-import { trenchPath } from '../shared/routes';
+import { trenchPath } from '../shared/navigation/routes';
 
 /** A draft about a record that is gone waits unseen, since Undo may bring the record back. */
 function isStillPossible(records: TrenchRecords, { path }: DraftPlace): boolean {

@@ -11,11 +11,11 @@ import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { useTexts } from '@/ui/useTexts';
-import { RecordGone } from '../shared/RecordGone';
-import { goBack, trenchPath } from '../shared/routes';
-import type { TrenchScreenProps } from '../shared/trenchRoute';
-import { useAction } from '../shared/useAction';
-import { useSubject } from '../shared/useSubject';
+import { RecordGone } from '../shared/navigation/Gone';
+import { goBack, trenchPath } from '../shared/navigation/routes';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { useAction } from '../shared/commands/useAction';
+import { useSubject } from '../shared/forms/useSubject';
 import { AttachedPdf } from './AttachedPdf';
 import { ZoomablePicture } from './ZoomablePicture';
 

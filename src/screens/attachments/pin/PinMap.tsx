@@ -17,8 +17,8 @@ import { useLanguage } from '@/ui/useTexts';
 import { trenchShapes } from '../../map/content/trenchShapes';
 import { layerPreference } from '../../map/view/LayerButton';
 import { useUnderlay } from '../../photos/useStoredPicture';
-import { useAttempt } from '../../shared/useAction';
-import { useCore, usePreference } from '../../shared/useCore';
+import { useAttempt } from '../../shared/commands/useAction';
+import { useCore, usePreference } from '../../shared/state/useCore';
 import { ZoomButtons } from '../../viewer/ZoomButtons';
 
 /** The corners, which a site map shows best, and then the points. */

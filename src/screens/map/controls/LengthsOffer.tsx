@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 import { colour, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useTexts } from '@/ui/useTexts';
-import { openPage } from '../../shared/routes';
+import { openPage } from '../../shared/navigation/routes';
 import { useEditor } from '../useEditor';
 import { lineToMeasure } from './tools';
 

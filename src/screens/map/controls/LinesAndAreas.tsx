@@ -15,8 +15,8 @@ import { areaName, lineName, pointName } from '@/trench/names';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { useCore } from '../../shared/useCore';
-import { useDeletion } from '../../shared/useDeletion';
+import { useCore } from '../../shared/state/useCore';
+import { useDeletion } from '../../shared/commands/useDeletion';
 import { useEditor } from '../useEditor';
 
 interface LineProps {

@@ -12,7 +12,7 @@ import { Touch } from '@/ui/Touch';
 import { useLargeText } from '@/ui/useLargeText';
 import { useTexts } from '@/ui/useTexts';
 import { useDepthAgain } from '../../depths/useDepthAgain';
-import { openPage } from '../../shared/routes';
+import { openPage } from '../../shared/navigation/routes';
 import { blankHouse } from '../tape/readHouse';
 import { useEditor } from '../useEditor';
 import { Dock } from './Dock';

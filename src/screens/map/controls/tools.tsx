@@ -20,7 +20,7 @@ import { Across } from '@/ui/Stack';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { usePhotoCapture } from '../../photos/usePhotoCapture';
-import { openPage } from '../../shared/routes';
+import { openPage } from '../../shared/navigation/routes';
 import { aim, canAim } from '../aim';
 import { blankTape } from '../tape/readTape';
 import { TapeMenu } from '../tape/TapeMenu';

@@ -9,8 +9,8 @@ import { Row } from '@/ui/Row';
 import { useLanguage } from '@/ui/useTexts';
 import { PipeSwatch } from '../../installations/PipeName';
 import { PhotoStrip } from '../../photos/PhotoStrip';
-import { DepthRow } from '../../shared/DepthRow';
-import { openPage } from '../../shared/routes';
+import { DepthRow } from '../../depths/DepthRow';
+import { openPage } from '../../shared/navigation/routes';
 
 /** Everything recorded at a point or passing it. Each row opens its record. */
 export function PointRecords(props: { records: TrenchRecords; point: Point }): ReactElement {

@@ -12,7 +12,7 @@ import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { AwaitsFitNotice } from '../../lengths/AwaitsFitNotice';
-import { useCore } from '../../shared/useCore';
+import { useCore } from '../../shared/state/useCore';
 import { useEditor } from '../useEditor';
 
 /** Shown only where another place fits the readings as well. */

@@ -19,8 +19,8 @@ import { Choices, choicesOf } from '@/ui/Choices';
 import { Across } from '@/ui/Stack';
 import { useLanguage } from '@/ui/useTexts';
 import { useReadingQuestions } from '../../lengths/useReadingQuestions';
-import { useCore } from '../../shared/useCore';
-import { useRemoval } from '../../shared/useDeletion';
+import { useCore } from '../../shared/state/useCore';
+import { useRemoval } from '../../shared/commands/useDeletion';
 import { TaskDock } from '../tasks/TaskDock';
 import { useEditor, type TaskProps } from '../useEditor';
 import {

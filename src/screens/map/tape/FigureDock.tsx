@@ -13,7 +13,7 @@ import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { askIfFar } from '../../placing/askIfFar';
-import { useCore } from '../../shared/useCore';
+import { useCore } from '../../shared/state/useCore';
 import { underCrosshair } from '../aim';
 import { TaskDock } from '../tasks/TaskDock';
 import { useEditor, type TaskProps } from '../useEditor';

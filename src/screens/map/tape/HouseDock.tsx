@@ -16,7 +16,7 @@ import { space } from '@/ui/tokens';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { useReadingQuestions } from '../../lengths/useReadingQuestions';
 import { askIfFar } from '../../placing/askIfFar';
-import { useCore } from '../../shared/useCore';
+import { useCore } from '../../shared/state/useCore';
 import { underCrosshair } from '../aim';
 import { ToolRow } from '../controls/tools';
 import { TaskDock } from '../tasks/TaskDock';

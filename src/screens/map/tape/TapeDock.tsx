@@ -15,7 +15,7 @@ import { withTapedPoint } from '@/trench/taped';
 import { Button } from '@/ui/Button';
 import { useLanguage } from '@/ui/useTexts';
 import { useReadingQuestions } from '../../lengths/useReadingQuestions';
-import { useCore } from '../../shared/useCore';
+import { useCore } from '../../shared/state/useCore';
 import { TaskDock } from '../tasks/TaskDock';
 import { useAddPoint } from '../useAddPoint';
 import { useEditor, type TaskProps } from '../useEditor';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { editorTexts } from '@/i18n/texts/editor';
 import { pointName } from '@/trench/names';
 import { useTexts } from '@/ui/useTexts';
-import { PointPicker } from '../../shared/PointPicker';
+import { PointPicker } from '../../shared/forms/PointPicker';
 import { useEditor, type TaskProps } from '../useEditor';
 import { TaskDock } from './TaskDock';
 

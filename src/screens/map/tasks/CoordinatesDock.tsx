@@ -12,7 +12,7 @@ import { Choices } from '@/ui/Choices';
 import { Notice } from '@/ui/Notice';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
-import { describeIssue, typedNumber } from '../../shared/typed';
+import { describeIssue, typedNumber } from '../../shared/forms/typed';
 import { useAddPoint } from '../useAddPoint';
 import { useEditor, type TaskProps } from '../useEditor';
 import { bringIntoView } from '../view/bringIntoView';

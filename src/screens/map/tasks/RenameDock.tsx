@@ -7,8 +7,8 @@ import { lineName } from '@/trench/names';
 import { lineSchema } from '@/trench/schema';
 import { TextField } from '@/ui/TextField';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { describeIssue, typedText } from '../../shared/typed';
-import { useCore } from '../../shared/useCore';
+import { describeIssue, typedText } from '../../shared/forms/typed';
+import { useCore } from '../../shared/state/useCore';
 import { useEditor, type TaskProps } from '../useEditor';
 import { TaskDock } from './TaskDock';
 

@@ -13,7 +13,7 @@ import { Text } from '@/ui/Text';
 import { colour, size, space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { useUnderlay } from '../../photos/useStoredPicture';
-import { usePreference } from '../../shared/useCore';
+import { usePreference } from '../../shared/state/useCore';
 import { usesCrosshair, usesGps } from '../aim';
 import { editorShapes } from '../content/editorShapes';
 import { useEditor } from '../useEditor';

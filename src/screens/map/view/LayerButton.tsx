@@ -13,9 +13,9 @@ import { underlaysOf } from '@/trench/underlay';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { useLanguage } from '@/ui/useTexts';
-import { openPage } from '../../shared/routes';
-import { useAttempt } from '../../shared/useAction';
-import { useCore, usePreference } from '../../shared/useCore';
+import { openPage } from '../../shared/navigation/routes';
+import { useAttempt } from '../../shared/commands/useAction';
+import { useCore, usePreference } from '../../shared/state/useCore';
 import { useEditor } from '../useEditor';
 
 export const layerPreference: Preference<MapLayer> = {

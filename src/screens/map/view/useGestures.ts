@@ -5,7 +5,7 @@ import { distanceM } from '@/trench/geometry';
 import { fewestCorners, type Anchor, type Area, type Position } from '@/trench/schema';
 import { toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
-import { useCore } from '../../shared/useCore';
+import { useCore } from '../../shared/state/useCore';
 import { anchorOfMark } from '../content/editorShapes';
 import { distanceToPathM, wallTapped, withPlaceTapped } from '../tape/places';
 import { blankHouse, withBuilding } from '../tape/readHouse';

@@ -4,7 +4,7 @@ import { readPreference, savePreference } from '@/actions/preferences';
 import { WORKING_METRES_PER_DP } from '@/map/camera';
 import type { MapCamera, MapViewProps } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
-import { useCore } from '../../shared/useCore';
+import { useCore } from '../../shared/state/useCore';
 import type { Editor } from '../useEditor';
 import { isFarOut } from './bringIntoView';
 import { lastViewPreference, openingView, type LastView } from './openingView';

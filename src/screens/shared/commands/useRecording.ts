@@ -4,7 +4,7 @@ import type { TrenchRecords } from '@/trench/records';
 import { confirm, toast } from '@/ui/messages';
 import { useTexts } from '@/ui/useTexts';
 import { useAction, useAttempt } from './useAction';
-import { useEntitled } from './useCore';
+import { useEntitled } from '../state/useCore';
 
 interface Options<Result> {
   /** The words that confirm the save, such as "P7 saved". */

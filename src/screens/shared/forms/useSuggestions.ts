@@ -2,7 +2,7 @@ import uniq from 'lodash/uniq';
 import * as z from 'zod';
 import type { Core } from '@/actions/Core';
 import { readPreference, savePreference, type Preference } from '@/actions/preferences';
-import { useCore, usePreference } from './useCore';
+import { useCore, usePreference } from '../state/useCore';
 
 type Value = string | number;
 

@@ -15,12 +15,12 @@ import { Screen } from '@/ui/Screen';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
-import { EntitlementNotice } from '../subscription/EntitlementNotice';
-import { goBack } from './routes';
-import { useAttempt } from './useAction';
-import { useDeletion } from './useDeletion';
+import { EntitlementNotice } from '../../subscription/EntitlementNotice';
+import { goBack } from '../navigation/routes';
+import { useAttempt } from '../commands/useAction';
+import { useDeletion } from '../commands/useDeletion';
 import type { DraftForm } from './useDraftForm';
-import { useRecording } from './useRecording';
+import { useRecording } from '../commands/useRecording';
 
 /** The record that a form edits. `name` completes "Delete …?". */
 interface Deletable {

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import type { Trench } from '@/trench/schema';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Screen, type PaneProps } from '@/ui/Screen';
-import { EntitlementNotice } from '../subscription/EntitlementNotice';
+import { EntitlementNotice } from '../../subscription/EntitlementNotice';
 import { goBack, trenchPath } from './routes';
-import { useEntitled } from './useCore';
+import { useEntitled } from '../state/useCore';
 
 interface Props extends Omit<PaneProps, 'subtitle' | 'onBack'> {
   trench: Trench;

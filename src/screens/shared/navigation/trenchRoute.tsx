@@ -5,7 +5,7 @@ import { refusalTexts } from '@/i18n/texts/refusals';
 import { useTexts } from '@/ui/useTexts';
 import { Gone } from './Gone';
 import type { PageParams } from './routes';
-import { useTrench } from './useTrench';
+import { useTrench } from '../state/useTrench';
 
 export interface TrenchScreenProps extends LoadedTrench {
   /** From the address, so they may name things that do not exist. */

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Point } from '@/trench/schema';
-import type { TrenchScreenProps } from './trenchRoute';
+import type { TrenchScreenProps } from '../navigation/trenchRoute';
 
 interface Subject<Row> {
   /** The record to edit, as it was when the form opened. Nothing for a new one. */

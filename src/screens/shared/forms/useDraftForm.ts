@@ -9,9 +9,9 @@ import { draftPreference, type Draft, type DraftPlace } from '@/actions/drafts';
 import { readPreference, savePreference, type Preference } from '@/actions/preferences';
 import type { Trench } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
-import { trenchPath, type PageParams, type TrenchPage } from './routes';
+import { trenchPath, type PageParams, type TrenchPage } from '../navigation/routes';
 import { describeIssue } from './typed';
-import { useCore, usePreference } from './useCore';
+import { useCore, usePreference } from '../state/useCore';
 
 export interface DraftForm<Values, Result> {
   values: Values;

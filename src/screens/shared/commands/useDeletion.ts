@@ -11,7 +11,7 @@ import type { TrenchRecords } from '@/trench/records';
 import { confirm, toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useAction } from './useAction';
-import { useCore } from './useCore';
+import { useCore } from '../state/useCore';
 
 /** "This deletes 3 points, 1 branch, 2 photos." */
 export function describeLosses(losses: readonly Tally[], language: Language): string {

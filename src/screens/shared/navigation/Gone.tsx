@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { controlTexts } from '@/i18n/texts/controls';
+import { refusalTexts } from '@/i18n/texts/refusals';
 import { terms } from '@/i18n/texts/terms';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
@@ -21,4 +22,9 @@ export function Gone({ message }: { message: string }): ReactElement {
       <Empty icon={SearchX} title={message} />
     </Screen>
   );
+}
+
+/** Stands in for a form about something deleted. */
+export function RecordGone(): ReactElement {
+  return <Gone message={useTexts(refusalTexts).recordGone} />;
 }

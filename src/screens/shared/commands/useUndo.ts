@@ -6,7 +6,7 @@ import { lossesBetween } from '@/trench/edits/deletion';
 import { confirm } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useAction } from './useAction';
-import { useCore } from './useCore';
+import { useCore } from '../state/useCore';
 import { describeLosses } from './useDeletion';
 import { useRecording } from './useRecording';
 
