@@ -77,7 +77,7 @@ const untranslatedText = [
   `JSXText[value=${word}]`,
   `JSXElement > JSXExpressionContainer > Literal[value=${word}]`,
   `JSXAttribute[name.name=${shownProps}] > Literal[value=${word}]`,
-].map((selector) => ({ selector, message: 'Put words in src/i18n/texts, in both languages.' }));
+].map((selector) => ({ selector, message: 'Put words in src/i18n, in every language.' }));
 
 const readWhileRendering = {
   selector:

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { demoSubscriptionTexts } from '@/i18n/texts/demoSubscription';
+import { demoSubscriptionTexts } from '@/i18n/en/demoSubscription';
 import { expo, inProject } from './project.mjs';
 
 const folder = inProject('.cache/native');
@@ -36,7 +36,7 @@ describe.each(['ios', 'android'])('the release bundle for %s', (platform) => {
 
   it('has the real store and no stand-in', () => {
     expect(bundle().includes('trench_recording_monthly')).toBe(true);
-    expect(bundle().includes(demoSubscriptionTexts.en.title)).toBe(false);
+    expect(bundle().includes(demoSubscriptionTexts.title)).toBe(false);
     expect(bundle().includes('stand-in store')).toBe(false);
   });
 

@@ -1,5 +1,5 @@
 import fs from 'node:fs';
-import { readingTexts } from '@/i18n/texts/readings';
+import { readingTexts } from '@/i18n/texts';
 import { planeAt } from '@/trench/geometry';
 import { readArchive } from '../../testing/backupArchive';
 import { readPdf } from '../../testing/readPdf';

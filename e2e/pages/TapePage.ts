@@ -1,7 +1,5 @@
 import type { Language } from '@/i18n/language';
-import { controlTexts } from '@/i18n/texts/controls';
-import { editorTexts } from '@/i18n/texts/editor';
-import { tapeTexts } from '@/i18n/texts/tape';
+import { controlTexts, editorTexts, tapeTexts } from '@/i18n/texts';
 import { cornerLetter } from '@/trench/names';
 import type { Driver } from '../Driver';
 

@@ -1,13 +1,15 @@
 import escapeRegExp from 'lodash/escapeRegExp';
 import type { Language } from '@/i18n/language';
-import { contentTexts } from '@/i18n/texts/contents';
-import { controlTexts } from '@/i18n/texts/controls';
-import { editorTexts } from '@/i18n/texts/editor';
-import { formTexts } from '@/i18n/texts/forms';
-import { readingTexts } from '@/i18n/texts/readings';
-import { tapeTexts } from '@/i18n/texts/tape';
-import { terms } from '@/i18n/texts/terms';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import {
+  contentTexts,
+  controlTexts,
+  editorTexts,
+  formTexts,
+  readingTexts,
+  tapeTexts,
+  terms,
+  trenchTexts,
+} from '@/i18n/texts';
 import { planeAt } from '@/trench/geometry';
 import { seededJpeg } from '../../testing/seededJpeg';
 import { oslo } from '../../testing/seededTrench';

@@ -1,18 +1,18 @@
 import mapValues from 'lodash/mapValues';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Words } from '@/i18n/language';
+import type { Assets } from '@/storage/Assets';
 import { Damaged } from '@/storage/damage';
 import { queued, type Database } from '@/storage/Database';
-import type { Assets } from '@/storage/Assets';
-import type { Images } from '@/storage/Images';
-import { rebuild, RECOVERIES_KEY } from '@/storage/recovery/rebuild';
-import { listCopies, PREFERENCES } from '@/storage/recovery/secondCopy';
-import { selectEditNos } from '@/storage/trenchRows';
-import type { EntitlementProvider } from '@/subscription/EntitlementProvider';
 import type { Files } from '@/storage/Files';
+import type { Images } from '@/storage/Images';
 import { migrate } from '@/storage/migrate';
 import { selectPreferenceBodies, Unchecked } from '@/storage/preferenceRows';
+import { rebuild, RECOVERIES_KEY } from '@/storage/recovery/rebuild';
+import { listCopies, PREFERENCES } from '@/storage/recovery/secondCopy';
 import type { Sql } from '@/storage/Sql';
+import { selectEditNos } from '@/storage/trenchRows';
+import type { EntitlementProvider } from '@/subscription/EntitlementProvider';
 import type { TrenchRecords } from '@/trench/records';
 
 /** What the platform gives the core. */

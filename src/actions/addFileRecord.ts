@@ -1,5 +1,5 @@
 import { say } from '@/i18n/language';
-import { stepTexts } from '@/i18n/texts/steps';
+import { stepTexts } from '@/i18n/texts';
 import type { ByteSource } from '@/storage/Files';
 import { storeFile } from '@/storage/storeFile';
 import type { Stamp } from '@/trench/edits/rows';

@@ -1,5 +1,5 @@
 import { say } from '@/i18n/language';
-import { stepTexts } from '@/i18n/texts/steps';
+import { stepTexts } from '@/i18n/texts';
 import { withArea, withCornerEdited, type CornerEdit } from '@/trench/edits/areas';
 import type { TrenchRecords } from '@/trench/records';
 import type { Core } from './Core';

@@ -1,6 +1,6 @@
 import truncate from 'lodash/truncate';
 import { refusal } from '@/i18n/Refusal';
-import { attachmentTexts } from '@/i18n/texts/attachments';
+import { attachmentTexts } from '@/i18n/texts';
 import type { ByteSource, PickedFile } from '@/storage/Files';
 import { readPicture, reencode, withPicked } from '@/storage/picture/readPicture';
 import { isPdf, PDF_HEADER_BYTES, type PictureHeader } from '@/storage/picture/sniff';

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import type { Language } from '@/i18n/language';
-import { editorTexts } from '@/i18n/texts/editor';
+import { editorTexts } from '@/i18n/texts';
 import type { Slot } from '@/trench/edits/points';
 import { anchorPosition, laidLine } from '@/trench/layout';
 import { anchorName } from '@/trench/names';

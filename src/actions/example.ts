@@ -1,5 +1,5 @@
 import type { Language } from '@/i18n/language';
-import { exampleTexts } from '@/i18n/texts/example';
+import { exampleTexts } from '@/i18n/texts';
 import { storeFile } from '@/storage/storeFile';
 import { exampleTrench, type ExamplePicture } from '@/trench/exampleTrench';
 import type { TrenchRecords } from '@/trench/records';

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import type { CsvDialect } from '@/exchange/csv';
 import { norwegianZone, ownZoneOf, type UtmZone } from '@/exchange/utmZone';
 import type { Language } from '@/i18n/language';
+import { conventions } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import type { CoreState } from './Core';
 import { preferenceIn, type Preference } from './preferences';
@@ -19,7 +20,10 @@ export function utmZonePreference(trenchId: string): Preference<number | undefin
 }
 
 export function csvDialectOf(state: CoreState, language: Language): CsvDialect {
-  return preferenceIn(state, csvDialectPreference) ?? (language === 'nb' ? 'semicolon' : 'comma');
+  return (
+    preferenceIn(state, csvDialectPreference) ??
+    (conventions[language].decimalSign === ',' ? 'semicolon' : 'comma')
+  );
 }
 
 /** The trench's own zone, unless the user has picked another of Norway's. */

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import * as z from 'zod';
 import { say } from '@/i18n/language';
-import { stepTexts } from '@/i18n/texts/steps';
+import { stepTexts } from '@/i18n/texts';
 import type { PickedFile } from '@/storage/Files';
 import { readPicture, reencode } from '@/storage/picture/readPicture';
 import { putRow, type Stamp } from '@/trench/edits/rows';

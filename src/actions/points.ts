@@ -1,5 +1,5 @@
 import { say } from '@/i18n/language';
-import { stepTexts } from '@/i18n/texts/steps';
+import { stepTexts } from '@/i18n/texts';
 import { withFigureMoved, withPlaceMoved, type FigureMove } from '@/trench/edits/moves';
 import { withPoint, withRing, withTies, type Placement, type Slot } from '@/trench/edits/points';
 

@@ -1,6 +1,5 @@
 import { say } from '@/i18n/language';
-import { readingTexts } from '@/i18n/texts/readings';
-import { stepTexts } from '@/i18n/texts/steps';
+import { readingTexts, stepTexts } from '@/i18n/texts';
 import type { Slot } from '@/trench/edits/points';
 import { withFitAgreed, withReadings, type ReadingChanges } from '@/trench/edits/readings';
 import { withFlipped } from '@/trench/fit/fit';

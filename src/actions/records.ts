@@ -1,5 +1,5 @@
 import { say, type Words } from '@/i18n/language';
-import { stepTexts } from '@/i18n/texts/steps';
+import { stepTexts } from '@/i18n/texts';
 import { without } from '@/trench/edits/deletion';
 import { withTies } from '@/trench/edits/points';
 import { putRow, rowById, type Input, type Stamp } from '@/trench/edits/rows';

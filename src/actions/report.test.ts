@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { POINTS_PER_METRE } from '@/drawing/plan/PlanView';
-import { terms } from '@/i18n/texts/terms';
+import { terms } from '@/i18n/texts';
 import { destination } from '@/trench/geometry';
 import { Cancelled } from '@/trench/Progress';
 import { putTrench } from '~testing/putTrench';

@@ -1,7 +1,7 @@
 import partition from 'lodash/partition';
 import { writeZip } from '@/exchange/zip/writeZip';
 import { say } from '@/i18n/language';
-import { stepTexts } from '@/i18n/texts/steps';
+import { stepTexts } from '@/i18n/texts';
 import { checksum } from '@/storage/storeFile';
 import { putRow } from '@/trench/edits/rows';
 import type { Progress } from '@/trench/Progress';

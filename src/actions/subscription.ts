@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { refusal } from '@/i18n/Refusal';
-import { subscriptionTexts } from '@/i18n/texts/subscription';
+import { subscriptionTexts } from '@/i18n/texts';
 import {
   demoStates,
   planKinds,

@@ -1,7 +1,7 @@
 import pickBy from 'lodash/pickBy';
 import { dayOf } from '@/i18n/format';
 import { say } from '@/i18n/language';
-import { stepTexts } from '@/i18n/texts/steps';
+import { stepTexts } from '@/i18n/texts';
 import { inTransaction } from '@/storage/Database';
 import { markLoose } from '@/storage/looseFiles';
 import { writePreference } from '@/storage/preferenceRows';

@@ -1,5 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { refusalTexts } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import type { Core, UndoStep } from './Core';
 import { changeTrench, requireEntitlement } from './writePath';

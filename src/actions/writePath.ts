@@ -1,7 +1,7 @@
 import { countryOf } from '@/basemap/countryOf';
 import type { Words } from '@/i18n/language';
 import { refusal } from '@/i18n/Refusal';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { refusalTexts } from '@/i18n/texts';
 import { inTransaction } from '@/storage/Database';
 import type { Sql } from '@/storage/Sql';
 import { writeTrench } from '@/storage/writeTrench';

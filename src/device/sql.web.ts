@@ -1,6 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { refusal } from '@/i18n/Refusal';
-import { storageTexts } from '@/i18n/texts/storage';
+import { storageTexts } from '@/i18n/texts';
 import type { Sql } from '@/storage/Sql';
 import { DATABASE_NAME, sqlOn } from './sqlOn';
 

@@ -1,5 +1,5 @@
-import type * as demo from '@/subscription/standIn';
 import type { EntitlementProvider } from '@/subscription/EntitlementProvider';
+import type * as demo from '@/subscription/standIn';
 import { phoneStore } from './phoneStore';
 
 // Metro drops the first branch from a release, and with it the stand-in. An import would stay.

@@ -1,8 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 import type { Language } from '@/i18n/language';
-import { contentTexts } from '@/i18n/texts/contents';
-import { terms } from '@/i18n/texts/terms';
+import { contentTexts, terms } from '@/i18n/texts';
 import type { Stretch } from '@/trench/backfill';
 import { pipesInLayers } from '@/trench/pipesInLayers';
 import type { Tables } from '@/trench/records';

@@ -1,7 +1,6 @@
 import { formatDateTime, formatDay, formatNumber, formatTaped, joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { factTexts } from '@/i18n/texts/facts';
-import { terms } from '@/i18n/texts/terms';
+import { factTexts, terms } from '@/i18n/texts';
 import { stretchesOf, stretchName, type Stretch } from '@/trench/backfill';
 import { areaName, cornerLetter, lineName, nameInTrench } from '@/trench/names';
 import { describePhoto } from '@/trench/photoWording';

@@ -1,5 +1,5 @@
 import type { Language } from '@/i18n/language';
-import { terms } from '@/i18n/texts/terms';
+import { terms } from '@/i18n/texts';
 import type { Progress } from '@/trench/Progress';
 import type { Tables } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';

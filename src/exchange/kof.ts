@@ -1,8 +1,7 @@
 import deburr from 'lodash/deburr';
 import sumBy from 'lodash/sumBy';
 import { dayOf, joined } from '@/i18n/format';
-import { factTexts } from '@/i18n/texts/facts';
-import { terms } from '@/i18n/texts/terms';
+import { factTexts, terms } from '@/i18n/texts';
 import { cornerLetter } from '@/trench/names';
 import { notASurvey } from '@/trench/notASurvey';
 import { partOf } from '@/trench/partOf';

@@ -1,5 +1,5 @@
 import type { Language } from '@/i18n/language';
-import { factTexts } from '@/i18n/texts/facts';
+import { factTexts } from '@/i18n/texts';
 import type { Offset } from '@/trench/geometry';
 import { positionsOf } from '@/trench/layout';
 import { areaName } from '@/trench/names';

@@ -3,7 +3,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { linearStyles } from '@/drawing/installationStyle';
-import { terms } from '@/i18n/texts/terms';
+import { terms } from '@/i18n/texts';
 import { emptyTables } from '@/trench/records';
 import { awkwardText, fullTrench } from '~testing/fullTrench';
 import { everyExport } from '~testing/everyExport';

@@ -1,4 +1,6 @@
 import type { Language } from './language';
+import { twoDigits } from './phrasing';
+import { conventions } from './texts';
 
 type Parts = readonly (string | number | boolean | undefined)[];
 
@@ -7,7 +9,7 @@ export const joined = (parts: Parts, between = ', '): string => parts.filter(Boo
 export const lines = (parts: Parts): string => joined(parts, '\n');
 
 const withDecimalSign = (digits: string, language: Language): string =>
-  language === 'nb' ? digits.replace('.', ',') : digits;
+  digits.replace('.', conventions[language].decimalSign);
 
 /** Up to `maxDecimals` decimals, with no trailing zeros and no grouping, so it can be typed back. */
 export function formatNumber(value: number, language: Language, maxDecimals = 3): string {
@@ -23,15 +25,10 @@ export function formatTaped(metres: number, language: Language): string {
   return withDecimalSign(metres.toFixed(3).replace(/0$/, ''), language);
 }
 
-const twoDigits = (value: number): string => String(value).padStart(2, '0');
-export const months = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' ');
-
 /** In the device's time zone: "6 Jan 2027" or "06.01.2027". */
 export function formatDate(isoTime: string, language: Language): string {
   const date = new Date(isoTime);
-  return language === 'nb'
-    ? `${twoDigits(date.getDate())}.${twoDigits(date.getMonth() + 1)}.${date.getFullYear()}`
-    : `${date.getDate()} ${months[date.getMonth()]} ${date.getFullYear()}`;
+  return conventions[language].date(date.getDate(), date.getMonth() + 1, date.getFullYear());
 }
 
 /** The day that a moment falls on in the device's time zone, as 2027-01-06. */

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { formatDateTime, formatNumber, formatTaped } from './format';
 import { languageFor } from './language';
+import * as topics from './texts';
 
 it.each([
   [['nb-NO'], 'nb'],
@@ -30,9 +31,7 @@ it('prints a tape reading as finely as it was read', () => {
   expect([4, 21.4, 11.045].map((m) => formatTaped(m, 'nb'))).toEqual(['4,00', '21,40', '11,045']);
 });
 
-const texts = Object.values(import.meta.glob('./texts/*.ts', { eager: true })).flatMap(
-  Object.values,
-);
+const texts = Object.values(topics);
 
 function phrases(value, path = '') {
   if (typeof value !== 'object') return [[path, String(value)]];

@@ -1,6 +1,6 @@
 import { dayOf, formatDate, formatDateTime } from './format';
 import { languages, say, type Words } from './language';
-import { dateTexts } from './texts/dates';
+import { dateTexts } from './texts';
 
 /** What was typed, or why it is refused. */
 export type ParsedDate = { value: string; problem?: undefined } | { problem: Words };

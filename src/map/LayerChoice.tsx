@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Language } from '@/i18n/language';
-import { creditTexts } from '@/i18n/texts/credits';
-import { mapTexts } from '@/i18n/texts/map';
+import { creditTexts, mapTexts } from '@/i18n/texts';
 import type { Position } from '@/trench/schema';
 import { Choices } from '@/ui/Choices';
 import { Text } from '@/ui/Text';

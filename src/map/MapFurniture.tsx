@@ -3,7 +3,7 @@ import { Platform, StyleSheet, Text, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { mapTexts } from '@/i18n/texts/map';
+import { mapTexts } from '@/i18n/texts';
 import { colour, font, size, space } from '@/ui/tokens';
 
 /** The credit lies this far up, because Apple's logo and legal link must stay in sight. */

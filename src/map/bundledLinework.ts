@@ -12,8 +12,8 @@ import { centreOf } from '@/trench/geometry';
 import type { Progress } from '@/trench/Progress';
 import border from '../../assets/basemap/border.json';
 import type { Extent } from './extent';
-import { metresPerDpAt } from './mercator';
 import { noLinework, type Linework } from './Linework';
+import { metresPerDpAt } from './mercator';
 
 export { buildingAt } from '@/basemap/buildingAt';
 

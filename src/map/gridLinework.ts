@@ -3,8 +3,8 @@ import { centreOf, planeAt } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
 import { roundLengthM } from './camera';
 import type { Extent } from './extent';
-import { metresPerDpAt } from './mercator';
 import { noLinework, type Linework, type Stroke } from './Linework';
+import { metresPerDpAt } from './mercator';
 
 const LEAST_SQUARE_DP = 48;
 /** Past this the earth's curve would make the squares untrue. */

@@ -4,9 +4,9 @@ import { offsetLine } from '@/drawing/offsetLine';
 import { destination, planeAt } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
 import type { Extent } from './extent';
+import { noLinework, type Linework, type Stroke } from './Linework';
 import type { MapLine, MapPoint, MapShapes, PhonePosition } from './MapViewProps';
 import { mercatorAt, metresPerDpAt } from './mercator';
-import { noLinework, type Linework, type Stroke } from './Linework';
 
 const AREA_EDGE_DP = 2;
 /** A bend smaller than this is lost in the width of the line. */

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { fileUri, releaseUri } from '@/device/files';
-import { creditTexts } from '@/i18n/texts/credits';
+import { creditTexts } from '@/i18n/texts';
 import { centreOf } from '@/trench/geometry';
 import type { Viewport } from './cameraControl';
 import { gridLinework } from './gridLinework';

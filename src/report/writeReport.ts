@@ -1,8 +1,7 @@
 import { toCsv, type CsvDialect } from '@/exchange/csv';
 import { exportFileName } from '@/exchange/fileName';
 import { toGeoJson } from '@/exchange/geojson';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
+import { reportTexts, terms } from '@/i18n/texts';
 import type { Assets } from '@/storage/Assets';
 import type { ByteSink } from '@/storage/Files';
 import { partOf } from '@/trench/partOf';

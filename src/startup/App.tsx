@@ -9,7 +9,7 @@ import { languagePreference } from '@/actions/preferences';
 import { setDocumentLanguage } from '@/device/documentLanguage';
 import { PdfHost } from '@/device/PdfView';
 import { languageFor, type Language } from '@/i18n/language';
-import { terms } from '@/i18n/texts/terms';
+import { terms } from '@/i18n/texts';
 import { PendingPhoto } from '@/screens/photos/PendingPhoto';
 import { CoreContext, useCore, usePreference } from '@/screens/shared/state/useCore';
 import { CannotStart } from '@/screens/trouble/CannotStart';

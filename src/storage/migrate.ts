@@ -1,5 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { refusalTexts } from '@/i18n/texts';
 import { checkChanges } from '@/trench/integrity';
 import { emptyTables } from '@/trench/records';
 import type { Trench } from '@/trench/schema';

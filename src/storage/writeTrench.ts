@@ -11,8 +11,8 @@ import {
   type TrenchRecords,
 } from '@/trench/records';
 import { sketchOf } from '@/trench/sketch';
-import { markLoose, unmarkLoose } from './looseFiles';
 import { checksumOf } from './damage';
+import { markLoose, unmarkLoose } from './looseFiles';
 import type { Sql } from './Sql';
 import { foldForSearch } from './trenchList';
 

@@ -1,6 +1,6 @@
 import sortBy from 'lodash/sortBy';
 import type { Language } from '@/i18n/language';
-import { contentTexts } from '@/i18n/texts/contents';
+import { contentTexts } from '@/i18n/texts';
 import { layoutOf, routeOf } from './layout';
 import type { Tables } from './records';
 import type { BackfillLayer, BackfillStretch, LinearInstallation, Point } from './schema';

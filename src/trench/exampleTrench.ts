@@ -1,6 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import type { Language } from '@/i18n/language';
-import { exampleTexts } from '@/i18n/texts/example';
+import { exampleTexts } from '@/i18n/texts';
 import { withLayer } from './edits/backfill';
 
 import { mainLineEnd, withPoint, withTies } from './edits/points';

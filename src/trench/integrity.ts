@@ -1,5 +1,5 @@
 import { refusal, type Refusal } from '@/i18n/Refusal';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { refusalTexts } from '@/i18n/texts';
 import { anchorsIn } from './Kind';
 import { layoutOf } from './layout';
 import {

@@ -1,7 +1,7 @@
 import groupBy from 'lodash/groupBy';
 import { joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { terms } from '@/i18n/texts/terms';
+import { terms } from '@/i18n/texts';
 import { layoutOf } from './layout';
 import type { Tables } from './records';
 import type { Anchor, Area, Line, LinearInstallation, PointInstallation } from './schema';

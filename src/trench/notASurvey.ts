@@ -1,7 +1,6 @@
 import { joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
+import { reportTexts, terms } from '@/i18n/texts';
 import type { Tables } from './records';
 import type { Corner } from './schema';
 

@@ -1,7 +1,6 @@
 import { formatDate, formatDateTime, joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { photoTexts } from '@/i18n/texts/photos';
-import { terms } from '@/i18n/texts/terms';
+import { photoTexts, terms } from '@/i18n/texts';
 import type { Photo } from './schema';
 
 /** "14 May 2026 13:30", or "Added 6 Jan 2027" for a picture that had no date of its own. */

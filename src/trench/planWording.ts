@@ -1,8 +1,7 @@
 import { formatNumber, formatTaped, joined } from '@/i18n/format';
 import { formatAccuracy } from '@/i18n/formatAccuracy';
 import type { Language } from '@/i18n/language';
-import { readingTexts } from '@/i18n/texts/readings';
-import { terms } from '@/i18n/texts/terms';
+import { readingTexts, terms } from '@/i18n/texts';
 import type { Moved } from './edits/moves';
 import type { Length } from './lengths';
 import { anchorName, areaName, cornerLetter } from './names';

@@ -1,6 +1,5 @@
 import { refusal, type Refusal } from '@/i18n/Refusal';
-import { readingTexts } from '@/i18n/texts/readings';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { readingTexts, refusalTexts } from '@/i18n/texts';
 import { planeAt, type Offset, type Side } from './geometry';
 import { cornerLetter } from './names';
 import type { Tables } from './records';

@@ -1,10 +1,9 @@
 import { formatNumber, joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { contentTexts } from '@/i18n/texts/contents';
-import { terms } from '@/i18n/texts/terms';
+import { contentTexts, terms } from '@/i18n/texts';
 import { subjectOf, type DepthWay } from './depths';
-import type { Tables } from './records';
 import { nameInTrench } from './names';
+import type { Tables } from './records';
 import type { PointInstallation, Position } from './schema';
 
 /** To 0.1 m. With decimal points in Norwegian too, so that a map's search box takes it. */

@@ -1,6 +1,6 @@
 import { createContext, use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { controlTexts } from '@/i18n/texts/controls';
+import { controlTexts } from '@/i18n/texts';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { space } from './tokens';

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { controlTexts } from '@/i18n/texts/controls';
+import { controlTexts } from '@/i18n/texts';
 import { Button } from './Button';
 import { useTexts } from './useTexts';
 

@@ -3,7 +3,7 @@ import { useEffect, useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
-import { controlTexts } from '@/i18n/texts/controls';
+import { controlTexts } from '@/i18n/texts';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { useMessages } from './messages';

@@ -20,7 +20,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
-import { controlTexts } from '@/i18n/texts/controls';
+import { controlTexts } from '@/i18n/texts';
 import { IconButton } from './Button';
 import { Scroll } from './Scroll';
 import { Heading, Text } from './Text';

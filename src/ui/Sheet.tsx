@@ -1,7 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { controlTexts } from '@/i18n/texts/controls';
+import { controlTexts } from '@/i18n/texts';
 import { IconButton } from './Button';
 import { MessageHost } from './MessageHost';
 import { useMessages } from './messages';

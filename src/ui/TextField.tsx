@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { Platform, StyleSheet, TextInput, View, type TextInputInstance } from 'react-native';
-import { controlTexts } from '@/i18n/texts/controls';
+import { controlTexts } from '@/i18n/texts';
 import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
 import { Across } from './Stack';

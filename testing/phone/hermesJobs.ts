@@ -5,7 +5,7 @@ import { exportEverything } from '@/actions/exportEverything';
 import { listTrenches } from '@/actions/readTrench';
 import { makeReport } from '@/actions/report';
 import { readOverview, readStreets } from '@/basemap/readBasemap';
-import { terms } from '@/i18n/texts/terms';
+import { terms } from '@/i18n/texts';
 import { everythingIn, exportZip, importZip, noProgress } from '../backups';
 import { nodeAssets } from '../nodeAssets';
 import { testCore } from '../testCore';

@@ -1,5 +1,5 @@
-import type { FileFault } from '@/exchange/backup/unpackFile';
 import { fileTables } from '@/exchange/backup/format';
+import type { FileFault } from '@/exchange/backup/unpackFile';
 import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';

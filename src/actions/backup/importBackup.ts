@@ -2,7 +2,7 @@ import pick from 'lodash/pick';
 import sumBy from 'lodash/sumBy';
 import type { Backup } from '@/exchange/backup/readBackup';
 import { refusal } from '@/i18n/Refusal';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { refusalTexts } from '@/i18n/texts';
 import { inTransaction } from '@/storage/Database';
 import { queue } from '@/storage/queue';
 import type { Sql } from '@/storage/Sql';

@@ -1,7 +1,6 @@
 import { say } from '@/i18n/language';
 import { refusal } from '@/i18n/Refusal';
-import { mergeTexts } from '@/i18n/texts/merge';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { mergeTexts, refusalTexts } from '@/i18n/texts';
 import type { Files } from '@/storage/Files';
 import { fillFile } from '@/storage/storeFile';
 import { join } from '@/trench/merge/join';

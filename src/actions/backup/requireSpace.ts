@@ -1,6 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { backupTexts } from '@/i18n/texts/backup';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { backupTexts, refusalTexts } from '@/i18n/texts';
 import type { Core } from '../Core';
 
 /** Refuses at once, and not minutes into the work. */

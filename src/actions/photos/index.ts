@@ -1,7 +1,6 @@
 import { say } from '@/i18n/language';
 import { refusal } from '@/i18n/Refusal';
-import { refusalTexts } from '@/i18n/texts/refusals';
-import { stepTexts } from '@/i18n/texts/steps';
+import { refusalTexts, stepTexts } from '@/i18n/texts';
 import type { PickedFile } from '@/storage/Files';
 import type { pictureDate } from '@/storage/picture/pictureDate';
 import { readPicture, reencode } from '@/storage/picture/readPicture';

@@ -1,13 +1,13 @@
 import { buf as crc32Of } from 'crc-32';
+import { cleanPhoto, photoPath, storePhoto, type CleanPhoto } from '.';
 import { refusal, Refusal } from '@/i18n/Refusal';
-import { pictureTexts } from '@/i18n/texts/pictures';
+import { pictureTexts } from '@/i18n/texts';
 import { isWholeJpeg } from '@/storage/picture/sniff';
 import { fillFile, readFile, storeFile } from '@/storage/storeFile';
 import { layoutOf } from '@/trench/layout';
 import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Photo } from '@/trench/schema';
-import { cleanPhoto, photoPath, storePhoto, type CleanPhoto } from '.';
 import type { Core } from '../Core';
 import { readTrench } from '../readTrench';
 import {

@@ -4,8 +4,7 @@ import range from 'lodash/range';
 
 import uniqBy from 'lodash/uniqBy';
 import { formatNumber, joined } from '@/i18n/format';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
+import { reportTexts, terms } from '@/i18n/texts';
 import type { Depth, LinearInstallation } from '@/trench/schema';
 import { inks, lettering } from '../inks';
 import { linearPaint, symbolShape } from '../installationStyle';

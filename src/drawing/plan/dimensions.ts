@@ -1,5 +1,5 @@
 import { formatTaped } from '@/i18n/format';
-import { readingTexts } from '@/i18n/texts/readings';
+import { readingTexts } from '@/i18n/texts';
 import { anchorPosition, layoutOf } from '@/trench/layout';
 import { readingWords } from '@/trench/planWording';
 import type { Anchor, Reading } from '@/trench/schema';

@@ -1,7 +1,6 @@
 import uniq from 'lodash/uniq';
 import { joined } from '@/i18n/format';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
+import { reportTexts, terms } from '@/i18n/texts';
 import { stretchExtent, stretchName } from '@/trench/backfill';
 import { circleM, holdOf } from '@/trench/fit/holds';
 import type { LinearInstallation } from '@/trench/schema';

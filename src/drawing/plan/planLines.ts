@@ -1,7 +1,6 @@
 import sum from 'lodash/sum';
-import { reportTexts } from '@/i18n/texts/report';
+import { reportTexts, terms } from '@/i18n/texts';
 
-import { terms } from '@/i18n/texts/terms';
 import { layoutOf } from '@/trench/layout';
 import { pipeCode } from '@/trench/names';
 import type { Position } from '@/trench/schema';

@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import { say, type Words } from '@/i18n/language';
 import { refusal, Refusal } from '@/i18n/Refusal';
-import { importTexts } from '@/i18n/texts/import';
+import { importTexts } from '@/i18n/texts';
 import type { ByteSource } from '@/storage/Files';
 import { findFault } from '@/trench/integrity';
 import { layoutOf } from '@/trench/layout';

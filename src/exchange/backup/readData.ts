@@ -1,6 +1,6 @@
 import { say, type Words } from '@/i18n/language';
 import { refusal, Refusal } from '@/i18n/Refusal';
-import { importTexts } from '@/i18n/texts/import';
+import { importTexts } from '@/i18n/texts';
 import type { Progress } from '@/trench/Progress';
 import { kindOf, mapTables, type AnyRow } from '@/trench/records';
 import type { Trench } from '@/trench/schema';

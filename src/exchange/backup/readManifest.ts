@@ -1,6 +1,6 @@
 import minBy from 'lodash/minBy';
 import { refusal, type Refusal } from '@/i18n/Refusal';
-import { importTexts } from '@/i18n/texts/import';
+import { importTexts } from '@/i18n/texts';
 import type { ZipEntry } from '../zip/readZip';
 import { DATA_NAME, FORMAT_VERSION, MANIFEST_NAME, manifestSchema, type Manifest } from './format';
 

@@ -1,5 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { backupTexts } from '@/i18n/texts/backup';
+import { backupTexts } from '@/i18n/texts';
 import { limits } from '@/trench/limits';
 import type { TrenchRecords } from '@/trench/records';
 import { arrayNames } from './format';

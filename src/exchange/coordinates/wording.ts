@@ -1,6 +1,6 @@
 import { formatFixed } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { coordinateTexts } from '@/i18n/texts/coordinates';
+import { coordinateTexts } from '@/i18n/texts';
 import type { Position } from '@/trench/schema';
 import { gridName } from './grids';
 import type { System } from './systems';

@@ -1,6 +1,6 @@
 import { parseDecimal } from '@/i18n/parseDecimal';
 import { refusal, type Refusal } from '@/i18n/Refusal';
-import { pointFileTexts } from '@/i18n/texts/pointFiles';
+import { pointFileTexts } from '@/i18n/texts';
 import type { Role } from '@/trench/edits/imported';
 import { limits } from '@/trench/limits';
 import { heightSchema, type Point } from '@/trench/schema';

@@ -1,7 +1,7 @@
 import { joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { Refusal } from '@/i18n/Refusal';
-import { importPointTexts } from '@/i18n/texts/importPoints';
+import { importPointTexts } from '@/i18n/texts';
 import { isSameSpot, withImported, type ImportOutcome, type Run } from '@/trench/edits/imported';
 import { previewOf } from '@/trench/edits/settled';
 import { FAR_M } from '@/trench/farFromRest';

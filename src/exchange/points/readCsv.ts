@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy';
 import Papa from 'papaparse';
 import { parseDecimal, parseMeasure } from '@/i18n/parseDecimal';
 import { refusal } from '@/i18n/Refusal';
-import { pointFileTexts } from '@/i18n/texts/pointFiles';
+import { pointFileTexts } from '@/i18n/texts';
 import type { Progress } from '@/trench/Progress';
 import { pointSchema } from '@/trench/schema';
 import { statedIn, type Stated } from '../coordinates/grids';

@@ -1,7 +1,7 @@
 import { SaxesParser } from 'saxes';
 import { parseDecimal } from '@/i18n/parseDecimal';
 import { refusal } from '@/i18n/Refusal';
-import { pointFileTexts } from '@/i18n/texts/pointFiles';
+import { pointFileTexts } from '@/i18n/texts';
 import { limits } from '@/trench/limits';
 import type { Progress } from '@/trench/Progress';
 import {

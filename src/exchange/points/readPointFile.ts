@@ -1,5 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { pointFileTexts } from '@/i18n/texts/pointFiles';
+import { pointFileTexts } from '@/i18n/texts';
 import type { Progress } from '@/trench/Progress';
 import { refusalAt, type PointFile } from './PointFile';
 import { readCsv } from './readCsv';

@@ -4,7 +4,7 @@ import clamp from 'lodash/clamp';
 import { Inflate } from 'pako';
 import { say } from '@/i18n/language';
 import { refusal, Refusal } from '@/i18n/Refusal';
-import { zipTexts } from '@/i18n/texts/zip';
+import { zipTexts } from '@/i18n/texts';
 import type { ByteSource } from '@/storage/Files';
 import { CHECKSUM_CHUNK_BYTES } from '@/storage/storeFile';
 import type { Progress } from '@/trench/Progress';

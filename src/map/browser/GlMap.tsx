@@ -1,7 +1,7 @@
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { Map as MapLibre, setWorkerUrl, type GeoJSONSource } from 'maplibre-gl';
 import { useEffect, useEffectEvent, useLayoutEffect, useRef, type ReactElement } from 'react';
-import { mapTexts } from '@/i18n/texts/map';
+import { mapTexts } from '@/i18n/texts';
 import { cameraAt, MAX_ZOOM, MIN_ZOOM } from '../camera';
 import { baseStyle, positionOf, stopAt } from '../maplibre/baseStyle';
 import { partsOf, type Part } from '../maplibre/parts';

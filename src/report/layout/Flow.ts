@@ -1,7 +1,7 @@
 import { inks, lettering } from '@/drawing/inks';
 import { group, text, type Lettering, type Shape } from '@/drawing/shapes';
 import type { Language } from '@/i18n/language';
-import { reportTexts } from '@/i18n/texts/report';
+import { reportTexts } from '@/i18n/texts';
 import type { Page } from '../pdf/PdfFile';
 import type { Typefaces } from '../pdf/Typeface';
 import { firstLine, wrap } from './wrap';
@@ -65,7 +65,9 @@ export class Flow {
   addAtFoot(block: Block): void {
     if (block.height > this.room) return this.add(block);
     this.foot = block.height;
-    this.pages.at(-1)!.shapes.push(group(block.shapes, { at: [body.x, body.y + body.height - this.foot] }));
+    this.pages
+      .at(-1)!
+      .shapes.push(group(block.shapes, { at: [body.x, body.y + body.height - this.foot] }));
   }
 
   add(block: Block): void {
@@ -102,7 +104,11 @@ export class Flow {
   private headingBlock(title: string, aside: string): Block {
     const style = lettering(10.5, 'bold', inks.blue);
     const shapes = [
-      text(firstLine(this.faces, title, style, body.width - this.faces.sans.width(aside, 9)), [0, 11], style),
+      text(
+        firstLine(this.faces, title, style, body.width - this.faces.sans.width(aside, 9)),
+        [0, 11],
+        style,
+      ),
       text(aside, [body.width, 11], lettering(8), 'end'),
     ];
     return { height: HEADING_ROOM - SECTION_GAP, shapes };

@@ -16,7 +16,7 @@ import {
 } from '@/drawing/plan/PlanView';
 import { path, text, type Shape, type Xy } from '@/drawing/shapes';
 import { textWidth } from '@/drawing/textWidth';
-import { reportTexts } from '@/i18n/texts/report';
+import { reportTexts } from '@/i18n/texts';
 import { layoutOf, positionsOf } from '@/trench/layout';
 import type { Report } from '../Report';
 import { basemapShapes } from './basemapShapes';

@@ -2,8 +2,7 @@ import { inks } from '@/drawing/inks';
 import { rectangle } from '@/drawing/paths';
 import { group, path, type Picture } from '@/drawing/shapes';
 import { joined } from '@/i18n/format';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
+import { reportTexts, terms } from '@/i18n/texts';
 import type { Attachment } from '@/trench/schema';
 import { body } from '../layout/Flow';
 import { Table, type Column } from '../layout/Table';
@@ -54,9 +53,18 @@ export async function attachedPictures(report: Report): Promise<void> {
     const onSide = Math.min(body.width / picture.height, room / picture.width);
     const isTurned = onSide > upright * WORTH_TURNING;
     const scale = isTurned ? onSide : upright;
-    const [across, down] = isTurned ? [picture.height, picture.width] : [picture.width, picture.height];
-    const box = { x: (body.width - across * scale) / 2, y: 0, width: across * scale, height: down * scale };
-    const placing = isTurned ? { at: [box.x, box.height] as const, turnDeg: -90 } : { at: [box.x, 0] as const };
+    const [across, down] = isTurned
+      ? [picture.height, picture.width]
+      : [picture.width, picture.height];
+    const box = {
+      x: (body.width - across * scale) / 2,
+      y: 0,
+      width: across * scale,
+      height: down * scale,
+    };
+    const placing = isTurned
+      ? { at: [box.x, box.height] as const, turnDeg: -90 }
+      : { at: [box.x, 0] as const };
     const edge = path(rectangle(box), { stroke: inks.ink, strokeWidth: 0.5 });
     flow.add({ height: room, shapes: [group([], { picture, scale, ...placing }), edge] });
   }

@@ -7,7 +7,7 @@ import { EDGE, extentOf, planView, scaleFor, shows, type PlanView } from '@/draw
 import { detailsOf, framedPositions, type Detail } from '@/drawing/plan/planViews';
 import { stripsOf } from '@/drawing/plan/strips';
 import { formatNumber, joined } from '@/i18n/format';
-import { reportTexts } from '@/i18n/texts/report';
+import { reportTexts } from '@/i18n/texts';
 
 import { lineName } from '@/trench/names';
 import { emptyTables } from '@/trench/records';

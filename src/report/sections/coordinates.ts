@@ -1,7 +1,6 @@
 import { toGrid } from '@/exchange/coordinates/projection';
 import { dayOf, formatDate, formatFixed, formatNumber, joined } from '@/i18n/format';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
+import { reportTexts, terms } from '@/i18n/texts';
 import type { Offset } from '@/trench/geometry';
 import { layoutOf } from '@/trench/layout';
 import { areaName, cornerLetter, lineName } from '@/trench/names';
@@ -28,7 +27,13 @@ export async function coordinates(report: Report): Promise<void> {
   const corners = records.areas.flatMap((area) =>
     area.corners.flatMap((place, i): Row[] =>
       place.source === 'survey' || place.importedFrom
-        ? [{ place, name: joined([cornerLetter(i), place.name], ' · '), on: areaName(area, language) }]
+        ? [
+            {
+              place,
+              name: joined([cornerLetter(i), place.name], ' · '),
+              on: areaName(area, language),
+            },
+          ]
         : [],
     ),
   );
@@ -47,7 +52,11 @@ export async function coordinates(report: Report): Promise<void> {
     row.grid = toGrid(utmZone.grid, row.place);
   }
 
-  const figures = (title: string, decimals: number, of: (row: Row) => number | undefined): Column<Row> => ({
+  const figures = (
+    title: string,
+    decimals: number,
+    of: (row: Row) => number | undefined,
+  ): Column<Row> => ({
     title,
     figures: true,
     cell(row) {
@@ -70,11 +79,15 @@ export async function coordinates(report: Report): Promise<void> {
     { title: field.code, cell: ({ place }) => place.code },
     {
       title: field.source,
-      cell: ({ place }) => joined([sourceText(place, language), place.importedFrom && t.fromFile(place.importedFrom)]),
+      cell: ({ place }) =>
+        joined([sourceText(place, language), place.importedFrom && t.fromFile(place.importedFrom)]),
     },
     { title: t.recorded, cell: ({ recordedAt }) => recordedAt && formatDate(recordedAt, language) },
   ];
   const hasHeights = rows.some(({ place }) => place.heightM !== undefined);
-  const note = joined([inNorway && t.utmNote(utmZone.name), t.degreesNote, hasHeights && t.heightNote, t.embedded], ' ');
+  const note = joined(
+    [inNorway && t.utmNote(utmZone.name), t.degreesNote, hasHeights && t.heightNote, t.embedded],
+    ' ',
+  );
   await new Table(flow.faces, columns, rows).addUnder(t.coordinates, flow, pause, note);
 }

@@ -7,8 +7,7 @@ import { markShapes } from '@/drawing/markShapes';
 import { rectangle } from '@/drawing/paths';
 import { group, path, text, type Box, type Picture, type Shape } from '@/drawing/shapes';
 import { joined } from '@/i18n/format';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
+import { reportTexts, terms } from '@/i18n/texts';
 import { inPointOrder } from '@/trench/layout';
 import { pointName } from '@/trench/names';
 import { describePhoto } from '@/trench/photoWording';
@@ -47,7 +46,8 @@ function pictureShapes({ language }: Report, { photo, picture }: Shown, box: Box
   const scale = Math.min(box.width / picture.width, box.height / picture.height);
   const [width, height] = [picture.width * scale, picture.height * scale];
   const own = { x: box.x + (box.width - width) / 2, y: (box.height - height) / 2, width, height };
-  const marks = photo.marks?.length && group(markShapes(photo.marks, own), { clip: rectangle(own) });
+  const marks =
+    photo.marks?.length && group(markShapes(photo.marks, own), { clip: rectangle(own) });
   return [group([], { picture, at: [own.x, own.y], scale }), ...(marks ? [marks] : []), edge];
 }
 
@@ -60,14 +60,23 @@ function rowBlock(report: Report, { items, height }: PhotoRow<Shown>): Block {
   for (const item of items) {
     const { number, photo } = item;
     const width = widthOf(item);
-    const room = Math.min(Math.max(width, NARROWEST), width + spare / 2 + (item === items.at(-1) ? 0 : spare / 2));
-    const kinds = uniq(subject.partsAt.get(photo.pointId)?.map(({ kind }) => terms[language].pointKind[kind]));
+    const room = Math.min(
+      Math.max(width, NARROWEST),
+      width + spare / 2 + (item === items.at(-1) ? 0 : spare / 2),
+    );
+    const kinds = uniq(
+      subject.partsAt.get(photo.pointId)?.map(({ kind }) => terms[language].pointKind[kind]),
+    );
     const title = joined([`${number}.`, pointName(records, photo.pointId), joined(kinds)], ' ');
     const caption = item.caption ? wrap(flow.faces, item.caption, captionStyle, room) : [];
     shapes.push(
       ...pictureShapes(report, item, { x, y: 0, width, height }),
       text(firstLine(flow.faces, title, titleStyle, room), [x, height + 10], titleStyle),
-      text(firstLine(flow.faces, describePhoto(photo, language), noteStyle, room + noteStyle.size), [x, height + 19.5], noteStyle),
+      text(
+        firstLine(flow.faces, describePhoto(photo, language), noteStyle, room + noteStyle.size),
+        [x, height + 19.5],
+        noteStyle,
+      ),
       ...textLines(caption, x, height + 21.5, captionStyle),
     );
     x += width + spare + GUTTER;
@@ -88,7 +97,9 @@ export async function photos(report: Report): Promise<void> {
     const picture = photo.damaged ? undefined : await report.pictureOf(photo, 'report');
     const aspect = picture ? clamp(picture.width / picture.height, 0.7, 3) : 4 / 3;
     const narrowest = NARROWEST * Math.min(1, aspect);
-    const lines = photo.caption ? wrap(flow.faces, photo.caption, captionStyle, narrowest).length : 0;
+    const lines = photo.caption
+      ? wrap(flow.faces, photo.caption, captionStyle, narrowest).length
+      : 0;
     const isLong = lines > CAPTION_LINES;
     const caption = isLong ? t.captionBelow : (photo.caption ?? '');
     const words = WORDS_HEIGHT + (isLong ? 1 : lines) * CAPTION_LINE;

@@ -5,10 +5,7 @@ import { detailsOf, framedPositions, wholeViews } from '@/drawing/plan/planViews
 import { COARSEST_WHOLE } from '@/drawing/plan/strips';
 import { group, text, type Shape } from '@/drawing/shapes';
 import { joined } from '@/i18n/format';
-import { contentTexts } from '@/i18n/texts/contents';
-import { creditTexts } from '@/i18n/texts/credits';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
+import { contentTexts, creditTexts, reportTexts, terms } from '@/i18n/texts';
 
 import { distanceM } from '@/trench/geometry';
 import { body, HEADING_ROOM, type Block, type Flow } from '../layout/Flow';

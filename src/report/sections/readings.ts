@@ -1,8 +1,7 @@
 import chunk from 'lodash/chunk';
 import groupBy from 'lodash/groupBy';
 import { joined } from '@/i18n/format';
-import { readingTexts } from '@/i18n/texts/readings';
-import { reportTexts } from '@/i18n/texts/report';
+import { readingTexts, reportTexts } from '@/i18n/texts';
 import { areaName, cornerLetter, pointName } from '@/trench/names';
 import { readingWords } from '@/trench/planWording';
 import type { Reading } from '@/trench/schema';

@@ -2,8 +2,7 @@ import chunk from 'lodash/chunk';
 import uniq from 'lodash/uniq';
 import { pipeSample, SAMPLE_WIDTH } from '@/drawing/plan/legend';
 import { formatDay, joined, lines } from '@/i18n/format';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
+import { reportTexts, terms } from '@/i18n/texts';
 import { depthTable, type DepthColumn, type DepthTableRow } from '@/trench/depths';
 import { formatFall } from '@/trench/fall';
 import { inPointOrder, laidLine, routeOf } from '@/trench/layout';
@@ -33,7 +32,10 @@ export async function pipes({ flow, records, language, pause }: Report): Promise
     rows.push({
       pipe,
       length: lengthText(lengthOf(records, routeOf(records, pipe)), language),
-      notes: lines([pipe.note, ...changes.map(({ pointId, note }) => t.changeAt(pointName(records, pointId), note))]),
+      notes: lines([
+        pipe.note,
+        ...changes.map(({ pointId, note }) => t.changeAt(pointName(records, pointId), note)),
+      ]),
     });
   }
   const columns: Column<(typeof rows)[number]>[] = [
@@ -45,7 +47,12 @@ export async function pipes({ flow, records, language, pause }: Report): Promise
     { title: t.extent, cell: ({ pipe }) => extent(pipe) },
     { title: t.length, figures: true, face: 'sans', cell: ({ length }) => length },
     // The mono face's ‰ is so narrow that it can be read as %.
-    { title: field.fall, figures: true, face: 'sans', cell: ({ pipe }) => formatFall(pipe, language) },
+    {
+      title: field.fall,
+      figures: true,
+      face: 'sans',
+      cell: ({ pipe }) => formatFall(pipe, language),
+    },
     { title: field.warningTape, cell: ({ pipe }) => warningTape[pipe.warningTape] },
     { title: field.laidOn, cell: ({ pipe }) => pipe.laidOn && formatDay(pipe.laidOn, language) },
     { title: field.note, note: ({ notes }) => notes },
@@ -64,13 +71,24 @@ export async function depths({ flow, records, language, pause }: Report): Promis
     const notesOf = ({ cells }: DepthTableRow): string =>
       lines(
         shown.flatMap(([place, column]) =>
-          cells[place]!.map(({ note }) => note && joined([shown.length > 1 && (nameOf(column) || depthBasis(column.way, language)), note], ': ')),
+          cells[place]!.map(
+            ({ note }) =>
+              note &&
+              joined(
+                [shown.length > 1 && (nameOf(column) || depthBasis(column.way, language)), note],
+                ': ',
+              ),
+          ),
         ),
       );
     const columns: Column<DepthTableRow>[] = [
       { title: field.point, face: 'mono', cell: ({ point }) => point.name },
       ...shown.map(([place, column]): Column<DepthTableRow> => ({
-        title: lines([nameOf(column), bases.length > 1 && depthBasis(column.way, language).replace(', ', '\n')]) || field.depth,
+        title:
+          lines([
+            nameOf(column),
+            bases.length > 1 && depthBasis(column.way, language).replace(', ', '\n'),
+          ]) || field.depth,
         figures: true,
         cell: ({ cells }) => joined(cells[place]!.map(({ depthCm }) => `${depthCm}\u00A0cm`)),
       })),
@@ -83,7 +101,13 @@ export async function depths({ flow, records, language, pause }: Report): Promis
 }
 
 /** Only those with more to tell than the plan does. */
-export async function areas({ flow, records, language, unnamedAreas, pause }: Report): Promise<void> {
+export async function areas({
+  flow,
+  records,
+  language,
+  unnamedAreas,
+  pause,
+}: Report): Promise<void> {
   const { field, areaKind } = terms[language];
   const columns: Column<Area>[] = [
     { title: field.name, cell: (area) => areaName(area, language) },

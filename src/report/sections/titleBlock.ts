@@ -5,8 +5,7 @@ import { inks, lettering } from '@/drawing/inks';
 import { rectangle, segment } from '@/drawing/paths';
 import { group, path, text, type Shape } from '@/drawing/shapes';
 import { formatDate, formatDay, joined } from '@/i18n/format';
-import { reportTexts } from '@/i18n/texts/report';
-import { terms } from '@/i18n/texts/terms';
+import { reportTexts, terms } from '@/i18n/texts';
 
 import { lengthText } from '@/trench/planWording';
 import { body, LEADING, noteStyle, textLines, type Block, type Flow } from '../layout/Flow';

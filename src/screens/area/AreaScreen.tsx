@@ -2,9 +2,7 @@ import type { ReactElement } from 'react';
 import * as z from 'zod';
 import { saving } from '@/actions/records';
 import { formatNumber } from '@/i18n/format';
-import { editorTexts } from '@/i18n/texts/editor';
-import { tapeTexts } from '@/i18n/texts/tape';
-import { terms } from '@/i18n/texts/terms';
+import { editorTexts, tapeTexts, terms } from '@/i18n/texts';
 import { withArea } from '@/trench/edits/areas';
 import { withReadings, type ReadingChanges } from '@/trench/edits/readings';
 import type { Stamp } from '@/trench/edits/rows';
@@ -18,13 +16,13 @@ import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { useReadingQuestions } from '../lengths/useReadingQuestions';
 import { FormScreen } from '../shared/forms/FormScreen';
+import { typedNumber, typedText } from '../shared/forms/typed';
+import { draftOf, useDraftForm } from '../shared/forms/useDraftForm';
+import { useSubject } from '../shared/forms/useSubject';
 import { RecordGone } from '../shared/navigation/Gone';
 import { trenchPath } from '../shared/navigation/routes';
 import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
-import { typedNumber, typedText } from '../shared/forms/typed';
 import { useCore } from '../shared/state/useCore';
-import { draftOf, useDraftForm } from '../shared/forms/useDraftForm';
-import { useSubject } from '../shared/forms/useSubject';
 
 /** With more sides than this, only those that were taped get a field. */
 const MOST_SIDES = 16;

@@ -7,9 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { addAttachment, PDF_TYPE, titleFrom } from '@/actions/attachments';
 import { buzz } from '@/device/haptics';
 import { pickFile } from '@/device/pickFile';
-import { attachmentTexts } from '@/i18n/texts/attachments';
-import { photoTexts } from '@/i18n/texts/photos';
-import { terms } from '@/i18n/texts/terms';
+import { attachmentTexts, photoTexts, terms } from '@/i18n/texts';
 import { IconButton } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Icon } from '@/ui/Icon';
@@ -18,13 +16,13 @@ import { Row } from '@/ui/Row';
 import { space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { JobProgress } from '../shared/commands/JobProgress';
+import { useAttempt } from '../shared/commands/useAction';
+import { useJob } from '../shared/commands/useJob';
+import { useRecording } from '../shared/commands/useRecording';
 import { openPage } from '../shared/navigation/routes';
 import { SectionScreen } from '../shared/navigation/SectionScreen';
 import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
-import { useAttempt } from '../shared/commands/useAction';
 import { useCore } from '../shared/state/useCore';
-import { useJob } from '../shared/commands/useJob';
-import { useRecording } from '../shared/commands/useRecording';
 import { describeFile } from './describeFile';
 
 export function AttachmentsScreen({ records }: TrenchScreenProps): ReactElement {

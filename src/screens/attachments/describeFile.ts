@@ -1,7 +1,7 @@
 import { PDF_TYPE } from '@/actions/attachments';
 import { formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { attachmentTexts } from '@/i18n/texts/attachments';
+import { attachmentTexts } from '@/i18n/texts';
 import type { Attachment } from '@/trench/schema';
 
 /** "PDF, 1.4 MB". */

@@ -5,8 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { crossSection } from '@/drawing/crossSection';
 import { joined } from '@/i18n/format';
-import { formTexts } from '@/i18n/texts/forms';
-import { terms } from '@/i18n/texts/terms';
+import { formTexts, terms } from '@/i18n/texts';
 import {
   routesLeft,
   stretchesOf,

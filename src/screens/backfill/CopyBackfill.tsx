@@ -1,9 +1,7 @@
 import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { copyBackfill } from '@/actions/contents';
-import { controlTexts } from '@/i18n/texts/controls';
-import { formTexts } from '@/i18n/texts/forms';
-import { terms } from '@/i18n/texts/terms';
+import { controlTexts, formTexts, terms } from '@/i18n/texts';
 import { stretchesOf, stretchName, type Stretch } from '@/trench/backfill';
 import type { TrenchRecords } from '@/trench/records';
 import { Button } from '@/ui/Button';
@@ -12,8 +10,8 @@ import { Sheet } from '@/ui/Sheet';
 import { Text } from '@/ui/Text';
 import { useLanguage } from '@/ui/useTexts';
 import { OtherTrenches } from '../installations/OtherTrenches';
-import { useCore } from '../shared/state/useCore';
 import { useRecording } from '../shared/commands/useRecording';
+import { useCore } from '../shared/state/useCore';
 
 /** What the sheet asks. A question with only one answer is passed over. */
 type Step =

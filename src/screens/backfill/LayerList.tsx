@@ -3,8 +3,7 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { moveLayer } from '@/actions/contents';
-import { formTexts } from '@/i18n/texts/forms';
-import { terms } from '@/i18n/texts/terms';
+import { formTexts, terms } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import type { BackfillLayer } from '@/trench/schema';
 import { IconButton } from '@/ui/Button';
@@ -13,9 +12,9 @@ import { Text } from '@/ui/Text';
 import { useTextScale } from '@/ui/textScale';
 import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
+import { useRecording } from '../shared/commands/useRecording';
 import { openPage } from '../shared/navigation/routes';
 import { useCore } from '../shared/state/useCore';
-import { useRecording } from '../shared/commands/useRecording';
 
 interface Props {
   records: TrenchRecords;

@@ -5,8 +5,7 @@ import * as z from 'zod';
 import { saveLayer } from '@/actions/contents';
 import type { Preference } from '@/actions/preferences';
 import { joined } from '@/i18n/format';
-import { formTexts } from '@/i18n/texts/forms';
-import { terms } from '@/i18n/texts/terms';
+import { formTexts, terms } from '@/i18n/texts';
 import { layersIn } from '@/trench/backfill';
 import type { TrenchRecords } from '@/trench/records';
 import { backfillLayerSchema, type Trench } from '@/trench/schema';
@@ -14,14 +13,14 @@ import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { FormScreen } from '../shared/forms/FormScreen';
-import { RecordGone } from '../shared/navigation/Gone';
-import { trenchPath } from '../shared/navigation/routes';
-import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
 import { typedNumber, typedText } from '../shared/forms/typed';
-import { useCore, usePreference } from '../shared/state/useCore';
 import { draftOf, useDraftForm } from '../shared/forms/useDraftForm';
 import { useSubject } from '../shared/forms/useSubject';
 import { keepHabit, useSuggestions } from '../shared/forms/useSuggestions';
+import { RecordGone } from '../shared/navigation/Gone';
+import { trenchPath } from '../shared/navigation/routes';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { useCore, usePreference } from '../shared/state/useCore';
 
 const { shape } = backfillLayerSchema;
 const schema = z.object({

@@ -1,9 +1,7 @@
 import type { ReactElement } from 'react';
 import * as z from 'zod';
 import { saveStretch } from '@/actions/contents';
-import { formTexts } from '@/i18n/texts/forms';
-import { refusalTexts } from '@/i18n/texts/refusals';
-import { terms } from '@/i18n/texts/terms';
+import { formTexts, refusalTexts, terms } from '@/i18n/texts';
 import { routesLeft, stretchesOf, stretchName } from '@/trench/backfill';
 import type { TrenchRecords } from '@/trench/records';
 import { backfillStretchSchema } from '@/trench/schema';
@@ -12,14 +10,14 @@ import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { EndFields } from '../installations/LinearFields';
 import { FormScreen } from '../shared/forms/FormScreen';
-import { RecordGone } from '../shared/navigation/Gone';
-import { trenchPath } from '../shared/navigation/routes';
-import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
 import { reject, typedText } from '../shared/forms/typed';
-import { useCore } from '../shared/state/useCore';
 import { draftOf, useDraftForm } from '../shared/forms/useDraftForm';
 import { useSubject } from '../shared/forms/useSubject';
 import { useSuggestions } from '../shared/forms/useSuggestions';
+import { RecordGone } from '../shared/navigation/Gone';
+import { trenchPath } from '../shared/navigation/routes';
+import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
+import { useCore } from '../shared/state/useCore';
 
 /** The choice of `like` for the layers that have no stretch of their own. No id has a space. */
 const REST = 'the rest';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import type { ReactElement } from 'react';
 import { formatDate } from '@/i18n/format';
-import { backupTexts } from '@/i18n/texts/backup';
+import { backupTexts } from '@/i18n/texts';
 import { Notice } from '@/ui/Notice';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { useWorkSinceBackup } from './useWorkSinceBackup';

@@ -2,7 +2,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import type { ReactElement } from 'react';
 import { formatDateTime } from '@/i18n/format';
-import { backupTexts } from '@/i18n/texts/backup';
+import { backupTexts } from '@/i18n/texts';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';

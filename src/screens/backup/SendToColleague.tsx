@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import type { FileTrouble } from '@/actions/backup/fileTroubles';
 import { shareFile } from '@/device/share';
 import { lines } from '@/i18n/format';
-import { backupTexts } from '@/i18n/texts/backup';
+import { backupTexts } from '@/i18n/texts';
 import { Button } from '@/ui/Button';
 import { Notice } from '@/ui/Notice';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { JobProgress } from '../shared/commands/JobProgress';
 import { useAction } from '../shared/commands/useAction';
-import { useCore } from '../shared/state/useCore';
 import { useJob } from '../shared/commands/useJob';
+import { useCore } from '../shared/state/useCore';
 import { loadBackupActions } from './useBackup';
 import { troubleLines } from './wording';
 

@@ -9,8 +9,8 @@ import { pickFile } from '@/device/pickFile';
 import { shareAndTell, type ShareResult } from '@/device/share';
 import type { Progress } from '@/trench/Progress';
 import { useAction, useAttempt } from '../shared/commands/useAction';
-import { useCore } from '../shared/state/useCore';
 import { useJob, type Job } from '../shared/commands/useJob';
+import { useCore } from '../shared/state/useCore';
 
 type Task = 'exporting' | 'checking' | 'importing';
 type Actions = typeof import('@/actions/backup');

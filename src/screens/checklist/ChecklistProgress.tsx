@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { checklistTexts } from '@/i18n/texts/checklist';
+import { checklistTexts } from '@/i18n/texts';
 import type { ChecklistItem } from '@/trench/checklist';
 import { Across, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';

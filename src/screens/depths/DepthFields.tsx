@@ -1,9 +1,7 @@
 import omit from 'lodash/omit';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { contentTexts } from '@/i18n/texts/contents';
-import { formTexts } from '@/i18n/texts/forms';
-import { terms } from '@/i18n/texts/terms';
+import { contentTexts, formTexts, terms } from '@/i18n/texts';
 import { pipesAt, usualReference } from '@/trench/depths';
 import { nameInTrench, pointName } from '@/trench/names';
 import type { Tables } from '@/trench/records';

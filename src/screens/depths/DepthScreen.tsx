@@ -1,8 +1,7 @@
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { addDepths, saveDepth } from '@/actions/contents';
-import { formTexts } from '@/i18n/texts/forms';
-import { terms } from '@/i18n/texts/terms';
+import { formTexts, terms } from '@/i18n/texts';
 import { pipesAt } from '@/trench/depths';
 import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
@@ -13,15 +12,15 @@ import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { usePhotoCapture } from '../photos/usePhotoCapture';
 import { FormScreen } from '../shared/forms/FormScreen';
-import { NeedsPoint } from '../shared/navigation/NeedsPoint';
 import { PointPicker } from '../shared/forms/PointPicker';
+import { draftOf, moveDraft, useDraftForm, type DraftAddress } from '../shared/forms/useDraftForm';
+import { useSubject } from '../shared/forms/useSubject';
 import { RecordGone } from '../shared/navigation/Gone';
+import { NeedsPoint } from '../shared/navigation/NeedsPoint';
 import { trenchPath } from '../shared/navigation/routes';
 import { SectionScreen } from '../shared/navigation/SectionScreen';
 import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
 import { useCore, useEntitled } from '../shared/state/useCore';
-import { draftOf, moveDraft, useDraftForm, type DraftAddress } from '../shared/forms/useDraftForm';
-import { useSubject } from '../shared/forms/useSubject';
 import { OneDepth, PipeDepths } from './DepthFields';
 import { depthForm, depthValues } from './depthValues';
 

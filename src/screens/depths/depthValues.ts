@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { formTexts } from '@/i18n/texts/forms';
+import { formTexts } from '@/i18n/texts';
 import { pipesAt, usualReference, usualSurface, type DepthWay } from '@/trench/depths';
 import type { Input } from '@/trench/edits/rows';
 import type { Tables } from '@/trench/records';

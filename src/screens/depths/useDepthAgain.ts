@@ -1,12 +1,12 @@
 import { addDepths } from '@/actions/contents';
-import { formTexts } from '@/i18n/texts/forms';
+import { formTexts } from '@/i18n/texts';
 import { lastDepthAgain } from '@/trench/depths';
 import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { ButtonProps } from '@/ui/Button';
 import { useTexts } from '@/ui/useTexts';
-import { useCore } from '../shared/state/useCore';
 import { useRecording } from '../shared/commands/useRecording';
+import { useCore } from '../shared/state/useCore';
 
 type Chip = Pick<ButtonProps, 'label' | 'spokenLabel' | 'onPress'>;
 

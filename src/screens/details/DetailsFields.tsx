@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { terms } from '@/i18n/texts/terms';
+import { terms } from '@/i18n/texts';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { TextField } from '@/ui/TextField';
 import { useTexts } from '@/ui/useTexts';
-import { purposeIcons } from '../trenchList/purposeIcons';
 import type { DraftForm } from '../shared/forms/useDraftForm';
+import { purposeIcons } from '../trenchList/purposeIcons';
 import type { DetailsValues } from './detailsForm';
 
 export function DetailsFields({ form }: { form: DraftForm<DetailsValues, unknown> }): ReactElement {

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { createTrench } from '@/actions/trenches';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import { trenchTexts } from '@/i18n/texts';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { FormScreen } from '../shared/forms/FormScreen';
+import { useDraftForm } from '../shared/forms/useDraftForm';
 import { openPage, trenchPath } from '../shared/navigation/routes';
 import { useCore } from '../shared/state/useCore';
-import { useDraftForm } from '../shared/forms/useDraftForm';
 import { DetailsFields } from './DetailsFields';
 import { detailsForm, detailsValues } from './detailsForm';
 

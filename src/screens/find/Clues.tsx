@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { findSketch } from './findSketch';
 
-import { findTexts } from '@/i18n/texts/find';
-import { terms } from '@/i18n/texts/terms';
+import { findTexts, terms } from '@/i18n/texts';
 import { nameInTrench } from '@/trench/names';
 import { findingTexts, sourceText } from '@/trench/planWording';
 import type { TrenchRecords } from '@/trench/records';

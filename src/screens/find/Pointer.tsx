@@ -1,7 +1,7 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { watchCompass } from '@/device/location/compass';
-import { findTexts } from '@/i18n/texts/find';
+import { findTexts } from '@/i18n/texts';
 import type { Position } from '@/trench/schema';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';

@@ -1,15 +1,4 @@
 import minBy from 'lodash/minBy';
-import { formatTaped } from '@/i18n/format';
-import type { Language } from '@/i18n/language';
-import { anchorsOfReading } from '@/trench/fit/figures';
-import { circleM } from '@/trench/fit/holds';
-import { bearingDeg, destination, nearest } from '@/trench/geometry';
-import { anchorId, anchorPosition, layoutOf } from '@/trench/layout';
-import { areaName, cornerLetter } from '@/trench/names';
-import { readingWords } from '@/trench/planWording';
-import { readingsAt } from '@/trench/readings';
-import type { Tables } from '@/trench/records';
-import type { Anchor, Area, Point, Position, Reading } from '@/trench/schema';
 import { inks, lettering } from '@/drawing/inks';
 import { LabelSpace, weights } from '@/drawing/LabelSpace';
 import { circle, polygon, polyline } from '@/drawing/paths';
@@ -24,6 +13,17 @@ import {
   type Size,
 } from '@/drawing/plan/PlanView';
 import { path, text, type Drawing, type Shape } from '@/drawing/shapes';
+import { formatTaped } from '@/i18n/format';
+import type { Language } from '@/i18n/language';
+import { anchorsOfReading } from '@/trench/fit/figures';
+import { circleM } from '@/trench/fit/holds';
+import { bearingDeg, destination, nearest } from '@/trench/geometry';
+import { anchorId, anchorPosition, layoutOf } from '@/trench/layout';
+import { areaName, cornerLetter } from '@/trench/names';
+import { readingWords } from '@/trench/planWording';
+import { readingsAt } from '@/trench/readings';
+import type { Tables } from '@/trench/records';
+import type { Anchor, Area, Point, Position, Reading } from '@/trench/schema';
 
 /** A house further off than this is no help in finding a point. */
 const NEAR_HOUSE_M = 60;

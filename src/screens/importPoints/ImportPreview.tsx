@@ -7,8 +7,7 @@ import { noPicks, type Picks, type PlacedGroup } from '@/exchange/points/placing
 import type { PointFile } from '@/exchange/points/PointFile';
 import { matchedByName, previewImport, remarksOn } from '@/exchange/points/preview';
 import { formatNumber } from '@/i18n/format';
-import { importPointTexts } from '@/i18n/texts/importPoints';
-import { terms } from '@/i18n/texts/terms';
+import { importPointTexts, terms } from '@/i18n/texts';
 import { MapView } from '@/map/MapView';
 import { positionsOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
@@ -20,10 +19,10 @@ import { useLanguage } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { trenchShapes } from '../map/content/trenchShapes';
 import { layerPreference } from '../map/view/LayerButton';
+import { useRecording } from '../shared/commands/useRecording';
 import { goBack, trenchPath } from '../shared/navigation/routes';
 import { SectionScreen } from '../shared/navigation/SectionScreen';
 import { useCore, usePreference } from '../shared/state/useCore';
-import { useRecording } from '../shared/commands/useRecording';
 import { ImportList } from './ImportList';
 import { loadPointFiles } from './startImport';
 

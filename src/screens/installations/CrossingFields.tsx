@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { formTexts } from '@/i18n/texts/forms';
-import { terms } from '@/i18n/texts/terms';
+import { formTexts, terms } from '@/i18n/texts';
 import { usualSurface } from '@/trench/depths';
 import { laidLine, layoutOf } from '@/trench/layout';
 import type { Tables } from '@/trench/records';

@@ -5,10 +5,10 @@ import { readTrench } from '@/actions/readTrench';
 import { existing } from '@/trench/edits/rows';
 import type { Table, TrenchRecords } from '@/trench/records';
 import { Empty } from '@/ui/Empty';
-import { TrenchRow } from '../trenchList/TrenchRow';
 import { useAction } from '../shared/commands/useAction';
 import { useCore } from '../shared/state/useCore';
 import { useTrenchList } from '../shared/state/useTrenchList';
+import { TrenchRow } from '../trenchList/TrenchRow';
 
 interface Props {
   trenchId: string;

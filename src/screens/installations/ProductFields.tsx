@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Core } from '@/actions/Core';
 import type { Language } from '@/i18n/language';
-import { formTexts } from '@/i18n/texts/forms';
-import { terms } from '@/i18n/texts/terms';
+import { formTexts, terms } from '@/i18n/texts';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { remember, useSuggestions } from '../shared/forms/useSuggestions';

@@ -1,8 +1,7 @@
 import * as z from 'zod';
 import { formatDay, formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { formTexts } from '@/i18n/texts/forms';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { formTexts, refusalTexts } from '@/i18n/texts';
 import type { Input } from '@/trench/edits/rows';
 import { toFallPct, typedFall, unitOf, type FallUnit } from '@/trench/fall';
 import {

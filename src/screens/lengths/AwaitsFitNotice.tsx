@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { agreeToFit } from '@/actions/readings';
-import { readingTexts } from '@/i18n/texts/readings';
+import { readingTexts } from '@/i18n/texts';
 import { withFitAgreed } from '@/trench/edits/readings';
 import { previewOf } from '@/trench/edits/settled';
 import type { TrenchRecords } from '@/trench/records';
 import { Notice } from '@/ui/Notice';
 import { useLanguage } from '@/ui/useTexts';
-import { useCore } from '../shared/state/useCore';
 import { useRecording } from '../shared/commands/useRecording';
+import { useCore } from '../shared/state/useCore';
 import { mayMove } from './useReadingQuestions';
 
 /** Offers the first fit to a version 1 trench that is at odds with its readings. */

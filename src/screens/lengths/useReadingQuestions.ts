@@ -1,6 +1,6 @@
 import { agreeToFit } from '@/actions/readings';
 import type { Language } from '@/i18n/language';
-import { readingTexts } from '@/i18n/texts/readings';
+import { readingTexts } from '@/i18n/texts';
 import { movedBetween } from '@/trench/edits/moves';
 import { withFitAgreed } from '@/trench/edits/readings';
 import { previewOf, type PureEdit } from '@/trench/edits/settled';

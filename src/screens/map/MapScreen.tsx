@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { terms } from '@/i18n/texts/terms';
+import { terms } from '@/i18n/texts';
 import type { MapHandle } from '@/map/MapViewProps';
 import { Screen, useTight } from '@/ui/Screen';
 import { colour, size } from '@/ui/tokens';

@@ -1,6 +1,6 @@
 import type { Task } from '@/actions/editorState';
 import { refusal } from '@/i18n/Refusal';
-import { editorTexts } from '@/i18n/texts/editor';
+import { editorTexts } from '@/i18n/texts';
 import type { Placement } from '@/trench/edits/points';
 import type { Position } from '@/trench/schema';
 import type { Editor } from './useEditor';

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import { addNextPoint, addPointAt, type Placing } from '@/actions/nextPoint';
-import { editorTexts } from '@/i18n/texts/editor';
+import { editorTexts } from '@/i18n/texts';
 import type { Point } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { askIfFar } from '../placing/askIfFar';

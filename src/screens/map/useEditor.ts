@@ -1,11 +1,11 @@
 import { createContext, use, type RefObject } from 'react';
+import type { EditorState, Task, TaskOf } from '@/actions/editorState';
 import type { MapHandle } from '@/map/MapViewProps';
 import type { Slot } from '@/trench/edits/points';
 import type { TrenchRecords } from '@/trench/records';
-import type { Gps } from '../shared/gps/useGps';
 import type { Recording } from '../shared/commands/useRecording';
 import type { Undo } from '../shared/commands/useUndo';
-import type { EditorState, Task, TaskOf } from '@/actions/editorState';
+import type { Gps } from '../shared/gps/useGps';
 
 /** What every part of the map editor works with. */
 export interface Editor

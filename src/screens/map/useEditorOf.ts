@@ -13,10 +13,10 @@ import type { MapHandle } from '@/map/MapViewProps';
 import type { Slot } from '@/trench/edits/points';
 import { layoutOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
-import { useCore, usePreference } from '../shared/state/useCore';
-import { useGps } from '../shared/gps/useGps';
 import { useRecording } from '../shared/commands/useRecording';
 import { useUndo } from '../shared/commands/useUndo';
+import { useGps } from '../shared/gps/useGps';
+import { useCore, usePreference } from '../shared/state/useCore';
 import { withoutVersion1 } from './tape/correction';
 import type { Editor } from './useEditor';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { planAtAGlance } from '@/drawing/glance';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import { trenchTexts } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import { Drawing } from '@/ui/Drawing';
 import { Across, Stack } from '@/ui/Stack';

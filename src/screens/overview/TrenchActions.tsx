@@ -9,11 +9,13 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import type { LoadedTrench } from '@/actions/Core';
 import { deleteTrench, setStatus } from '@/actions/trenches';
-import { backupTexts } from '@/i18n/texts/backup';
-import { controlTexts } from '@/i18n/texts/controls';
-import { editorTexts } from '@/i18n/texts/editor';
-import { importPointTexts } from '@/i18n/texts/importPoints';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import {
+  backupTexts,
+  controlTexts,
+  editorTexts,
+  importPointTexts,
+  trenchTexts,
+} from '@/i18n/texts';
 import { lossesBetween } from '@/trench/edits/deletion';
 import { emptyTables } from '@/trench/records';
 import { Button } from '@/ui/Button';
@@ -22,12 +24,12 @@ import { Across } from '@/ui/Stack';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { SendToColleague } from '../backup/SendToColleague';
 import { startImport } from '../importPoints/startImport';
-import { openPage } from '../shared/navigation/routes';
 import { useAction, useAttempt } from '../shared/commands/useAction';
-import { useCore } from '../shared/state/useCore';
 import { describeLosses } from '../shared/commands/useDeletion';
 import { useRecording } from '../shared/commands/useRecording';
 import { useUndo } from '../shared/commands/useUndo';
+import { openPage } from '../shared/navigation/routes';
+import { useCore } from '../shared/state/useCore';
 import { useUnfinished } from '../unfinished/UnfinishedNotice';
 
 /** The step is not in sight here, so Undo asks first. */

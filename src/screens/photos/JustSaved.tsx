@@ -2,9 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useState, type ReactElement } from 'react';
 import { editPhotos } from '@/actions/photos';
-import { controlTexts } from '@/i18n/texts/controls';
-import { photoTexts } from '@/i18n/texts/photos';
-import { terms } from '@/i18n/texts/terms';
+import { controlTexts, photoTexts, terms } from '@/i18n/texts';
 import { pointName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import type { Photo } from '@/trench/schema';
@@ -12,8 +10,8 @@ import { Button } from '@/ui/Button';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { Sheet } from '@/ui/Sheet';
 import { useTexts } from '@/ui/useTexts';
-import { useCore } from '../shared/state/useCore';
 import { useRecording } from '../shared/commands/useRecording';
+import { useCore } from '../shared/state/useCore';
 import { pointsInTurn, PointsOfPhotos, type PointIds } from './PointsOfPhotos';
 
 interface Props {

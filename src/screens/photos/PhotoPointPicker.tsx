@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { formatNumber } from '@/i18n/format';
-import { photoTexts } from '@/i18n/texts/photos';
+import { photoTexts } from '@/i18n/texts';
 import { distanceM, nearest } from '@/trench/geometry';
 import type { TrenchRecords } from '@/trench/records';
 import type { Point, Position } from '@/trench/schema';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { joined } from '@/i18n/format';
-import { photoTexts } from '@/i18n/texts/photos';
-import { terms } from '@/i18n/texts/terms';
+import { photoTexts, terms } from '@/i18n/texts';
 import { pointName } from '@/trench/names';
 import { describePhotoDate } from '@/trench/photoWording';
 import type { Photo } from '@/trench/schema';

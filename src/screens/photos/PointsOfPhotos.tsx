@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { photoTexts } from '@/i18n/texts/photos';
+import { photoTexts } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import { Across } from '@/ui/Stack';
 import { Text } from '@/ui/Text';

@@ -4,7 +4,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { photoCopy } from '@/actions/photos/copies';
 import { fileUri, releaseUri } from '@/device/files';
-import { photoTexts } from '@/i18n/texts/photos';
+import { photoTexts } from '@/i18n/texts';
 import type { Mark } from '@/trench/schema';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';

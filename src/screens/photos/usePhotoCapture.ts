@@ -1,21 +1,20 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
-import type { PhotoSource } from '@/actions/photos/inbox';
 import { capturePhotos } from '@/actions/photos/capture';
-import { saveWaiting } from '@/actions/photos/saving';
+import type { PhotoSource } from '@/actions/photos/inbox';
 import type { Outcome } from '@/actions/photos/saveWaiting';
+import { saveWaiting } from '@/actions/photos/saving';
 import { camera } from '@/device/camera';
 import { refusal } from '@/i18n/Refusal';
-import { photoTexts } from '@/i18n/texts/photos';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { photoTexts, refusalTexts } from '@/i18n/texts';
 import { limits } from '@/trench/limits';
 import type { TrenchRecords } from '@/trench/records';
 import { confirm } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useAttempt } from '../shared/commands/useAction';
-import { useCore } from '../shared/state/useCore';
 import { useRecording } from '../shared/commands/useRecording';
+import { useCore } from '../shared/state/useCore';
 import { useAnnounce } from './useSaving';
 
 interface PhotoCapture {

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import type { Outcome } from '@/actions/photos/saveWaiting';
 import { savingOf, type Saving } from '@/actions/photos/saving';
 import { buzz } from '@/device/haptics';
-import { photoTexts } from '@/i18n/texts/photos';
+import { photoTexts } from '@/i18n/texts';
 import { tell, toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
 import { useCore } from '../shared/state/useCore';

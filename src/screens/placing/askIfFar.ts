@@ -1,6 +1,6 @@
 import { formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { editorTexts } from '@/i18n/texts/editor';
+import { editorTexts } from '@/i18n/texts';
 import { farFromRest } from '@/trench/farFromRest';
 import { Cancelled } from '@/trench/Progress';
 import type { Tables } from '@/trench/records';

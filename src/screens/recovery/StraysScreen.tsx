@@ -9,9 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { adoptStrays, deleteStrays, isStrayPdf, packStrays } from '@/actions/strays';
 import { shareFile } from '@/device/share';
-import { controlTexts } from '@/i18n/texts/controls';
-import { recoveryTexts } from '@/i18n/texts/recovery';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import { controlTexts, recoveryTexts, trenchTexts } from '@/i18n/texts';
 import { Button, IconButton } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Icon } from '@/ui/Icon';
@@ -25,11 +23,11 @@ import { useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { StoredPicture } from '../photos/StoredPicture';
 import { JobProgress } from '../shared/commands/JobProgress';
-import { goBack, openPage } from '../shared/navigation/routes';
-import { TrenchRow } from '../trenchList/TrenchRow';
-import { useCore, useCoreState, useEntitled } from '../shared/state/useCore';
 import { useJob } from '../shared/commands/useJob';
+import { goBack, openPage } from '../shared/navigation/routes';
+import { useCore, useCoreState, useEntitled } from '../shared/state/useCore';
 import { useTrenchList } from '../shared/state/useTrenchList';
+import { TrenchRow } from '../trenchList/TrenchRow';
 
 function ChooseTrench(props: { onChoose(trenchId: string): void; onClose(): void }): ReactElement {
   const { summaries, loadMore } = useTrenchList({});

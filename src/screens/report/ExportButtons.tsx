@@ -10,7 +10,7 @@ import type { HandoverOptions } from '@/actions/exportEverything';
 import type { DataFormat } from '@/actions/exports';
 import { shareFile } from '@/device/share';
 import { lines } from '@/i18n/format';
-import { exportTexts } from '@/i18n/texts/exports';
+import { exportTexts } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import { Button } from '@/ui/Button';
 import type { Glyph } from '@/ui/Icon';
@@ -20,8 +20,8 @@ import { Across, Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { JobProgress } from '../shared/commands/JobProgress';
-import { useCore } from '../shared/state/useCore';
 import { useJob } from '../shared/commands/useJob';
+import { useCore } from '../shared/state/useCore';
 import { ExportChoices } from './ExportChoices';
 
 const icons: Record<DataFormat, Glyph> = {

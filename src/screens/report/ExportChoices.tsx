@@ -8,7 +8,7 @@ import {
 } from '@/actions/exportChoices';
 import { savePreference } from '@/actions/preferences';
 import { mainlandZones, ownZoneOf } from '@/exchange/utmZone';
-import { exportTexts } from '@/i18n/texts/exports';
+import { exportTexts } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { Fold } from '@/ui/Fold';

@@ -1,12 +1,12 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { addOwnFirm, lacksOwnFirm } from '@/actions/firm';
 import type { Unprintable } from '@/actions/report';
-import { reportScreenTexts } from '@/i18n/texts/reportScreen';
+import { reportScreenTexts } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import { Notice } from '@/ui/Notice';
 import { useTexts } from '@/ui/useTexts';
-import { useCore, useCoreState } from '../shared/state/useCore';
 import { useRecording } from '../shared/commands/useRecording';
+import { useCore, useCoreState } from '../shared/state/useCore';
 import { UnfinishedNotice } from '../unfinished/UnfinishedNotice';
 import { loadReportCode } from './useReport';
 

@@ -5,8 +5,8 @@ import type { Language } from '@/i18n/language';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import { useLanguage } from '@/ui/useTexts';
-import { useCore, useCoreState } from '../shared/state/useCore';
 import { useJob, type Job } from '../shared/commands/useJob';
+import { useCore, useCoreState } from '../shared/state/useCore';
 
 export interface ReportState {
   job: Job;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { terms } from '@/i18n/texts/terms';
+import { terms } from '@/i18n/texts';
 import type { Firm } from '@/trench/schema';
 import { TextField, type TextFieldProps } from '@/ui/TextField';
 import { useTexts } from '@/ui/useTexts';

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { firmPreference } from '@/actions/firm';
 import { savePreference } from '@/actions/preferences';
-import { controlTexts } from '@/i18n/texts/controls';
-import { settingsTexts } from '@/i18n/texts/settings';
+import { controlTexts, settingsTexts } from '@/i18n/texts';
 import { limits } from '@/trench/limits';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
-import { FirmFields } from './FirmFields';
 import { useAttempt } from '../shared/commands/useAction';
 import { useCore, usePreference } from '../shared/state/useCore';
+import { FirmFields } from './FirmFields';
 import { FirmLogo } from './FirmLogo';
 
 export function FirmSettings(): ReactElement {

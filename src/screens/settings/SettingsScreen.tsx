@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { languagePreference, savePreference } from '@/actions/preferences';
-import { creditTexts } from '@/i18n/texts/credits';
-import { settingsTexts } from '@/i18n/texts/settings';
-import { terms } from '@/i18n/texts/terms';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import { byLanguage } from '@/i18n/language';
+import { conventions, creditTexts, settingsTexts, terms, trenchTexts } from '@/i18n/texts';
 import { Choices, choicesOf } from '@/ui/Choices';
 import { Field } from '@/ui/Field';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useLanguage } from '@/ui/useTexts';
-import { goBack } from '../shared/navigation/routes';
 import { useAttempt } from '../shared/commands/useAction';
+import { goBack } from '../shared/navigation/routes';
 import { useCore, usePreference } from '../shared/state/useCore';
 import { SubscriptionSettings } from '../subscription/SubscriptionSettings';
 import { FirmSettings } from './FirmSettings';
@@ -26,7 +24,10 @@ export function SettingsScreen(): ReactElement {
     <Screen title={trenchTexts[language].settings} onBack={goBack}>
       <Choices
         label={t.language}
-        choices={choicesOf(t.languages)}
+        choices={choicesOf({
+          system: t.systemLanguage,
+          ...byLanguage((each) => conventions[each].name),
+        })}
         value={usePreference(languagePreference)}
         onChange={(chosen) => attempt(() => savePreference(core, languagePreference, chosen))}
       />

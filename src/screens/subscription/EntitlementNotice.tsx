@@ -4,7 +4,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { entitlementPreference } from '@/actions/preferences';
 import { purchasesOffPreference, refreshEntitlement } from '@/actions/subscription';
-import { subscriptionTexts } from '@/i18n/texts/subscription';
+import { subscriptionTexts } from '@/i18n/texts';
 import { standingOf } from '@/subscription/entitlement';
 import { Button } from '@/ui/Button';
 import type { Glyph } from '@/ui/Icon';

@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { listPlans, subscribe } from '@/actions/subscription';
-import { subscriptionTexts } from '@/i18n/texts/subscription';
+import { subscriptionTexts } from '@/i18n/texts';
 import type { Plan, PlanKind, PurchaseOutcome } from '@/subscription/EntitlementProvider';
 import { Button } from '@/ui/Button';
 import { Choices } from '@/ui/Choices';
@@ -11,8 +11,8 @@ import { Stack } from '@/ui/Stack';
 import { Heading, Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import { explain } from '../shared/commands/explain';
-import { goBack } from '../shared/navigation/routes';
 import { useAction } from '../shared/commands/useAction';
+import { goBack } from '../shared/navigation/routes';
 import { useCore } from '../shared/state/useCore';
 import { RestoreButton, StoreLinks } from './storeControls';
 

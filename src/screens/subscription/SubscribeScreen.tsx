@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { subscriptionTexts } from '@/i18n/texts/subscription';
+import { subscriptionTexts } from '@/i18n/texts';
 import { Button } from '@/ui/Button';
 import { Screen } from '@/ui/Screen';
 import { Heading, Text } from '@/ui/Text';

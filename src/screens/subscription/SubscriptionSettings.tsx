@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { demoPreference } from '@/actions/subscription';
-import { subscriptionTexts } from '@/i18n/texts/subscription';
+import { subscriptionTexts } from '@/i18n/texts';
 import { demoStates, type Demo, type DemoState } from '@/subscription/EntitlementProvider';
 import { Button } from '@/ui/Button';
 import { Choices } from '@/ui/Choices';

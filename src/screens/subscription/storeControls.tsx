@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 import { entitlementPreference } from '@/actions/preferences';
 import { restorePurchases } from '@/actions/subscription';
 import { formatDate } from '@/i18n/format';
-import { subscriptionTexts } from '@/i18n/texts/subscription';
+import { subscriptionTexts } from '@/i18n/texts';
 import { Button } from '@/ui/Button';
 import { tell, toast } from '@/ui/messages';
 import { Across } from '@/ui/Stack';

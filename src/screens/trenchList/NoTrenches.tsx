@@ -1,12 +1,12 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Shovel from 'lucide-react-native/icons/shovel';
 import type { ReactElement } from 'react';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import { trenchTexts } from '@/i18n/texts';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { useLanguage } from '@/ui/useTexts';
-import { openPage } from '../shared/navigation/routes';
 import { useAction } from '../shared/commands/useAction';
+import { openPage } from '../shared/navigation/routes';
 import { useCore } from '../shared/state/useCore';
 
 export function NoTrenches(): ReactElement {

@@ -5,7 +5,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { listTrenches } from '@/actions/readTrench';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import { trenchTexts } from '@/i18n/texts';
 import type { TrenchSummary } from '@/storage/trenchList';
 import type { Position } from '@/trench/schema';
 import { IconButton } from '@/ui/Button';
@@ -18,12 +18,12 @@ import { useTexts } from '@/ui/useTexts';
 import { BackupReminder } from '../backup/BackupReminder';
 import { RecoveryNotice } from '../recovery/RecoveryNotice';
 import { GpsBadge } from '../shared/gps/GpsBadge';
-import { TrenchRow } from './TrenchRow';
-import { useCore } from '../shared/state/useCore';
 import { useGps } from '../shared/gps/useGps';
+import { useCore } from '../shared/state/useCore';
 import { useTrenchList } from '../shared/state/useTrenchList';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
 import { NoTrenches } from './NoTrenches';
+import { TrenchRow } from './TrenchRow';
 import { Unfinished } from './Unfinished';
 
 /** Reports the first position it gets. A list that followed every step would shift under the thumb. */

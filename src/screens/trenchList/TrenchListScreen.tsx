@@ -1,7 +1,6 @@
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
-import { terms } from '@/i18n/texts/terms';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import { terms, trenchTexts } from '@/i18n/texts';
 import { Empty } from '@/ui/Empty';
 import { Pane, Screen } from '@/ui/Screen';
 import { useTexts } from '@/ui/useTexts';

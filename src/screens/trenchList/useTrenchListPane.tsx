@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import { trenchTexts } from '@/i18n/texts';
 import { Button, IconButton } from '@/ui/Button';
 import type { PaneProps } from '@/ui/Screen';
 import { useTexts } from '@/ui/useTexts';

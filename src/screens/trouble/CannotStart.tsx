@@ -1,7 +1,6 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
-import { terms } from '@/i18n/texts/terms';
-import { troubleTexts } from '@/i18n/texts/trouble';
+import { terms, troubleTexts } from '@/i18n/texts';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Screen } from '@/ui/Screen';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { troubleTexts } from '@/i18n/texts/trouble';
+import { troubleTexts } from '@/i18n/texts';
 import { useTexts } from '@/ui/useTexts';
 import { Gone } from '../shared/navigation/Gone';
 

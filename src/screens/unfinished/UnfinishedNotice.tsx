@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import type { ReactElement } from 'react';
 import type { DraftPlace } from '@/actions/drafts';
-import { trenchTexts } from '@/i18n/texts/trenches';
+import { trenchTexts } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import { Notice } from '@/ui/Notice';
 import { Stack } from '@/ui/Stack';

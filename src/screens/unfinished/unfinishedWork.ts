@@ -5,7 +5,7 @@ import { editorPreference, unfinishedTask } from '@/actions/editorState';
 import { inboxPreference, waitingPhotosIn } from '@/actions/photos/inbox';
 import { preferenceIn } from '@/actions/preferences';
 import type { Language } from '@/i18n/language';
-import { terms } from '@/i18n/texts/terms';
+import { terms } from '@/i18n/texts';
 import { tables, type TrenchRecords } from '@/trench/records';
 import { trenchPath } from '../shared/navigation/routes';
 

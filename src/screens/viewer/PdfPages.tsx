@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { PDF_ZOOMS_BY_ITSELF, PdfView } from '@/device/PdfView';
 import type { PdfViewProps } from '@/device/PdfViewProps';
-import { attachmentTexts } from '@/i18n/texts/attachments';
+import { attachmentTexts } from '@/i18n/texts';
 import { Text } from '@/ui/Text';
 import { colour, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';

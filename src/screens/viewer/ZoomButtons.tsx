@@ -2,7 +2,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { photoTexts } from '@/i18n/texts/photos';
+import { photoTexts } from '@/i18n/texts';
 import { IconButton } from '@/ui/Button';
 import { Stack } from '@/ui/Stack';
 import { space } from '@/ui/tokens';

@@ -1,5 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { pictureTexts } from '@/i18n/texts/pictures';
+import { pictureTexts } from '@/i18n/texts';
 import { limits } from '@/trench/limits';
 import type { Progress } from '@/trench/Progress';
 import type { ByteSource, PickedFile } from '../Files';

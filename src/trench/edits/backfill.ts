@@ -1,6 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { contentTexts } from '@/i18n/texts/contents';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { contentTexts, refusalTexts } from '@/i18n/texts';
 import { layersIn, legsOf, routesLeft } from '../backfill';
 import { routeOf } from '../layout';
 import type { TrenchRecords } from '../records';

@@ -1,6 +1,6 @@
-import { entriesIn } from '../merge/madeIds';
 import sumBy from 'lodash/sumBy';
 import { anchorsIn, type Loss } from '../Kind';
+import { entriesIn } from '../merge/madeIds';
 import {
   difference,
   kindOf,

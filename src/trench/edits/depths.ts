@@ -1,5 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { contentTexts } from '@/i18n/texts/contents';
+import { contentTexts } from '@/i18n/texts';
 import { reaches } from '../depths';
 import { nameInTrench } from '../names';
 import type { TrenchRecords } from '../records';

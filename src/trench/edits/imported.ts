@@ -1,7 +1,6 @@
 import partition from 'lodash/partition';
 import { refusal } from '@/i18n/Refusal';
-import { pointFileTexts } from '@/i18n/texts/pointFiles';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { pointFileTexts, refusalTexts } from '@/i18n/texts';
 import { distanceM, nearest } from '../geometry';
 import { layoutOf } from '../layout';
 import { limits } from '../limits';

@@ -1,8 +1,7 @@
 import difference from 'lodash/difference';
 import { dayOf } from '@/i18n/format';
 import { refusal } from '@/i18n/Refusal';
-import { contentTexts } from '@/i18n/texts/contents';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { contentTexts, refusalTexts } from '@/i18n/texts';
 import { usualSurface } from '../depths';
 import { routeOf } from '../layout';
 import type { TrenchRecords } from '../records';

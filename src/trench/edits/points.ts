@@ -1,5 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { refusalTexts } from '@/i18n/texts';
 import { figureOf } from '../fit/figures';
 import { laidLine, layoutOf } from '../layout';
 import { limits } from '../limits';

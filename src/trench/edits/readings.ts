@@ -1,5 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { readingTexts } from '@/i18n/texts/readings';
+import { readingTexts } from '@/i18n/texts';
 import { figureOf } from '../fit/figures';
 import { anchorId } from '../layout';
 import { isSame } from '../readings';

@@ -1,5 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { refusalTexts } from '@/i18n/texts';
 import { faultRefusal } from '../integrity';
 import { kindOf, type AnyRow, type Row, type Table, type TrenchRecords } from '../records';
 

@@ -1,5 +1,5 @@
-import { bestMeeting, locusOf, type Locus, type Spot } from './loci';
 import type { Xy } from './links';
+import { bestMeeting, locusOf, type Locus, type Spot } from './loci';
 import type { Net } from './net';
 import { Rank } from './Rank';
 

@@ -1,6 +1,6 @@
 import { addNeighbours, bodiesOf, lociOf, type Body } from './bodies';
-import { bestMeeting, circle, nearestOn, type Locus, type Spot } from './loci';
 import { wayOf, type Link, type Xy } from './links';
+import { bestMeeting, circle, nearestOn, type Locus, type Spot } from './loci';
 import type { Net } from './net';
 import { Rank } from './Rank';
 import { chooseSide, type Choice } from './sides';

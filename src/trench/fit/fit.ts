@@ -1,5 +1,5 @@
 import { refusal } from '@/i18n/Refusal';
-import { readingTexts } from '@/i18n/texts/readings';
+import { readingTexts } from '@/i18n/texts';
 import { withFitAgreed } from '../edits/readings';
 import { anchorId } from '../layout';
 import { anchorName } from '../names';

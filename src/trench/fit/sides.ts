@@ -1,5 +1,5 @@
-import { handedness, missOf, type Locus, type Meeting, type Spot } from './loci';
 import type { Xy } from './links';
+import { handedness, missOf, type Locus, type Meeting, type Spot } from './loci';
 import type { Net } from './net';
 import { Rank } from './Rank';
 

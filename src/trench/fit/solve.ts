@@ -1,8 +1,8 @@
 import { adjusted, costOf, HELD } from './adjust';
 import { aligned, weightOf } from './align';
 import { construct, type Step } from './construct';
-import { handedness } from './loci';
 import { residual, type Xy } from './links';
+import { handedness } from './loci';
 import type { Member, Net } from './net';
 import { Rank } from './Rank';
 import { indoorMembers } from './sides';

@@ -2,7 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { savePreference } from '@/actions/preferences';
-import { editorTexts } from '@/i18n/texts/editor';
+import { editorTexts } from '@/i18n/texts';
 import { LayerChoice } from '@/map/LayerChoice';
 import { MapView } from '@/map/MapView';
 import type { MapHandle, MapLayer, MapPoint } from '@/map/MapViewProps';

@@ -2,7 +2,7 @@ import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { tapeTexts } from '@/i18n/texts/tape';
+import { tapeTexts } from '@/i18n/texts';
 import { needsLengths } from '@/trench/lengths';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';

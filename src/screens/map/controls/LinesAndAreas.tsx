@@ -8,15 +8,14 @@ import { View } from 'react-native';
 import { lineOfSlot } from '@/actions/nextPoint';
 import { setRing } from '@/actions/points';
 import { joined } from '@/i18n/format';
-import { editorTexts } from '@/i18n/texts/editor';
-import { terms } from '@/i18n/texts/terms';
+import { editorTexts, terms } from '@/i18n/texts';
 import { layoutOf, type LaidLine } from '@/trench/layout';
 import { areaName, lineName, pointName } from '@/trench/names';
 import { Button } from '@/ui/Button';
 import { Row } from '@/ui/Row';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { useCore } from '../../shared/state/useCore';
 import { useDeletion } from '../../shared/commands/useDeletion';
+import { useCore } from '../../shared/state/useCore';
 import { useEditor } from '../useEditor';
 
 interface LineProps {

@@ -3,7 +3,7 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Rows3 from 'lucide-react-native/icons/rows-3';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { editorTexts } from '@/i18n/texts/editor';
+import { editorTexts } from '@/i18n/texts';
 import type { Point } from '@/trench/schema';
 import { Button } from '@/ui/Button';
 import { Text } from '@/ui/Text';

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { editorTexts } from '@/i18n/texts/editor';
+import { editorTexts } from '@/i18n/texts';
 import { readingsNaming } from '@/trench/fit/figures';
 import { areaName, cornerLetter } from '@/trench/names';
 import type { Area } from '@/trench/schema';
@@ -10,8 +10,8 @@ import { Field } from '@/ui/Field';
 import { Across } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import { openPage } from '../../shared/navigation/routes';
 import { useDeletion } from '../../shared/commands/useDeletion';
+import { openPage } from '../../shared/navigation/routes';
 import { FigureButton } from '../tape/FigureDock';
 import { beginMove } from '../tasks/MoveDock';
 import { useEditor } from '../useEditor';

@@ -7,9 +7,9 @@ import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
 import { Row } from '@/ui/Row';
 import { useLanguage } from '@/ui/useTexts';
+import { DepthRow } from '../../depths/DepthRow';
 import { PipeSwatch } from '../../installations/PipeName';
 import { PhotoStrip } from '../../photos/PhotoStrip';
-import { DepthRow } from '../../depths/DepthRow';
 import { openPage } from '../../shared/navigation/routes';
 
 /** Everything recorded at a point or passing it. Each row opens its record. */

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { controlTexts } from '@/i18n/texts/controls';
+import { controlTexts } from '@/i18n/texts';
 import { useBackButton } from '@/ui/useBackButton';
 import { useTexts } from '@/ui/useTexts';
 import { Dock } from '../controls/Dock';

@@ -1,7 +1,7 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 import { moveFigure } from '@/actions/points';
-import { tapeTexts } from '@/i18n/texts/tape';
+import { tapeTexts } from '@/i18n/texts';
 import { membersOf } from '@/trench/edits/moves';
 import { figureOf } from '@/trench/fit/figures';
 import { anchorId, anchorPosition } from '@/trench/layout';

@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
-import { tapeTexts } from '@/i18n/texts/tape';
+import { tapeTexts } from '@/i18n/texts';
 import { anchorName } from '@/trench/names';
 import { wallName } from '@/trench/planWording';
 import { isSame } from '@/trench/readings';

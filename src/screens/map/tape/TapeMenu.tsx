@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Task } from '@/actions/editorState';
-import { tapeTexts } from '@/i18n/texts/tape';
+import { tapeTexts } from '@/i18n/texts';
 import { positionsOf } from '@/trench/layout';
 import { tapeStart } from '@/trench/taped';
 import { Row } from '@/ui/Row';

@@ -3,7 +3,7 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { parseMeasure } from '@/i18n/parseDecimal';
-import { tapeTexts } from '@/i18n/texts/tape';
+import { tapeTexts } from '@/i18n/texts';
 import { limits } from '@/trench/limits';
 import { Button } from '@/ui/Button';
 import { Stack } from '@/ui/Stack';

@@ -1,6 +1,6 @@
 import GitBranch from 'lucide-react-native/icons/git-branch';
 import type { ReactElement } from 'react';
-import { editorTexts } from '@/i18n/texts/editor';
+import { editorTexts } from '@/i18n/texts';
 import { pointName } from '@/trench/names';
 import { useTexts } from '@/ui/useTexts';
 import { PointPicker } from '../../shared/forms/PointPicker';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { renameLine } from '@/actions/records';
-import { controlTexts } from '@/i18n/texts/controls';
-import { editorTexts } from '@/i18n/texts/editor';
+import { controlTexts, editorTexts } from '@/i18n/texts';
 import { rowById } from '@/trench/edits/rows';
 import { lineName } from '@/trench/names';
 import { lineSchema } from '@/trench/schema';

@@ -1,13 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement, ReactNode } from 'react';
-import { controlTexts } from '@/i18n/texts/controls';
-import { editorTexts } from '@/i18n/texts/editor';
+import { holdsWork } from '@/actions/editorState';
+import { controlTexts, editorTexts } from '@/i18n/texts';
 import { anchorId } from '@/trench/layout';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { confirm } from '@/ui/messages';
 import { useTexts } from '@/ui/useTexts';
 import { Dock } from '../controls/Dock';
-import { holdsWork } from '@/actions/editorState';
 import { useEditor } from '../useEditor';
 
 interface Props {

@@ -2,8 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement, type Ref } from
 import { StyleSheet, View } from 'react-native';
 import { holdsWork } from '@/actions/editorState';
 import { joined } from '@/i18n/format';
-import { editorTexts } from '@/i18n/texts/editor';
-import { tapeTexts } from '@/i18n/texts/tape';
+import { editorTexts, tapeTexts } from '@/i18n/texts';
 import { MapView } from '@/map/MapView';
 import type { MapHandle } from '@/map/MapViewProps';
 import { planeAt } from '@/trench/geometry';

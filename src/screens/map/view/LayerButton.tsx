@@ -5,7 +5,7 @@ import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
 import { savePreference, type Preference } from '@/actions/preferences';
-import { editorTexts } from '@/i18n/texts/editor';
+import { editorTexts } from '@/i18n/texts';
 import { LayerChoice } from '@/map/LayerChoice';
 import type { MapLayer } from '@/map/MapViewProps';
 import type { Position } from '@/trench/schema';
@@ -13,8 +13,8 @@ import { underlaysOf } from '@/trench/underlay';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
 import { useLanguage } from '@/ui/useTexts';
-import { openPage } from '../../shared/navigation/routes';
 import { useAttempt } from '../../shared/commands/useAction';
+import { openPage } from '../../shared/navigation/routes';
 import { useCore, usePreference } from '../../shared/state/useCore';
 import { useEditor } from '../useEditor';
 

@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Scan from 'lucide-react-native/icons/scan';
 import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { editorTexts } from '@/i18n/texts/editor';
+import { editorTexts } from '@/i18n/texts';
 import { WORKING_METRES_PER_DP } from '@/map/camera';
 import type { MapCamera } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';

@@ -1,8 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { backupTexts } from '@/i18n/texts/backup';
-import { controlTexts } from '@/i18n/texts/controls';
+import { backupTexts, controlTexts } from '@/i18n/texts';
 import { Button } from '@/ui/Button';
 import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';

@@ -1,6 +1,6 @@
 import type { Language } from '@/i18n/language';
 import { Refusal } from '@/i18n/Refusal';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { refusalTexts } from '@/i18n/texts';
 import { isStorageFull } from '@/storage/isStorageFull';
 
 /** What to tell the user about any failure. */

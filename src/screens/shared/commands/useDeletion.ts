@@ -2,16 +2,15 @@ import difference from 'lodash/difference';
 import { deleteRecord, type DeletableTable } from '@/actions/records';
 import { joined } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
-import { controlTexts } from '@/i18n/texts/controls';
-import { terms } from '@/i18n/texts/terms';
+import { controlTexts, terms } from '@/i18n/texts';
 import { lossesBetween, without, type Tally } from '@/trench/edits/deletion';
 import type { Extent } from '@/trench/layout';
 import { nameInTrench } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
 import { confirm, toast } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
-import { useAction } from './useAction';
 import { useCore } from '../state/useCore';
+import { useAction } from './useAction';
 
 /** "This deletes 3 points, 1 branch, 2 photos." */
 export function describeLosses(losses: readonly Tally[], language: Language): string {

@@ -1,10 +1,10 @@
 import { buzz } from '@/device/haptics';
-import { controlTexts } from '@/i18n/texts/controls';
+import { controlTexts } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import { confirm, toast } from '@/ui/messages';
 import { useTexts } from '@/ui/useTexts';
-import { useAction, useAttempt } from './useAction';
 import { useEntitled } from '../state/useCore';
+import { useAction, useAttempt } from './useAction';
 
 interface Options<Result> {
   /** The words that confirm the save, such as "P7 saved". */

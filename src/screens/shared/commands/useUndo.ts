@@ -1,12 +1,11 @@
 import type { LoadedTrench, UndoStep } from '@/actions/Core';
 import { redo, undo } from '@/actions/undo';
-import { controlTexts } from '@/i18n/texts/controls';
-import { editorTexts } from '@/i18n/texts/editor';
+import { controlTexts, editorTexts } from '@/i18n/texts';
 import { lossesBetween } from '@/trench/edits/deletion';
 import { confirm } from '@/ui/messages';
 import { useLanguage } from '@/ui/useTexts';
-import { useAction } from './useAction';
 import { useCore } from '../state/useCore';
+import { useAction } from './useAction';
 import { describeLosses } from './useDeletion';
 import { useRecording } from './useRecording';
 

@@ -5,7 +5,7 @@ import { useCallback, useRef, useState, type ReactElement, type ReactNode } from
 import { StyleSheet } from 'react-native';
 import type { DeletableTable } from '@/actions/records';
 import { joined } from '@/i18n/format';
-import { controlTexts } from '@/i18n/texts/controls';
+import { controlTexts } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
 import { Button, IconButton, type ButtonProps } from '@/ui/Button';
 import { WrongFieldContext } from '@/ui/Field';
@@ -16,11 +16,11 @@ import { Stack } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { useTexts } from '@/ui/useTexts';
 import { EntitlementNotice } from '../../subscription/EntitlementNotice';
-import { goBack } from '../navigation/routes';
 import { useAttempt } from '../commands/useAction';
 import { useDeletion } from '../commands/useDeletion';
-import type { DraftForm } from './useDraftForm';
 import { useRecording } from '../commands/useRecording';
+import { goBack } from '../navigation/routes';
+import type { DraftForm } from './useDraftForm';
 
 /** The record that a form edits. `name` completes "Delete …?". */
 interface Deletable {

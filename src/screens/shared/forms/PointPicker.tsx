@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { controlTexts } from '@/i18n/texts/controls';
+import { controlTexts } from '@/i18n/texts';
 import { laidLine, layoutOf } from '@/trench/layout';
 import { lineName, nameInTrench } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';

@@ -3,8 +3,7 @@ import { formatNumber } from '@/i18n/format';
 import type { Language } from '@/i18n/language';
 import { parseDay } from '@/i18n/parseDateTime';
 import { parseMeasure, type Unit } from '@/i18n/parseDecimal';
-import { controlTexts } from '@/i18n/texts/controls';
-import { numberTexts } from '@/i18n/texts/numbers';
+import { controlTexts, numberTexts } from '@/i18n/texts';
 
 type NumberRule = z.ZodNumber | z.ZodOptional<z.ZodNumber>;
 type Problems = (typeof controlTexts.en)['problem'];

@@ -10,8 +10,8 @@ import { readPreference, savePreference, type Preference } from '@/actions/prefe
 import type { Trench } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { trenchPath, type PageParams, type TrenchPage } from '../navigation/routes';
-import { describeIssue } from './typed';
 import { useCore, usePreference } from '../state/useCore';
+import { describeIssue } from './typed';
 
 export interface DraftForm<Values, Result> {
   values: Values;

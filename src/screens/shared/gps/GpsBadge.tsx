@@ -5,7 +5,7 @@ import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { GpsStatus } from '@/device/location/gpsStatus';
 import { formatAccuracy } from '@/i18n/formatAccuracy';
-import { gpsTexts } from '@/i18n/texts/gps';
+import { gpsTexts } from '@/i18n/texts';
 import { Icon } from '@/ui/Icon';
 import { Text } from '@/ui/Text';
 import { box, colour, space } from '@/ui/tokens';

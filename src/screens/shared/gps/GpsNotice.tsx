@@ -2,7 +2,7 @@ import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
 import { positions } from '@/device/location/positions';
 import { formatAccuracy } from '@/i18n/formatAccuracy';
-import { gpsTexts } from '@/i18n/texts/gps';
+import { gpsTexts } from '@/i18n/texts';
 import { Notice } from '@/ui/Notice';
 import { useLanguage, useTexts } from '@/ui/useTexts';
 import type { Gps } from './useGps';

@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
-import { controlTexts } from '@/i18n/texts/controls';
-import { refusalTexts } from '@/i18n/texts/refusals';
-import { terms } from '@/i18n/texts/terms';
+import { controlTexts, refusalTexts, terms } from '@/i18n/texts';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { Screen } from '@/ui/Screen';

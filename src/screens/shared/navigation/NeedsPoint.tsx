@@ -1,8 +1,7 @@
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import type { ReactElement } from 'react';
-import { formTexts } from '@/i18n/texts/forms';
-import { terms } from '@/i18n/texts/terms';
+import { formTexts, terms } from '@/i18n/texts';
 import { Button } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
 import { useTexts } from '@/ui/useTexts';

@@ -4,8 +4,8 @@ import type { Trench } from '@/trench/schema';
 import { Button, type ButtonProps } from '@/ui/Button';
 import { Screen, type PaneProps } from '@/ui/Screen';
 import { EntitlementNotice } from '../../subscription/EntitlementNotice';
-import { goBack, trenchPath } from './routes';
 import { useEntitled } from '../state/useCore';
+import { goBack, trenchPath } from './routes';
 
 interface Props extends Omit<PaneProps, 'subtitle' | 'onBack'> {
   trench: Trench;

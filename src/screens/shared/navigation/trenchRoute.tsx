@@ -1,11 +1,11 @@
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import { memo, type ComponentType, type ReactElement } from 'react';
 import type { LoadedTrench } from '@/actions/Core';
-import { refusalTexts } from '@/i18n/texts/refusals';
+import { refusalTexts } from '@/i18n/texts';
 import { useTexts } from '@/ui/useTexts';
+import { useTrench } from '../state/useTrench';
 import { Gone } from './Gone';
 import type { PageParams } from './routes';
-import { useTrench } from '../state/useTrench';
 
 export interface TrenchScreenProps extends LoadedTrench {
   /** From the address, so they may name things that do not exist. */

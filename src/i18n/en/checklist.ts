@@ -1,0 +1,21 @@
+export const checklistTexts = {
+  title: 'Before backfilling',
+  progress: (done: number, all: number): string => `${done} of ${all}`,
+  meaning: 'A tick means only “recorded”.',
+  recorded: (count: number): string => `${count} recorded`,
+  nothing: 'Nothing recorded',
+  item: {
+    line: 'Line with two or more points',
+    water: 'Water pipe',
+    sewer: 'Sewer pipe',
+    drain: 'Drain',
+    cable: 'Cable or duct',
+    fall: 'Fall',
+    warningTape: 'Warning tape',
+    connection: 'Connection',
+    chamber: 'Chamber',
+    depth: 'Depth',
+    photo: 'Photo',
+    backfill: 'Backfill layer',
+  },
+};

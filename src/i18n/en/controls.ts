@@ -1,0 +1,43 @@
+/** Words that controls on any screen use. */
+export const controlTexts = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  save: 'Save',
+  delete: 'Delete',
+  done: 'Done',
+  more: 'More',
+  saved: 'Saved',
+  deleted: 'Deleted',
+  undo: 'Undo',
+  redo: 'Redo',
+  notSavedYet: 'Not saved yet',
+  resumed: 'You typed this earlier, and it is not saved.',
+  optional: 'optional',
+  redone: (step: string): string => `Redone: ${step}`,
+  previousPoint: 'Previous point',
+  nextPoint: 'Next point',
+  choosePoint: 'Choose a point',
+  toTrenches: 'All trenches',
+  reopenQuestion: 'This trench is closed. Reopen it to edit?',
+  reopen: 'Reopen',
+  reopensOnDelete: 'The trench is closed, and will be reopened.',
+  deleteQuestion: (what: string): string => `Delete ${what}?`,
+  thisDeletes: (what: string): string => `This deletes ${what}.`,
+  shortens: (what: string): string => `It shortens ${what}.`,
+  opensRing: 'It opens the ring.',
+  depthsLosePipe: (count: number): string =>
+    count === 1
+      ? '1 depth is kept, but no longer says which installation it was measured to.'
+      : `${count} depths are kept, but no longer say which installation they were measured to.`,
+  discardQuestion: 'Throw away what you have typed?',
+  discard: 'Throw away',
+  keepTyping: 'Keep it',
+  problem: {
+    required: 'Fill this in.',
+    choose: 'Choose one.',
+    outOfRange: (min: string, max: string): string => `Must be between ${min} and ${max}.`,
+    tooLong: (max: number): string => `At most ${max} characters.`,
+    see: (fields: string): string => `Not saved. See: ${fields}`,
+  },
+};

@@ -1,0 +1,41 @@
+export const subscriptionTexts = {
+  title: 'Subscription',
+  subscribe: 'Subscribe',
+  restore: 'Restore purchases',
+  manage: 'Manage subscription',
+  tryAgain: 'Try again',
+  notNow: 'Not now',
+  done: 'Done',
+  status: 'Status',
+  paidUntil: 'Runs until',
+  checked: 'Last checked',
+  plan: 'Plan',
+  kind: { trial: 'Free trial', monthly: 'Monthly', yearly: 'Yearly', none: 'No subscription' },
+  notChecked: 'Not checked yet',
+  per: { monthly: 'a month', yearly: 'a year' },
+  headline: 'Record before you backfill',
+  included: 'Record and edit any number of trenches, with or without signal.',
+  alwaysFree:
+    'What you have recorded stays yours. Viewing, reports, exports, backup, import and deleting never need a subscription.',
+  startNow: 'Start now, while you have signal. The trench may have none.',
+  afterTrial: (days: number, price: string): string => `Free for ${days} days, then ${price}.`,
+  renewal:
+    'Your store account is charged when you confirm, or when the free trial ends. The subscription renews at the same price unless you cancel it in your store account at least 24 hours before the period ends.',
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
+  askingStore: 'Asking the store for prices…',
+  unreachable: 'The store did not answer. Connect to the internet and try again.',
+  purchasesOff:
+    'Purchases are switched off on this device. Allow in-app purchases under Settings → Screen Time, or ask whoever manages it.',
+  pending:
+    'The store is waiting for payment or approval. Recording unlocks by itself when it goes through.',
+  refused: (storeMessage: string): string => `The store refused the purchase: ${storeMessage}`,
+  subscribed: 'You can now record',
+  restored: 'Subscription restored',
+  nothingToRestore: 'This store account has no active subscription.',
+  notice: {
+    inactive: 'Subscribe to record and edit. Viewing, reports and exports still work.',
+    unknown: 'Connect to the internet once, so that the app can check your subscription.',
+    stale: 'Connect to the internet to refresh your subscription. You can still record.',
+  },
+};

@@ -1,0 +1,45 @@
+import type * as en from '../en/attachments';
+
+export const attachmentTexts: typeof en.attachmentTexts = {
+  attachment: 'Vedlegg',
+  add: 'Legg til vedlegg',
+  adding: 'Legger til vedlegg …',
+  saved: 'Vedlegg lagret',
+  none: 'Ingen vedlegg ennå',
+  noneHint:
+    'Ta vare på situasjonskart, kabelpåvisning eller trykkprøving sammen med grøfta, som PDF eller bilde.',
+  open: 'Åpne',
+  edit: (title) => `Endre ${title}`,
+  quoted: (title) => `«${title}»`,
+  picture: 'Bilde',
+  locked: 'Denne PDF-en har passord.',
+  unreadable: 'Denne PDF-en kan ikke vises her. Del den for å åpne den i en annen app.',
+  password: 'Passord',
+  wrongPassword: 'Feil passord.',
+  opening: 'Åpner PDF-en …',
+  layUnderMap: 'Legg under kartet',
+  liesUnderMap: 'Ligger under kartet',
+  changePins: 'Juster under kartet',
+  unpin: 'Ta bort fra kartet',
+  pictureOfPdf:
+    'Bare et bilde kan ligge under kartet. Åpne PDF-en, zoom inn på tomta og ta et skjermbilde, eller lagre siden som PNG eller JPEG. Legg så til bildet som vedlegg.',
+  pinning: (title) => `${title} under kartet`,
+  placeOnPicture: (place) => `Sted ${place} på bildet`,
+  placeOnMap: (place) => `Sted ${place} i kartet`,
+  tapPlace: [
+    'Trykk på et sted du også finner i kartet, for eksempel et hushjørne. Zoom inn og trykk på nytt for å justere.',
+    'Trykk på et sted til, så langt fra det første som mulig.',
+  ],
+  tapAnchor:
+    'Trykk på samme sted hvis det er et punkt eller hjørne, eller dra det inn under trådkorset.',
+  aimCrosshair: 'Dra kartet til samme sted ligger under trådkorset.',
+  next: 'Neste',
+  chooseAnchor: 'Velg punkt eller hjørne',
+  useCrosshair: 'Bruk trådkorset',
+  spotOnMap: 'Trådkors',
+  changePlace: (place) => `Endre sted ${place}`,
+  checkFit: 'Ligger bildet riktig? Hvis ikke, endrer du et av de to stedene.',
+  pinsTooClose: 'De to stedene ligger oppå hverandre. Endre et av dem.',
+  pinned: 'Bildet ligger under kartet',
+  discardPinsQuestion: 'Forkaste stedene du har valgt?',
+};

@@ -1,0 +1,30 @@
+import type * as en from '../en/steps';
+
+export const stepTexts: typeof en.stepTexts = {
+  add: (what) => `legg til ${what}`,
+  edit: (what) => `endre ${what}`,
+  move: (what) => `flytt ${what}`,
+  delete: (what) => `slett ${what}`,
+  closeRing: 'lukk ring',
+  openRing: 'åpne ring',
+  noun: {
+    details: 'opplysninger',
+    lines: 'sidegrøft',
+    areas: 'område',
+    figure: 'målt figur',
+    corner: 'hjørne',
+    ties: 'mål',
+    changes: 'endring underveis',
+    linearInstallations: 'ledning',
+    pointInstallations: 'del',
+    depths: 'dybde',
+    photos: 'bilde',
+    attachments: 'vedlegg',
+    backfillLayers: 'lag',
+    backfill: 'gjenfylling',
+    readings: 'mål',
+    backfillStretches: 'strekning',
+    logos: 'logo',
+    firm: 'firma',
+  },
+};
