@@ -1,5 +1,4 @@
 import partition from 'lodash/partition';
-import { writeZip } from '@/exchange/zip/writeZip';
 import { say } from '@/i18n/language';
 import { stepTexts } from '@/i18n/texts';
 import { checksum } from '@/storage/storeFile';
@@ -82,6 +81,7 @@ export async function packStrays(
   fileName: string,
   progress: Progress,
 ): Promise<string> {
+  const { writeZip } = await import('@/exchange/zip/writeZip');
   const inputs = paths.map((name) => ({ name, size: 0, open: () => core.files.open(name) }));
   await writeZip(core.files, `outbox/${fileName}`, inputs, progress);
   return `outbox/${fileName}`;
