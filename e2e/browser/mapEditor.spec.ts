@@ -86,6 +86,9 @@ test('points half a metre apart are each selected, and a sheet does not shift th
   await app.createTrench('Tight');
   await app.map.addPoint('P1', oslo);
   await app.map.addPoint('P2', destination(oslo, 0.5, 90));
+  // The offer of Lengths takes its room from the map, which then finds its middle again.
+  await driver.sees(/too close for the GPS/);
+  await app.map.seesInMiddle('P1');
   // The map opens at 0.1 m to the pixel, on the first position.
   for (const [name, rightPx] of [
     ['P1', 0],

@@ -56,7 +56,7 @@ function strokesOf({ path, offsetDp, colour, widthDp, dashDp }: MapLine, extent:
 /** In as few sides as look round at this zoom, since every corner is sent to the map at each edit. */
 function circle(centre: Position, radiusM: number, zoom: number): Position[] {
   const radiusDp = radiusM / metresPerDpAt(centre.lat, zoom);
-  const sides = clamp(Math.ceil(3 * Math.sqrt(radiusDp)), 12, 60);
+  const sides = clamp(Math.ceil(4.5 * Math.sqrt(radiusDp)), 12, 60);
   const { toPosition } = planeAt(centre);
   return range(sides + 1).map((side) => {
     const turn = (2 * Math.PI * side) / sides;
