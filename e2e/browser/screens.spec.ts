@@ -9,6 +9,13 @@ const trenchPages =
 function layoutFaults(page: Page): Promise<string[]> {
   return page.evaluate(() => {
     const offMap = (element) => !element.closest('[data-testid=map]') && element.checkVisibility();
+    // A table or a strip that scrolls sideways reaches past the screen's edge.
+    const reach = (element) =>
+      !element
+        ? innerWidth
+        : getComputedStyle(element).overflowX === 'auto'
+          ? element.getBoundingClientRect().left + element.scrollWidth
+          : reach(element.parentElement);
     const texts = [...document.querySelectorAll<HTMLElement>('[dir=auto]:not(input, textarea)')];
     const clipped = texts.filter(offMap).filter((text) => {
       const style = getComputedStyle(text);
@@ -21,7 +28,7 @@ function layoutFaults(page: Page): Promise<string[]> {
       const slack = parseFloat(style.fontSize) / 4;
       return (
         ink.width > 0 &&
-        (ink.right > Math.min(box.right, innerWidth) + slack || ink.bottom > box.bottom + slack)
+        (ink.right > Math.min(box.right, reach(text)) + slack || ink.bottom > box.bottom + slack)
       );
     });
     const controls = [...document.querySelectorAll<HTMLElement>('button, [role=radio], input')];

@@ -70,7 +70,7 @@ export function planAtAGlance(records: Tables, size: Size): Drawing | undefined 
   const span = (axis: keyof Offset): number =>
     maxBy(offsets, axis)![axis] - minBy(offsets, axis)![axis];
   // The drawing is wide, so a trench that runs north and south is laid on its side.
-  const isTurned = span('northM') > 1.2 * span('eastM');
+  const isTurned = span('northM') > span('eastM');
   function metres(position: Position): Xy {
     const { eastM, northM } = toOffset(position);
     return isTurned ? [-northM, eastM] : [eastM, northM];
@@ -108,7 +108,7 @@ export function planAtAGlance(records: Tables, size: Size): Drawing | undefined 
     ),
   ];
   const named: Xy[] = [];
-  for (const point of points) {
+  for (const [index, point] of points.entries()) {
     const [x, y] = at(point);
     const part = records.pointInstallations.find(({ pointId }) => pointId === point.id);
     shapes.push(
@@ -118,14 +118,12 @@ export function planAtAGlance(records: Tables, size: Size): Drawing | undefined 
     );
     if (named.some((other) => Math.hypot(other[0] - x, other[1] - y) < NAME_ROOM)) continue;
     named.push([x, y]);
-    shapes.push(
-      text(
-        point.name.slice(0, 8),
-        isTurned ? [x, y - 13] : [x + 10, y - 11],
-        lettering(12, 'mono'),
-        'middle',
-      ),
-    );
+    const [nextX, nextY] = at(points[index + 1] ?? points[index - 1] ?? point);
+    const isUpright = Math.abs(nextY - y) > Math.abs(nextX - x);
+    const [where, anchor] = isUpright
+      ? ([[x + 12, y + 2], 'start'] as const)
+      : ([[x, y - 14], 'middle'] as const);
+    shapes.push(text(point.name.slice(0, 8), where, lettering(12, 'mono'), anchor));
   }
   return { ...size, shapes: shapes.filter((shape) => shape.kind !== 'path' || shape.d) };
 }

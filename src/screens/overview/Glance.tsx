@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { planAtAGlance } from '@/drawing/glance';
 import { trenchTexts } from '@/i18n/texts';
 import type { TrenchRecords } from '@/trench/records';
@@ -25,14 +25,19 @@ export function Glance({ records }: { records: TrenchRecords }): ReactElement | 
   const pipes = records.linearInstallations;
   return (
     <Stack>
-      <Touch
-        aria-label={t.plan}
+      <View
         style={styles.plan}
         onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-        onPress={() => openPage(records.trench.id, 'map')}
       >
         <Drawing drawing={drawing} />
-      </Touch>
+        {/* Over the plan and not round it, so that the names in it are no part of the button's. */}
+        <Touch
+          aria-label={t.plan}
+          style={StyleSheet.absoluteFill}
+          pressedColour={`${colour.rule}66`}
+          onPress={() => openPage(records.trench.id, 'map')}
+        />
+      </View>
       {pipes.length > 0 && (
         <Across style={styles.pipes}>
           {pipes.slice(0, MOST_PIPES).map((pipe) => (
