@@ -14,7 +14,7 @@ export const checklistTexts: typeof en.checklistTexts = {
     cable: 'Kabel eller trekkerør',
     fall: 'Fall',
     warningTape: 'Varselbånd',
-    connection: 'Tilkobling',
+    connection: 'Tilknytning',
     chamber: 'Kum',
     depth: 'Dybde',
     photo: 'Bilde',

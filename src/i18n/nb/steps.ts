@@ -11,7 +11,7 @@ export const stepTexts: typeof en.stepTexts = {
     details: 'opplysninger',
     lines: 'sidegrøft',
     areas: 'område',
-    figure: 'målt figur',
+    figure: 'skissen',
     corner: 'hjørne',
     ties: 'mål',
     changes: 'endring underveis',

@@ -39,7 +39,7 @@ export const terms: typeof en.terms = {
   },
   pointKind: {
     stop_valve: 'Stoppekran',
-    connection: 'Tilkobling',
+    connection: 'Tilknytning',
     tapping: 'Anboring',
     chamber: 'Kum',
     joint: 'Skjøt',
