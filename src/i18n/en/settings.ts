@@ -1,6 +1,8 @@
 export const settingsTexts = {
   language: 'Language',
   systemLanguage: 'System',
+  /** A language that is not named here goes by its own name. */
+  languages: { en: 'English', nb: 'Norwegian' },
   units: 'Units',
   metric: 'Metric: mm, cm and m',
   firm: 'Your firm',

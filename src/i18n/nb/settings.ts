@@ -3,6 +3,7 @@ import type * as en from '../en/settings';
 export const settingsTexts: typeof en.settingsTexts = {
   language: 'Språk',
   systemLanguage: 'Følg telefonen',
+  languages: { en: 'English', nb: 'Norsk' },
   units: 'Måleenheter',
   metric: 'Metriske: mm, cm og m',
   firm: 'Firmaet ditt',

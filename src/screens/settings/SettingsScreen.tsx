@@ -27,6 +27,7 @@ export function SettingsScreen(): ReactElement {
         choices={choicesOf({
           system: t.systemLanguage,
           ...byLanguage((each) => conventions[each].name),
+          ...t.languages,
         })}
         value={usePreference(languagePreference)}
         onChange={(chosen) => attempt(() => savePreference(core, languagePreference, chosen))}
