@@ -13,6 +13,8 @@ function chromiumPath(): string {
 
 export const launchOptions: LaunchOptions = {
   executablePath: process.env.CHROMIUM || chromiumPath(),
+  // Without a UTF-8 locale, Chromium calls a download with an Å in its name "download".
+  env: { ...process.env, LC_ALL: 'C.UTF-8' },
   args: [
     '--use-angle=swiftshader',
     '--enable-unsafe-swiftshader',
