@@ -41,8 +41,14 @@ export interface LoadedTrench {
   /** Oldest first. Kept until the app stops. */
   undoSteps: readonly UndoStep[];
   /** The steps that were undone, until the next edit. */
-  redoSteps?: readonly UndoStep[];
+  redoSteps: readonly UndoStep[];
 }
+
+export const withNoSteps = (records: TrenchRecords): LoadedTrench => ({
+  records,
+  undoSteps: [],
+  redoSteps: [],
+});
 
 /** What screens follow. A trench changes here only once its change is committed. */
 export interface CoreState {

@@ -68,7 +68,7 @@ export async function withdrawAttachment(core: Core, trenchId: string, id: strin
   const records = await changeTrench(core, trenchId, (loaded) => {
     const step = loaded.undoSteps.at(-1);
     if (!step || isIn(step.before) || !isIn(loaded.records)) return loaded;
-    return { records: step.before, undoSteps: loaded.undoSteps.slice(0, -1) };
+    return { records: step.before, undoSteps: loaded.undoSteps.slice(0, -1), redoSteps: [] };
   });
   if (isIn(records)) await deleteRecord(core, trenchId, 'attachments', id);
 }

@@ -254,7 +254,7 @@ it('stays sound and in order through any edits, undos, clock jumps and restarts,
         if (before.trench.filledOn) expect(after.trench.filledOn).toBe(before.trench.filledOn);
         const numbers = after.points.map((point) => Number(point.name.slice(1)));
         expect(numbers).toEqual(numbers.toSorted((a, b) => a - b));
-        const { undoSteps, redoSteps = [] } = loaded();
+        const { undoSteps, redoSteps } = loaded();
         const states = [after, ...[...undoSteps, ...redoSteps].map((step) => step.before)];
         expect(new Set(await storedFiles(j.core))).toEqual(new Set(states.flatMap(filePathsOf)));
       }

@@ -4,7 +4,7 @@ import { storeFile } from '@/storage/storeFile';
 import { exampleTrench, type ExamplePicture } from '@/trench/exampleTrench';
 import type { TrenchRecords } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';
-import type { Core } from './Core';
+import { withNoSteps, type Core } from './Core';
 import { photoPath } from './photos';
 import { announceFiles } from './releaseFiles';
 import { commit } from './writePath';
@@ -24,7 +24,7 @@ export async function addExample(core: Core, language: Language): Promise<Trench
       pictures[name] = await storePicture(core, name);
     }
     const records = exampleTrench(language, pictures, { now: core.now(), newId: core.newId });
-    return await core.database((sql) => commit(core, sql, { records, undoSteps: [] }));
+    return await core.database((sql) => commit(core, sql, withNoSteps(records)));
   } catch (error) {
     for (const { filePath } of Object.values(pictures)) {
       await core.files.remove(filePath).catch(() => undefined);

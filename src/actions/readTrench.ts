@@ -2,7 +2,7 @@ import type { Sql } from '@/storage/Sql';
 import { selectSummaries, type TrenchQuery, type TrenchSummary } from '@/storage/trenchList';
 import { selectTrench } from '@/storage/trenchRows';
 import type { TrenchRecords } from '@/trench/records';
-import type { Core, LoadedTrench } from './Core';
+import { withNoSteps, type Core, type LoadedTrench } from './Core';
 
 /** For work that already has its turn at the database. */
 export async function loadTrench(
@@ -14,7 +14,7 @@ export async function loadTrench(
   if (known) return known;
   const records = await selectTrench(sql, trenchId);
   if (!records) return undefined;
-  const loaded = { records, undoSteps: [] };
+  const loaded = withNoSteps(records);
   core.state.setState(({ trenches }) => ({ trenches: new Map(trenches).set(trenchId, loaded) }));
   return loaded;
 }

@@ -1,4 +1,5 @@
 import isEqual from 'lodash/isEqual';
+import type { Files } from '@/storage/Files';
 import { isStorageFull } from '@/storage/isStorageFull';
 import { selectPreferenceBodies } from '@/storage/preferenceRows';
 import { queue } from '@/storage/queue';
@@ -8,8 +9,10 @@ import {
   PREFERENCES,
   readCopy,
   writeCopy,
+  type CopyFile,
   type TrenchCopy,
 } from '@/storage/recovery/secondCopy';
+import type { Sql } from '@/storage/Sql';
 import { writeFile } from '@/storage/storeFile';
 import { markCopied, selectEditNos, selectTrench } from '@/storage/trenchRows';
 import type { Core } from './Core';
@@ -23,9 +26,22 @@ export const recoveriesPreference: Preference<Recovery[]> = {
   schema: recoveriesSchema,
 };
 
+async function renewPreferences(sql: Sql, files: Files, earlier?: CopyFile[]): Promise<void> {
+  const bodies = await selectPreferenceBodies(sql);
+  // An old list of waiting photos would mislead. Their files are offered as strays.
+  delete bodies[inboxPreference.key];
+  if (isEqual(bodies, await readCopy(files, earlier))) return;
+  const number = (earlier?.[0]?.number ?? 0) + 1;
+  await writeCopy(files, { name: PREFERENCES, number }, bodies, earlier);
+}
+
 async function renewNow(core: Core): Promise<void> {
   const { files } = core;
-  const [listed, editNos] = [await listCopies(files), await core.database(selectEditNos)];
+  const [listed, editNos] = await core.database(async (sql) => {
+    const copies = await listCopies(files);
+    await renewPreferences(sql, files, copies.get(PREFERENCES));
+    return [copies, await selectEditNos(sql)] as const;
+  });
   for (const [name, seen] of editNos) {
     const earlier = listed.get(name);
     if (seen.copiedNo === seen.editNo && earlier?.[0]?.number === seen.editNo) continue;
@@ -41,15 +57,6 @@ async function renewNow(core: Core): Promise<void> {
       await markCopied(sql, name, editNo);
     });
   }
-  await core.database(async (sql) => {
-    const bodies = await selectPreferenceBodies(sql);
-    const earlier = (await listCopies(files)).get(PREFERENCES);
-    // An old list of waiting photos would mislead. Their files are offered as strays.
-    delete bodies[inboxPreference.key];
-    if (isEqual(bodies, await readCopy(files, earlier))) return;
-    const number = (earlier?.[0]?.number ?? 0) + 1;
-    await writeCopy(files, { name: PREFERENCES, number }, bodies, earlier);
-  });
 }
 
 const renewals = queue();

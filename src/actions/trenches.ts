@@ -9,7 +9,7 @@ import { listCopies, removeCopies } from '@/storage/recovery/secondCopy';
 import { deleteTrenchRows } from '@/storage/trenchRows';
 import { emptyTables, filePathsOf, type TrenchRecords } from '@/trench/records';
 import { trenchSchema, type Trench } from '@/trench/schema';
-import type { Core } from './Core';
+import { withNoSteps, type Core } from './Core';
 import { withOwnFirm } from './firm';
 import { loadTrench } from './readTrench';
 import { makingRoom } from './recovery';
@@ -44,7 +44,7 @@ export function createTrench(core: Core, details: TrenchDetails): Promise<Trench
     const main = { id: core.newId(), trenchId: trench.id, kind: 'main', label: 'Main' } as const;
     const bare = { ...emptyTables, trench, lines: [main] };
     const records = withOwnFirm(bare, core.state.getState(), { now, newId: core.newId });
-    return commit(core, sql, { records, undoSteps: [] });
+    return commit(core, sql, withNoSteps(records));
   });
 }
 
@@ -81,6 +81,7 @@ export function setStatus(
     return {
       records: dated({ ...records, trench }),
       undoSteps: loaded.undoSteps.map((step) => ({ ...step, before: dated(step.before) })),
+      redoSteps: [],
     };
   });
 }

@@ -10,15 +10,15 @@ type Stack = 'undoSteps' | 'redoSteps';
 function takeStep(from: Stack, to: Stack) {
   return (core: Core, trenchId: string, meant?: UndoStep): Promise<TrenchRecords> =>
     changeTrench(core, trenchId, (loaded, { now }) => {
-      const step = loaded[from]?.at(-1);
+      const step = loaded[from].at(-1);
       if (!step) return loaded;
       if (meant && step !== meant) throw refusal(refusalTexts, (t) => t.undoOvertaken);
       if (!step.isDeletion) requireEntitlement(core);
       return {
         ...loaded,
         records: { ...step.before, trench: { ...step.before.trench, updatedAt: now } },
-        [from]: loaded[from]!.slice(0, -1),
-        [to]: [...(loaded[to] ?? []), { ...step, before: loaded.records }],
+        [from]: loaded[from].slice(0, -1),
+        [to]: [...loaded[to], { ...step, before: loaded.records }],
       };
     });
 }

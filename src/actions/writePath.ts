@@ -89,6 +89,7 @@ export function editTrench(core: Core, trenchId: string, edit: Edit): Promise<Tr
       return {
         records: touched(after, stamp.now),
         undoSteps: [...undoSteps, step].slice(-UNDO_DEPTH),
+        redoSteps: [],
       };
     });
   return isDeletion ? makingRoom(core, write) : write();

@@ -1,4 +1,4 @@
-import { str as crc32Of } from 'crc-32';
+import { buf as crc32Of, str as crc32OfText } from 'crc-32';
 
 /** What is stored is not what was written. */
 export class Damaged extends Error {}
@@ -12,9 +12,17 @@ export function isDamage(error: unknown): boolean {
   return error instanceof Damaged || signs.test(String((error as Error | undefined)?.message));
 }
 
-/** SQLite checks its own structure and never the text in it, where one changed byte is another depth. */
-export const checksumOf = (table: string, body: string): number =>
-  crc32Of(body, crc32Of(table)) >>> 0;
+const encoder = new TextEncoder();
+
+/**
+ * SQLite checks its own structure and never the text in it, where one changed byte is another depth.
+ * Without a JIT, bytes are checksummed twice as fast as text.
+ */
+export const checksumOf = (table: string, body: string | Uint8Array): number =>
+  crc32Of(typeof body === 'string' ? encoder.encode(body) : body, crc32OfText(table)) >>> 0;
+
+/** Of each record that has been read or written, so that replacing or restoring it costs none. */
+export const knownChecksums = new WeakMap<object, number>();
 
 export function parseStored<Value>(body: string): Value {
   try {
@@ -24,8 +32,14 @@ export function parseStored<Value>(body: string): Value {
   }
 }
 
-export function parseChecked<Row>(table: string, body: string, checksum: number): Row {
-  if (checksumOf(String(table), String(body)) === checksum) return parseStored(body);
+/** `bytes` is the body in UTF-8, for a caller that has it already. */
+export function parseChecked<Row>(
+  table: string,
+  body: string,
+  checksum: number,
+  bytes?: Uint8Array,
+): Row {
+  if (checksumOf(String(table), bytes ?? String(body)) === checksum) return parseStored(body);
   throw new Damaged(`A row of ${table} has changed`);
 }
 

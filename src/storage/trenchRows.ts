@@ -1,10 +1,10 @@
+import { ROWS_PER_PAUSE } from '@/trench/Progress';
 import { mapTables, type AnyRow, type Table, type TrenchRecords } from '@/trench/records';
 import type { Trench } from '@/trench/schema';
-import { Damaged, parseChecked } from './damage';
+import { Damaged, knownChecksums, parseChecked } from './damage';
 import type { Sql } from './Sql';
 
-/** A phone's engine checks and parses this many rows in about 20 ms. */
-const ROWS_PER_SLICE = 500;
+const LINE_FEED = 10;
 
 /** Every row is held to its checksum, and their sum shows that none is missing or out of date. */
 export async function selectTrench(
@@ -14,8 +14,8 @@ export async function selectTrench(
 ): Promise<TrenchRecords | undefined> {
   // One text crosses from SQLite's thread far faster than a row at a time.
   const [found] = await sql.all<{ body: string; checksum: number; rowSum: number; rows: string }>(
-    `SELECT body, checksum, rowSum, (SELECT coalesce(group_concat(line, char(10)), '') FROM (
-        SELECT kind || ' ' || checksum || ' ' || body AS line FROM records
+    `SELECT body, checksum, rowSum, (SELECT coalesce(group_concat(line, ''), '') FROM (
+        SELECT kind || ' ' || checksum || ' ' || body || char(10) AS line FROM records
         WHERE trenchId = trenches.id ORDER BY place)) AS rows
       FROM trenches WHERE id = ?`,
     [trenchId],
@@ -27,14 +27,23 @@ export async function selectTrench(
   }
   const trench = parseChecked<Trench>('trenches', found.body, found.checksum);
   const rows = mapTables(() => []);
-  let rowSum = 0;
-  for (const [index, line] of (found.rows ? found.rows.split('\n') : []).entries()) {
-    if (pause && index % ROWS_PER_SLICE === 0) await pause();
+  const lines = found.rows.split('\n');
+  const bytes = new TextEncoder().encode(found.rows);
+  let [rowSum, at] = [0, 0];
+  for (let index = 0; index < lines.length - 1; index++) {
+    if (pause && index % ROWS_PER_PAUSE === 0) await pause();
+    const line = lines[index]!;
+    const space = line.indexOf(' ');
     const start = line.indexOf('{');
-    const [table = '', checksum] = line.slice(0, start).split(' ');
-    const row = parseChecked<AnyRow>(table, line.slice(start), Number(checksum));
-    (rows[table as Table] as AnyRow[]).push(row);
-    rowSum += Number(checksum);
+    const end = bytes.indexOf(LINE_FEED, at);
+    const table = line.slice(0, space) as Table;
+    const checksum = Number(line.slice(space, start));
+    const body = bytes.subarray(at + start, end);
+    const row = parseChecked<AnyRow>(table, line.slice(start), checksum, body);
+    (rows[table] as AnyRow[]).push(row);
+    knownChecksums.set(row, checksum);
+    rowSum += checksum;
+    at = end + 1;
   }
   if (rowSum !== found.rowSum || trench.id !== trenchId) throw new Damaged('A row is missing');
   return { ...rows, trench };

@@ -1,6 +1,7 @@
 import notIn from 'lodash/difference';
 import sumBy from 'lodash/sumBy';
 import { layoutOf } from '@/trench/layout';
+import { ROWS_PER_PAUSE } from '@/trench/Progress';
 import {
   difference,
   emptyTables,
@@ -11,42 +12,27 @@ import {
   type TrenchRecords,
 } from '@/trench/records';
 import { sketchOf } from '@/trench/sketch';
-import { checksumOf } from './damage';
+import { checksumOf, knownChecksums } from './damage';
 import { markLoose, unmarkLoose } from './looseFiles';
 import type { Sql } from './Sql';
 import { foldForSearch } from './trenchList';
 
-/** A phone's engine turns this many rows into text in a few milliseconds. */
-const ROWS_PER_SLICE = 500;
-
-type StoredRow = [table: Table, id: string, checksum: number, body: string];
-
-function stored(table: Table, row: AnyRow): StoredRow {
-  const body = JSON.stringify(row);
-  return [table, row.id, checksumOf(table, body), body];
+function rowChecksum(table: Table, row: AnyRow, body?: string): number {
+  const checksum = knownChecksums.get(row) ?? checksumOf(table, body ?? JSON.stringify(row));
+  knownChecksums.set(row, checksum);
+  return checksum;
 }
 
 /**
  * A row's place is the order it was inserted in. So where a record is put back between others, as
- * by an undo, those after it are inserted again.
+ * by an undo, it and those after it are inserted again.
  */
-function rowChanges(
-  before: readonly AnyRow[],
-  after: readonly AnyRow[],
-): ReturnType<typeof difference> {
-  const changes = difference(before, after);
-  if (changes.put.length === 0 && changes.old.length === 0) return changes;
-  const gone = new Set(changes.goneIds);
+function idsOutOfPlace(before: readonly AnyRow[], after: readonly AnyRow[]): string[] {
+  if (before === after) return [];
+  const gone = new Set(difference(before, after).goneIds);
   const kept = gone.size ? before.filter(({ id }) => !gone.has(id)) : before;
-  const from = kept.findIndex(({ id }, index) => id !== after[index]!.id);
-  if (from < 0) return changes;
-  const inPlace = difference(kept.slice(0, from), after.slice(0, from));
-  const moved = kept.slice(from).concat(changes.old.filter(({ id }) => gone.has(id)));
-  return {
-    put: inPlace.put.concat(after.slice(from)),
-    old: inPlace.old.concat(moved),
-    goneIds: moved.map(({ id }) => id),
-  };
+  const from = kept.findIndex((row, index) => row.id !== after[index]!.id);
+  return from < 0 ? [] : after.slice(from).map(({ id }) => id);
 }
 
 const summary = [
@@ -90,7 +76,7 @@ export async function writeTrench(
   pause?: () => Promise<void>,
 ): Promise<void> {
   const trenchId = after.trench.id;
-  const changes = tables.map((table) => ({ table, ...rowChanges(before[table], after[table]) }));
+  const changes = tables.map((table) => ({ table, ...difference(before[table], after[table]) }));
   const gone = changes.flatMap(({ table, goneIds }) => goneIds.map((id) => [table, id]));
   if (gone.length > 0) {
     await sql.run(
@@ -100,18 +86,31 @@ export async function writeTrench(
     );
   }
   let rowSumChange = -sumBy(changes, ({ table, old }) =>
-    sumBy(old, (row) => stored(table, row)[2]),
+    sumBy(old, (row) => rowChecksum(table, row)),
   );
   const put = changes.flatMap(({ table, put: rows }) => rows.map((row) => ({ table, row })));
-  for (let at = 0; at < put.length; at += ROWS_PER_SLICE) {
+  for (let at = 0; at < put.length; at += ROWS_PER_PAUSE) {
     await pause?.();
-    const slice = put.slice(at, at + ROWS_PER_SLICE).map(({ table, row }) => stored(table, row));
+    const slice = put.slice(at, at + ROWS_PER_PAUSE).map(({ table, row }) => {
+      const body = JSON.stringify(row);
+      return [table, row.id, rowChecksum(table, row, body), body] as const;
+    });
     rowSumChange += sumBy(slice, (row) => row[2]);
     await sql.run(
       `INSERT INTO records SELECT NULL, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3
         FROM json_each(?) WHERE true
         ON CONFLICT DO UPDATE SET checksum = excluded.checksum, body = excluded.body`,
       [trenchId, JSON.stringify(slice)],
+    );
+  }
+  for (const table of tables) {
+    const ids = idsOutOfPlace(before[table], after[table]);
+    if (ids.length === 0) continue;
+    await sql.run(
+      `REPLACE INTO records SELECT NULL, trenchId, kind, value, checksum, body
+        FROM json_each(?) CROSS JOIN records ON trenchId = ? AND kind = ? AND records.id = value
+        ORDER BY key`,
+      [JSON.stringify(ids), trenchId, table],
     );
   }
   await writeSummary(sql, after, rowSumChange);

@@ -6,6 +6,9 @@ export type Progress = (fraction: number) => Promise<void>;
 
 export class Cancelled extends Error {}
 
+/** A phone's engine checks, parses or writes this many records in 10 to 20 ms. */
+export const ROWS_PER_PAUSE = 500;
+
 /** How long a job may go on before the screen gets to draw. */
 const SLICE_MS = 40;
 

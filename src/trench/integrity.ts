@@ -30,17 +30,22 @@ function byId(records: Tables, table: Table): ReadonlyMap<string, AnyRow> {
   return indexes.get(rows)!;
 }
 
-/** The first of the row's references that leads to nothing. */
-function danglingField(records: Tables, table: Table, row: AnyRow): string | undefined {
+/** Gives the first of a row's references that leads to nothing. */
+function danglingIn(records: Tables, table: Table): (row: AnyRow) => string | undefined {
   const holds = (anchor: Anchor): boolean =>
     'pointId' in anchor
       ? byId(records, 'points').has(anchor.pointId)
       : anchor.corner < ((byId(records, 'areas').get(anchor.areaId)?.corners as [])?.length ?? 0);
-  return Object.entries(kindOf(table).references).find(([field, { to }]) => {
-    const value = row[field];
-    if (value === undefined) return false;
-    return to === 'anchors' ? !anchorsIn(value).every(holds) : !byId(records, to).has(`${value}`);
-  })?.[0];
+  const references = Object.entries(kindOf(table).references).map(([field, { to }]) => ({
+    field,
+    targets: to === 'anchors' ? undefined : byId(records, to),
+  }));
+  return (row) =>
+    references.find(({ field, targets }) => {
+      const value = row[field];
+      if (value === undefined) return false;
+      return targets ? !targets.has(`${value}`) : !anchorsIn(value).every(holds);
+    })?.field;
 }
 
 function firstRepeated<R>(rows: readonly R[], key: (row: R) => string): R | undefined {
@@ -88,9 +93,11 @@ export function findFault(records: TrenchRecords, before: Tables = emptyTables):
     if (put.length > 0 && byId(records, table).size < rows.length) {
       return { table, id: firstRepeated(rows, ({ id }) => id)!.id, field: 'id', cause: 'repeated' };
     }
-    for (const row of anyGone ? rows : put) {
-      const field =
-        row.trenchId === records.trench.id ? danglingField(records, table, row) : 'trenchId';
+    const suspects = anyGone ? rows : put;
+    if (suspects.length === 0) continue;
+    const danglingField = danglingIn(records, table);
+    for (const row of suspects) {
+      const field = row.trenchId === records.trench.id ? danglingField(row) : 'trenchId';
       if (field) return { table, id: row.id, field, cause: 'dangling' };
     }
   }

@@ -49,20 +49,40 @@ export function filePathsOf({ photos, attachments }: Tables): string[] {
 
 export interface Difference {
   /** New or changed. */
-  put: AnyRow[];
+  put: readonly AnyRow[];
   /** The rows as they were, that `put` replaces or that are gone. */
-  old: AnyRow[];
-  goneIds: string[];
+  old: readonly AnyRow[];
+  goneIds: readonly string[];
 }
 
-/** Records are never changed in place, so an unchanged one is the same object. */
-export function difference(before: readonly AnyRow[], after: readonly AnyRow[]): Difference {
-  let same = before === after ? before.length : 0;
-  while (same < before.length && before[same] === after[same]) same++;
-  const [earlier, current] = [before.slice(same), after.slice(same)];
+type Rows = readonly AnyRow[];
+
+const noDifference: Difference = { put: [], old: [], goneIds: [] };
+const differences = new WeakMap<Rows, WeakMap<Rows, Difference>>();
+
+function compared(before: Rows, after: Rows): Difference {
+  let [start, beforeEnd, afterEnd] = [0, before.length, after.length];
+  const shorter = Math.min(beforeEnd, afterEnd);
+  while (start < shorter && before[start] === after[start]) start++;
+  while (beforeEnd > start && afterEnd > start && before[beforeEnd - 1] === after[afterEnd - 1]) {
+    beforeEnd--;
+    afterEnd--;
+  }
+  const [earlier, current] = [before.slice(start, beforeEnd), after.slice(start, afterEnd)];
   const [earlierRows, currentRows] = [new Set(earlier), new Set(current)];
   const put = current.filter((row) => !earlierRows.has(row));
   const old = earlier.filter((row) => !currentRows.has(row));
   const putIds = new Set(put.map(({ id }) => id));
   return { put, old, goneIds: old.map(({ id }) => id).filter((id) => !putIds.has(id)) };
+}
+
+/**
+ * Records are never changed in place, so an unchanged one is the same object. Computed once for two
+ * states of a table, as the fit, the checks and the write all ask.
+ */
+export function difference(before: Rows, after: Rows): Difference {
+  if (before === after) return noDifference;
+  if (before.length === 0) return { ...noDifference, put: after };
+  const known = differences.get(before) ?? differences.set(before, new WeakMap()).get(before)!;
+  return known.get(after) ?? known.set(after, compared(before, after)).get(after)!;
 }

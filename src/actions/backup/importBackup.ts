@@ -14,10 +14,10 @@ import { requireSound } from '@/trench/integrity';
 import { merge, withCredits } from '@/trench/merge/merge';
 import { rekeyedRow } from '@/trench/merge/rekeyed';
 import { partOf } from '@/trench/partOf';
-import type { Progress } from '@/trench/Progress';
+import { ROWS_PER_PAUSE, type Progress } from '@/trench/Progress';
 import { filePathsOf, mapTables, tables, type AnyRow, type TrenchRecords } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';
-import type { Core, LoadedTrench } from '../Core';
+import { withNoSteps, type Core, type LoadedTrench } from '../Core';
 import { firmIn } from '../firm';
 import { loadTrench } from '../readTrench';
 import { releaseFiles } from '../releaseFiles';
@@ -40,7 +40,6 @@ export interface ImportOutcome {
 /** A record takes up to twice its JSON in the database, and about as long as ten times in a file. */
 const DATABASE_GROWTH = 2;
 const RECORD_COST = 10;
-const STEP_ROWS = 500;
 
 /** A trench of the backup's on its way in. With `comparison` it is added to the one here. */
 interface Incoming {
@@ -61,7 +60,7 @@ async function copyOf(
   for (const table of tables.filter((name) => name !== 'deletions')) {
     for (const row of records[table]) {
       const count = copy.get(table)!.push(rekeyedRow(table, row, idFor));
-      if (count % STEP_ROWS === 0) await pause();
+      if (count % ROWS_PER_PAUSE === 0) await pause();
     }
   }
   return { ...mapTables((table) => copy.get(table)!), trench };
@@ -121,7 +120,7 @@ async function commitAll(
       ? withWhatIsNew(core, before.records, { records: theirs, comparison }, backup.manifest)
       : theirs;
     if (before) requireSound(records, before.records);
-    changes.push({ before, after: { records, undoSteps: [] } });
+    changes.push({ before, after: withNoSteps(records) });
   }
   await inTransaction(sql, async () => {
     for (const [index, { before, after }] of changes.entries()) {

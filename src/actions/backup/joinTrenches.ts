@@ -8,7 +8,7 @@ import type { Merge } from '@/trench/merge/merge';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';
-import type { Core } from '../Core';
+import { withNoSteps, type Core } from '../Core';
 import { readTrench } from '../readTrench';
 import { renewCopies } from '../recovery';
 import { announceFiles } from '../releaseFiles';
@@ -82,7 +82,7 @@ export async function joinTrenches(
 
 /** From now on the joined trench holds the only copy, so the join must not be undone. */
 export async function deleteJoined(core: Core, trenchId: string, otherId: string): Promise<void> {
-  await changeTrench(core, trenchId, ({ records }) => ({ records, undoSteps: [] }));
+  await changeTrench(core, trenchId, ({ records }) => withNoSteps(records));
   await renewCopies(core);
   await deleteTrench(core, otherId);
 }

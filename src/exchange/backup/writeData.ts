@@ -1,11 +1,9 @@
 import { refusal } from '@/i18n/Refusal';
 import { backupTexts } from '@/i18n/texts';
 import { limits } from '@/trench/limits';
+import { ROWS_PER_PAUSE } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import { arrayNames } from './format';
-
-/** A phone's engine turns this many rows into text in a few milliseconds. */
-const STEP_ROWS = 500;
 
 export interface DataWriter {
   add(records: TrenchRecords, pause: () => Promise<void>): Promise<void>;
@@ -21,8 +19,8 @@ export function dataWriter(): DataWriter {
     async add(records, pause) {
       for (const [index, array] of arrayNames.entries()) {
         const rows: readonly object[] = array === 'trenches' ? [records.trench] : records[array];
-        for (let at = 0; at < rows.length; at += STEP_ROWS) {
-          const lines = rows.slice(at, at + STEP_ROWS).map((row) => JSON.stringify(row));
+        for (let at = 0; at < rows.length; at += ROWS_PER_PAUSE) {
+          const lines = rows.slice(at, at + ROWS_PER_PAUSE).map((row) => JSON.stringify(row));
           const piece = encoder.encode(`${pieces[index]!.length ? ',' : ''}\n${lines.join(',\n')}`);
           pieces[index]!.push(piece);
           size += piece.length;
