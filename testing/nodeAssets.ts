@@ -6,10 +6,7 @@ import { openNodeFile } from './nodeFiles';
  */
 export function nodeAssets({ streets } = {}) {
   const paths = {
-    sans: 'node_modules/@expo-google-fonts/ibm-plex-sans/400Regular/IBMPlexSans_400Regular.ttf',
-    sansBold:
-      'node_modules/@expo-google-fonts/ibm-plex-sans/600SemiBold/IBMPlexSans_600SemiBold.ttf',
-    mono: 'node_modules/@expo-google-fonts/ibm-plex-mono/400Regular/IBMPlexMono_400Regular.ttf',
+    reportFonts: 'assets/fonts/report.db',
     examplePipes: 'assets/example/pipes.jpg',
     exampleStopValve: 'assets/example/stop-valve.jpg',
     exampleCrossing: 'assets/example/crossing.jpg',

@@ -202,13 +202,13 @@ describe('the report', () => {
     const { text } = await readReport(core, { ...records, points });
     expect(text).toContain('Ø160 Ø110 5°C 3mm 2×4');
     expect(text).not.toContain('\uFFFD');
-    expect(await unprintableIn({ ...records, points }, core.assets)).toBeUndefined();
+    expect(unprintableIn({ ...records, points })).toBeUndefined();
     const trench = {
       ...records.trench,
       note: `${'Long. '.repeat(20)}Done 👷 by 王`,
       address: 'Åsveien 3',
     };
-    expect(await unprintableIn({ ...records, trench }, core.assets)).toEqual({
+    expect(unprintableIn({ ...records, trench })).toEqual({
       characters: ['👷', '王'],
       excerpts: ['…g. Long. Long. Done 👷 by 王'],
     });

@@ -9,7 +9,6 @@ import type { StoredFile } from '@/trench/schema';
 import { Flow } from './layout/Flow';
 import { pageFrame } from './layout/pageFrame';
 import type { Page, PdfFile } from './pdf/PdfFile';
-import type { Typefaces } from './pdf/Typeface';
 import type { PictureSize, Report, ReportContent } from './Report';
 import { attachedPictures, attachmentList } from './sections/attachments';
 import { backfill } from './sections/backfill';
@@ -51,12 +50,11 @@ const sections: Section[] = [
 /** The report's pages. Their pictures go to `pdf` as they are read. */
 export async function reportPages(
   sources: PageSources,
-  faces: Typefaces,
   pdf: Pick<PdfFile, 'addPicture'>,
   progress: Progress,
 ): Promise<Page[]> {
   const { records, language, background } = sources;
-  const flow = new Flow(faces, language);
+  const flow = new Flow(language);
   const pictures = new Map<StoredFile, Picture | undefined>();
   const logo = records.logos[0] && atob(records.logos[0].jpegBase64);
   const inNorway = background.covers(positionsOf(records));
@@ -95,7 +93,7 @@ export async function reportPages(
     await section.lay({ ...shared, pause });
     done += effort;
   }
-  const frameOf = pageFrame(sources, faces, flow.pages.length);
+  const frameOf = pageFrame(sources, flow.pages.length);
   flow.pages.forEach(({ shapes }, index) => shapes.push(...frameOf(index + 1)));
   return flow.pages;
 }

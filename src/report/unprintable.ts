@@ -1,7 +1,6 @@
 import uniq from 'lodash/uniq';
-import type { Assets } from '@/storage/Assets';
 import type { TrenchRecords } from '@/trench/records';
-import { loadTypefaces } from './pdf/Typeface';
+import { typefaces } from './pdf/Typeface';
 
 const BEYOND_LATIN_1 = /[^\0-\xFF]/;
 /** So much of a text is shown on each side of its first such character. */
@@ -14,15 +13,11 @@ export interface Unprintable {
 }
 
 /** What the user has typed that the report's fonts lack. Nothing when all of it can be printed. */
-export async function unprintableIn(
-  records: TrenchRecords,
-  assets: Assets,
-): Promise<Unprintable | undefined> {
+export function unprintableIn(records: TrenchRecords): Unprintable | undefined {
   if (!BEYOND_LATIN_1.test(JSON.stringify(records))) return undefined;
-  const { sans } = await loadTypefaces(assets);
   const found: Unprintable = { characters: [], excerpts: [] };
   JSON.stringify(records, (_, value: unknown) => {
-    const lacking = typeof value === 'string' ? sans.lacks(value) : [];
+    const lacking = typeof value === 'string' ? typefaces.sans.lacks(value) : [];
     if (lacking.length === 0) return value;
     const letters = [...String(value).normalize('NFC').replace(/\s+/g, ' ')];
     const start = Math.max(0, letters.indexOf(lacking[0]!) - AROUND_CHARS);

@@ -7,7 +7,6 @@ import type { ByteSink } from '@/storage/Files';
 import { partOf } from '@/trench/partOf';
 import type { Progress } from '@/trench/Progress';
 import { PdfFile } from './pdf/PdfFile';
-import { loadTypefaces } from './pdf/Typeface';
 import { reportPages, type PageSources } from './reportPages';
 
 export interface ReportSources extends PageSources {
@@ -23,15 +22,14 @@ export async function writeReport(
   const { records, language, csvDialect, utmZone } = sources;
   const { trench } = records;
   await progress(0);
-  const faces = await loadTypefaces(sources.assets);
-  const pdf = new PdfFile(sink, faces, {
+  const pdf = new PdfFile(sink, {
     title: `${reportTexts[language].title}: ${trench.name}`,
     author: trench.firm?.name ?? '',
     creator: terms[language].appName,
     language,
     date: new Date(sources.now),
   });
-  const pages = await reportPages(sources, faces, pdf, partOf(progress, 0, 0.65));
+  const pages = await reportPages(sources, pdf, partOf(progress, 0, 0.65));
   const pageCount = pages.length;
   const painting = partOf(progress, 0.65, 0.9);
   for (let number = 1, page; (page = pages.shift()); number++)
@@ -48,5 +46,5 @@ export async function writeReport(
     text: await toGeoJson(records, language, partOf(progress, 0.95, 1)),
   });
 
-  await pdf.close(() => progress(1));
+  await pdf.close(sources.assets, () => progress(1));
 }

@@ -1,10 +1,8 @@
 import type { ByteSource } from './Files';
 
-/** The report's three fonts, the example trench's pictures, and the two levels of the Norway map. */
+/** The report's fonts, the example trench's pictures, and the two levels of the Norway map. */
 export type AssetName =
-  | 'sans'
-  | 'sansBold'
-  | 'mono'
+  | 'reportFonts'
   | 'examplePipes'
   | 'exampleStopValve'
   | 'exampleCrossing'

@@ -39,8 +39,8 @@ const nodeOnlyForHost = {
 const withoutBrowserCondition = {
   name: 'without-browser-condition',
   setup(bundler) {
-    bundler.onResolve({ filter: /^(@\w|[a-z])/ }, ({ path: asked, resolveDir, kind }) => {
-      const name = lighterModules.get(asked) ?? asked;
+    bundler.onResolve({ filter: /^(@\w|[a-z])/ }, ({ path: name, resolveDir, kind }) => {
+      if (lighterModules.has(name)) return { path: lighterModules.get(name) };
       const packageName = /^(@[^/]+\/)?[^/]+/.exec(name)[0];
       const folder = createRequire(path.join(resolveDir, 'any.js'))
         .resolve.paths(`${packageName}/`)

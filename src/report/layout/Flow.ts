@@ -3,7 +3,7 @@ import { group, text, type Lettering, type Shape } from '@/drawing/shapes';
 import type { Language } from '@/i18n/language';
 import { reportTexts } from '@/i18n/texts';
 import type { Page } from '../pdf/PdfFile';
-import type { Typefaces } from '../pdf/Typeface';
+import { typefaces } from '../pdf/Typeface';
 import { firstLine, wrap } from './wrap';
 
 /** The part of an A4 page that content may fill, in points. */
@@ -35,7 +35,6 @@ export function textLines(
 /** Stacks blocks on pages. A page begins with its first block, so none is blank. */
 export class Flow {
   readonly pages: Page[] = [];
-  readonly faces: Typefaces;
   private readonly continued: (title: string) => string;
   private title = '';
   private used = Infinity;
@@ -43,8 +42,7 @@ export class Flow {
   /** A heading and its notes, which wait to go on the same page as what follows. */
   private leading: Block[] = [];
 
-  constructor(faces: Typefaces, language: Language) {
-    this.faces = faces;
+  constructor(language: Language) {
     this.continued = reportTexts[language].continued;
   }
 
@@ -104,11 +102,7 @@ export class Flow {
   private headingBlock(title: string, aside: string): Block {
     const style = lettering(10.5, 'bold', inks.blue);
     const shapes = [
-      text(
-        firstLine(this.faces, title, style, body.width - this.faces.sans.width(aside, 9)),
-        [0, 11],
-        style,
-      ),
+      text(firstLine(title, style, body.width - typefaces.sans.width(aside, 9)), [0, 11], style),
       text(aside, [body.width, 11], lettering(8), 'end'),
     ];
     return { height: HEADING_ROOM - SECTION_GAP, shapes };
@@ -116,14 +110,14 @@ export class Flow {
 
   /** A few lines of the report's own, in small print. */
   note(words: string): Block {
-    const lines = wrap(this.faces, words, noteStyle, body.width);
+    const lines = wrap(words, noteStyle, body.width);
     const height = lines.length * noteStyle.size * LEADING + 3;
     return { height, shapes: textLines(lines, 0, 1, noteStyle) };
   }
 
   /** Text of any length. */
   paragraph(words: string, style = lettering(8.5)): void {
-    for (const line of wrap(this.faces, words, style, body.width)) {
+    for (const line of wrap(words, style, body.width)) {
       this.addToSection({ height: style.size * LEADING, shapes: textLines([line], 0, 0, style) });
     }
   }

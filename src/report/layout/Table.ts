@@ -5,7 +5,7 @@ import { inks, lettering } from '@/drawing/inks';
 import { rectangle, segment } from '@/drawing/paths';
 import { group, path, text, type Face, type Lettering, type Shape } from '@/drawing/shapes';
 import type { Progress } from '@/trench/Progress';
-import type { Typefaces } from '../pdf/Typeface';
+import { typefaces } from '../pdf/Typeface';
 import { body, LEADING, type Block, type Flow } from './Flow';
 import { wrap } from './wrap';
 
@@ -117,19 +117,19 @@ const across: Slot[] = [
  * and one with nothing in it is left out.
  */
 export class Table<Row> {
-  private readonly faces: Typefaces;
   private readonly columns: Column<Row>[];
   private readonly rows: readonly Row[];
   private readonly slots: Slot[];
   private readonly head: Block;
 
-  constructor(faces: Typefaces, allColumns: readonly Column<Row>[], rows: readonly Row[]) {
-    this.faces = faces;
+  constructor(allColumns: readonly Column<Row>[], rows: readonly Row[]) {
     this.rows = rows;
     const step = Math.ceil(rows.length / MEASURED_ROWS);
     const measured = rows.filter((_, i) => (rows.length - 1 - i) % step === 0);
     const widest = (words: string, { face, size }: Lettering): number =>
-      words.split('\n').reduce((most, part) => Math.max(most, faces[face].width(part, size)), 0);
+      words
+        .split('\n')
+        .reduce((most, part) => Math.max(most, typefaces[face].width(part, size)), 0);
 
     const used = allColumns.flatMap((column) => {
       const { title, cell, note, icon, face, figures } = column;
@@ -138,7 +138,7 @@ export class Table<Row> {
       const style = lettering(SIZE, face ?? (figures ? 'mono' : 'sans'));
       const all = [filled, ...measured].map((row) => `${cell?.(row) || ''}\n${note?.(row) ?? ''}`);
       const indent = icon ? icon.width + PAD_X : 0;
-      const own = indent + widest(faces.sans.printable(all.join('\n')), style);
+      const own = indent + widest(typefaces.sans.printable(all.join('\n')), style);
       const pads = 2 * PAD_X + (figures ? FIGURE_GAP : 0);
       const width = Math.max(own, widest(title, titleStyle)) + pads + 1;
       return { column, style, indent, width: Math.min(width, body.width) };
@@ -208,7 +208,7 @@ export class Table<Row> {
   }
 
   private linesOf({ style, textWidth }: Slot, words: string | undefined | false): string[] {
-    return words ? wrap(this.faces, words, style, textWidth) : [];
+    return words ? wrap(words, style, textWidth) : [];
   }
 
   private layOut(row: Row): LaidRow {

@@ -4,7 +4,6 @@ import { path, text, type Shape } from '@/drawing/shapes';
 import { formatDate, joined } from '@/i18n/format';
 import { reportTexts, terms } from '@/i18n/texts';
 import { notASurvey } from '@/trench/notASurvey';
-import type { Typefaces } from '../pdf/Typeface';
 import type { ReportContent } from '../Report';
 import { firstLine } from './wrap';
 
@@ -17,7 +16,6 @@ const valueStyle = lettering(8.5, 'bold');
 /** The border, title strip and footer of every page. Gives the shapes for one page number. */
 export function pageFrame(
   { records, language, now }: ReportContent,
-  faces: Typefaces,
   pageCount: number,
 ): (pageNumber: number) => Shape[] {
   const t = reportTexts[language];
@@ -52,7 +50,7 @@ export function pageFrame(
     shapes.push(
       path(segment(x, STRIP_TOP, x, bottom), { stroke: inks.ink, strokeWidth: 0.5 }),
       text(label, [valueX, STRIP_TOP + 10], labelStyle),
-      text(firstLine(faces, value, valueStyle, width - PAD), [valueX, STRIP_TOP + 23], valueStyle),
+      text(firstLine(value, valueStyle, width - PAD), [valueX, STRIP_TOP + 23], valueStyle),
     );
     x += width;
   }

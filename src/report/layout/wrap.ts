@@ -1,11 +1,11 @@
 import type { Lettering } from '@/drawing/shapes';
-import type { Typefaces } from '../pdf/Typeface';
+import { typefaces } from '../pdf/Typeface';
 
 /** The text in lines no wider than `width`. Line breaks are kept, and at most one blank line. */
-export function wrap(faces: Typefaces, words: string, style: Lettering, width: number): string[] {
-  const typeface = faces[style.face];
+export function wrap(words: string, style: Lettering, width: number): string[] {
+  const typeface = typefaces[style.face];
   const widthOf = (part: string): number => typeface.width(part, style.size);
-  const text = faces.sans.printable(words);
+  const text = typefaces.sans.printable(words);
   if (!text.includes('\n') && widthOf(text) <= width) return [text];
 
   const lines: string[] = [];
@@ -34,12 +34,7 @@ export function wrap(faces: Typefaces, words: string, style: Lettering, width: n
 }
 
 /** The text on one line, cut short if need be. Only for what stands in full elsewhere. */
-export function firstLine(
-  faces: Typefaces,
-  words: string,
-  style: Lettering,
-  width: number,
-): string {
-  const [first = '', more] = wrap(faces, words.replace(/\s+/g, ' '), style, width - style.size);
+export function firstLine(words: string, style: Lettering, width: number): string {
+  const [first = '', more] = wrap(words.replace(/\s+/g, ' '), style, width - style.size);
   return more === undefined ? first : `${first}…`;
 }

@@ -1,8 +1,10 @@
 import PDFDocument from 'pdfkit';
 import type { Face, Pause, Picture, Shape } from '@/drawing/shapes';
+import type { Assets } from '@/storage/Assets';
 import type { ByteSink } from '@/storage/Files';
-import { pageContent, type Encoder } from './pageContent';
-import type { Typefaces } from './Typeface';
+import { pageContent } from './pageContent';
+import { PdfFont } from './PdfFont';
+import { typefaces } from './Typeface';
 
 export interface Page {
   shapes: Shape[];
@@ -24,13 +26,6 @@ export interface EmbeddedFile {
   text: string;
 }
 
-/** pdfkit's own object for a font in a document. It subsets the font and maps it back to text. */
-interface EmbeddedFont {
-  ref(): unknown;
-  finalize(): void;
-  encode(text: string): [glyphIds: string[]];
-}
-
 interface KitImage {
   width: number;
   height: number;
@@ -40,21 +35,8 @@ interface KitImage {
 
 /** What pdfkit has beyond its published types. Its version is pinned. */
 interface Kit extends PDFKit.PDFDocument {
-  _font: EmbeddedFont;
   openImage(bytes: Uint8Array): KitImage;
   addNamedEmbeddedFile(name: string, ref: unknown): void;
-}
-
-/** Glyph numbers in hexadecimal, so no text can ever be taken for a PDF operator. */
-function encoderOf(font: EmbeddedFont): Encoder {
-  // By UTF-16 unit: printable text has no pair of surrogates.
-  const codes: string[] = [];
-  return (text) => {
-    let hex = '';
-    for (let i = 0; i < text.length; i++)
-      hex += codes[text.charCodeAt(i)] ??= font.encode(text[i]!)[0][0]!;
-    return hex;
-  };
 }
 
 /** Smaller chunks are joined before they are written: each write is a call into the platform. */
@@ -63,9 +45,7 @@ const utf8 = new TextEncoder();
 
 /** Writes a PDF to a sink as it is made, and so never holds more than one photo. */
 export class PdfFile {
-  private readonly faces: Typefaces;
-  private readonly fonts = {} as Record<Face, EmbeddedFont>;
-  private readonly encoders = {} as Record<Face, Encoder>;
+  private readonly fonts = {} as Record<Face, PdfFont>;
   private readonly images: KitImage[] = [];
   /** Fades what is drawn with it. */
   private readonly pale: PDFKit.PDFKitReference;
@@ -75,8 +55,7 @@ export class PdfFile {
   private buffered = 0;
   private chunks: Uint8Array[] = [];
 
-  constructor(sink: ByteSink, faces: Typefaces, info: PdfInfo) {
-    this.faces = faces;
+  constructor(sink: ByteSink, info: PdfInfo) {
     this.sink = sink;
     this.document = new PDFDocument({
       size: 'A4',
@@ -97,11 +76,8 @@ export class PdfFile {
     this.document.on('data', (chunk: Uint8Array) => this.chunks.push(chunk));
     this.pale = this.document.ref({ Type: 'ExtGState', ca: 0.6 });
     this.pale.end(undefined);
-    for (const face of Object.keys(faces) as Face[]) {
-      this.document.font(faces[face].font as never);
-      this.fonts[face] = this.document._font;
-      this.encoders[face] = encoderOf(this.document._font);
-    }
+    for (const face of Object.keys(typefaces) as Face[])
+      this.fonts[face] = new PdfFont(this.document, typefaces[face]);
   }
 
   /** Nothing when the bytes are no JPEG. */
@@ -121,9 +97,9 @@ export class PdfFile {
 
   async addPage({ shapes, bookmarks }: Page, pause: Pause): Promise<void> {
     const { document } = this;
-    const { operators, pictures } = await pageContent(shapes, this.faces, this.encoders, pause);
+    const { operators, pictures } = await pageContent(shapes, this.fonts, pause);
     const { page } = document.addPage();
-    for (const [face, font] of Object.entries(this.fonts)) page.fonts[face] = font.ref();
+    for (const [face, font] of Object.entries(this.fonts)) page.fonts[face] = font.ref;
     for (const id of pictures) page.xobjects[`I${id}`] = this.images[id]!.obj;
     page.ext_gstates.Pale = this.pale;
     for (const title of bookmarks) document.outline.addItem(title);
@@ -154,10 +130,15 @@ export class PdfFile {
     await this.drain();
   }
 
-  async close(pause: Pause): Promise<void> {
-    for (const font of Object.values(this.fonts)) {
-      await pause();
-      font.finalize();
+  async close(assets: Assets, pause: Pause): Promise<void> {
+    const programs = (await assets.open('reportFonts'))!;
+    try {
+      for (const font of Object.values(this.fonts)) {
+        await pause();
+        await font.embed(programs);
+      }
+    } finally {
+      await programs.close();
     }
     await pause();
     const ended = new Promise((resolve) => this.document.on('end', resolve));

@@ -1,18 +1,8 @@
-import { create, registerFormat } from 'fontkit/core';
-import { TTFFont } from 'fontkit/formats/TTFFont';
 import type { Face } from '@/drawing/shapes';
-import type { AssetName, Assets } from '@/storage/Assets';
+import prepared from '../../../assets/fonts/report.json';
 
-registerFormat(TTFFont);
-
-/** The part of a fontkit font that is used here. */
-interface Font {
-  unitsPerEm: number;
-  hasGlyphForCodePoint(codePoint: number): boolean;
-  glyphForCodePoint(codePoint: number): { advanceWidth: number };
-}
-
-export type Typefaces = Record<Face, Typeface>;
+/** Written by `tools/reportFonts.ts`. Glyph 0 is the missing-glyph box, and `characters` follow it. */
+type Prepared = (typeof prepared)[Face];
 
 const PLAIN = /^[\x20-\x7E\xA0-\xAC\xAE-\xFF–·]*$/;
 const INVISIBLE =
@@ -44,26 +34,17 @@ const lookAlikes = Object.entries({
   Δ: '△',
 });
 
-/** One of the report's fonts, for measuring text and telling what it can print. */
+/**
+ * One of the report's fonts, for measuring text and telling what it can print. Latin, Sami, Greek
+ * and Cyrillic need no shaping, so each character is one glyph.
+ */
 export class Typeface {
-  readonly font: Font;
+  readonly prepared: Prepared;
   /** In ems, by UTF-16 unit. */
   private readonly advances: number[] = [];
 
-  /** Each of these changes to the font spares work that is slow without a JIT, and of no use. */
-  constructor(bytes: Uint8Array, name: string) {
-    // Latin, Sami, Greek and Cyrillic need no shaping: one glyph for one character.
-    const layout = (character: string): object => {
-      const glyph = this.glyphOf(character.charCodeAt(0));
-      // The subsetter copies an outline as it is, but would first decode every point of it.
-      return { glyphs: [Object.assign(glyph, { _decodeSimple() {} })], positions: [{}] };
-    };
-    this.font = Object.create(create(bytes), {
-      layout: { value: layout },
-      // All that pdfkit asks of two long tables of names.
-      postscriptName: { value: name },
-      post: { value: { italicAngle: 0, isFixedPitch: name.includes('Mono') } },
-    }) as Font;
+  constructor(face: Face) {
+    this.prepared = prepared[face];
   }
 
   /** Text as the page can show it: composed letters, `\n` for any line break, and look-alikes. */
@@ -88,38 +69,31 @@ export class Typeface {
   width(text: string, size: number): number {
     const { advances } = this;
     let sum = 0;
-    for (let i = 0; i < text.length; i++) {
-      const unit = text.charCodeAt(i);
-      sum += advances[unit] ??= this.glyphOf(unit).advanceWidth / this.font.unitsPerEm;
-    }
+    for (let i = 0; i < text.length; i++)
+      sum += advances[text.charCodeAt(i)] ??= this.emsOf(text[i]!);
     return sum * size;
+  }
+
+  glyphOf(character: string): number {
+    const { characters } = this.prepared;
+    return characters.indexOf(character) + 1 || characters.indexOf(UNPRINTABLE) + 1;
+  }
+
+  private emsOf(character: string): number {
+    const { advances, metrics } = this.prepared;
+    return advances[this.glyphOf(character)]! / metrics.unitsPerEm;
   }
 
   private standIn(sign: string): string | undefined {
     const alike = lookAlikes.find(([, signs]) => signs.includes(sign))?.[0];
     return [sign, alike, sign.normalize('NFKC')].find((candidate) =>
-      candidate?.split('').every((unit) => this.font.hasGlyphForCodePoint(unit.charCodeAt(0))),
+      candidate?.split('').every((unit) => this.prepared.characters.includes(unit)),
     );
   }
-
-  private glyphOf(unit: number): { advanceWidth: number } {
-    const has = this.font.hasGlyphForCodePoint(unit);
-    return this.font.glyphForCodePoint(has ? unit : UNPRINTABLE.charCodeAt(0));
-  }
 }
 
-let loaded: Typefaces | undefined;
-
-/** They are parsed once, and kept. */
-export async function loadTypefaces(assets: Assets): Promise<Typefaces> {
-  async function load(asset: AssetName, name: string): Promise<Typeface> {
-    const source = (await assets.open(asset))!;
-    return new Typeface(await source.read(0, source.size).finally(() => source.close()), name);
-  }
-  loaded ??= {
-    sans: await load('sans', 'IBMPlexSans'),
-    bold: await load('sansBold', 'IBMPlexSans-SemiBold'),
-    mono: await load('mono', 'IBMPlexMono'),
-  };
-  return loaded;
-}
+export const typefaces: Record<Face, Typeface> = {
+  sans: new Typeface('sans'),
+  bold: new Typeface('bold'),
+  mono: new Typeface('mono'),
+};

@@ -9,10 +9,10 @@ import type {
   Shape,
   TextShape,
 } from '@/drawing/shapes';
-import type { Typefaces } from './Typeface';
+import type { PdfFont } from './PdfFont';
+import { typefaces } from './Typeface';
 
-export type Encoder = (text: string) => string;
-type Encoders = Record<Face, Encoder>;
+type Fonts = Record<Face, PdfFont>;
 
 const rgb = memoize((color: string): string =>
   [1, 3, 5].map((at) => (parseInt(color.slice(at, at + 2), 16) / 255).toFixed(3)).join(' '),
@@ -50,17 +50,16 @@ function pictureContent({ id, width, height, pale }: Picture): string {
 
 function textContent(
   { text, x, y, size, face: asked, color, anchor }: TextShape,
-  faces: Typefaces,
-  encoders: Encoders,
+  fonts: Fonts,
 ): string {
   // The mono face has no Greek.
-  const face = asked === 'mono' && faces.mono.lacks(text).length > 0 ? 'sans' : asked;
-  const typeface = faces[face];
+  const face = asked === 'mono' && typefaces.mono.lacks(text).length > 0 ? 'sans' : asked;
+  const typeface = typefaces[face];
   const words = typeface.printable(text);
   const share = anchor === 'end' ? 1 : anchor === 'middle' ? 0.5 : 0;
   const left = share ? x - share * typeface.width(words, size) : x;
   const place = `1 0 0 -1 ${hundredths(left)} ${hundredths(y)} Tm`;
-  return `BT ${rgb(color)} rg /${face} ${size} Tf ${place} <${encoders[face](words)}> Tj ET\n`;
+  return `BT ${rgb(color)} rg /${face} ${size} Tf ${place} <${fonts[face].encode(words)}> Tj ET\n`;
 }
 
 const SHAPES_BETWEEN_PAUSES = 100;
@@ -72,8 +71,7 @@ const LONG_PATH = 10_000;
  */
 export async function pageContent(
   shapes: readonly Shape[],
-  faces: Typefaces,
-  encoders: Encoders,
+  fonts: Fonts,
   pause: Pause,
 ): Promise<{ operators: string; pictures: Set<number> }> {
   const pictures = new Set<number>();
@@ -83,7 +81,7 @@ export async function pageContent(
   for (let count = 0, shape; (shape = todo.pop()); count++) {
     if (count % SHAPES_BETWEEN_PAUSES === 0) await pause();
     if (shape === 'endOfGroup') content += 'Q\n';
-    else if (shape.kind === 'text') content += textContent(shape, faces, encoders);
+    else if (shape.kind === 'text') content += textContent(shape, fonts);
     else if (shape.kind === 'path') {
       if (shape.d.length > LONG_PATH) await pause();
       content += pathContent(shape);

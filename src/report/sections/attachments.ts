@@ -36,7 +36,7 @@ export async function attachmentList(report: Report): Promise<void> {
     { title: field.kind, cell: ({ kind }) => attachmentKind[kind] },
     { title: t.where, cell: ({ where }) => where },
   ];
-  await new Table(flow.faces, columns, rows).addUnder(section.attachments, flow, () => pause());
+  await new Table(columns, rows).addUnder(section.attachments, flow, () => pause());
 }
 
 /** Each attached picture on a page of its own. */

@@ -52,10 +52,7 @@ export async function backfill({ flow, records, language, subject, pause }: Repo
     for (const [side, [index, stretch]] of pair.entries()) {
       const x = side * (width + GUTTER);
       const title = isDivided
-        ? wrap(flow.faces, titleOf(stretch, index).replace(/\s+/g, ' '), titleStyle, width).slice(
-            0,
-            6,
-          )
+        ? wrap(titleOf(stretch, index).replace(/\s+/g, ' '), titleStyle, width).slice(0, 6)
         : [];
       const top = title.length * titleStyle.size * LEADING + 2;
       const drawing = crossSection(records, language, stretch, width / SHRINK);
@@ -75,7 +72,7 @@ export async function backfill({ flow, records, language, subject, pause }: Repo
       const compaction = told.map(({ number, layer }) =>
         t.compactionOf(number, layer.compaction ?? ''),
       );
-      const notes = told.length > 0 ? wrap(flow.faces, lines(compaction), noteStyle, width) : [];
+      const notes = told.length > 0 ? wrap(lines(compaction), noteStyle, width) : [];
       const bottom = top + drawing.height * scale;
       const isNoted = scale >= LEGIBLE && notes.length <= MOST_NOTE_LINES;
       if (isNoted) shapes.push(...textLines(notes, x, bottom, noteStyle));
@@ -103,7 +100,7 @@ export async function backfill({ flow, records, language, subject, pause }: Repo
     },
     { title: field.compaction, note: ({ layer }) => layer.compaction },
   ];
-  const table = new Table(flow.faces, columns, rows);
+  const table = new Table(columns, rows);
   if (table.heightOf(3) + 6 > flow.room) flow.carryOn();
   await table.addTo(flow, pause);
 }

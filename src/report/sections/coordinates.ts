@@ -89,5 +89,5 @@ export async function coordinates(report: Report): Promise<void> {
     [inNorway && t.utmNote(utmZone.name), t.degreesNote, hasHeights && t.heightNote, t.embedded],
     ' ',
   );
-  await new Table(flow.faces, columns, rows).addUnder(t.coordinates, flow, pause, note);
+  await new Table(columns, rows).addUnder(t.coordinates, flow, pause, note);
 }

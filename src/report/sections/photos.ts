@@ -52,7 +52,7 @@ function pictureShapes({ language }: Report, { photo, picture }: Shown, box: Box
 }
 
 function rowBlock(report: Report, { items, height }: PhotoRow<Shown>): Block {
-  const { flow, records, language, subject } = report;
+  const { records, language, subject } = report;
   const widthOf = ({ aspect }: Shown): number => aspect * height;
   const spare = (body.width - sumBy(items, widthOf) - (items.length - 1) * GUTTER) / items.length;
   const shapes: Shape[] = [];
@@ -68,12 +68,12 @@ function rowBlock(report: Report, { items, height }: PhotoRow<Shown>): Block {
       subject.partsAt.get(photo.pointId)?.map(({ kind }) => terms[language].pointKind[kind]),
     );
     const title = joined([`${number}.`, pointName(records, photo.pointId), joined(kinds)], ' ');
-    const caption = item.caption ? wrap(flow.faces, item.caption, captionStyle, room) : [];
+    const caption = item.caption ? wrap(item.caption, captionStyle, room) : [];
     shapes.push(
       ...pictureShapes(report, item, { x, y: 0, width, height }),
-      text(firstLine(flow.faces, title, titleStyle, room), [x, height + 10], titleStyle),
+      text(firstLine(title, titleStyle, room), [x, height + 10], titleStyle),
       text(
-        firstLine(flow.faces, describePhoto(photo, language), noteStyle, room + noteStyle.size),
+        firstLine(describePhoto(photo, language), noteStyle, room + noteStyle.size),
         [x, height + 19.5],
         noteStyle,
       ),
@@ -97,9 +97,7 @@ export async function photos(report: Report): Promise<void> {
     const picture = photo.damaged ? undefined : await report.pictureOf(photo, 'report');
     const aspect = picture ? clamp(picture.width / picture.height, 0.7, 3) : 4 / 3;
     const narrowest = NARROWEST * Math.min(1, aspect);
-    const lines = photo.caption
-      ? wrap(flow.faces, photo.caption, captionStyle, narrowest).length
-      : 0;
+    const lines = photo.caption ? wrap(photo.caption, captionStyle, narrowest).length : 0;
     const isLong = lines > CAPTION_LINES;
     const caption = isLong ? t.captionBelow : (photo.caption ?? '');
     const words = WORDS_HEIGHT + (isLong ? 1 : lines) * CAPTION_LINE;
@@ -120,5 +118,5 @@ export async function photos(report: Report): Promise<void> {
     { title: field.caption, cell: ({ photo }) => photo.caption },
   ];
   const long = shown.filter(({ photo, caption }) => caption && caption !== photo.caption);
-  await new Table(flow.faces, columns, long).addUnder(t.captions, flow, () => pause());
+  await new Table(columns, long).addUnder(t.captions, flow, () => pause());
 }

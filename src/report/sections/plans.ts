@@ -6,10 +6,10 @@ import { COARSEST_WHOLE } from '@/drawing/plan/strips';
 import { group, text, type Shape } from '@/drawing/shapes';
 import { joined } from '@/i18n/format';
 import { contentTexts, creditTexts, reportTexts, terms } from '@/i18n/texts';
-
 import { distanceM } from '@/trench/geometry';
-import { body, HEADING_ROOM, type Block, type Flow } from '../layout/Flow';
+import { body, HEADING_ROOM, type Block } from '../layout/Flow';
 import { groundOf } from '../maps/groundOf';
+import { typefaces } from '../pdf/Typeface';
 import type { Report } from '../Report';
 import {
   addDetails,
@@ -29,12 +29,12 @@ const VALVE_ROOM = 130;
 const LEAST_PLAN = 250;
 
 /** The entries side by side, in as many rows as it takes. */
-function legendBlock({ faces }: Flow, entries: readonly LegendEntry[]): Block {
+function legendBlock(entries: readonly LegendEntry[]): Block {
   const style = lettering(7);
   const shapes: Shape[] = [];
   let [x, y] = [0, 9];
   for (const { sample, width, name } of entries) {
-    const taken = width + 3 + faces.sans.width(name, style.size);
+    const taken = width + 3 + typefaces.sans.width(name, style.size);
     if (x + taken > body.width) [x, y] = [0, y + 12];
     shapes.push(group([sample], { at: [x, y] }), text(name, [x + width + 3, y + 2.5], style));
     x += taken + 11;
@@ -76,7 +76,7 @@ export async function plans(report: Report): Promise<void> {
   const t = reportTexts[language];
   const positions = framedPositions(records);
   if (positions.length === 0) return flow.add(flow.note(t.noPoints));
-  const key = legendBlock(flow, legend(subject));
+  const key = legendBlock(legend(subject));
   await pause();
   const { table, valves, all } = findingTable(report);
   await pause();

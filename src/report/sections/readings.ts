@@ -84,5 +84,5 @@ export async function readings(report: Report): Promise<void> {
     { title: t.where, cell: (row) => row[side]?.what },
     { title: t.reading, cell: (row) => row[side]?.value },
   ]);
-  await new Table(flow.faces, columns, rows).addUnder(t.readings, flow, pause);
+  await new Table(columns, rows).addUnder(t.readings, flow, pause);
 }

@@ -57,7 +57,7 @@ export async function pipes({ flow, records, language, pause }: Report): Promise
     { title: field.laidOn, cell: ({ pipe }) => pipe.laidOn && formatDay(pipe.laidOn, language) },
     { title: field.note, note: ({ notes }) => notes },
   ];
-  await new Table(flow.faces, columns, rows).addUnder(t.along, flow, pause);
+  await new Table(columns, rows).addUnder(t.along, flow, pause);
 }
 
 /** Points by pipes. A depth to a part stands with that part. */
@@ -96,7 +96,7 @@ export async function depths({ flow, records, language, pause }: Report): Promis
     ];
     const filled = rows.filter(({ cells }) => shown.some(([place]) => cells[place]!.length > 0));
     const basis = bases.length === 1 ? `${field.measuredTo}: ${bases[0]}.` : '';
-    await new Table(flow.faces, columns, filled).addUnder(section.depths, flow, pause, basis);
+    await new Table(columns, filled).addUnder(section.depths, flow, pause, basis);
   }
 }
 
@@ -115,5 +115,5 @@ export async function areas({
     { title: field.note, note: ({ note }) => note },
   ];
   const rows = records.areas.filter((area) => area.note || unnamedAreas.has(area));
-  await new Table(flow.faces, columns, rows).addUnder(reportTexts[language].areas, flow, pause);
+  await new Table(columns, rows).addUnder(reportTexts[language].areas, flow, pause);
 }

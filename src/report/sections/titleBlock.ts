@@ -8,7 +8,7 @@ import { formatDate, formatDay, joined } from '@/i18n/format';
 import { reportTexts, terms } from '@/i18n/texts';
 
 import { lengthText } from '@/trench/planWording';
-import { body, LEADING, noteStyle, textLines, type Block, type Flow } from '../layout/Flow';
+import { body, LEADING, noteStyle, textLines, type Block } from '../layout/Flow';
 import { wrap } from '../layout/wrap';
 import { locationMap } from '../maps/locationMap';
 import type { Report } from '../Report';
@@ -26,17 +26,11 @@ const labelStyle = lettering(6.3, 'sans', inks.pencil);
 const valueStyle = lettering(8.5, 'bold');
 const pen = { stroke: inks.ink, strokeWidth: 0.5 };
 
-function factRow(
-  flow: Flow,
-  facts: Fact[],
-  width: number,
-  least: number,
-  style = valueStyle,
-): Block {
+function factRow(facts: Fact[], width: number, least: number, style = valueStyle): Block {
   const shares = facts.map((_, i) => (i === 0 && facts.length === 3 ? FIRST_SHARE : 1));
   const widths = shares.map((share) => (share * width) / sum(shares));
   const values = facts.map(([, value], i) =>
-    wrap(flow.faces, (value || '').replace(/\s+/g, ' '), style, widths[i]! - 2 * PAD),
+    wrap((value || '').replace(/\s+/g, ' '), style, widths[i]! - 2 * PAD),
   );
   const lines = Math.max(...values.map(({ length }) => length));
   const height = Math.max(least, 11.5 + lines * style.size * LEADING);
@@ -51,10 +45,10 @@ function factRow(
   return { height, shapes };
 }
 
-function banner({ flow, records: { trench }, language, logo }: Report): Block {
+function banner({ records: { trench }, language, logo }: Report): Block {
   const width = body.width - (logo ? LOGO_WIDTH : 0);
   const style = lettering(trench.name.length > 36 ? 13 : 17, 'bold', inks.paper);
-  const name = wrap(flow.faces, trench.name.replace(/\s+/g, ' '), style, width - 18);
+  const name = wrap(trench.name.replace(/\s+/g, ' '), style, width - 18);
   const height = 23 + name.length * style.size * LEADING;
   const { purpose, example } = terms[language];
   const { title } = reportTexts[language];
@@ -152,7 +146,7 @@ export async function titleBlock(report: Report): Promise<void> {
   const facts = factsOf(report);
   const width = body.width - (inNorway ? INSET.width : 0);
   const least = inNorway ? INSET.leastHeight / facts.length : 0;
-  const rows = facts.map((row) => factRow(flow, row, width, least));
+  const rows = facts.map((row) => factRow(row, width, least));
   if (inNorway) {
     const height = Math.min(INSET.mostHeight, sum(rows.map((row) => row.height)));
     const inset = await locationMap(report, { width: INSET.width, height });
@@ -161,7 +155,7 @@ export async function titleBlock(report: Report): Promise<void> {
   const notes = notesOf(report).filter(isShort);
   flow.add(banner(report));
   for (const row of rows) flow.add(row);
-  if (notes.length > 0) flow.add(factRow(flow, notes, body.width, 0, lettering(8)));
+  if (notes.length > 0) flow.add(factRow(notes, body.width, 0, lettering(8)));
   flow.addAtFoot(signatureLine(report));
 }
 

@@ -88,7 +88,7 @@ function depthsOf({ records, language, subject }: Report, { point, part, isFirst
 
 /** Each part, and what leads to it. Stop valves come first, and `valves` counts their rows. */
 export function findingTable(report: Report): { table: Table<Row>; valves: number; all: number } {
-  const { flow, records, language, subject } = report;
+  const { records, language, subject } = report;
   const t = reportTexts[language];
   const { field } = terms[language];
   const points = layoutOf(records).points.filter(({ id, ties }) => subject.partsAt.has(id) || ties);
@@ -113,5 +113,5 @@ export function findingTable(report: Report): { table: Table<Row>; valves: numbe
     { title: field.depth, cell: (row) => depthsOf(report, row) },
   ];
   const valves = rows.filter(({ part }) => isValve(part)).length;
-  return { table: new Table(flow.faces, columns, rows), valves, all: rows.length };
+  return { table: new Table(columns, rows), valves, all: rows.length };
 }

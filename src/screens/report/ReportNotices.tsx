@@ -14,17 +14,16 @@ const [MOST_CHARACTERS, MOST_TEXTS] = [12, 3];
 
 /** This also loads the report's code, while the user reads the screen. */
 function useUnprintable(records: TrenchRecords): Unprintable | undefined {
-  const { assets } = useCore();
   const [found, setFound] = useState<Unprintable>();
   useEffect(() => {
     let isWanted = true;
     loadReportCode()
-      .then(({ unprintableIn }) => unprintableIn(records, assets))
+      .then(({ unprintableIn }) => unprintableIn(records))
       .then((unprintable) => isWanted && setFound(unprintable))
       // Generate PDF then fails in the same way, and says why.
       .catch(() => undefined);
     return () => void (isWanted = false);
-  }, [records, assets]);
+  }, [records]);
   return found;
 }
 
