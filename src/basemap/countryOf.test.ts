@@ -1,7 +1,8 @@
 import fs from 'node:fs';
+import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
-import { countryOf } from './countryOf';
+import { anyInNorway, countryOf } from './countryOf';
 
 test.each([
   ['Trondheim', 63.4305, 10.3951, 'NO'],
@@ -24,4 +25,18 @@ test.skipIf(!fs.existsSync(places))('every listed place gets the right answer', 
   });
   expect(data.length).toBeGreaterThan(20);
   expect(data.filter((place) => (countryOf(place) === 'NO') !== place.expected)).toEqual([]);
+});
+
+test('anyInNorway agrees with asking for each position, on both sides of the Swedish border', () => {
+  const within = (min, max) =>
+    fc.noBias(fc.integer({ min: min * 1e4, max: max * 1e4 })).map((n) => n / 1e4);
+  const positions = fc.array(fc.record({ lat: within(58, 64), lon: within(11, 15) }), {
+    maxLength: 3,
+  });
+  fc.assert(
+    fc.property(positions, (some) => {
+      expect(anyInNorway(some)).toBe(some.some((position) => countryOf(position) === 'NO'));
+    }),
+    { seed: 1, numRuns: 200 },
+  );
 });

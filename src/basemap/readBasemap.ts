@@ -1,10 +1,9 @@
-import type { VectorTile } from '@mapbox/vector-tile';
 import type { BoundingBox } from 'lineclip';
 import type { Bounds } from '@/trench/geometry';
 import type { Progress } from '@/trench/Progress';
 import { addFeature } from './addFeature';
 import { emptyBasemap, hasFeatures, type Basemap } from './Basemap';
-import { archiveOf, type BasemapFiles, type Level } from './tileArchive';
+import { archiveOf, type BasemapFiles, type Level, type TileLayer } from './tileArchive';
 import { boundsOfTile, columnAt, rowAt, tilesOver, type Tile } from './tileGrid';
 
 /** At street level, a box some 8 km wide in the south and 5 km in the far north. */
@@ -28,22 +27,22 @@ async function addTile(
   map: Basemap,
   bounds: Bounds,
   tile: Tile,
-  { layers }: VectorTile,
+  layers: TileLayer[],
   pause: () => Promise<void>,
 ): Promise<void> {
   const { x, y, zoom } = tile;
   const cuts = { line: cutOf(bounds, tile, 0), fill: cutOf(bounds, tile, FILL_OVERLAP_TILES) };
-  for (const [name, layer] of Object.entries(layers)) {
+  for (const { layer, boxes, features } of layers) {
     const left = (columnAt(cuts.line[0], zoom) - x) * layer.extent;
     const bottom = (rowAt(cuts.line[1], zoom) - y) * layer.extent;
     const right = (columnAt(cuts.line[2], zoom) - x) * layer.extent;
     const top = (rowAt(cuts.line[3], zoom) - y) * layer.extent;
     for (let index = 0; index < layer.length; index++) {
       if (index % FEATURES_A_STEP === 0) await pause();
-      const feature = layer.feature(index);
-      const box = feature.bbox();
+      const box = (boxes[index] ??= layer.feature(index).bbox());
       if (box[2]! < left || box[0]! > right || box[3]! < top || box[1]! > bottom) continue;
-      addFeature(map, name, feature.toGeoJSON(x, y, zoom), cuts);
+      const feature = (features[index] ??= layer.feature(index).toGeoJSON(x, y, zoom));
+      addFeature(map, layer.name, feature, cuts);
     }
   }
 }

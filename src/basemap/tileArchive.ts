@@ -1,4 +1,5 @@
-import { VectorTile } from '@mapbox/vector-tile';
+import { VectorTile, type VectorTileLayer } from '@mapbox/vector-tile';
+import type { Feature } from 'geojson';
 import { PbfReader } from 'pbf';
 import { PMTiles, ResolvedValueCache } from 'pmtiles';
 import type { Tile } from './tileGrid';
@@ -15,10 +16,18 @@ export interface BasemapFiles {
   open(level: Level): Promise<RangeReader | undefined>;
 }
 
+/** A layer of a tile, with what has been decoded of its features so far. */
+export interface TileLayer {
+  layer: VectorTileLayer;
+  /** In the tile's own units. */
+  boxes: number[][];
+  features: Feature[];
+}
+
 /** A PMTiles file with one zoom. */
 export interface TileArchive {
   zoom: number;
-  read(tile: Tile): Promise<VectorTile | undefined>;
+  read(tile: Tile): Promise<TileLayer[] | undefined>;
 }
 
 /** Panning and a report's detail sheets ask for the same few tiles again and again. */
@@ -31,7 +40,7 @@ async function openArchive(files: BasemapFiles, level: Level): Promise<TileArchi
     data: new Uint8Array(await file.read(offset, Math.min(length, file.size - offset))).buffer,
   });
   const archive = new PMTiles({ getKey: () => level, getBytes }, new ResolvedValueCache());
-  const kept = new Map<string, VectorTile | undefined>();
+  const kept = new Map<string, TileLayer[] | undefined>();
   return {
     zoom: (await archive.getHeader()).maxZoom,
     async read({ x, y, zoom }) {
@@ -39,7 +48,11 @@ async function openArchive(files: BasemapFiles, level: Level): Promise<TileArchi
       if (!kept.has(key)) {
         const found = await archive.getZxy(zoom, x, y);
         if (kept.size >= TILES_KEPT) kept.delete(kept.keys().next().value!);
-        kept.set(key, found && new VectorTile(new PbfReader(found.data)));
+        const layers = found && Object.values(new VectorTile(new PbfReader(found.data)).layers);
+        kept.set(
+          key,
+          layers?.map((layer) => ({ layer, boxes: [], features: [] })),
+        );
       }
       return kept.get(key);
     },

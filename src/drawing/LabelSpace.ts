@@ -2,6 +2,7 @@ import { inks } from './inks';
 import { rectangle, segment } from './paths';
 import { group, path, text, type Box, type Lettering, type Shape, type Xy } from './shapes';
 import { textWidth } from './textWidth';
+import { WeightGrid } from './WeightGrid';
 
 export interface LabelLine {
   words: string;
@@ -25,16 +26,27 @@ export interface Placing {
 export const weights = { none: 0, thin: 1, heavy: 2, solid: 3 } as const;
 const { none, thin, solid } = weights;
 
-const CELL = 2;
 const LEADING = 1.2;
 const NEAR = 9;
 const RIVAL_GAP = 28;
 /** Kept free beside a label, so that two never read as one. */
 const MARGIN = 2.5;
-const towards = (degrees: number): Xy => {
+
+/** A way out from a place, and the share of its own size that a label there is moved by. */
+interface Way {
+  dx: number;
+  dy: number;
+  shiftX: number;
+  shiftY: number;
+}
+
+function towards(degrees: number): Way {
   const turn = (degrees * Math.PI) / 180;
-  return [Math.round(Math.sin(turn) * 1e3) / 1e3, Math.round(-Math.cos(turn) * 1e3) / 1e3];
-};
+  const dx = Math.round(Math.sin(turn) * 1e3) / 1e3;
+  const dy = Math.round(-Math.cos(turn) * 1e3) / 1e3;
+  return { dx, dy, shiftX: (Math.sign(dx) - 1) / 2, shiftY: (Math.sign(dy) - 1) / 2 };
+}
+
 const usualWays = [45, 135, 315, 225, 0, 180, 90, 270].map(towards);
 const otherWays = [20, 160, 340, 200, 70, 110, 290, 250].map(towards);
 const attempts = [
@@ -45,88 +57,68 @@ const attempts = [
 
 /** Knows what is drawn where, and finds each label a place that covers no other. */
 export class LabelSpace {
-  private readonly columns: number;
-  private readonly rows: number;
-  private readonly cells: Uint8Array;
+  private readonly grid: WeightGrid;
   private readonly ground: string;
 
   /** Labels get a backing of the `ground`'s colour, since faint lines are not kept track of. */
   constructor(width: number, height: number, ground: string) {
     this.ground = ground;
-    this.columns = Math.ceil(width / CELL);
-    this.rows = Math.ceil(height / CELL);
-    this.cells = new Uint8Array(this.columns * this.rows);
+    this.grid = new WeightGrid(width, height);
   }
 
   /** Gives the way back to how it is now. */
   checkpoint(): () => void {
-    const saved = this.cells.slice();
-    return () => this.cells.set(saved);
+    return this.grid.checkpoint();
   }
 
   /** No label may cover this box. */
-  block({ x, y, width, height }: Box): void {
-    const left = Math.max(0, Math.floor(x / CELL));
-    const right = Math.min(this.columns, Math.ceil((x + width) / CELL));
-    const bottom = Math.min(this.rows, Math.ceil((y + height) / CELL));
-    for (let row = Math.max(0, Math.floor(y / CELL)); row < bottom && left < right; row++) {
-      this.cells.fill(solid, row * this.columns + left, row * this.columns + right);
-    }
+  block(box: Box): void {
+    this.grid.block(box);
   }
 
   blockAround(at: Xy, radius: number): void {
-    this.block(boxAround(at, radius));
+    this.block({ x: at[0] - radius, y: at[1] - radius, width: 2 * radius, height: 2 * radius });
   }
 
   avoid(line: readonly Xy[], weight: number = thin): void {
-    const { cells } = this;
-    const mark = (cell: number): boolean => !!(cells[cell] = Math.max(cells[cell]!, weight));
-    for (let i = 1; i < line.length; i++) this.walk(line[i - 1]!, line[i]!, mark);
-  }
-
-  isFreeAround(at: Xy, radius: number, worst: number): boolean {
-    return this.isFree(boxAround(at, radius), worst);
+    for (let i = 1; i < line.length; i++) this.grid.draw(line[i - 1]!, line[i]!, weight);
   }
 
   /** Whether nothing heavier than `worst` lies in the box. */
   isFree({ x, y, width, height }: Box, worst: number): boolean {
-    const left = Math.floor(x / CELL);
-    const top = Math.floor(y / CELL);
-    const right = Math.ceil((x + width) / CELL);
-    const bottom = Math.ceil((y + height) / CELL);
-    if (left < 1 || top < 1 || right >= this.columns || bottom >= this.rows) return false;
-    const { cells, columns } = this;
-    for (let row = top; row < bottom; row++) {
-      for (let cell = row * columns + left, end = cell + right - left; cell < end; cell++) {
-        if (cells[cell]! > worst) return false;
-      }
-    }
-    return true;
+    return this.grid.isFree(x, y, width, height, worst);
+  }
+
+  isFreeAround(at: Xy, radius: number, worst: number): boolean {
+    return this.grid.isFree(at[0] - radius, at[1] - radius, 2 * radius, 2 * radius, worst);
   }
 
   /** The label's shapes, or nothing when there is no room for it. */
   place(at: Xy, lines: readonly LabelLine[], placing: Placing): Shape[] | undefined {
+    const { grid } = this;
     const width = Math.max(...lines.map(({ words, style }) => textWidth(words, style))) + 2;
     const height = lines.reduce((sum, { style }) => sum + style.size * LEADING, 0);
-    const isClear = (cell: number): boolean => this.cells[cell] !== solid;
+    const reach = placing.gaps.at(-1)! + RIVAL_GAP;
+    const rivals = placing.rivals?.filter(
+      (rival) =>
+        Math.abs(rival[0] - at[0]) < reach + width && Math.abs(rival[1] - at[1]) < reach + height,
+    );
     for (const { worst, ways } of attempts) {
       for (const gap of placing.gaps) {
-        for (const direction of ways) {
-          const dx = direction[0];
-          const dy = direction[1];
-          const x = at[0] + dx * gap + (width * (Math.sign(dx) - 1)) / 2;
-          const y = at[1] + dy * gap + (height * (Math.sign(dy) - 1)) / 2;
+        for (let i = 0; i < ways.length; i++) {
+          const way = ways[i]!;
+          const x = at[0] + way.dx * gap + width * way.shiftX;
+          const y = at[1] + way.dy * gap + height * way.shiftY;
+          if (!grid.isFree(x, y, width, height, worst)) continue;
           const box = { x, y, width, height };
-          if (!this.isFree(box, worst)) continue;
-          const misleads = (rival: Xy): boolean =>
-            distanceTo(box, rival) < Math.min(gap, RIVAL_GAP);
-          if (worst === none && placing.rivals?.some(misleads)) continue;
-          const along = (reach: number): Xy => [at[0] + dx * reach, at[1] + dy * reach];
+          if (worst === none && rivals && anyWithin(rivals, box, Math.min(gap, RIVAL_GAP)))
+            continue;
           const { leaderFrom = gap > NEAR ? 2 : undefined } = placing;
           // What the leader starts from is solid too, so only the way on from there must be clear.
           const clearFrom = Math.max(6, 1.5 * (leaderFrom ?? 0) + 5);
-          if (gap > clearFrom && !this.walk(along(clearFrom), along(gap), isClear)) continue;
-          const leader = leaderFrom === undefined ? [] : [along(leaderFrom), along(gap)];
+          const end = moved(at, way, gap);
+          if (gap > clearFrom && grid.meetsSolid(moved(at, way, clearFrom), end)) continue;
+          const leader = leaderFrom === undefined ? [] : [moved(at, way, leaderFrom), end];
           return this.take(box, lines, leader, placing.leaderColor ?? inks.pencil);
         }
       }
@@ -196,30 +188,19 @@ export class LabelSpace {
     }
     return shapes;
   }
+}
 
-  /** Visits the cells under a line, for as long as `visit` says yes. */
-  private walk(from: Xy, to: Xy, visit: (cell: number) => boolean): boolean {
-    const dx = to[0] - from[0];
-    const dy = to[1] - from[1];
-    const steps = Math.ceil(Math.hypot(dx, dy) / CELL) || 1;
-    const { columns, rows } = this;
-    for (let step = 0; step <= steps; step++) {
-      const column = Math.floor((from[0] + (dx * step) / steps) / CELL);
-      const row = Math.floor((from[1] + (dy * step) / steps) / CELL);
-      const inside = column >= 0 && column < columns && row >= 0 && row < rows;
-      if (inside && !visit(row * columns + column)) return false;
-    }
-    return true;
+const moved = (at: Xy, { dx, dy }: Way, reach: number): Xy => [
+  at[0] + dx * reach,
+  at[1] + dy * reach,
+];
+
+function anyWithin(places: readonly Xy[], { x, y, width, height }: Box, reach: number): boolean {
+  for (let i = 0; i < places.length; i++) {
+    const at = places[i]!;
+    const across = Math.max(x - at[0], 0, at[0] - x - width);
+    if (across >= reach) continue;
+    if (Math.hypot(across, Math.max(y - at[1], 0, at[1] - y - height)) < reach) return true;
   }
-}
-
-function distanceTo({ x, y, width, height }: Box, at: Xy): number {
-  return Math.hypot(
-    Math.max(x - at[0], 0, at[0] - x - width),
-    Math.max(y - at[1], 0, at[1] - y - height),
-  );
-}
-
-function boxAround(at: Xy, radius: number): Box {
-  return { x: at[0] - radius, y: at[1] - radius, width: 2 * radius, height: 2 * radius };
+  return false;
 }

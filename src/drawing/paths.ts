@@ -2,7 +2,8 @@ import type { Box, Xy } from './shapes';
 
 export const hundredths = (value: number): number => Math.round(value * 100) / 100;
 
-const pair = (x: number, y: number): string => `${hundredths(x)} ${hundredths(y)}`;
+const pair = (x: number, y: number): string =>
+  `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 
 export function polyline(points: readonly Xy[]): string {
   return points.length < 2 ? '' : `M${points.map((at) => pair(at[0], at[1])).join('L')}`;
@@ -16,9 +17,12 @@ export function segment(x1: number, y1: number, x2: number, y2: number): string 
   return `M${pair(x1, y1)}L${pair(x2, y2)}`;
 }
 
-export function rectangle({ x, y, width, height }: Box): string {
-  const [right, bottom] = [x + width, y + height];
-  return `M${pair(x, y)}L${pair(right, y)}L${pair(right, bottom)}L${pair(x, bottom)}Z`;
+export function rectangle(box: Box): string {
+  const left = `${hundredths(box.x)} `;
+  const right = `${hundredths(box.x + box.width)} `;
+  const top = `${hundredths(box.y)}`;
+  const bottom = `${hundredths(box.y + box.height)}`;
+  return `M${left}${top}L${right}${top}L${right}${bottom}L${left}${bottom}Z`;
 }
 
 /** How far along the tangent a Bézier's handles lie, for a quarter circle of radius 1. */

@@ -8,11 +8,13 @@ function emsOf(character: string): number {
     : 0.7;
 }
 
+const knownEms: number[] = [];
+
 /** A drawing has no font at hand. This is exact for the mono face, and a little wide otherwise. */
 export function textWidth(words: string, { size, face }: Lettering): number {
   if (face === 'mono') return words.length * 0.6 * size;
   let ems = 0;
-  for (const character of words) ems += emsOf(character);
+  for (const character of words) ems += knownEms[character.charCodeAt(0)] ??= emsOf(character);
   return ems * size * (face === 'bold' ? 1.05 : 1);
 }
 

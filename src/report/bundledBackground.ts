@@ -1,4 +1,4 @@
-import { anyInNorway } from '@/basemap/anyInNorway';
+import { anyInNorway } from '@/basemap/countryOf';
 import { readOverview, readStreets } from '@/basemap/readBasemap';
 import { sureGround } from '@/basemap/sureGround';
 import type { Assets } from '@/storage/Assets';

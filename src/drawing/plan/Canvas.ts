@@ -20,6 +20,7 @@ export interface PlanSubject {
   crossings: Crossing[];
   partsAt: Map<string, PointInstallation[]>;
   depthsAt: Map<string, Depth[]>;
+  deepestCm: number;
   /** What most depths were measured from. A plan says that once, and any other each time. */
   usualSurface: Depth['measuredFrom'];
 }
@@ -50,6 +51,7 @@ export function planSubject(records: Tables, language: Language): PlanSubject {
     crossings: crossingsOf(records),
     partsAt: byPoint(records.pointInstallations),
     depthsAt: byPoint(records.depths),
+    deepestCm: maxBy(records.depths, ({ depthCm }) => depthCm)?.depthCm ?? 0,
     usualSurface: maxBy(records.depths, (depth) => counts[`${depth.measuredFrom}`])?.measuredFrom,
   };
 }

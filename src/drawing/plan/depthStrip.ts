@@ -1,7 +1,6 @@
 import { clipPolyline, type Point as Pair } from 'lineclip';
 import groupBy from 'lodash/groupBy';
 import range from 'lodash/range';
-
 import uniqBy from 'lodash/uniqBy';
 import { formatNumber, joined } from '@/i18n/format';
 import { reportTexts, terms } from '@/i18n/texts';
@@ -39,17 +38,23 @@ export function depthStrip(subject: PlanSubject, strip: Strip): Drawing | undefi
   const { view, fromM, toM, stations, lineStations } = strip;
   const measured = stations.filter(({ point }) => depthsAt.has(point.id));
   if (measured.length === 0) return undefined;
-  const onLine = lineStations.filter(({ point }) => depthsAt.has(point.id));
-  const first = onLine.indexOf(measured[0]!);
-  // The lines run on to the edge, towards the next depths wherever those are.
-  const joinedUp = onLine.slice(
-    Math.max(0, first - MOST_BEYOND),
-    first + measured.length + MOST_BEYOND,
-  );
+  /** The lines run on to the edge, towards the next depths wherever those are. */
+  function beyond(last: Station, way: 1 | -1): Station[] {
+    const found: Station[] = [];
+    let i = lineStations.indexOf(last);
+    for (let next; found.length < MOST_BEYOND && (next = lineStations[(i += way)]);)
+      if (depthsAt.has(next.point.id)) found.push(next);
+    return found;
+  }
+  const joinedUp = [
+    ...beyond(measured[0]!, -1).reverse(),
+    ...measured,
+    ...beyond(measured.at(-1)!, 1),
+  ];
   const { width } = view;
   const perMetre = POINTS_PER_METRE / view.scale;
   const xOf = (alongM: number): number => width / 2 + (alongM - (fromM + toM) / 2) * perMetre;
-  const deepestCm = records.depths.reduce((most, { depthCm }) => Math.max(most, depthCm), 40);
+  const deepestCm = Math.max(subject.deepestCm, 40);
   const yOf = (depthCm: number): number => TOP + (depthCm / deepestCm) * (BOTTOM - TOP - 12);
   const t = reportTexts[language];
 

@@ -1,6 +1,6 @@
 import maxBy from 'lodash/maxBy';
+import memoize from 'lodash/memoize';
 import range from 'lodash/range';
-import sum from 'lodash/sum';
 import sumBy from 'lodash/sumBy';
 import { body } from './Flow';
 
@@ -45,28 +45,41 @@ export function pagesOf<Item extends Fitted>(items: readonly Item[]): Item[][] {
 }
 
 /** Every way to cut so many into rows, as the rows' lengths. */
-function cuts(count: number): number[][] {
+const cuts: (count: number) => number[][] = memoize((count: number) => {
   if (count === 0) return [[]];
   return range(1, Math.min(count, MOST_IN_ROW) + 1).flatMap((first) =>
     cuts(count - first).map((rest) => [first, ...rest]),
   );
-}
+});
 
 /** The rows that show a page's photos largest, in their order and uncropped. */
 export function rowsOf<Item extends Fitted>(items: Item[], room: number): PhotoRow<Item>[] {
+  // A row is the same in every way that has it.
+  const natural = items.map((_, start) =>
+    range(1, MOST_IN_ROW + 1).map((length) => {
+      const own = items.slice(start, start + length);
+      const height = (body.width - (length - 1) * GUTTER) / sumBy(own, ({ aspect }) => aspect);
+      return { own, height, words: Math.max(...own.map(({ words }) => words)) };
+    }),
+  );
   const ways = cuts(items.length).map((lengths) => {
-    let [start, left] = [0, room];
+    let start = 0;
+    let left = room;
     const rows = lengths.map((length) => {
-      const own = items.slice(start, (start += length));
-      left -= Math.max(...own.map(({ words }) => words));
-      const aspect = sum(own.map((item) => item.aspect));
-      return { items: own, height: (body.width - (length - 1) * GUTTER) / aspect };
+      const { own, height, words } = natural[start]![length - 1]!;
+      start += length;
+      left -= words;
+      return { items: own, height };
     });
     // Short of room, only the tallest rows give way.
-    [...rows]
+    rows
+      .slice()
       .sort((a, b) => a.height - b.height)
       .forEach((row, i) => (left -= row.height = Math.min(row.height, left / (rows.length - i))));
-    const score = sumBy(rows, ({ items: own, height }) => own.length * Math.log(Math.max(height, 1e-9)));
+    const score = rows.reduce(
+      (sum, row) => sum + row.items.length * Math.log(Math.max(row.height, 1e-9)),
+      0,
+    );
     return { rows, score };
   });
   return maxBy(ways, 'score')!.rows;

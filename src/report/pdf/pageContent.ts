@@ -1,4 +1,3 @@
-import memoize from 'lodash/memoize';
 import { hundredths } from '@/drawing/paths';
 import type {
   Face,
@@ -14,23 +13,38 @@ import { typefaces } from './Typeface';
 
 type Fonts = Record<Face, PdfFont>;
 
-const rgb = memoize((color: string): string =>
-  [1, 3, 5].map((at) => (parseInt(color.slice(at, at + 2), 16) / 255).toFixed(3)).join(' '),
-);
+const rgbs: Record<string, string> = {};
+const rgb = (color: string): string =>
+  (rgbs[color] ??= [1, 3, 5]
+    .map((at) => (parseInt(color.slice(at, at + 2), 16) / 255).toFixed(3))
+    .join(' '));
 
 /** SVG names a step before its numbers, and PDF after them. */
-const pathSteps = (d: string): string =>
-  d
-    .replace(/M([^A-Z]+)/g, 'M$1 m ')
-    .replace(/L([^A-Z]+)/g, 'L$1 l ')
-    .replace(/C([^A-Z]+)/g, 'C$1 c ')
-    .replace(/Z/g, 'h ')
-    .replace(/[MLC]/g, '');
+function pathSteps(d: string): string {
+  const subpaths = d.split('M');
+  let steps = '';
+  for (let i = 1; i < subpaths.length; i++) {
+    const subpath = subpaths[i]!;
+    const isClosed = subpath.endsWith('Z');
+    const runs = (isClosed ? subpath.slice(0, -1) : subpath).split('C');
+    for (let j = 0; j < runs.length; j++) {
+      const run = runs[j]!;
+      const step = j === 0 ? ' m ' : ' c ';
+      const end = run.indexOf('L');
+      steps +=
+        end < 0
+          ? run + step
+          : `${run.slice(0, end)}${step}${run.slice(end + 1).replaceAll('L', ' l ')} l `;
+    }
+    if (isClosed) steps += 'h ';
+  }
+  return steps;
+}
 
-function pathContent({ d, fill, stroke, strokeWidth = 1, dash = [] }: PathShape): string {
+function pathContent({ d, fill, stroke, strokeWidth = 1, dash }: PathShape): string {
   if (!d) return '';
   const pen = stroke
-    ? `${rgb(stroke)} RG ${strokeWidth} w [${dash.map(hundredths).join(' ')}] 0 d `
+    ? `${rgb(stroke)} RG ${strokeWidth} w [${dash ? dash.map(hundredths).join(' ') : ''}] 0 d `
     : '';
   const brush = fill ? `${rgb(fill)} rg ` : '';
   return `${pen}${brush}${pathSteps(d)}${fill ? (stroke ? 'B' : 'f') : 'S'}\n`;
@@ -38,7 +52,7 @@ function pathContent({ d, fill, stroke, strokeWidth = 1, dash = [] }: PathShape)
 
 function groupStart({ at, turnDeg, scale = 1, clip }: GroupShape): string {
   const turn = ((turnDeg ?? 0) * Math.PI) / 180;
-  const cos = turn ? (scale * Math.cos(turn)).toFixed(5) : scale.toFixed(5);
+  const cos = turn ? (scale * Math.cos(turn)).toFixed(5) : scale === 1 ? 1 : scale.toFixed(5);
   const sin = turn ? Number((scale * Math.sin(turn)).toFixed(5)) : 0;
   const move = at ? `${hundredths(at[0])} ${hundredths(at[1])}` : '0 0';
   return `q ${cos} ${sin} ${-sin} ${cos} ${move} cm ${clip ? `${pathSteps(clip)}W n` : ''}\n`;
