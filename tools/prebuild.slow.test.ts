@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
+import memoize from 'lodash/memoize';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { expo, inProject, root } from './project.mjs';
 
@@ -12,7 +13,7 @@ const plist = (file) =>
 const manifest = () => read('android/app/src/main/AndroidManifest.xml');
 
 /** The folders of the libraries that are built into the app on a platform. */
-function linkedLibraries(platform) {
+const linkedLibraries = memoize((platform: string): string[] => {
   const autolink = (command) =>
     JSON.parse(
       execFileSync('npx', ['expo-modules-autolinking', command, '-p', platform, '--json'], {
@@ -23,12 +24,12 @@ function linkedLibraries(platform) {
   const modules = Object.values(autolink('search')).map((module) => module.path);
   const others = Object.values(autolink('react-native-config').dependencies);
   return [...modules, ...others.map((library) => library.root)];
-}
+});
 
 const filesIn = (folders, pattern) =>
   folders.flatMap((cwd) => fs.globSync(pattern, { cwd }).map((file) => path.join(cwd, file)));
 
-// Prebuild rewrites package.json and app.json, so it gets a copy.
+// Prebuild writes the native projects beside package.json, so it gets a copy.
 beforeAll(() => {
   fs.mkdirSync(inProject('.cache'), { recursive: true });
   copy = fs.mkdtempSync(inProject('.cache/prebuild-'));
@@ -39,6 +40,34 @@ beforeAll(() => {
 }, 180_000);
 
 afterAll(() => fs.rmSync(copy, { recursive: true }));
+
+describe('package.json', () => {
+  const text = fs.readFileSync(inProject('package.json'), 'utf8');
+  const { dependencies, bundleDependencies, devDependencies, expo: settings } = JSON.parse(text);
+
+  it('is left as it was by prebuild', () => {
+    expect(read('package.json')).toBe(text);
+  });
+
+  it('has the browser package install its server alone', () => {
+    // npm packs a bundled dependency, unless it is also one for development.
+    const bundled = bundleDependencies.map((name) => [name, devDependencies[name]]);
+    expect(dependencies).toEqual({ ...Object.fromEntries(bundled), sirv: expect.any(String) });
+  });
+
+  it.each([
+    ['ios', '{,ios/}*.podspec'],
+    ['android', 'android/build.gradle{,.kts}'],
+  ])('has every native library linked on %s', (platform, buildFile) => {
+    const native = Object.keys(devDependencies)
+      .filter((name) => !settings.autolinking[platform].exclude.includes(name))
+      .map((name) => inProject('node_modules', name))
+      .filter((folder) => filesIn([folder], buildFile).length > 0);
+    expect(native.length).toBeGreaterThan(20);
+    const linked = [...linkedLibraries(platform), inProject('node_modules/react-native')];
+    expect(native.filter((folder) => !linked.includes(folder))).toEqual([]);
+  });
+});
 
 describe('the Android project', () => {
   it('asks only for the permissions in use, with its libraries counted in', () => {

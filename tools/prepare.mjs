@@ -1,5 +1,4 @@
 // Builds the browser app for `npm pack` and for an install from a git address.
-import { trimManifest } from './packedManifest.mjs';
 import { root, run } from './project.mjs';
 import { ensureNode, ensurePackages } from './setup.mjs';
 
@@ -13,4 +12,3 @@ if (isPacking || !isInCheckout) {
   // The standard output is for what `npm pack` prints.
   run('node', ['tools/exportWeb.mjs'], { stdio: ['ignore', 2, 2] });
 }
-if (isPacking) trimManifest();
