@@ -1,8 +1,12 @@
+import fs from 'node:fs';
 import { defineConfig } from '@playwright/test';
 import { launchOptions } from './e2e/chromium/launchOptions';
 
 // Workers inherit this, so runs side by side keep apart.
 process.env.E2E_OUTPUT ??= `test-results/${process.pid}`;
+
+// The same engine without a browser's windows, which are built anew for each test.
+const shell = `${launchOptions.executablePath}-headless-shell`;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -16,7 +20,18 @@ export default defineConfig({
   timeout: 150_000,
   expect: { timeout: 30_000 },
   use: {
-    launchOptions,
+    launchOptions: {
+      ...launchOptions,
+      ...(fs.existsSync(shell) && { executablePath: shell }),
+      args: [
+        ...launchOptions.args!,
+        // An emulated GPU is the dearest way to paint a page, so only WebGL gets one.
+        '--disable-gpu-compositing',
+        '--disable-gpu-rasterization',
+        // A page lives for seconds, too short for most optimising to pay.
+        '--js-flags=--liftoff-only --no-maglev',
+      ],
+    },
     actionTimeout: 30_000,
     viewport: { width: 390, height: 844 },
     locale: 'en-GB',
