@@ -36,6 +36,9 @@ const layerColours: Record<string, number> = {
   BACKFILL: 36,
 };
 
+/** Most texts have none of this, and are spared three passes. */
+const UNTIDY = /[^ -[\]-z|~\u00a1-\u00ff–]| {2}/;
+
 const asCode = (letter: string): string =>
   `\\U+${letter.charCodeAt(0).toString(16).toUpperCase().padStart(4, '0')}`;
 
@@ -44,11 +47,13 @@ const asCode = (letter: string): string =>
  * on a DXF's encoding, and GDAL reads `\U+00C6` in MTEXT but not in TEXT.
  */
 function escaped(text: string): string {
-  return text
-    .replace(/[\s\u0000-\u001f]+/g, ' ')
-    .replace(/[\ud800-\udfff]+/g, '?')
-    .replace(/[\\{}]/g, '\\$&')
-    .replace(/[^ -~]|\^|%(?=%)/g, asCode);
+  const tidy = UNTIDY.test(text)
+    ? text
+        .replace(/[\s\u0000-\u001f]+/g, ' ')
+        .replace(/[\ud800-\udfff]+/g, '?')
+        .replace(/[\\{}]/g, '\\$&')
+    : text;
+  return tidy.replace(/[^ -~]|\^|%(?=%)/g, asCode);
 }
 
 /** The library writes a text of any length as one value. The format wants pieces, the last apart. */
@@ -68,16 +73,18 @@ class SplittingDxfier extends Dxfier {
 /** A drawing in metres. Layers are made as they are used. */
 export class DxfDrawing {
   private readonly writer = new DxfWriter();
+  private readonly layers = new Map<string, { layerName: string }>();
   private readonly written: string[] = [];
 
   private on(layer: string): { layerName: string } {
-    const layerName = layer.toUpperCase();
-    if (!this.writer.layer(layerName)) {
+    if (!this.layers.has(layer)) {
+      const layerName = layer.toUpperCase();
       const colour = layerColours[layerName] ?? Colors.White;
       // A layer with a negative colour is switched off until the reader wants it.
       this.writer.addLayer(layerName, isMinor(layer) ? -colour : colour);
+      this.layers.set(layer, { layerName });
     }
-    return { layerName };
+    return this.layers.get(layer)!;
   }
 
   point(layer: string, { eastM, northM, heightM = 0 }: Spot): void {
@@ -88,7 +95,7 @@ export class DxfDrawing {
   text(layer: string, { eastM, northM }: Offset, text: string): number {
     const lines = Math.ceil(text.length / LETTERS_A_LINE);
     this.writer.addMText(point3d(eastM, northM), TEXT_HEIGHT_M, escaped(text), {
-      ...this.on(layer),
+      layerName: this.on(layer).layerName,
       attachmentPoint: MTextAttachmentPoint.TopLeft,
       width: lines > 1 ? TEXT_WIDTH_M : undefined,
     });

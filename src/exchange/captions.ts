@@ -6,7 +6,7 @@ import { areaName, cornerLetter, lineName, nameInTrench } from '@/trench/names';
 import { describePhoto } from '@/trench/photoWording';
 import { readingText, sourceText } from '@/trench/planWording';
 import type { TrenchRecords } from '@/trench/records';
-import type { Area, Corner, Point, Position, Reading } from '@/trench/schema';
+import type { Area, Corner, Depth, Photo, Point, Position, Reading } from '@/trench/schema';
 import { describeDepth } from '@/trench/wording';
 import { withCompass } from './coordinates/wording';
 import { factReader, type Fact, type Facts } from './facts';
@@ -54,12 +54,15 @@ const fieldOfFact = {
 
 const units: Record<string, string> = { m: ' m', cm: ' cm', deg: '°' };
 
+/** What follows the last underscore of a fact's name tells its unit, or that it is a time. */
+const endings: Record<string, string> = {};
+
 /** What a drawing can do without. */
 export const isMinor = (layer: string): boolean =>
-  ['point_facts', 'photo', 'reading'].includes(layer);
+  layer === 'point_facts' || layer === 'photo' || layer === 'reading';
 
 export const captionText = ({ title, details }: Caption): string =>
-  joined([title, joined(details, '; ')], ' – ');
+  details.length > 0 ? joined([title, details.join('; ')], ' – ') : title;
 
 export interface Captions {
   ofPoint(point: Point): Caption;
@@ -93,7 +96,7 @@ export function captionsOf(records: TrenchRecords, language: Language): Captions
     if (name === 'found') return withCompass(fact as unknown as Position, language, 7);
     if (typeof fact === 'object')
       return joined([(fact.name ?? fact.point) as string, ...detailsOf(fact)]);
-    const ending = name.slice(name.lastIndexOf('_') + 1);
+    const ending = (endings[name] ??= name.slice(name.lastIndexOf('_') + 1));
     if (typeof fact === 'number') return formatNumber(fact, language) + (units[ending] ?? '');
     const text = String(fact);
     if (ending === 'at') return formatDateTime(text, language);
@@ -103,10 +106,11 @@ export function captionsOf(records: TrenchRecords, language: Language): Captions
   function detailsOf(own: Facts): string[] {
     const details: string[] = [];
     for (const name in own) {
-      const [label, fact] = [labels[name], own[name]];
+      const label = labels[name];
+      const fact = own[name];
       if (!label || fact === undefined || fact === false) continue;
-      const value = fact !== true && told(name, fact);
-      if (value !== '') details.push(joined([label, value], ': '));
+      const value = fact === true ? undefined : told(name, fact);
+      if (value !== '') details.push(value ? `${label}: ${value}` : label);
     }
     return details;
   }
@@ -117,9 +121,21 @@ export function captionsOf(records: TrenchRecords, language: Language): Captions
     details: detailsOf(own),
   });
   const ofPlace = (title: string, place: Corner, own: Facts): Caption =>
-    caption('point_facts', title, { ...own, source: place.source && sourceText(place, language) });
+    caption(
+      'point_facts',
+      title,
+      Object.assign(own, { source: place.source && sourceText(place, language) }),
+    );
   const ofReading = (reading: Reading): Caption =>
     caption('reading', readingText(records, reading, language));
+  function ofDepth(depth: Depth): Caption {
+    const title = `${words.field.depth} ${depth.depthCm} cm, ${describeDepth(records, depth, language)}`;
+    return caption('depth', title, facts.of('depths', depth));
+  }
+  const ofTie = ({ from, distanceM }: { from: string; distanceM: number }): Caption =>
+    caption('tie', `${from}: ${formatTaped(distanceM, language)} m`);
+  const ofPhoto = (photo: Photo): Caption =>
+    caption('photo', `${t.photo}, ${describePhoto(photo, language)}`, facts.of('photos', photo));
 
   const ofLayers = ({ layers }: Stretch): Caption[] =>
     layers.map((layer, i) =>
@@ -151,30 +167,21 @@ export function captionsOf(records: TrenchRecords, language: Language): Captions
 
   return {
     ofPoint: (point) => ofPlace(point.name, point, facts.of('points', point)),
-    at: ({ point, installations, depths, photos, ...station }) => [
-      ...installations.map((part) =>
-        caption(
-          part.kind,
-          nameInTrench(records, part, language),
-          facts.of('pointInstallations', part),
+    at: ({ point, installations, depths, photos, readings: taken }) =>
+      installations
+        .map((part) =>
+          caption(
+            part.kind,
+            nameInTrench(records, part, language),
+            facts.of('pointInstallations', part),
+          ),
+        )
+        .concat(
+          depths.map(ofDepth),
+          point.ties?.map(ofTie) ?? [],
+          taken.map(ofReading),
+          photos.map(ofPhoto),
         ),
-      ),
-      ...depths.map((depth) => {
-        const title = `${words.field.depth} ${depth.depthCm} cm, ${describeDepth(records, depth, language)}`;
-        return caption('depth', title, facts.of('depths', depth));
-      }),
-      ...(point.ties ?? []).map(({ from, distanceM }) =>
-        caption('tie', `${from}: ${formatTaped(distanceM, language)} m`),
-      ),
-      ...station.readings.map(ofReading),
-      ...photos.map((photo) =>
-        caption(
-          'photo',
-          `${t.photo}, ${describePhoto(photo, language)}`,
-          facts.of('photos', photo),
-        ),
-      ),
-    ],
     along({ table, row }) {
       if (table === 'areas') return ofArea(row);
       const own = facts.of(table, row);

@@ -45,11 +45,11 @@ const FORMULA = /^(\s*[=+\-@]|[\t\r])/;
 
 /** What lies inside a fact is named by the way to it: "found_lat", "marks_1_kind". */
 function addPairs(pairs: string[], name: string, fact: Fact): void {
-  if (Array.isArray(fact)) fact.forEach((item, i) => addPairs(pairs, `${name}_${i + 1}`, item));
-  else if (typeof fact === 'object')
-    for (const inner in fact) addPairs(pairs, `${name}_${inner}`, fact[inner]);
-  else if (fact === true) pairs.push(`${name}=yes`);
-  else if (fact !== undefined && fact !== false) pairs.push(`${name}=${fact}`);
+  if (fact === undefined || fact === false) return;
+  if (typeof fact !== 'object') pairs.push(`${name}=${fact === true ? 'yes' : fact}`);
+  else if (Array.isArray(fact))
+    fact.forEach((item, i) => addPairs(pairs, `${name}_${i + 1}`, item));
+  else for (const inner in fact) addPairs(pairs, `${name}_${inner}`, fact[inner]);
 }
 
 /** "point=P3; measured_from=ground | The user's own text". */
@@ -77,7 +77,8 @@ function rowGroups(
     const station = stations.get(pointId ?? '');
     if (!station) return undefined;
     const { point, line, seq } = station;
-    return { line: facts.nameOf('lines', line.id), seq, point: point.name, ...at(point) };
+    const { lat, lon } = at(point);
+    return { line: facts.nameOf('lines', line.id), seq, point: point.name, lat, lon };
   }
 
   function inUtm(position: Position): Facts | undefined {
@@ -86,27 +87,26 @@ function rowGroups(
   }
 
   /** A point's own row, and then those of what was recorded at it. */
-  function stationRows({ point, line, seq, ...station }: Station): Facts[] {
+  function stationRows(station: Station): Facts[] {
+    const { point, line, seq } = station;
     const place = placeOf(point.id);
-    const { name: _name, ties = [], ...own } = facts.of('points', point);
-    const {
-      kind: _kind,
-      label: _label,
-      ...ofLine
-    } = seq === 1 ? facts.of('lines', line) : ({} as Facts);
-    return [
-      row('point', place, ofLine, own, { seq }, inUtm(point)),
-      ...station.readings.map((reading) => row('tie', place, facts.of('readings', reading))),
-      ...(ties as Facts[]).map((tie) => row('tie', place, tie)),
-      ...station.installations.map((part) =>
+    const own = facts.of('points', point);
+    const ofLine = seq === 1 && { ...facts.of('lines', line), kind: undefined, label: undefined };
+    const told = { seq, name: undefined, ties: undefined };
+    return [row('point', place, ofLine, own, told, inUtm(point))].concat(
+      station.readings.map((reading) => row('tie', place, facts.of('readings', reading))),
+      (own.ties as Facts[] | undefined)?.map((tie) => row('tie', place, tie)) ?? [],
+      station.installations.map((part) =>
         row('point_installation', place, facts.of('pointInstallations', part)),
       ),
-      ...station.depths.map((depth) => {
-        const { reference, ...rest } = facts.of('depths', depth);
-        return row('depth', place, { kind: reference }, rest);
-      }),
-      ...station.photos.map((photo) => row('photo', place, facts.of('photos', photo))),
-    ];
+      station.depths.map((depth) =>
+        row('depth', place, facts.of('depths', depth), {
+          kind: depth.reference,
+          reference: undefined,
+        }),
+      ),
+      station.photos.map((photo) => row('photo', place, facts.of('photos', photo))),
+    );
   }
 
   /** An installation has the place of its first point. */
@@ -164,16 +164,16 @@ export async function toCsv(
   zone = ownZoneOf(records),
 ): Promise<string> {
   const { delimiter, numbers } = dialects[dialect];
-  const cellOf = (value: Fact): Fact => {
-    if (typeof value === 'number') return formatNumber(value, numbers, 8);
-    // Papa Parse's own guard would also turn "-1,5" into text.
-    return typeof value === 'string' && FORMULA.test(value) ? `'${value}` : value;
-  };
-  const cellsOf = (facts: Facts): Fact[] => {
+  function cellsOf(facts: Facts): Fact[] {
     facts.trench = records.trench.name;
     facts.note = noteOf(facts);
-    return columns.map((column) => cellOf(facts[column]));
-  };
+    return columns.map((column) => {
+      const value = facts[column];
+      if (typeof value === 'number') return formatNumber(value, numbers, 8);
+      // Papa Parse's own guard would also turn "-1,5" into text.
+      return typeof value === 'string' && FORMULA.test(value) ? `'${value}` : value;
+    });
+  }
   const groups = rowGroups(records, await stationsOf(records, progress), zone);
   const batches = await inBatches(groups, progress, (batch) => {
     const rows = batch.flatMap((group) => group()).map(cellsOf);

@@ -43,12 +43,17 @@ export async function toDxf(
   const captions = captionsOf(records, options.language);
   const [job, ...belowPlan] = captions.ofJob();
   const drawing = new DxfDrawing();
-  const withHeight = (place: Corner): Spot => ({ ...spots.get(place)!, heightM: place.heightM });
+  function withHeight(place: Corner): Spot {
+    const { eastM, northM } = spots.get(place)!;
+    return { eastM, northM, heightM: place.heightM };
+  }
 
   /** All that is said of one spot stands in a column to its right, the hidden layers last. */
   const columns = new Map<Offset, Caption[]>();
   function write(spot: Offset, column: Caption[]): void {
-    const shownFirst = partition(column, ({ layer }) => !isMinor(layer)).flat();
+    const shownFirst = column
+      .filter(({ layer }) => !isMinor(layer))
+      .concat(column.filter(({ layer }) => isMinor(layer)));
     let northM = spot.northM + TEXT_HEIGHT_M;
     for (const caption of shownFirst) {
       const topLeft = { eastM: spot.eastM + TEXT_HEIGHT_M, northM };
@@ -89,18 +94,16 @@ export async function toDxf(
   await inBatches([...stations.values()], partOf(progress, 0.2, 1), (batch) => {
     for (const station of batch) {
       const { point, installations } = station;
-      const [spot, told] = [spots.get(point), [captions.ofPoint(point), ...captions.at(station)]];
+      const spot = spots.get(point);
+      const told = [captions.ofPoint(point)].concat(captions.at(station));
       if (!spot) {
         belowPlan.push(...told);
         continue;
       }
       drawing.point('points', withHeight(point));
       for (const { kind } of installations) drawing.point(kind, withHeight(point));
-      write(spot, [
-        { ...note(point.name), layer: 'point_names' },
-        ...told,
-        ...(columns.get(spot) ?? []),
-      ]);
+      const name = { layer: 'point_names', title: point.name, details: [] as string[] };
+      write(spot, [name].concat(told, columns.get(spot) ?? []));
       columns.delete(spot);
     }
     drawing.flush();

@@ -38,14 +38,14 @@ interface ExportedField {
   to?: Reference<unknown>['to'];
 }
 
-const fieldsOf = memoize((table: Table | 'trench'): ExportedField[] => {
+const fieldLists: Record<string, ExportedField[]> = {};
+
+function fieldsOf(table: Table | 'trench'): ExportedField[] {
   const kind = table === 'trench' ? undefined : kindOf(table);
-  return Object.entries(kind?.facts ?? trenchFactNames).map(([field, name]) => ({
-    field,
-    name,
-    to: kind?.references[field]?.to,
-  }));
-});
+  return (fieldLists[table] ??= Object.entries(kind?.facts ?? trenchFactNames)
+    .filter(([, name]) => name)
+    .map(([field, name]) => ({ field, name, to: kind?.references[field]?.to })));
+}
 
 export interface FactReader {
   of<T extends Table>(table: T, row: Row<T>): Facts;
@@ -55,7 +55,7 @@ export interface FactReader {
 
 /** A reference becomes the name of what it refers to, in `language`. */
 export function factReader(records: TrenchRecords, language: Language): FactReader {
-  const namesIn = memoize((table: Table): Map<string, string> => {
+  function namesIn(table: Table): Map<string, string> {
     const named = <R extends { id: string }>(
       rows: readonly R[],
       name: (row: R) => string,
@@ -64,10 +64,11 @@ export function factReader(records: TrenchRecords, language: Language): FactRead
     if (table === 'backfillStretches') return named(records[table], ({ name }) => name);
     const installations = records[table as 'pointInstallations'];
     return named(installations, (each) => nameInTrench(records, each, language));
-  });
+  }
+  const names: Partial<Record<Table, Map<string, string>>> = {};
 
   const nameOf = (table: Table, id: string): string | undefined =>
-    table === 'points' ? pointName(records, id) : namesIn(table).get(id);
+    table === 'points' ? pointName(records, id) : (names[table] ??= namesIn(table)).get(id);
 
   function valueOf(field: string, value: unknown): Fact {
     if (value === undefined || value === '') return undefined;
@@ -88,9 +89,11 @@ export function factReader(records: TrenchRecords, language: Language): FactRead
 
   function factsFrom(row: object, fields: readonly ExportedField[]): Facts {
     const facts: Facts = {};
-    for (const { field, name, to = 'anchors' } of fields) {
-      const stored: unknown = row[field as keyof typeof row];
-      if (!name || stored === undefined) continue;
+    for (let i = 0; i < fields.length; i++) {
+      const stored: unknown = row[fields[i]!.field as keyof typeof row];
+      if (stored === undefined) continue;
+      const { field, name, to = 'anchors' } = fields[i]!;
+      if (!name) continue;
       facts[name] = to === 'anchors' ? valueOf(field, stored) : nameOf(to, stored as string);
     }
     return facts;

@@ -7,6 +7,8 @@ import type { Corner, PointInstallation, Position } from '@/trench/schema';
 import { shapeFault } from '@/trench/shape';
 import { roundDegrees } from './facts';
 
+export type Geometry = Point | LineString | MultiLineString | Polygon;
+
 type ShapedTable = 'lines' | 'linearInstallations' | 'backfillStretches' | 'areas';
 
 /** A record that runs along the ground. */

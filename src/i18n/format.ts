@@ -13,6 +13,7 @@ const withDecimalSign = (digits: string, language: Language): string =>
 
 /** Up to `maxDecimals` decimals, with no trailing zeros and no grouping, so it can be typed back. */
 export function formatNumber(value: number, language: Language, maxDecimals = 3): string {
+  if (Number.isInteger(value)) return String(value);
   return withDecimalSign(String(Number(value.toFixed(maxDecimals))), language);
 }
 
