@@ -6,16 +6,20 @@ const plain = (text: string): string =>
     .replace(/[\uff01-\uff5e\u339c\u339d]/g, (wide) => wide.normalize('NFKC'))
     .trim();
 
+/** A file has tens of thousands of numbers, and nearly all need no tidying. */
+const TIDY = /^-?\d+(?:\.\d+)?$/;
+
 /**
  * Reads a number as people type it: a decimal comma or point, spaces around it or between
  * thousands, and any kind of minus. Anything else is not a number, a blank included.
  */
 export function parseDecimal(text: string): number | undefined {
+  // Adding zero turns -0 into 0.
+  if (TIDY.test(text)) return Number(text) + 0;
   const digits = plain(text)
     .replace(/^[−–—-]\s*/, '-')
     .replace(/(\d)\s(?=\d{3}(?!\d))/g, '$1')
     .replace(/\s*[.,]\s*/, '.');
-  // Adding zero turns -0 into 0.
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(digits) ? Number(digits) + 0 : undefined;
 }
 
@@ -45,6 +49,7 @@ export interface Measure {
 
 /** Reads "120cm", "1,2 m", "1 m 20", "Ø110" or "45°". A bare number is in `unit`. */
 export function parseMeasure(text: string, unit: Unit): Measure | undefined {
+  if (TIDY.test(text)) return { value: parseDecimal(text)!, hasUnit: false };
   const typed = plain(text).replace(METRES_AND_CENTIMETRES, '$1.$2 m');
   const [typedUnit, word] = unitWords.find(([, each]) => each.test(typed)) ?? [];
   const digits = typed.replace(word ?? '', '').replace(unit === 'mm' ? DIAMETER : '', '');

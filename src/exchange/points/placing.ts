@@ -71,7 +71,7 @@ export async function placeFile(
   function placed(row: FileRow): PlacedRow {
     const own = row.system ?? system;
     const position = placeIn(own, row.pair);
-    if (position) return { ...row, ...position };
+    if (position) return { ...row, lat: position.lat, lon: position.lon };
     const numbers = row.pair.join(', ');
     throw refusalAt(row.line, (t) =>
       typeof own === 'string' ? t.noSystem(numbers) : t.notIn(numbers, gridName(own)),

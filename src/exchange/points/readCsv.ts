@@ -26,6 +26,10 @@ const DELIMITERS = [';', '\t', ',', '|', ' '];
 const SUMMARY = /^(sum|totalt?|average|gjennomsnitt):?$/i;
 const NO_VALUE = /^(|-+|–|n\/?a|#n\/a|null|none|nan|\?)$/i;
 
+/** A spreadsheet keeps the zeros of 001 by writing ="001". */
+const tidied = (cell: string): string =>
+  cell.includes('"') ? cell.trim().replace(/^=?"(.*)"$/, '$1') : cell.trim();
+
 /** The rows that hold anything, in `lines`, of which the first has the number `line`. */
 function rowsIn(lines: readonly string[], delimiter: string, line: number): Cells[] {
   const parted =
@@ -35,12 +39,11 @@ function rowsIn(lines: readonly string[], delimiter: string, line: number): Cell
     delimiter,
     newline: '\n',
     step({ data, errors }, parser) {
-      const [text, broken] = [data.join(''), errors.length > 0];
-      // A spreadsheet keeps the zeros of 001 by writing ="001".
-      const tidied = (cell: string): string => cell.trim().replace(/^=?"(.*)"$/, '$1');
+      const text = data.join('');
+      const broken = errors.length > 0;
       if (broken || text.trim())
         rows.push({ line, cells: data.slice(0, MOST_CELLS).map(tidied), broken });
-      line += text.split('\n').length;
+      line += text.includes('\n') ? text.split('\n').length : 1;
       if (broken) parser.abort();
     },
   });
