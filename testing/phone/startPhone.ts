@@ -13,6 +13,9 @@ export interface Phone {
   stop(): void;
 }
 
+/** By jobs file, since a benchmark launches the same one many times. */
+const bundles = new Map<string, Buffer>();
+
 /**
  * The stand-in for Hermes: a `node --jitless` process with a phone's globals and a phone's modules.
  * `jobsFile` is relative to the project. It keeps its state from call to call.
@@ -24,7 +27,11 @@ export async function startPhone(jobsFile: string, nodeFlags = ['--jitless']): P
   const [main, jobs] = [path.join(folder, 'main.cjs'), path.join(folder, 'jobs.cjs')];
   const entryPoints = ['testing/phone/phoneProcess.ts'];
   buildSync({ entryPoints, outfile: main, bundle: true, platform: 'node' });
-  await bundleForPhone(jobsFile, jobs);
+  if (bundles.has(jobsFile)) fs.writeFileSync(jobs, bundles.get(jobsFile));
+  else {
+    await bundleForPhone(jobsFile, jobs);
+    bundles.set(jobsFile, fs.readFileSync(jobs));
+  }
   const execArgv = [...nodeFlags, '--no-warnings'];
   const child = fork(main, [jobs], { execArgv, serialization: 'advanced' });
   const exited = once(child, 'exit').then(([code]) => [{ error: `The phone exited with ${code}` }]);
