@@ -1,7 +1,6 @@
 import {
   useEffect,
   useEffectEvent,
-  useImperativeHandle,
   useLayoutEffect,
   useRef,
   useState,
@@ -15,29 +14,38 @@ import type { Position } from '@/trench/schema';
 import { cameraControl, type CameraControl, type Viewport } from './cameraControl';
 import { squareM } from './gridLinework';
 import { Crosshair, ScaleAndCredit } from './MapFurniture';
-import type { MapCamera, MapHandle, MapViewProps } from './MapViewProps';
+import type { MapViewProps } from './MapViewProps';
 import { pointAt } from './markers';
 import { Surface } from './Surface';
 import { useMapContent } from './useMapContent';
 
+export interface MapHandle extends CameraControl {
+  /** The corners of the bundled street map's building at this spot, if it has one there. */
+  buildingAt(position: Position): Promise<Position[] | undefined>;
+}
+
 const buildingAt: MapHandle['buildingAt'] = async (position) =>
   (await import('./bundledLinework')).buildingAt(assets, position);
 
-export function MapView({ ref, ...props }: MapViewProps): ReactElement {
-  const view = useRef<ViewInstance>(null);
-  const [control] = useState(() => cameraControl(props.start));
-  const { camera, size, extent } = useStore(control.viewport);
-  const tellCamera = useEffectEvent((moved: MapCamera) => props.onCamera?.(moved));
+/** What a screen moves and follows its `MapView` with. */
+export function useMap(): MapHandle {
+  const [map] = useState(() => ({ ...cameraControl(), buildingAt }));
+  return map;
+}
 
-  useImperativeHandle(ref, () => ({ ...control.handle, buildingAt }), [control]);
-  useLayoutEffect(() => control.setInsets(props.insetsDp), [control, props.insetsDp]);
+export function MapView({ map, ...props }: MapViewProps & { map: MapHandle }): ReactElement {
+  const view = useRef<ViewInstance>(null);
+  const { camera, size, extent } = useStore(map.viewport);
   // Measured at once, so that the trench is in the screen's first frame.
-  useLayoutEffect(() => {
+  const open = useEffectEvent(() => {
     const { width, height } = view.current!.getBoundingClientRect();
-    control.resize({ width, height });
-  }, [control]);
-  useEffect(() => control.detach, [control]);
-  useEffect(() => void tellCamera(camera), [camera]);
+    map.open(props.start);
+    map.resize({ width, height });
+  });
+
+  useLayoutEffect(() => map.setInsets(props.insetsDp), [map, props.insetsDp]);
+  useLayoutEffect(() => open(), [map]);
+  useEffect(() => map.detach, [map]);
 
   return (
     <View
@@ -45,11 +53,11 @@ export function MapView({ ref, ...props }: MapViewProps): ReactElement {
       testID="map"
       style={styles.map}
       onLayout={({ nativeEvent: { layout } }) =>
-        control.resize({ width: layout.width, height: layout.height })
+        map.resize({ width: layout.width, height: layout.height })
       }
     >
       {size && extent && (
-        <LaidOutMap {...props} control={control} viewport={{ camera, size, extent }} />
+        <LaidOutMap {...props} control={map} viewport={{ camera, size, extent }} />
       )}
       {props.crosshair && <Crosshair />}
     </View>

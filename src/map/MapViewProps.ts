@@ -1,4 +1,3 @@
-import type { Ref } from 'react';
 import type { PointSymbol } from '@/drawing/installationStyle';
 import type { Language } from '@/i18n/language';
 import type { Position } from '@/trench/schema';
@@ -90,7 +89,7 @@ export interface PhonePosition extends Position {
 /** `plain` is the grid and the bundled streets alone, and asks the network for nothing. */
 export type MapLayer = 'streets' | 'satellite' | 'topo' | 'plain';
 
-export interface MapHandle {
+export interface CameraMoves {
   /** What is under the crosshair now, also in the middle of a glide. */
   readCamera(): Promise<MapCamera>;
   fit(positions: readonly Position[]): void;
@@ -100,12 +99,9 @@ export interface MapHandle {
   reveal(position: Position): void;
   /** Each step doubles the scale; a negative one zooms out. */
   zoomBy(steps: number): void;
-  /** The corners of the bundled street map's building at this spot, if it has one there. */
-  buildingAt(position: Position): Promise<Position[] | undefined>;
 }
 
 export interface MapViewProps extends MapShapes {
-  ref?: Ref<MapHandle>;
   /** Read once: a camera, or positions to fit. With no positions the map shows Norway. */
   start: MapCamera | readonly Position[];
   layer: MapLayer;
@@ -120,6 +116,4 @@ export interface MapViewProps extends MapShapes {
   onTap?(position: Position, pointId: string | undefined): void;
   /** The marker goes back to its point until the point itself is given a new position. */
   onDrag?(pointId: string, to: Position): void;
-  /** Called at the start, a few times a second while the map moves, and when it comes to rest. */
-  onCamera?(camera: MapCamera): void;
 }

@@ -1,5 +1,4 @@
-import isEqual from 'lodash/isEqual';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, Text, View, type TextStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colour, font } from '@/ui/tokens';
@@ -19,40 +18,33 @@ export const lookOf = ({ name, showsName, symbol, selected, fixed }: Marker): un
 ];
 
 /** The name is a flag that hangs outside the marker's own box, above and to the right. */
-export const PointMarker = memo(
-  function PointMarker({ point }: { point: Marker }): ReactElement {
-    const { name, symbol, selected } = point;
-    const pen = { stroke: colour.ink, strokeWidth: 1.6 };
-    return (
-      <View
-        testID={`map-point-${name}`}
-        aria-hidden
-        style={[styles.marker, selected && styles.halo]}
-      >
-        {point.showsName && (
-          <View style={[styles.pole, selected && styles.tallPole]}>
-            <Text
-              allowFontScaling={false}
-              numberOfLines={1}
-              style={[styles.name, selected && styles.selected, { width: textWidthDp(name, FLAG) }]}
-            >
-              {name}
-            </Text>
-          </View>
-        )}
-        {symbol ? (
-          <Svg width={24} height={24} viewBox="-12 -12 24 24" style={styles.symbol}>
-            <Path d={symbol.outline} fill={colour.paper} {...pen} />
-            <Path d={symbol.mark} fill={colour.ink} {...pen} />
-          </Svg>
-        ) : (
-          <View style={[styles.dot, point.fixed && styles.fixed]} />
-        )}
-      </View>
-    );
-  },
-  (before, now) => isEqual(lookOf(before.point), lookOf(now.point)),
-);
+export function PointMarker({ point }: { point: Marker }): ReactElement {
+  const { name, showsName, symbol, selected, fixed } = point;
+  const pen = { stroke: colour.ink, strokeWidth: 1.6 };
+  return (
+    <View testID={`map-point-${name}`} aria-hidden style={[styles.marker, selected && styles.halo]}>
+      {showsName && (
+        <View style={[styles.pole, selected && styles.tallPole]}>
+          <Text
+            allowFontScaling={false}
+            numberOfLines={1}
+            style={[styles.name, selected && styles.selected, { width: textWidthDp(name, FLAG) }]}
+          >
+            {name}
+          </Text>
+        </View>
+      )}
+      {symbol ? (
+        <Svg width={24} height={24} viewBox="-12 -12 24 24" style={styles.symbol}>
+          <Path d={symbol.outline} fill={colour.paper} {...pen} />
+          <Path d={symbol.mark} fill={colour.ink} {...pen} />
+        </Svg>
+      ) : (
+        <View style={[styles.dot, fixed && styles.fixed]} />
+      )}
+    </View>
+  );
+}
 
 export function LabelMarker({ label }: { label: MapLabel }): ReactElement {
   const { text, colour: color = colour.pencil } = label;

@@ -10,7 +10,7 @@ import {
   type LayerProps,
   type MapRef,
 } from '@maplibre/maplibre-react-native';
-import { memo, useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { buzz } from '@/device/haptics';
 import type { Position } from '@/trench/schema';
@@ -23,7 +23,7 @@ import type { SurfaceProps } from './SurfaceProps';
 
 const mapStyle = JSON.stringify(baseStyle);
 
-const PartView = memo(function PartView({ part }: { part: Part }): ReactElement {
+function PartView({ part }: { part: Part }): ReactElement {
   const { id, source } = part;
   const children = part.layers.map((layer) => (
     <Layer key={layer.id} {...(layer as LayerProps)} beforeId={part.slot} />
@@ -42,7 +42,7 @@ const PartView = memo(function PartView({ part }: { part: Part }): ReactElement 
       return <RasterSource {...{ id, children, tiles, tileSize, maxzoom }} />;
     }
   }
-});
+}
 
 /** Android's map. */
 export function Surface(props: SurfaceProps): ReactElement {

@@ -57,21 +57,22 @@ describe('the camera', () => {
 
 describe('the handle', () => {
   it('keeps a move made before the map was ready, and then reads from the map itself', async () => {
-    const control = cameraControl([]);
-    control.handle.centreOn(oslo, 0.1);
+    const control = cameraControl();
+    control.centreOn(oslo, 0.1);
     control.resize(size);
-    expect((await control.handle.readCamera()).centre).toEqual(oslo);
+    expect((await control.readCamera()).centre).toEqual(oslo);
 
     const gliding = { centre: destination(oslo, 3, 0), metresPerDp: 0.1 };
     const surface = { read: async () => gliding, jumpTo: vi.fn() };
     control.attach(surface);
     expect(surface.jumpTo.mock.lastCall[0].centre).toEqual(oslo);
-    expect(await control.handle.readCamera()).toBe(gliding);
+    expect(await control.readCamera()).toBe(gliding);
   });
 
   it('moves to reveal a point only when that is out of view', async () => {
-    const { handle, resize } = cameraControl({ centre: oslo, metresPerDp: 0.1 });
-    resize(size);
+    const handle = cameraControl();
+    handle.open({ centre: oslo, metresPerDp: 0.1 });
+    handle.resize(size);
     handle.reveal(destination(oslo, 8, 90));
     expect((await handle.readCamera()).centre).toEqual(oslo);
     const far = destination(oslo, 17, 90);

@@ -3,7 +3,7 @@ import throttle from 'lodash/throttle';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { cameraAt, cameraFitting, isWellInView, zoomOf, type Size } from './camera';
 import { extentOf, type Extent } from './extent';
-import type { MapCamera, MapHandle, MapViewProps } from './MapViewProps';
+import type { CameraMoves, MapCamera, MapViewProps } from './MapViewProps';
 import type { SurfaceHandle } from './SurfaceProps';
 
 const FOLLOW_EVERY_MS = 150;
@@ -18,9 +18,10 @@ export interface Viewport {
   extent?: Extent;
 }
 
-export interface CameraControl {
+export interface CameraControl extends CameraMoves {
   viewport: StoreApi<Viewport>;
-  handle: Omit<MapHandle, 'buildingAt'>;
+  /** Begins anew, at this view once there is a size. */
+  open(start: MapViewProps['start']): void;
   resize(size: Size): void;
   setInsets(insets: MapViewProps['insetsDp']): void;
   /** From here on the surface has the true camera. Until then it is the last one asked for. */
@@ -30,7 +31,8 @@ export interface CameraControl {
   follow(): void;
 }
 
-export function cameraControl(start: MapViewProps['start']): CameraControl {
+export function cameraControl(): CameraControl {
+  let start: MapViewProps['start'] = [];
   let insets: MapViewProps['insetsDp'];
   const first = (size: Size): MapCamera =>
     'centre' in start ? start : cameraFitting(start, size, insets);
@@ -59,27 +61,31 @@ export function cameraControl(start: MapViewProps['start']): CameraControl {
     if (jumps === jumpsBefore && !isEqual(camera, now().camera)) show(camera);
   }, FOLLOW_EVERY_MS);
 
-  const centreOn: MapHandle['centreOn'] = (centre, metresPerDp = now().camera.metresPerDp) =>
+  const centreOn: CameraMoves['centreOn'] = (centre, metresPerDp = now().camera.metresPerDp) =>
     jumpTo(cameraAt(centre, zoomOf({ centre, metresPerDp })));
 
   return {
     viewport,
     follow: () => void follow(),
-    handle: {
-      readCamera,
-      centreOn,
-      fit: (positions) => jumpTo(cameraFitting(positions, now().size, insets)),
-      reveal(position) {
-        const { camera, size } = now();
-        if (!isWellInView(position, camera, size, insets)) centreOn(position);
-      },
-      zoomBy: (steps) => centreOn(now().camera.centre, now().camera.metresPerDp / 2 ** steps),
+    readCamera,
+    centreOn,
+    fit: (positions) => jumpTo(cameraFitting(positions, now().size, insets)),
+    reveal(position) {
+      const { camera, size } = now();
+      if (!isWellInView(position, camera, size, insets)) centreOn(position);
+    },
+    zoomBy: (steps) => centreOn(now().camera.centre, now().camera.metresPerDp / 2 ** steps),
+    open(given) {
+      [start, jumps] = [given, 0];
+      viewport.setState({ camera: first(PHONE) }, true);
     },
     setInsets: (given) => void (insets = given),
     resize(size) {
       // A screen beneath another has no size in a browser.
       if (size.width === 0 || size.height === 0) return;
-      const isUntouched = jumps === 0 && !viewport.getState().size;
+      const before = viewport.getState().size;
+      if (isEqual(size, before)) return;
+      const isUntouched = jumps === 0 && !before;
       show(isUntouched ? first(size) : now().camera, size);
     },
     attach(ready) {

@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues';
-import type { ReactElement } from 'react';
+import { useLayoutEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Text } from './Text';
@@ -37,7 +37,10 @@ export interface ButtonProps {
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, icon, kind = 'plain', layout = 'row', selected, disabled } = props;
+  const { label, icon, kind = 'plain', layout = 'row', selected, disabled, onPress } = props;
+  // What a tap does changes with every edit and keystroke, and that alone draws nothing.
+  const press = useRef(onPress);
+  useLayoutEffect(() => void (press.current = onPress), [onPress]);
   const lookName = disabled ? 'disabled' : selected ? 'selected' : kind;
   const look = looks[lookName];
   const variant = layout === 'stacked' ? 'label' : kind === 'main' ? 'heading' : 'strong';
@@ -48,7 +51,7 @@ export function Button(props: ButtonProps): ReactElement {
       accessibilityState={{ selected }}
       disabled={disabled}
       repeats={props.repeats}
-      onPress={() => props.onPress()}
+      onPress={() => press.current()}
       pressedColour={kind === 'main' ? colour.ink : undefined}
       style={[
         styles.button,

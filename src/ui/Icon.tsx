@@ -1,9 +1,9 @@
 import type { ComponentType, ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { colour, size as sizes } from './tokens';
 
 /** Any icon from `lucide-react-native/icons/<name>`. */
-export type Glyph = ComponentType<{ color?: string; size?: number }>;
+export type Glyph = ComponentType<{ color?: string; size?: number; style?: ViewStyle }>;
 
 interface Props {
   glyph: Glyph;
@@ -12,9 +12,8 @@ interface Props {
 }
 
 export function Icon({ glyph: Shape, tone = 'blue', size }: Props): ReactElement {
-  return (
-    <View aria-hidden>
-      <Shape color={colour[tone]} size={size ?? sizes.icon} />
-    </View>
-  );
+  return <Shape color={colour[tone]} size={size ?? sizes.icon} style={styles.icon} />;
 }
+
+// What a view has by itself, but a browser's SVG lacks.
+const styles = StyleSheet.create({ icon: { flexShrink: 0, position: 'relative' } });

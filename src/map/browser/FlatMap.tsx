@@ -3,7 +3,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { Xy } from '@/drawing/shapes';
 import type { Position } from '@/trench/schema';
 import { cameraAt, cornerMatrix, screenOf, zoomOf } from '../camera';
-import type { Linework } from '../Linework';
+import type { Linework, Stroke } from '../Linework';
 import type { MapCamera } from '../MapViewProps';
 import { UNDERLAY_OPACITY, type SurfaceProps } from '../SurfaceProps';
 import { usePointerDrag } from './usePointerDrag';
@@ -17,33 +17,44 @@ export interface BrowserMapProps extends SurfaceProps {
   isShown: boolean;
 }
 
-function Drawing({ camera, size, lineworks, underlay }: SurfaceProps): ReactElement {
-  const { toXy } = screenOf(camera, size);
-  const xyOf = (position: Position): string =>
-    toXy(position)
-      .map((dp) => Math.round(dp * 10) / 10)
-      .join();
+/** Strokes in a row that look alike, such as the grid's, share one element. */
+function Shapes(props: Pick<SurfaceProps, 'camera' | 'size'> & Linework): ReactElement {
+  const { toXy } = screenOf(props.camera, props.size);
+  function xyOf(position: Position): string {
+    const [x, y] = toXy(position);
+    return `${Math.round(x * 10) / 10},${Math.round(y * 10) / 10}`;
+  }
   const pathOf = (path: readonly Position[]): string => `M${path.map(xyOf).join('L')}`;
-  const drawn = ({ fills, strokes }: Linework): ReactElement => (
-    <g>
-      {fills.map(({ rings, colour }, index) => (
+  const runs: (Omit<Stroke, 'path'> & { d: string })[] = [];
+  for (const { path, colour, widthDp, dashDp } of props.strokes) {
+    const last = runs.at(-1);
+    const isAlike = last?.colour === colour && last.widthDp === widthDp && last.dashDp === dashDp;
+    if (isAlike) last.d += pathOf(path);
+    else runs.push({ colour, widthDp, dashDp, d: pathOf(path) });
+  }
+  return (
+    <>
+      {props.fills.map(({ rings, colour }, index) => (
         <path key={index} d={rings.map(pathOf).join('Z')} fill={colour} />
       ))}
-      {strokes.map(({ path, colour, widthDp, dashDp }, index) => (
+      {runs.map(({ d, colour, widthDp, dashDp }, index) => (
         <path
           key={index}
-          d={pathOf(path)}
+          d={d}
           stroke={colour}
           strokeWidth={widthDp}
           strokeDasharray={dashDp?.join(' ')}
           strokeLinecap={dashDp?.length ? 'butt' : 'round'}
         />
       ))}
-    </g>
+    </>
   );
+}
+
+function Drawing({ camera, size, lineworks, underlay }: SurfaceProps): ReactElement {
   return (
     <g fill="none" fillRule="evenodd" strokeLinejoin="round">
-      {drawn(lineworks.bundled)}
+      <Shapes camera={camera} size={size} {...lineworks.bundled} />
       {underlay && (
         <image
           href={underlay.uri}
@@ -56,9 +67,9 @@ function Drawing({ camera, size, lineworks, underlay }: SurfaceProps): ReactElem
           transform={`matrix(${cornerMatrix(underlay.corners, SIDE, camera, size)})`}
         />
       )}
-      {drawn(lineworks.grid)}
-      {drawn(lineworks.phone)}
-      {drawn(lineworks.trench)}
+      <Shapes camera={camera} size={size} {...lineworks.grid} />
+      <Shapes camera={camera} size={size} {...lineworks.phone} />
+      <Shapes camera={camera} size={size} {...lineworks.trench} />
     </g>
   );
 }

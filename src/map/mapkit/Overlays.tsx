@@ -1,10 +1,10 @@
 import uniqueId from 'lodash/uniqueId';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Polygon, Polyline } from 'react-native-maps';
 import type { Linework, Lineworks } from '../Linework';
 import { latLngOf } from './coordinates';
 
-const Shapes = memo(function Shapes({ linework }: { linework: Linework }): ReactElement {
+function Shapes({ linework }: { linework: Linework }): ReactElement {
   return (
     <>
       {linework.fills.map(({ rings, colour }, index) => {
@@ -31,7 +31,7 @@ const Shapes = memo(function Shapes({ linework }: { linework: Linework }): React
       ))}
     </>
   );
-});
+}
 
 const versions = new WeakMap<Linework, string>();
 

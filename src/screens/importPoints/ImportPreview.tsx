@@ -8,7 +8,7 @@ import type { PointFile } from '@/exchange/points/PointFile';
 import { matchedByName, previewImport, remarksOn } from '@/exchange/points/preview';
 import { formatNumber } from '@/i18n/format';
 import { importPointTexts, terms } from '@/i18n/texts';
-import { MapView } from '@/map/MapView';
+import { MapView, useMap } from '@/map/MapView';
 import { positionsOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
 import { Notice } from '@/ui/Notice';
@@ -46,6 +46,7 @@ export function ImportPreview({
 }: Props): ReactElement {
   const core = useCore();
   const language = useLanguage();
+  const map = useMap();
   const wide = useWide();
   const layer = usePreference(layerPreference);
   const { record, busy } = useRecording(records);
@@ -120,6 +121,7 @@ export function ImportPreview({
       <View style={[styles.fill, wide && styles.across]}>
         <View style={wide ? styles.mapBeside : styles.mapAbove}>
           <MapView
+            map={map}
             {...shapes}
             lines={[...highlights, ...shapes.lines]}
             start={preview.far ? groups.flatMap(({ rows }) => rows) : positionsOf(preview.after)}

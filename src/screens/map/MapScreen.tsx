@@ -1,8 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useLayoutEffect, useRef, useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { terms } from '@/i18n/texts';
-import type { MapHandle } from '@/map/MapViewProps';
 import { Screen, useTight } from '@/ui/Screen';
 import { colour, size } from '@/ui/tokens';
 import { useLargeText } from '@/ui/useLargeText';
@@ -17,7 +16,7 @@ import { usesGps } from './aim';
 import { Controls } from './controls/Controls';
 import { LengthsOffer } from './controls/LengthsOffer';
 import { StatusStrip } from './controls/StatusStrip';
-import { EditorContext, LatestEditorContext, useEditor } from './useEditor';
+import { EditorContext, useEditor } from './useEditor';
 import { useEditorOf } from './useEditorOf';
 import { EditorMap } from './view/EditorMap';
 import { LayerButton } from './view/LayerButton';
@@ -43,11 +42,10 @@ function GpsTrouble({ hasRoom }: { hasRoom: boolean }): ReactElement | null {
 interface SplitProps {
   /** Something is selected or under way, and its controls may take more than half. */
   busy: boolean;
-  mapRef: Ref<MapHandle>;
 }
 
 /** The map, with its controls below or beside it. Turning the device remounts neither. */
-function Split({ busy, mapRef }: SplitProps): ReactElement {
+function Split({ busy }: SplitProps): ReactElement {
   const { width, height } = useWindowDimensions();
   const beside = useWide() || (width > height && width >= LYING_PHONE_DP);
   const roomy = beside && height >= ROOMY_HEIGHT_DP;
@@ -68,7 +66,7 @@ function Split({ busy, mapRef }: SplitProps): ReactElement {
           <LengthsOffer />
           <GpsTrouble hasRoom={roomy || !busy} />
         </ScrollView>
-        <EditorMap mapRef={mapRef} />
+        <EditorMap />
       </View>
       <View
         style={coversMap ? styles.over : beside ? styles.beside : [styles.below, { maxHeight }]}
@@ -81,34 +79,29 @@ function Split({ busy, mapRef }: SplitProps): ReactElement {
 
 export function MapScreen({ params, ...trench }: TrenchScreenProps): ReactElement {
   const { id, name } = trench.records.trench;
-  const [map, setMap] = useState<MapHandle | null>(null);
-  const editor = useEditorOf(trench, map, params.point);
-  const latest = useRef(editor);
-  useLayoutEffect(() => void (latest.current = editor), [editor]);
+  const editor = useEditorOf(trench, params.point);
   const title = useTexts(terms).section.map;
   const busy = !!editor.task || !!editor.selectedId;
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   return (
-    <LatestEditorContext value={latest}>
-      <EditorContext value={editor}>
-        <Screen
-          body="fill"
-          title={title}
-          subtitle={name}
-          onBack={() => goBack(trenchPath(id))}
-          actions={
-            <>
-              <View>
-                <Accuracy />
-              </View>
-              <LayerButton />
-            </>
-          }
-        >
-          <Split busy={busy} mapRef={setMap} />
-        </Screen>
-      </EditorContext>
-    </LatestEditorContext>
+    <EditorContext value={editor}>
+      <Screen
+        body="fill"
+        title={title}
+        subtitle={name}
+        onBack={() => goBack(trenchPath(id))}
+        actions={
+          <>
+            <View>
+              <Accuracy />
+            </View>
+            <LayerButton />
+          </>
+        }
+      >
+        <Split busy={busy} />
+      </Screen>
+    </EditorContext>
   );
 }
 

@@ -6,7 +6,7 @@ import type { Position } from '@/trench/schema';
 import type { Editor } from './useEditor';
 
 export async function underCrosshair({ map }: Editor): Promise<Position> {
-  const { lat, lon } = (await map!.readCamera()).centre;
+  const { lat, lon } = (await map.readCamera()).centre;
   return { lat, lon };
 }
 

@@ -5,7 +5,7 @@ import type { Point } from '@/trench/schema';
 import { useLanguage } from '@/ui/useTexts';
 import { askIfFar } from '../placing/askIfFar';
 import { useCore } from '../shared/state/useCore';
-import { useLatestEditor } from './useEditor';
+import { useEditor } from './useEditor';
 
 /** `repeatable` makes a point of each tap; otherwise a double tap makes one. */
 export type AddPoint = (
@@ -14,7 +14,7 @@ export type AddPoint = (
 ) => Promise<Point | undefined>;
 
 export function useAddPoint(): AddPoint {
-  const latest = useLatestEditor();
+  const editor = useEditor();
   const core = useCore();
   const language = useLanguage();
   const t = editorTexts[language];
@@ -22,7 +22,6 @@ export function useAddPoint(): AddPoint {
 
   // Where a point goes depends on the one before it, which may still be on its way to the disk.
   async function addAfter(before: unknown, placed: Promise<Placing> | Placing): Promise<Point> {
-    const editor = latest();
     const trenchId = editor.records.trench.id;
     const [placing] = await Promise.all([placed, before]);
     const { records } = core.state.getState().trenches.get(trenchId)!;
@@ -32,7 +31,7 @@ export function useAddPoint(): AddPoint {
   }
 
   return (place, options) =>
-    latest().record(
+    editor.record(
       () => {
         const added = addAfter(previous.current, place());
         previous.current = added.catch(() => undefined);

@@ -1,6 +1,6 @@
-import { createContext, use, type RefObject } from 'react';
+import { createContext, use } from 'react';
 import type { EditorState, Task, TaskOf } from '@/actions/editorState';
-import type { MapHandle } from '@/map/MapViewProps';
+import type { MapHandle } from '@/map/MapView';
 import type { Slot } from '@/trench/edits/points';
 import type { TrenchRecords } from '@/trench/records';
 import type { Recording } from '../shared/commands/useRecording';
@@ -11,8 +11,7 @@ import type { Gps } from '../shared/gps/useGps';
 export interface Editor
   extends Recording, Pick<EditorState, 'places' | 'hiddenSiteMap' | 'lengthsOffered'> {
   records: TrenchRecords;
-  /** Absent until the map is mounted. */
-  map: MapHandle | null;
+  map: MapHandle;
   gps: Gps;
   undo: Undo;
   /** Where the next point goes. */
@@ -48,12 +47,4 @@ export const EditorContext = createContext<Editor | undefined>(undefined);
 /** It changes with every point and position, so what only lays parts out does without it. */
 export function useEditor(): Editor {
   return use(EditorContext)!;
-}
-
-export const LatestEditorContext = createContext<RefObject<Editor> | undefined>(undefined);
-
-/** For what a tap does. It never changes, so a button that looks the same is not drawn again. */
-export function useLatestEditor(): () => Editor {
-  const latest = use(LatestEditorContext)!;
-  return () => latest.current;
 }

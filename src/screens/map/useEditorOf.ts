@@ -9,7 +9,7 @@ import {
 } from '@/actions/editorState';
 import { activeSlot, lineOfSlot } from '@/actions/nextPoint';
 import { readPreference } from '@/actions/preferences';
-import type { MapHandle } from '@/map/MapViewProps';
+import { useMap } from '@/map/MapView';
 import type { Slot } from '@/trench/edits/points';
 import { layoutOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
@@ -32,10 +32,11 @@ function waiting(insertion: Insertion | undefined, records: TrenchRecords): Slot
   return lineOfSlot(records, insertion.slot) && insertion.slot;
 }
 
-export function useEditorOf(trench: LoadedTrench, map: MapHandle | null, pointId?: string): Editor {
+export function useEditorOf(trench: LoadedTrench, pointId?: string): Editor {
   const { records } = trench;
   const trenchId = records.trench.id;
   const core = useCore();
+  const map = useMap();
   const gps = useGps();
   const preference = editorPreference(trenchId);
   const state = usePreference(preference);

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Clock from 'lucide-react-native/icons/clock';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
-import { Linking, StyleSheet, useWindowDimensions } from 'react-native';
+import { FlatList, Linking, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { inboxPreference, waitingIn } from '@/actions/photos/inbox';
 import { saveWaiting } from '@/actions/photos/saving';
 import { camera } from '@/device/camera';
@@ -28,7 +27,10 @@ import { PhotoTile } from './PhotoTile';
 import { usePhotoCapture } from './usePhotoCapture';
 import { useAnnounce, useSaving } from './useSaving';
 
-const TILE_WIDTH = 160;
+/** A tile is at least this wide and high. */
+const TILE_DP = 160;
+/** The least that the title and the buttons take of the screen's height. */
+const AROUND_LIST_DP = 200;
 
 /** Follows the phone's position by itself, so that a new fix does not draw the gallery again. */
 function NextPhotoPoint(props: {
@@ -72,8 +74,9 @@ export function PhotosScreen({ records, params }: TrenchScreenProps): ReactEleme
   const { takePhoto, chooseFromLibrary, cameraAllowed } = usePhotoCapture(records);
   const [chosen, setChosen] = useState(params.point);
   const [newFrom, setNewFrom] = useState<ReadonlySet<string>>();
-  const { width } = useWindowDimensions();
-  const textScale = useTextScale();
+  const { width, height } = useWindowDimensions();
+  const tileDp = TILE_DP * useTextScale();
+  const columns = Math.max(1, Math.floor(width / tileDp));
   const { trench, points } = records;
   const photos = inPointOrder(records, records.photos);
   const chosenId = chosen && layoutOf(records).pointById.get(chosen)?.id;
@@ -119,14 +122,19 @@ export function PhotosScreen({ records, params }: TrenchScreenProps): ReactEleme
         </>
       }
     >
-      <FlashList
+      {/* Not FlashList, which measures its way to the first screenful in six passes. */}
+      <FlatList
+        key={columns}
         data={photos}
-        numColumns={Math.max(1, Math.floor(width / (TILE_WIDTH * textScale)))}
-        keyExtractor={(photo) => photo.id}
-        renderItem={({ item }) => <PhotoTile labelled photo={item} style={styles.tile} />}
-        // About one row ahead. The default draws twice what is in sight before the screen opens.
-        drawDistance={60}
-        maintainVisibleContentPosition={{ disabled: true }}
+        numColumns={columns}
+        renderItem={({ item }) => (
+          <View style={{ width: `${100 / columns}%` }}>
+            <PhotoTile labelled photo={item} style={styles.tile} />
+          </View>
+        )}
+        initialNumToRender={Math.ceil((height - AROUND_LIST_DP) / tileDp)}
+        maxToRenderPerBatch={2}
+        windowSize={3}
         ListHeaderComponent={header}
         ListEmptyComponent={<Empty icon={Camera} title={t.noPhotos} text={t.noPhotosHint} />}
         contentContainerStyle={styles.list}

@@ -1,4 +1,3 @@
-import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -7,6 +6,7 @@ import { fileUri, releaseUri } from '@/device/files';
 import { photoTexts } from '@/i18n/texts';
 import type { Mark } from '@/trench/schema';
 import { Icon } from '@/ui/Icon';
+import { Picture } from '@/ui/Picture';
 import { Text } from '@/ui/Text';
 import { colour, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
@@ -47,15 +47,11 @@ export function StoredPicture({ filePath, marks, thumbnail, label = '' }: Props)
   return (
     <View style={styles.box}>
       {found.uri ? (
-        <Image
-          source={{ uri: found.uri }}
-          accessibilityLabel={label}
-          accessible={!!label}
-          contentFit={thumbnail && !marks?.length ? 'cover' : 'contain'}
-          // A disk cache would keep a copy of a deleted photo.
-          cachePolicy="none"
+        <Picture
+          uri={found.uri}
+          label={label}
+          fit={thumbnail && !marks?.length ? 'cover' : 'contain'}
           onError={() => setFound({ filePath })}
-          style={StyleSheet.absoluteFill}
         />
       ) : (
         <>

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { savePreference } from '@/actions/preferences';
 import { editorTexts } from '@/i18n/texts';
 import { LayerChoice } from '@/map/LayerChoice';
-import { MapView } from '@/map/MapView';
-import type { MapHandle, MapLayer, MapPoint } from '@/map/MapViewProps';
+import { MapView, type MapHandle } from '@/map/MapView';
+import type { MapLayer, MapPoint } from '@/map/MapViewProps';
 import { anchorPosition, layoutOf, positionsOf } from '@/trench/layout';
 import { cornerLetter } from '@/trench/names';
 import type { Tables } from '@/trench/records';
@@ -31,7 +31,7 @@ export function anchorsOf(records: Tables): Anchor[] {
   ];
 }
 
-function LayerButton({ map }: { map: MapHandle | null }): ReactElement {
+function LayerButton({ map }: { map: MapHandle }): ReactElement {
   const core = useCore();
   const attempt = useAttempt();
   const language = useLanguage();
@@ -42,7 +42,7 @@ function LayerButton({ map }: { map: MapHandle | null }): ReactElement {
     setCentre(undefined);
     void attempt(() => savePreference(core, layerPreference, chosen));
   }
-  const open = async (): Promise<void> => setCentre((await map?.readCamera())?.centre);
+  const open = async (): Promise<void> => setCentre((await map.readCamera()).centre);
   return (
     <View style={styles.layers}>
       <IconButton icon={Layers} label={title} onPress={open} />
@@ -60,13 +60,12 @@ interface Props {
   /** Shown besides the trench when the map opens. */
   including: readonly Position[];
   phone: Position | undefined;
-  map: MapHandle | null;
-  onMap(map: MapHandle | null): void;
+  map: MapHandle;
   /** Given while a place is being chosen, by a tap or by the crosshair. */
   onAnchor?(anchor: Anchor): void;
 }
 
-export function PinMap({ records, including, phone, map, onMap, onAnchor }: Props): ReactElement {
+export function PinMap({ records, including, phone, map, onAnchor }: Props): ReactElement {
   const shapes = trenchShapes(records, { draggable: false });
   const corners = anchorsOf(records).filter((anchor) => 'areaId' in anchor);
   const cornerPoints = corners.map((anchor, index): MapPoint => ({
@@ -85,7 +84,7 @@ export function PinMap({ records, including, phone, map, onMap, onAnchor }: Prop
   return (
     <View style={styles.map}>
       <MapView
-        ref={onMap}
+        map={map}
         {...shapes}
         points={shapes.points.concat(cornerPoints)}
         start={positions.length === 0 && phone ? [phone] : positions}
@@ -98,7 +97,7 @@ export function PinMap({ records, including, phone, map, onMap, onAnchor }: Prop
         onTap={tap}
       />
       <LayerButton map={map} />
-      <ZoomButtons onZoom={(steps) => map?.zoomBy(steps)} />
+      <ZoomButtons onZoom={(steps) => map.zoomBy(steps)} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import * as z from 'zod';
 import { pinAttachment } from '@/actions/attachments';
 import { attachmentTexts, controlTexts } from '@/i18n/texts';
-import type { MapHandle } from '@/map/MapViewProps';
+import { useMap } from '@/map/MapView';
 import { anchorPosition } from '@/trench/layout';
 import { anchorName } from '@/trench/names';
 import type { TrenchRecords } from '@/trench/records';
@@ -62,7 +62,7 @@ function PinForm(props: { records: TrenchRecords; attachment: Attachment }): Rea
     ...(anchor && anchorPosition(records, anchor) && { anchor }),
   }));
   const [asked, setAsked] = useState<Choosing>();
-  const [map, setMap] = useState<MapHandle | null>(null);
+  const map = useMap();
   const [listing, setListing] = useState(false);
   const choosing = asked ?? (pins.length < 2 ? { place: pins.length } : undefined);
   const underlay = size && { widthPx: size.widthPx, heightPx: size.heightPx, pins };
@@ -138,7 +138,6 @@ function PinForm(props: { records: TrenchRecords; attachment: Attachment }): Rea
     including: pins.map((pin) => pinPosition(records, pin)),
     phone: status.kind === 'fix' ? status.fix : undefined,
     map,
-    onMap: setMap,
   };
   if (choosing) {
     const anchors = anchorsOf(records);
@@ -170,7 +169,7 @@ function PinForm(props: { records: TrenchRecords; attachment: Attachment }): Rea
           {...main}
           icon={Crosshair}
           label={t.useCrosshair}
-          onPress={() => map?.readCamera().then(({ centre }) => match(centre))}
+          onPress={() => map.readCamera().then(({ centre }) => match(centre))}
         />
       </>,
     );

@@ -114,7 +114,7 @@ export function LinesAndAreas({ onDone }: Props): ReactElement {
             details={[t.corners(area.corners.length)]}
             onPress={leaving(() => {
               editor.select(area.id);
-              editor.map?.fit(area.corners);
+              editor.map.fit(area.corners);
             })}
           />
         ))}

@@ -8,7 +8,7 @@ import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pentagon from 'lucide-react-native/icons/pentagon';
 import Ruler from 'lucide-react-native/icons/ruler';
 import Wrench from 'lucide-react-native/icons/wrench';
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { lineOfSlot } from '@/actions/nextPoint';
 import { editorTexts, photoTexts } from '@/i18n/texts';
@@ -24,7 +24,7 @@ import { aim, canAim } from '../aim';
 import { blankTape } from '../tape/readTape';
 import { TapeMenu } from '../tape/TapeMenu';
 import { useAddPoint } from '../useAddPoint';
-import { useEditor, useLatestEditor, type Editor } from '../useEditor';
+import { useEditor, type Editor } from '../useEditor';
 import { bringIntoView } from '../view/bringIntoView';
 
 const NARROW_DP = 360;
@@ -34,20 +34,9 @@ type StackedProps = Pick<
   'label' | 'spokenLabel' | 'icon' | 'kind' | 'selected' | 'disabled' | 'onPress'
 >;
 
-/** An icon over one word. What a tap does changes with each new point, and that draws nothing. */
+/** An icon over one word. */
 export function StackedButton(props: StackedProps): ReactElement {
-  const { label, spokenLabel, icon, kind, selected, disabled, onPress } = props;
-  const press = useRef(onPress);
-  useLayoutEffect(() => void (press.current = onPress), [onPress]);
-  return (
-    <Button
-      grow
-      layout="stacked"
-      style={styles.tight}
-      {...{ label, spokenLabel, icon, kind, selected, disabled }}
-      onPress={() => press.current()}
-    />
-  );
+  return <Button grow layout="stacked" style={styles.tight} {...props} />;
 }
 
 interface ToolProps extends Omit<StackedProps, 'label'> {
@@ -147,13 +136,11 @@ export function PointTools({ pointId }: { pointId: string }): ReactElement {
 }
 
 export function AddPointButton(): ReactElement {
-  const shown = useEditor();
+  const editor = useEditor();
   const t = useTexts(editorTexts);
-  const latest = useLatestEditor();
   const addPoint = useAddPoint();
 
   async function add(): Promise<void> {
-    const editor = latest();
     const point = await addPoint(() => aim(editor), { repeatable: true });
     if (!point) return;
     if (editor.selectedId) editor.select(point.id);
@@ -164,9 +151,9 @@ export function AddPointButton(): ReactElement {
     <Button
       repeats
       kind="main"
-      icon={shown.byCrosshair ? Crosshair : MapPinPlus}
-      label={shown.byCrosshair ? t.addAtCrosshair : t.addHere}
-      disabled={!canAim(shown)}
+      icon={editor.byCrosshair ? Crosshair : MapPinPlus}
+      label={editor.byCrosshair ? t.addAtCrosshair : t.addHere}
+      disabled={!canAim(editor)}
       onPress={add}
     />
   );

@@ -25,7 +25,7 @@ export function FigureButton({ anchor }: { anchor: Anchor }): ReactElement | nul
   if (!figureOf(editor.records, anchorId(anchor))) return null;
 
   function begin(): void {
-    editor.map?.centreOn(anchorPosition(editor.records, anchor)!);
+    editor.map.centreOn(anchorPosition(editor.records, anchor)!);
     editor.begin({ kind: 'figure', anchor, turnDeg: 0 });
   }
 

@@ -165,7 +165,7 @@ export function HouseDock({ task }: TaskProps<'house'>): ReactElement {
     );
     if (!added) return;
     editor.begin(undefined);
-    editor.map?.fit([...added.corners, ...records.points.slice(-1)]);
+    editor.map.fit([...added.corners, ...records.points.slice(-1)]);
   }
 
   const Walls = task.traced ? TracedWalls : WallByWall;

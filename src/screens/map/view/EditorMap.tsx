@@ -1,10 +1,10 @@
-import { useEffect, useEffectEvent, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 import { holdsWork } from '@/actions/editorState';
 import { joined } from '@/i18n/format';
 import { editorTexts, tapeTexts } from '@/i18n/texts';
 import { MapView } from '@/map/MapView';
-import type { MapHandle } from '@/map/MapViewProps';
 import { planeAt } from '@/trench/geometry';
 import type { Position } from '@/trench/schema';
 import { positionText } from '@/trench/wording';
@@ -48,13 +48,13 @@ function scaleShowing(
 }
 
 /** The map with the trench on it. Only the zoom buttons and a hint lie over it. */
-export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement {
+export function EditorMap(): ReactElement {
   const editor = useEditor();
-  const { records, slot, task, selectedId, entitled, places, gps, hiddenSiteMap } = editor;
+  const { map, records, slot, task, selectedId, entitled, places, gps, hiddenSiteMap } = editor;
   const language = useLanguage();
   const t = editorTexts[language];
-  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
-  const { start, camera, onCamera, guess } = useMapCamera(editor);
+  const { width = 0, height = 0 } = useStore(map.viewport, (viewport) => viewport.size) ?? {};
+  const { start, camera, guess } = useMapCamera(editor);
   const crosshair = usesCrosshair(editor);
   const centre = task?.kind === 'house' || task?.kind === 'figure' ? camera?.centre : undefined;
   const situation = { records, slot, task, selectedId, entitled, places, centre, language };
@@ -66,14 +66,13 @@ export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement 
 
   // Controls take room from the map, and must not push out what they ask about.
   const showAsked = useEffectEvent(() => {
-    const { map } = editor;
-    if (!crosshair && asked.length > 1) map?.fit(asked);
-    else if (!crosshair && asked[0] && height < LOW_DP) map?.centreOn(asked[0]);
-    else if (!crosshair && asked[0]) map?.reveal(asked[0]);
+    if (!crosshair && asked.length > 1) map.fit(asked);
+    else if (!crosshair && asked[0] && height < LOW_DP) map.centreOn(asked[0]);
+    else if (!crosshair && asked[0]) map.reveal(asked[0]);
     // An aimed map stays put, but makes room for a house as it grows from the crosshair.
     else if (task?.kind === 'house' && camera) {
       const needed = scaleShowing(asked, camera.centre, width, height);
-      if (needed > camera.metresPerDp) map?.centreOn(camera.centre, needed);
+      if (needed > camera.metresPerDp) map.centreOn(camera.centre, needed);
     }
   });
   const askedKey = crosshair ? task : asked.map(({ lat, lon }) => `${lat} ${lon}`).join();
@@ -96,13 +95,12 @@ export function EditorMap({ mapRef }: { mapRef: Ref<MapHandle> }): ReactElement 
     (entitled && !selectedId && usesGps(editor) && gps.status.kind === 'searching' && t.waiting);
   const buttons = buttonsThatFit(height);
   return (
-    <View style={styles.map} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View style={styles.map}>
       <MapView
-        ref={mapRef}
+        map={map}
         {...shapes}
         {...useGestures(editor, camera)}
         start={start}
-        onCamera={onCamera}
         layer={usePreference(layerPreference)}
         language={language}
         phone={gps.status.kind === 'fix' ? gps.status.fix : undefined}

@@ -35,7 +35,7 @@ export function LayerButton(): ReactElement {
   const t = editorTexts[language];
   const siteMapId = underlaysOf(records).at(-1)?.attachment.id;
   const hidesSiteMap = siteMapId === hiddenSiteMap;
-  const open = async (): Promise<void> => setCentre((await map?.readCamera())?.centre);
+  const open = async (): Promise<void> => setCentre((await map.readCamera()).centre);
 
   function closeAnd(command?: () => unknown): void {
     setCentre(undefined);

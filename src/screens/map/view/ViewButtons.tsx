@@ -12,11 +12,11 @@ import { positionsOf } from '@/trench/layout';
 import { Button } from '@/ui/Button';
 import { colour, size } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
-import { useEditor, useLatestEditor } from '../useEditor';
+import { useEditor } from '../useEditor';
 import { isFarOut } from './bringIntoView';
 
 function ZoomButton({ steps }: { steps: 1 | -1 }): ReactElement {
-  const latest = useLatestEditor();
+  const { map } = useEditor();
   const t = useTexts(editorTexts);
   const look = steps > 0 ? { icon: Plus, label: t.zoomIn } : { icon: Minus, label: t.zoomOut };
   return (
@@ -25,15 +25,14 @@ function ZoomButton({ steps }: { steps: 1 | -1 }): ReactElement {
       layout="icon"
       style={styles.button}
       {...look}
-      onPress={() => latest().map?.zoomBy(steps)}
+      onPress={() => map.zoomBy(steps)}
     />
   );
 }
 
 /** Goes to the phone, and from there to the whole trench. */
 function ShowButton({ camera }: { camera: MapCamera }): ReactElement {
-  const { gps, records } = useEditor();
-  const latest = useLatestEditor();
+  const { map, gps, records } = useEditor();
   const t = useTexts(editorTexts);
   const fix = gps.status.kind === 'fix' ? gps.status.fix : undefined;
   const empty = records.points.length + records.areas.length === 0;
@@ -42,13 +41,8 @@ function ShowButton({ camera }: { camera: MapCamera }): ReactElement {
   const closer = isFarOut(camera) ? WORKING_METRES_PER_DP : undefined;
 
   function show(): void {
-    const {
-      map,
-      gps: { status },
-      records: now,
-    } = latest();
-    if (toPhone && status.kind === 'fix') map?.centreOn(status.fix, closer);
-    else map?.fit(positionsOf(now));
+    if (toPhone) map.centreOn(fix, closer);
+    else map.fit(positionsOf(records));
   }
 
   return (

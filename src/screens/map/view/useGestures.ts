@@ -52,7 +52,7 @@ export function useGestures(
   const metresPerDp = camera?.metresPerDp ?? 0;
 
   async function startFromBuilding(tap: Position): Promise<void> {
-    const corners = await editor.map?.buildingAt(tap).catch(() => undefined);
+    const corners = await editor.map.buildingAt(tap).catch(() => undefined);
     const house = editor.read().task ?? blankHouse;
     if (house.kind !== 'house') return;
     if (corners) editor.begin(withBuilding(house, corners));

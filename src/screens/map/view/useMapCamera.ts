@@ -1,5 +1,6 @@
 import debounce from 'lodash/debounce';
 import { useEffect, useRef, useState } from 'react';
+import { useStore } from 'zustand';
 import { readPreference, savePreference } from '@/actions/preferences';
 import { WORKING_METRES_PER_DP } from '@/map/camera';
 import type { MapCamera, MapViewProps } from '@/map/MapViewProps';
@@ -12,7 +13,8 @@ import { lastViewPreference, openingView, type LastView } from './openingView';
 const REST_MS = 500;
 const SAME_SITE_M = 500;
 
-interface FollowedCamera extends Required<Pick<MapViewProps, 'start' | 'onCamera'>> {
+interface FollowedCamera extends Pick<MapViewProps, 'start'> {
+  /** Absent until the map has been laid out. */
   camera: MapCamera | undefined;
   /** Set while nothing says that the map is at this trench: the other one whose site it shows. */
   guess: { trenchName: string | undefined } | undefined;
@@ -25,7 +27,7 @@ export function useMapCamera(editor: Editor): FollowedCamera {
   const core = useCore();
   const [lastView] = useState(() => readPreference(core, lastViewPreference));
   const [opening] = useState(() => openingView(editor, lastView));
-  const [camera, setCamera] = useState<MapCamera>();
+  const camera = useStore(map.viewport, (viewport) => viewport.size && viewport.camera);
   const untouched = useRef<MapCamera | 'left'>(undefined);
 
   // The view is a convenience, and no reason to interrupt when the disk is full.
@@ -46,7 +48,7 @@ export function useMapCamera(editor: Editor): FollowedCamera {
     // The view of all Norway shifts by itself as the map is laid out.
     const isMoved = movedDp > 2 && !isFarOut(camera);
     if (isMoved || fix) untouched.current = 'left';
-    if (!isMoved && fix) map?.centreOn(fix, WORKING_METRES_PER_DP);
+    if (!isMoved && fix) map.centreOn(fix, WORKING_METRES_PER_DP);
   }, [opening, camera, fix, map]);
 
   const isEmpty = records.points.length + records.areas.length === 0;
@@ -63,7 +65,6 @@ export function useMapCamera(editor: Editor): FollowedCamera {
   return {
     start: opening.start,
     camera,
-    onCamera: setCamera,
     guess: isGuess && lastView ? { trenchName: other?.name } : undefined,
   };
 }

@@ -43,7 +43,7 @@ export function useUndo({ records, undoSteps, redoSteps }: LoadedTrench, asks = 
     await record(() => undo(core, records.trench.id, last), { saved: t.undone(name) });
   }
 
-  const undone = redoSteps?.at(-1);
+  const undone = redoSteps.at(-1);
   const nameOf = (step?: UndoStep): string | undefined =>
     step && (entitled || step.isDeletion) ? step.name[language] : undefined;
   const saved = controlTexts[language].redone(nameOf(undone) ?? '');

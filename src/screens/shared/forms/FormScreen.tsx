@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { DeletableTable } from '@/actions/records';
 import { joined } from '@/i18n/format';
@@ -77,10 +77,10 @@ export function FormScreen<Input, Saved>(props: Props<Input, Saved>): ReactEleme
   const finished = useRef(false);
   // The field may be scrolled away or under the keyboard, so the footer names it.
   const [wrongLabels, setWrongLabels] = useState<string[]>([]);
-  const markWrong = useCallback((label: string) => {
+  const markWrong = (label: string): (() => void) => {
     setWrongLabels((labels) => [...labels, label]);
     return () => setWrongLabels((labels) => labels.filter((other) => other !== label));
-  }, []);
+  };
 
   function finish(leave?: () => void): void {
     finished.current = true;

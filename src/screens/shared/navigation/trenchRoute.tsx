@@ -23,7 +23,7 @@ export function trenchRoute(Shown: ComponentType<TrenchScreenProps>): ComponentT
   // A screen that lies beneath another catches up when it is next in front.
   const RedrawnInFront = memo(
     (props: TrenchScreenProps & { covered: boolean }) => <Shown {...props} />,
-    (before, next) => before.covered && next.covered,
+    (_, { covered }) => covered,
   );
   RedrawnInFront.displayName = 'RedrawnInFront';
 
