@@ -47,11 +47,9 @@ export async function exportData(
     kof: () => toKof(records, { language, zone }, progress),
   }[format]();
   await progress(1);
+  const bytes = typeof made === 'string' ? new TextEncoder().encode(made) : made;
+  await progress(1);
   const path = `outbox/${core.newId()}.${format}`;
-  await writeFile(
-    core.files,
-    path,
-    typeof made === 'string' ? new TextEncoder().encode(made) : made,
-  );
+  await writeFile(core.files, path, bytes);
   return { path, fileName: exportFileName(records.trench, format), mimeType: mimeTypes[format] };
 }

@@ -35,16 +35,15 @@ export async function writeReport(
   for (let number = 1, page; (page = pages.shift()); number++)
     await pdf.addPage(page, () => painting(number / pageCount));
 
-  await pdf.attach({
-    name: exportFileName(trench, 'csv'),
-    mimeType: 'text/csv',
-    text: await toCsv(records, csvDialect, partOf(progress, 0.9, 0.95), utmZone),
-  });
+  const csv = await toCsv(records, csvDialect, partOf(progress, 0.9, 0.95), utmZone);
+  await progress(0.95);
+  await pdf.attach({ name: exportFileName(trench, 'csv'), mimeType: 'text/csv', text: csv });
+  const geoJson = await toGeoJson(records, language, partOf(progress, 0.95, 1));
+  await progress(1);
   await pdf.attach({
     name: exportFileName(trench, 'geojson'),
     mimeType: 'application/geo+json',
-    text: await toGeoJson(records, language, partOf(progress, 0.95, 1)),
+    text: geoJson,
   });
-
   await pdf.close(sources.assets, () => progress(1));
 }

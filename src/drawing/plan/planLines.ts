@@ -1,6 +1,5 @@
 import sum from 'lodash/sum';
 import { reportTexts, terms } from '@/i18n/texts';
-
 import { layoutOf } from '@/trench/layout';
 import { pipeCode } from '@/trench/names';
 import type { Position } from '@/trench/schema';
@@ -132,7 +131,7 @@ export async function planLines(canvas: Canvas): Promise<DrawnLines> {
   for (const { installation, count, points, lanes, widestLane: own } of strands) {
     const pieces = await piecesOf(points, lanes);
     if (!pieces[0]) continue;
-
+    await pause();
     widestLane = Math.max(widestLane, own);
     const d = pathOf(pieces);
     under += d;
@@ -149,9 +148,10 @@ export async function planLines(canvas: Canvas): Promise<DrawnLines> {
   let trench = '';
   for (const laid of layoutOf(records).lines) {
     const pieces = await piecesOf(laid.path);
-    for (const piece of pieces) {
-      for (const offset of [-reach + 1, 0, reach - 1])
+    for (const offset of [-reach + 1, 0, reach - 1]) {
+      for (const piece of pieces)
         space.avoid(offsetLine(piece, Array(piece.length).fill(offset)), weights.heavy);
+      await pause();
     }
     trench += pathOf(pieces);
   }
