@@ -1,6 +1,6 @@
 import type { Files } from '@/storage/Files';
 import { trackingNewFiles } from '@/storage/trackingNewFiles';
-import { blobAt, folderAndName, folderAt, handleAt, openBlob } from './browserFile';
+import { blobAt, folderAt, handleAt, openBlob, removeAt } from './browserFile';
 
 /** A browser can only digest bytes that it holds whole. */
 const MOST_DIGESTED_BYTES = 16_000_000;
@@ -44,12 +44,7 @@ export const files: Files = trackingNewFiles({
     for await (const name of folder?.keys() ?? []) paths.push(`${path}/${name}`);
     return paths;
   },
-  async remove(path) {
-    const [folder, name] = folderAndName(path);
-    await folderAt(folder)
-      .then((parent) => parent.removeEntry(name, { recursive: true }))
-      .catch(unlessMissing);
-  },
+  remove: (path) => removeAt(path).catch(unlessMissing),
   async freeBytes() {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;

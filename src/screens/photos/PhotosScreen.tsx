@@ -30,7 +30,7 @@ import { useAnnounce, useSaving } from './useSaving';
 /** A tile is at least this wide and high. */
 const TILE_DP = 160;
 /** The least that the title and the buttons take of the screen's height. */
-const AROUND_LIST_DP = 200;
+const AROUND_LIST_DP = 210;
 
 /** Follows the phone's position by itself, so that a new fix does not draw the gallery again. */
 function NextPhotoPoint(props: {
