@@ -2,6 +2,7 @@ import { useFonts } from 'expo-font';
 import { useLocales } from 'expo-localization';
 import { SplashScreen, Stack, usePathname } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
+import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { Core } from '@/actions/Core';
@@ -9,16 +10,32 @@ import { languagePreference } from '@/actions/preferences';
 import { setDocumentLanguage } from '@/device/documentLanguage';
 import { PdfHost } from '@/device/PdfView';
 import { languageFor, type Language } from '@/i18n/language';
-import { terms } from '@/i18n/texts';
+import { terms, troubleTexts } from '@/i18n/texts';
 import { PendingPhoto } from '@/screens/photos/PendingPhoto';
+import { explain } from '@/screens/shared/commands/explain';
 import { CoreContext, useCore, usePreference } from '@/screens/shared/state/useCore';
-import { CannotStart } from '@/screens/trouble/CannotStart';
 import { Crashed } from '@/screens/trouble/Crashed';
+import { Button } from '@/ui/Button';
+import { Empty } from '@/ui/Empty';
 import { fontFiles } from '@/ui/fonts';
 import { MessageHost } from '@/ui/MessageHost';
+import { Screen } from '@/ui/Screen';
 import { colour } from '@/ui/tokens';
-import { LanguageContext } from '@/ui/useTexts';
+import { LanguageContext, useLanguage } from '@/ui/useTexts';
 import { keepCopies, startCore } from './startCore';
+
+function CannotStart({ error, retry }: { error: unknown; retry(): void }): ReactElement {
+  const language = useLanguage();
+  const t = troubleTexts[language];
+  return (
+    <Screen
+      title={terms[language].appName}
+      footer={<Button kind="main" label={t.tryAgain} onPress={retry} />}
+    >
+      <Empty icon={Lock} title={t.cannotStart} text={explain(error, language)} />
+    </Screen>
+  );
+}
 
 interface Props {
   chosen: Language | 'system';

@@ -54,3 +54,59 @@ export const importPointTexts = {
   line: (number: number, text: string): string => `line ${number} “${text}”`,
   andMore: (count: number): string => ` and ${count} more`,
 };
+
+/** Why a file of points cannot be read. */
+export const pointFileTexts = {
+  otherFormat: 'This is not a KOF, CSV or GPX file. Save a spreadsheet as CSV first.',
+  tooLarge: (megabytes: number): string =>
+    `The file is larger than ${megabytes} MB, which is the most that can be imported.`,
+  noPoints: 'There are no points in this file.',
+  noCoordinates:
+    'No coordinates were found. The file must be KOF, GPX, or CSV with columns such as North and East or Latitude and Longitude.',
+  atLine: (line: number, cause: string): string => `Line ${line}: ${cause}`,
+  cause: {
+    notText:
+      'this is not text, so the file is damaged or not a KOF, CSV or GPX file. Save a spreadsheet as CSV first.',
+    noPosition: 'the point has no position.',
+    noPair: (text: string): string => `two coordinates could not be found in “${text}”.`,
+    noBlock: (text: string): string => `“${text}” has coordinates, but does not begin with 05.`,
+    notACoordinate: (text: string): string => `“${text}” is not a coordinate.`,
+    notAHeight: (text: string): string => `“${text}” is not a height in metres.`,
+    notAnAccuracy: (text: string): string => `“${text}” is not an accuracy in metres.`,
+    unlikeFirst: 'the file mixes degrees and metres.',
+    noSystem: (numbers: string): string => `${numbers} is neither degrees, UTM nor NTM.`,
+    notIn: (numbers: string, system: string): string =>
+      `${numbers} is no position in this system: ${system}.`,
+    otherSystem: (name: string): string =>
+      `the position is in ${name}. Ask for the file in EUREF89 UTM, NTM or degrees.`,
+    moreFields:
+      'there are more fields than headings. With decimal commas, part the fields with semicolons.',
+    openQuote: 'a quotation mark is not closed.',
+    brokenXml: 'the GPX is damaged or cut short.',
+    longCode: (most: number): string => `the code is longer than ${most} characters.`,
+    longLine: 'the line is too long to be a point.',
+    manyLines: (most: number): string => `the file has more than ${most} lines.`,
+    tooMany: (most: number): string =>
+      `the file has more than the ${most} points that a trench can hold.`,
+  },
+  tooFewLeft: 'A line or an area needs at least two points. Take more of them, or leave it out.',
+};
+
+export const coordinateTexts = {
+  title: 'Type coordinates',
+  coordinates: 'Coordinates',
+  hint: 'Latitude and longitude, UTM or a link to a map',
+  fault: {
+    unreadable: 'This is not a position. Write it like 59.90750, 10.75310 or 32V 598049 6642408.',
+    outOfRange: 'These numbers are neither degrees nor UTM. Check that no digit is missing.',
+    emptyLink: 'This link does not hold the place. Open it, and copy the coordinates there.',
+    otherSystem: 'The app does not know this system. Use EUREF89 UTM, NTM or degrees.',
+  },
+  system: 'Coordinate system',
+  chooseSystem: 'Choose the zone that the numbers are in.',
+  order: { latLon: 'Latitude first', lonLat: 'Longitude first' },
+  readAs: (position: string): string => `Read as ${position}`,
+  compass: { north: 'N', south: 'S', east: 'E', west: 'W' },
+  height: (metres: string): string => `height ${metres}\u00a0m`,
+  addPoint: 'Add point',
+};

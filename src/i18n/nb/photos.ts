@@ -62,3 +62,64 @@ export const photoTexts: typeof en.photoTexts = {
   tooManyMarks: (limit) => `Et bilde kan ha høyst ${limit} piler og ringer.`,
   discardMarksQuestion: 'Forkaste endringene i tegningen?',
 };
+
+export const pictureTexts: typeof en.pictureTexts = {
+  notAPicture: (name) => `«${name}» er ikke et bilde, eller filen er skadet.`,
+  pdfIsNoPhoto: (name) => `«${name}» er en PDF. Legg den til under Vedlegg.`,
+  notAnAttachment: (name) => `«${name}» er ikke en PDF eller et bilde, eller filen er skadet.`,
+  empty: (name) => `«${name}» er tom. Ligger filen i skyen, last den ned og prøv igjen.`,
+  damaged: (name, format) =>
+    `«${name}» er et ${format}-bilde som er skadet eller ikke kan leses her.`,
+  undecodable: (name, format) =>
+    `«${name}» har formatet ${format}, som ikke kan leses her. Lagre bildet som JPEG eller PNG og prøv igjen.`,
+  tooManyPixels: (name, megapixels, limit) =>
+    `«${name}» har ${megapixels} megapiksler. Grensen er ${limit}.`,
+  tooLarge: (name, megabytes, limit) => `«${name}» er på ${megabytes} MB. Grensen er ${limit} MB.`,
+  cutShort: 'Bildefilen er ufullstendig og kan ikke lagres.',
+  takeAgain: (point) =>
+    `Appen ble lukket før bildet${point ? ` ved ${point}` : ''} ble lagret. Ta det på nytt.`,
+};
+
+export const attachmentTexts: typeof en.attachmentTexts = {
+  attachment: 'Vedlegg',
+  add: 'Legg til vedlegg',
+  adding: 'Legger til vedlegg …',
+  saved: 'Vedlegg lagret',
+  none: 'Ingen vedlegg ennå',
+  noneHint:
+    'Ta vare på situasjonskart, kabelpåvisning eller trykkprøving sammen med grøfta, som PDF eller bilde.',
+  open: 'Åpne',
+  edit: (title) => `Endre ${title}`,
+  quoted: (title) => `«${title}»`,
+  picture: 'Bilde',
+  locked: 'Denne PDF-en har passord.',
+  unreadable: 'Denne PDF-en kan ikke vises her. Del den for å åpne den i en annen app.',
+  password: 'Passord',
+  wrongPassword: 'Feil passord.',
+  opening: 'Åpner PDF-en …',
+  layUnderMap: 'Legg under kartet',
+  liesUnderMap: 'Ligger under kartet',
+  changePins: 'Juster under kartet',
+  unpin: 'Ta bort fra kartet',
+  pictureOfPdf:
+    'Bare et bilde kan ligge under kartet. Åpne PDF-en, zoom inn på tomta og ta et skjermbilde, eller lagre siden som PNG eller JPEG. Legg så til bildet som vedlegg.',
+  pinning: (title) => `${title} under kartet`,
+  placeOnPicture: (place) => `Sted ${place} på bildet`,
+  placeOnMap: (place) => `Sted ${place} i kartet`,
+  tapPlace: [
+    'Trykk på et sted du også finner i kartet, for eksempel et hushjørne. Zoom inn og trykk på nytt for å justere.',
+    'Trykk på et sted til, så langt fra det første som mulig.',
+  ],
+  tapAnchor:
+    'Trykk på samme sted hvis det er et punkt eller hjørne, eller dra det inn under trådkorset.',
+  aimCrosshair: 'Dra kartet til samme sted ligger under trådkorset.',
+  next: 'Neste',
+  chooseAnchor: 'Velg punkt eller hjørne',
+  useCrosshair: 'Bruk trådkorset',
+  spotOnMap: 'Trådkors',
+  changePlace: (place) => `Endre sted ${place}`,
+  checkFit: 'Ligger bildet riktig? Hvis ikke, endrer du et av de to stedene.',
+  pinsTooClose: 'De to stedene ligger oppå hverandre. Endre et av dem.',
+  pinned: 'Bildet ligger under kartet',
+  discardPinsQuestion: 'Forkaste stedene du har valgt?',
+};

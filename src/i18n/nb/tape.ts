@@ -1,4 +1,5 @@
 import type * as en from '../en/tape';
+import { counted } from '../phrasing';
 
 export const tapeTexts: typeof en.tapeTexts = {
   title: 'Mål med målebånd',
@@ -69,4 +70,79 @@ export const tapeTexts: typeof en.tapeTexts = {
   lengthRange: (most) => `Lengden må være over 0 og høyst ${most} m.`,
   offsetRange: (most) => `Lengden må være fra 0 til ${most} m.`,
   angleRange: 'Oppgi en vinkel fra 0 til 180 grader.',
+};
+
+export const readingTexts: typeof en.readingTexts = {
+  between: (from, to) => `${from} til ${to}`,
+  distanceFrom: (distance, from) => `${distance} fra ${from}`,
+  turnAt: (at, from, to) => `I ${at}, fra ${from} til ${to}`,
+  turnHere: (turn, from, to) => `${turn}, fra ${from} til ${to}`,
+  straight: 'Rett fram',
+  turn: { left: (angle) => `${angle} til venstre`, right: (angle) => `${angle} til høyre` },
+  wall: (area, from, to) => `${area}, vegg ${from}–${to}`,
+  side: (area, from, to) => `${area}, ${from}–${to}`,
+  squareTo: (wall) => `Vinkelrett på ${wall}`,
+  along: (wall) => `Langs ${wall}`,
+  angleTo: (turn, wall) => `${turn} for ${wall}`,
+  alongFrom: (distance, corner) => `${distance} bortover fra ${corner}`,
+  off: {
+    outside: (distance) => `${distance} ut`,
+    inside: (distance) => `${distance} inn`,
+    left: (distance) => `${distance} til venstre`,
+    right: (distance) => `${distance} til høyre`,
+  },
+  onPlan: (figure) => `på tegningen: ${figure}`,
+  fitted: 'tilpasset målene',
+  unknownAccuracy: 'ukjent nøyaktighet',
+  hold: { fixed: 'Fastlagt med mål', gps: 'Hviler på GPS' },
+  checkTitle: 'Se over dette målet',
+  checkText: (reading) =>
+    `${reading}. Målene går ikke opp, så dette eller et annet kan være lest eller skrevet feil. Beholder du det, blir det stående slik du skrev det.`,
+  keep: 'Behold det',
+  change: 'Endre det',
+  fitTitle: 'Tilpasse tegningen til målene?',
+  fitText: (count) =>
+    `Tegningen er laget med en eldre versjon, og stemmer ikke med alle målene. Dette flytter ${count}.`,
+  fit: 'Tilpass tegningen',
+  awaitsFit: 'Tegningen er laget med en eldre versjon, og stemmer ikke med alle målene.',
+  corners: counted('hjørne', 'hjørner'),
+  and: ' og ',
+  flip: (name) => `speilvend ${name}`,
+  fitStep: 'tilpass tegningen',
+  lengths: {
+    title: 'Lengder',
+    hint: 'Skriv det du har målt, og kryss av der grøfta går rett fram. La resten stå tomt.',
+    straightAt: (point) => `Rett fram i ${point}`,
+    more: 'Vis flere strekk',
+    others: 'Også målt mellom disse punktene',
+    tooFewTitle: 'Ingen strekk å måle',
+    tooFew: 'Legg til minst to punkter i kartet først.',
+  },
+  samePlace: 'Velg to ulike steder.',
+  nothingToFlip: (name) => `Målene gir ikke ${name} noen annen plass.`,
+  cornersCoincide: (first, second) => `Hjørne ${first} og ${second} ligger på samme sted.`,
+  sidesCross: (first, second) =>
+    `Side ${first} krysser side ${second}. Ta hjørnene i rekkefølge rundt området.`,
+  lineNeedsTwo: 'En linje må ha minst to hjørner.',
+};
+
+export const findTexts: typeof en.findTexts = {
+  title: (point) => `Finn ${point}`,
+  noPointsTitle: 'Ingen punkter å finne',
+  noPoints: 'Legg til et punkt i kartet først.',
+  directions: ['nord', 'nordøst', 'øst', 'sørøst', 'sør', 'sørvest', 'vest', 'nordvest'],
+  towards: (direction) => `mot ${direction}`,
+  onTheClock: (hour) => `Pila peker mot klokka ${hour}`,
+  north: 'N',
+  byCompass: 'Hold telefonen vannrett, unna stål, og følg pila.',
+  northUp: 'Uten kompass: nord er opp, som på et kart.',
+  near: 'Nærmere enn telefonen kan skille',
+  nearHint: 'Herfra bruker du målene og bildene.',
+  waiting: 'Venter på telefonens posisjon',
+  recordedPosition: 'Registrert posisjon',
+  tooPoor: 'Posisjonen er for dårlig til å vise vei',
+  tooPoorHint: 'Gå etter skissen og målene, eller vent under åpen himmel.',
+  sketch: (point) => `Skisse av ${point} og det punktet er målt fra`,
+  readings: 'Med målebånd',
+  noTies: 'Det er ikke registrert mål til dette punktet.',
 };

@@ -1,5 +1,5 @@
 import type * as en from '../en/terms';
-import { counted } from '../phrasing';
+import { counted, twoDigits } from '../phrasing';
 
 export const terms: typeof en.terms = {
   appName: 'Grøfteregistrering',
@@ -159,4 +159,11 @@ export const terms: typeof en.terms = {
   notToScale: 'Ikke i målestokk',
   example: 'Eksempel',
   copy: 'Kopi',
+};
+
+export const conventions: typeof en.conventions = {
+  name: 'Norsk',
+  tags: /^(nb|nn|no)\b/i,
+  decimalSign: ',',
+  date: (day, month, year) => `${twoDigits(day)}.${twoDigits(month)}.${year}`,
 };

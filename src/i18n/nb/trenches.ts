@@ -1,4 +1,5 @@
 import type * as en from '../en/trenches';
+import { counted } from '../phrasing';
 
 export const trenchTexts: typeof en.trenchTexts = {
   trenches: 'Grøfter',
@@ -30,4 +31,103 @@ export const trenchTexts: typeof en.trenchTexts = {
   reopened: 'Grøfta er åpnet igjen',
   quoted: (name) => `«${name}»`,
   forGood: 'Det kan ikke angres.',
+};
+
+export const checklistTexts: typeof en.checklistTexts = {
+  title: 'Før gjenfylling',
+  progress: (done, all) => `${done} av ${all}`,
+  meaning: 'En hake betyr bare «registrert».',
+  recorded: (count) => `${count} registrert`,
+  nothing: 'Ingenting registrert',
+  item: {
+    line: 'Trasé med minst to punkter',
+    water: 'Vannledning',
+    sewer: 'Spillvann',
+    drain: 'Drensledning',
+    cable: 'Kabel eller trekkerør',
+    fall: 'Fall',
+    warningTape: 'Varselbånd',
+    connection: 'Tilknytning',
+    chamber: 'Kum',
+    depth: 'Dybde',
+    photo: 'Bilde',
+    backfill: 'Gjenfyllingslag',
+  },
+};
+
+export const settingsTexts: typeof en.settingsTexts = {
+  language: 'Språk',
+  systemLanguage: 'Følg telefonen',
+  languages: { en: 'English', nb: 'Norsk' },
+  units: 'Måleenheter',
+  metric: 'Metriske: mm, cm og m',
+  firm: 'Firmaet ditt',
+  chooseLogo: 'Velg logo',
+  removeLogo: 'Fjern logoen',
+  firmHint: 'Legges inn i hver ny grøft, og derfra i rapporten. Lagres mens du skriver.',
+  about: 'Om appen',
+  version: (version) => `Versjon ${version}`,
+  recordsOnly:
+    'Appen registrerer bare. Den vurderer ikke dybder, sjekker ikke mot standarder eller planer, regner ikke ut volum og godkjenner ingenting.',
+  privacy:
+    'Du har ingen konto, og grøftene blir på denne enheten til du deler dem. Bare kartbilder hentes, og da ser kartleverandøren hvilket område du ser på.',
+  fonts: 'Skrift: IBM Plex, under SIL Open Font License. Ikoner: Lucide, under ISC-lisensen.',
+};
+
+export const recoveryTexts: typeof en.recoveryTexts = {
+  rebuilt: 'Databasen i appen var skadet, og er bygd opp igjen.',
+  whole: (name) => `${name} er hel igjen.`,
+  fromCopy: (name, time) =>
+    `${name} er hentet fra kopien fra ${time}. Se over det du registrerte etter det.`,
+  noCopy: (name) => `${name} har det som fortsatt kunne leses. Se over den.`,
+  lost: (count) => `${counted('registrering', 'registreringer')(count)} kunne ikke leses.`,
+  unreadable: 'Én grøft kunne ikke leses. Importer den fra en sikkerhetskopi.',
+  more: counted('grøft til er hentet tilbake.', 'grøfter til er hentet tilbake.'),
+  understood: 'Skjønner',
+  strays: counted(
+    'bilde eller fil hører ikke til noen grøft.',
+    'bilder eller filer hører ikke til noen grøft.',
+  ),
+  show: 'Vis',
+  title: 'Filer uten grøft',
+  hint: 'Disse ligger på enheten, men hører ikke til noe som er registrert. De gule er valgt.',
+  none: 'Alle filer hører til en grøft',
+  file: (number) => `Fil ${number}`,
+  add: 'Legg i en grøft',
+  share: 'Del som ZIP',
+  files: counted('fil', 'filer'),
+  zipName: 'Filer uten grøft.zip',
+};
+
+export const exampleTexts: typeof en.exampleTexts = {
+  name: 'Vann og avløp til enebolig',
+  note: 'Et eksempel. Huset og målene er oppdiktet, og bildene er tegninger.',
+  house: 'Hus',
+  kerb: 'Kantstein',
+  lampPost: 'lyktestolpen',
+  blue: 'blå',
+  sleeved: 'I varerør de første 2 m fra grunnmuren.',
+  wallEntry: 'Alle tre rørene går under grunnmuren.',
+  crossing: 'Grå kabel, ca. 25 mm, krysser over rørene. Ikke med i kabelpåvisningen.',
+
+  bend: '30° langbend på spillvann og overvann.',
+  stopValve: 'Teleskopspindel. Blått lokk i høyde med terrenget.',
+  brass: 'Messing',
+  connection: 'Koblet til eksisterende stikkledninger ved veien.',
+  layers: {
+    geotextile: 'Fiberduk',
+    bedding: 'Fundament, pukk',
+    sideFill: 'Sidefylling, pukk',
+    cover: 'Beskyttelseslag',
+    backfill: 'Stedlige masser',
+    topsoil: 'Matjord',
+  },
+  byHand: 'Håndstampet',
+  byPlate: 'Vibroplate, i lag på 30 cm',
+  captions: {
+    exampleWallEntry: 'Rørene ved grunnmuren',
+    examplePipes: 'Vann, spillvann og overvann på fundamentet',
+    exampleCrossing: 'Ukjent kabel krysser over rørene',
+    exampleStopValve: 'Stoppekran med spindel og lokk',
+  },
 };

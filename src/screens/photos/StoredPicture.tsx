@@ -1,8 +1,10 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { photoCopy } from '@/actions/photos/copies';
 import { fileUri, releaseUri } from '@/device/files';
+import { markShapes } from '@/drawing/markShapes';
 import { photoTexts } from '@/i18n/texts';
 import type { Mark } from '@/trench/schema';
 import { Icon } from '@/ui/Icon';
@@ -11,7 +13,34 @@ import { Text } from '@/ui/Text';
 import { colour, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { useCore } from '../shared/state/useCore';
-import { Marks } from './Marks';
+import { usePictureSize } from './useStoredPicture';
+
+interface MarksProps {
+  filePath: string;
+  marks: readonly Mark[];
+}
+
+/** Lies over a picture that is fitted whole into the same parent. */
+function Marks({ filePath, marks }: MarksProps): ReactElement | null {
+  const size = usePictureSize(filePath);
+  if (!size) return null;
+  const { widthPx: width, heightPx: height } = size;
+  return (
+    <View style={styles.over}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+        {markShapes(marks, { x: 0, y: 0, width, height }).map(({ d, stroke, strokeWidth }) => (
+          <Path
+            key={stroke}
+            fill="none"
+            strokeLinecap="round"
+            strokeLinejoin="round"
+            {...{ d, stroke, strokeWidth }}
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
 
 interface Props {
   filePath: string;
@@ -65,6 +94,7 @@ export function StoredPicture({ filePath, marks, thumbnail, label = '' }: Props)
 }
 
 const styles = StyleSheet.create({
+  over: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   box: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',

@@ -1,30 +1,70 @@
 import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import FileText from 'lucide-react-native/icons/file-text';
 import Navigation from 'lucide-react-native/icons/navigation';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Shovel from 'lucide-react-native/icons/shovel';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { create } from 'zustand';
 import { listTrenches } from '@/actions/readTrench';
-import { trenchTexts } from '@/i18n/texts';
+import { formatDate } from '@/i18n/format';
+import { backupTexts, trenchTexts } from '@/i18n/texts';
 import type { TrenchSummary } from '@/storage/trenchList';
 import type { Position } from '@/trench/schema';
-import { IconButton } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { Empty } from '@/ui/Empty';
+import { Notice } from '@/ui/Notice';
 import { Scroll } from '@/ui/Scroll';
 import { Stack } from '@/ui/Stack';
 import { TextField } from '@/ui/TextField';
 import { space } from '@/ui/tokens';
-import { useTexts } from '@/ui/useTexts';
-import { BackupReminder } from '../backup/BackupReminder';
+import { useLanguage, useTexts } from '@/ui/useTexts';
+import { useWorkSinceBackup } from '../backup/useWorkSinceBackup';
 import { RecoveryNotice } from '../recovery/RecoveryNotice';
+import { useAction } from '../shared/commands/useAction';
 import { GpsBadge } from '../shared/gps/GpsBadge';
 import { useGps } from '../shared/gps/useGps';
+import { openPage } from '../shared/navigation/routes';
 import { useCore } from '../shared/state/useCore';
 import { useTrenchList } from '../shared/state/useTrenchList';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
-import { NoTrenches } from './NoTrenches';
 import { TrenchRow } from './TrenchRow';
 import { Unfinished } from './Unfinished';
+
+function BackupReminder(): ReactElement | null {
+  const [t, language] = [useTexts(backupTexts), useLanguage()];
+  const { lastBackupAt, hasWork } = useWorkSinceBackup();
+  if (!hasWork) return null;
+  return (
+    <Notice
+      tone="quiet"
+      icon={Archive}
+      text={lastBackupAt ? t.reminderSince(formatDate(lastBackupAt, language)) : t.reminderNever}
+      action={{ label: t.backUp, onPress: () => router.navigate('/backup') }}
+    />
+  );
+}
+
+const loadExample = (): Promise<typeof import('@/actions/example')> => import('@/actions/example');
+
+function NoTrenches(): ReactElement {
+  const core = useCore();
+  const language = useLanguage();
+  const { run, busy } = useAction();
+  const t = trenchTexts[language];
+  const openExample = (): Promise<void> =>
+    run(async () => {
+      const { addExample } = await loadExample();
+      openPage((await addExample(core, language)).trench.id);
+    });
+  return (
+    <Empty icon={Shovel} title={t.none} text={t.noneHint}>
+      <Button icon={FileText} label={t.openExample} disabled={busy} onPress={openExample} />
+    </Empty>
+  );
+}
 
 /** Reports the first position it gets. A list that followed every step would shift under the thumb. */
 function NearestFirst({ onFound }: { onFound(position: Position): void }): ReactElement {

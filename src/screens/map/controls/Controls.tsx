@@ -1,18 +1,41 @@
+import GitBranch from 'lucide-react-native/icons/git-branch';
 import type { ReactElement } from 'react';
+import { editorTexts } from '@/i18n/texts';
 import { layoutOf } from '@/trench/layout';
+import { pointName } from '@/trench/names';
+import { useTexts } from '@/ui/useTexts';
+import { PointPicker } from '../../shared/forms/PointPicker';
 import { AreaDock } from '../selection/AreaDock';
 import { PointDock } from '../selection/PointDock';
 import { CorrectDock } from '../tape/CorrectDock';
 import { FigureDock } from '../tape/FigureDock';
 import { HouseDock } from '../tape/HouseDock';
 import { TapeDock } from '../tape/TapeDock';
-import { BranchDock } from '../tasks/BranchDock';
 import { CoordinatesDock } from '../tasks/CoordinatesDock';
 import { DrawDock } from '../tasks/DrawDock';
 import { MoveDock } from '../tasks/MoveDock';
 import { RenameDock } from '../tasks/RenameDock';
-import { useEditor } from '../useEditor';
+import { TaskDock } from '../tasks/TaskDock';
+import { useEditor, type TaskProps } from '../useEditor';
 import { RecordingDock } from './RecordingDock';
+
+function BranchDock({ task }: TaskProps<'branch'>): ReactElement {
+  const editor = useEditor();
+  const { records } = editor;
+  const t = useTexts(editorTexts);
+  const main = {
+    icon: GitBranch,
+    label: t.branchFrom(pointName(records, task.pointId)),
+    onPress: () => editor.continueAt({ at: 'branch', pointId: task.pointId }),
+  };
+
+  const choose = (pointId: string): void => editor.update({ task: { ...task, pointId } });
+  return (
+    <TaskDock title={t.tool.branch[1]} main={main}>
+      <PointPicker records={records} label={t.branchHint} value={task.pointId} onChange={choose} />
+    </TaskDock>
+  );
+}
 
 /** The controls of the task under way, else those of what is selected, else those for recording. */
 export function Controls({ roomy }: { roomy: boolean }): ReactElement {

@@ -1,23 +1,46 @@
 import House from 'lucide-react-native/icons/house';
 import Repeat from 'lucide-react-native/icons/repeat';
 import Rows3 from 'lucide-react-native/icons/rows-3';
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { editorTexts } from '@/i18n/texts';
+import { addDepths } from '@/actions/contents';
+import { editorTexts, formTexts } from '@/i18n/texts';
+import { lastDepthAgain } from '@/trench/depths';
+import { pointName } from '@/trench/names';
+import type { TrenchRecords } from '@/trench/records';
 import type { Point } from '@/trench/schema';
-import { Button } from '@/ui/Button';
+import { Button, type ButtonProps } from '@/ui/Button';
 import { Text } from '@/ui/Text';
 import { box, colour, size, space } from '@/ui/tokens';
 import { Touch } from '@/ui/Touch';
 import { useLargeText } from '@/ui/useLargeText';
 import { useTexts } from '@/ui/useTexts';
-import { useDepthAgain } from '../../depths/useDepthAgain';
+import { useRecording } from '../../shared/commands/useRecording';
 import { openPage } from '../../shared/navigation/routes';
+import { useCore } from '../../shared/state/useCore';
 import { blankHouse } from '../tape/readHouse';
 import { useEditor } from '../useEditor';
 import { Dock } from './Dock';
 import { LinesAndAreas } from './LinesAndAreas';
 import { AddPointButton, PointTools, StackedButton, Tool, Toolbar, ToolRow } from './tools';
+
+type Chip = Pick<ButtonProps, 'label' | 'spokenLabel' | 'onPress'>;
+
+/** A button that records the last depth at this point too, when there is one to repeat. */
+function useDepthAgain(records: TrenchRecords, pointId: string): Chip | undefined {
+  const core = useCore();
+  const t = useTexts(formTexts);
+  const { entitled, record } = useRecording(records);
+  const depths = lastDepthAgain(records, pointId);
+  if (!entitled || !depths[0]) return undefined;
+  const [label, point] = [`${depths[0].depthCm} cm`, pointName(records, pointId)];
+  return {
+    label,
+    spokenLabel: t.depth.again(label, point),
+    onPress: () =>
+      record(() => addDepths(core, records.trench.id, depths), { saved: t.savedAt(label, point) }),
+  };
+}
 
 function NewestPoint({ point }: { point: Point }): ReactElement {
   const { records, entitled, select } = useEditor();
