@@ -1,7 +1,11 @@
 import { useKeepAwake } from 'expo-keep-awake';
+import Eye from 'lucide-react-native/icons/eye';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { terms } from '@/i18n/texts';
+import { editorTexts, terms } from '@/i18n/texts';
+import { underlaysOf } from '@/trench/underlay';
 import { Screen, useTight } from '@/ui/Screen';
 import { colour, size } from '@/ui/tokens';
 import { useLargeText } from '@/ui/useLargeText';
@@ -9,7 +13,7 @@ import { useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { GpsBadge } from '../shared/gps/GpsBadge';
 import { GpsNotice } from '../shared/gps/GpsNotice';
-import { goBack, trenchPath } from '../shared/navigation/routes';
+import { goBack, openPage, trenchPath } from '../shared/navigation/routes';
 import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
 import { usesGps } from './aim';
@@ -31,6 +35,19 @@ const BUSY_SHARE = 0.6;
 const BUSY_SHARE_IN_LARGE_TEXT = 0.75;
 
 const Accuracy = (): ReactElement => <GpsBadge status={useEditor().gps.status} />;
+
+function Layers(): ReactElement {
+  const { map, records, hiddenSiteMap, update } = useEditor();
+  const t = useTexts(editorTexts);
+  const siteMapId = underlaysOf(records).at(-1)?.attachment.id;
+  const pin = (): void => openPage(records.trench.id, 'attachments');
+  const command = !siteMapId
+    ? { icon: MapIcon, label: t.pinSiteMap, onPress: pin }
+    : siteMapId === hiddenSiteMap
+      ? { icon: Eye, label: t.showSiteMap, onPress: () => update({ hiddenSiteMap: undefined }) }
+      : { icon: EyeOff, label: t.hideSiteMap, onPress: () => update({ hiddenSiteMap: siteMapId }) };
+  return <LayerButton kind="quiet" map={map} command={command} />;
+}
 
 /** The accuracy matters only while GPS is in use, and a small map cannot spare a banner. */
 function GpsTrouble({ hasRoom }: { hasRoom: boolean }): ReactElement | null {
@@ -95,7 +112,7 @@ export function MapScreen({ params, ...trench }: TrenchScreenProps): ReactElemen
             <View>
               <Accuracy />
             </View>
-            <LayerButton />
+            <Layers />
           </>
         }
       >

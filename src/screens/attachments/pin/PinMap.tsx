@@ -1,24 +1,17 @@
-import Layers from 'lucide-react-native/icons/layers';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { savePreference } from '@/actions/preferences';
-import { editorTexts } from '@/i18n/texts';
-import { LayerChoice } from '@/map/LayerChoice';
 import { MapView, type MapHandle } from '@/map/MapView';
-import type { MapLayer, MapPoint } from '@/map/MapViewProps';
+import type { MapPoint } from '@/map/MapViewProps';
 import { anchorPosition, layoutOf, positionsOf } from '@/trench/layout';
 import { cornerLetter } from '@/trench/names';
 import type { Tables } from '@/trench/records';
 import type { Anchor, Position } from '@/trench/schema';
-import { IconButton } from '@/ui/Button';
-import { Sheet } from '@/ui/Sheet';
 import { size, space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { trenchShapes } from '../../map/content/trenchShapes';
-import { layerPreference } from '../../map/view/LayerButton';
+import { LayerButton, layerPreference } from '../../map/view/LayerButton';
 import { useUnderlay } from '../../photos/useStoredPicture';
-import { useAttempt } from '../../shared/commands/useAction';
-import { useCore, usePreference } from '../../shared/state/useCore';
+import { usePreference } from '../../shared/state/useCore';
 import { ZoomButtons } from '../../viewer/ZoomButtons';
 
 /** The corners, which a site map shows best, and then the points. */
@@ -29,30 +22,6 @@ export function anchorsOf(records: Tables): Anchor[] {
     ),
     ...layoutOf(records).points.map(({ id }) => ({ pointId: id })),
   ];
-}
-
-function LayerButton({ map }: { map: MapHandle }): ReactElement {
-  const core = useCore();
-  const attempt = useAttempt();
-  const language = useLanguage();
-  const layer = usePreference(layerPreference);
-  const [centre, setCentre] = useState<Position>();
-  const title = editorTexts[language].layers;
-  function choose(chosen: MapLayer): void {
-    setCentre(undefined);
-    void attempt(() => savePreference(core, layerPreference, chosen));
-  }
-  const open = async (): Promise<void> => setCentre((await map.readCamera()).centre);
-  return (
-    <View style={styles.layers}>
-      <IconButton icon={Layers} label={title} onPress={open} />
-      {centre && (
-        <Sheet title={title} onClose={() => setCentre(undefined)}>
-          <LayerChoice layer={layer} centre={centre} language={language} onChange={choose} />
-        </Sheet>
-      )}
-    </View>
-  );
 }
 
 interface Props {
@@ -96,7 +65,9 @@ export function PinMap({ records, including, phone, map, onAnchor }: Props): Rea
         crosshair={!!onAnchor}
         onTap={tap}
       />
-      <LayerButton map={map} />
+      <View style={styles.layers}>
+        <LayerButton map={map} />
+      </View>
       <ZoomButtons onZoom={(steps) => map.zoomBy(steps)} />
     </View>
   );

@@ -1,22 +1,18 @@
-import Eye from 'lucide-react-native/icons/eye';
-import EyeOff from 'lucide-react-native/icons/eye-off';
 import Layers from 'lucide-react-native/icons/layers';
-import MapIcon from 'lucide-react-native/icons/map';
 import { useState, type ReactElement } from 'react';
 import * as z from 'zod';
 import { savePreference, type Preference } from '@/actions/preferences';
-import { editorTexts } from '@/i18n/texts';
-import { LayerChoice } from '@/map/LayerChoice';
-import type { MapLayer } from '@/map/MapViewProps';
+import { creditTexts, editorTexts, mapTexts } from '@/i18n/texts';
+import type { CameraMoves, MapLayer } from '@/map/MapViewProps';
+import { layersAt, layerShown, tileServices } from '@/map/tileServices';
 import type { Position } from '@/trench/schema';
-import { underlaysOf } from '@/trench/underlay';
-import { Button } from '@/ui/Button';
+import { Button, IconButton, type ButtonProps } from '@/ui/Button';
+import { Choices } from '@/ui/Choices';
 import { Sheet } from '@/ui/Sheet';
+import { Text } from '@/ui/Text';
 import { useLanguage } from '@/ui/useTexts';
 import { useAttempt } from '../../shared/commands/useAction';
-import { openPage } from '../../shared/navigation/routes';
 import { useCore, usePreference } from '../../shared/state/useCore';
-import { useEditor } from '../useEditor';
 
 export const layerPreference: Preference<MapLayer> = {
   key: 'mapLayer',
@@ -24,47 +20,47 @@ export const layerPreference: Preference<MapLayer> = {
   schema: z.enum(['streets', 'satellite', 'topo', 'plain']),
 };
 
-export function LayerButton(): ReactElement {
-  const { map, records, hiddenSiteMap, update } = useEditor();
+interface Props extends Pick<ButtonProps, 'kind'> {
+  map: CameraMoves;
+  /** Stands above the layers. */
+  command?: Pick<ButtonProps, 'icon' | 'label' | 'onPress'>;
+}
+
+export function LayerButton({ map, kind, command }: Props): ReactElement {
   const core = useCore();
   const attempt = useAttempt();
   const language = useLanguage();
   const layer = usePreference(layerPreference);
   // The layers on offer depend on where the map is. The sheet is open while this is set.
   const [centre, setCentre] = useState<Position>();
-  const t = editorTexts[language];
-  const siteMapId = underlaysOf(records).at(-1)?.attachment.id;
-  const hidesSiteMap = siteMapId === hiddenSiteMap;
+  const [t, title] = [mapTexts[language], editorTexts[language].layers];
   const open = async (): Promise<void> => setCentre((await map.readCamera()).centre);
 
-  function closeAnd(command?: () => unknown): void {
+  function closeAnd(next?: () => unknown): void {
     setCentre(undefined);
-    command?.();
+    next?.();
   }
 
   const choose = (chosen: MapLayer): void =>
     closeAnd(() => attempt(() => savePreference(core, layerPreference, chosen)));
+  const creditOf = (value: MapLayer): string =>
+    `${t.layer[value]}: ${tileServices[value]?.credit ?? creditTexts[language].overview}`;
   return (
     <>
-      <Button kind="quiet" layout="icon" icon={Layers} label={t.layers} onPress={open} />
+      <IconButton kind={kind} icon={Layers} label={title} onPress={open} />
       {centre && (
-        <Sheet title={t.layers} onClose={() => closeAnd()}>
-          {siteMapId ? (
-            <Button
-              icon={hidesSiteMap ? Eye : EyeOff}
-              label={hidesSiteMap ? t.showSiteMap : t.hideSiteMap}
-              onPress={() =>
-                closeAnd(() => update({ hiddenSiteMap: hidesSiteMap ? undefined : siteMapId }))
-              }
-            />
-          ) : (
-            <Button
-              icon={MapIcon}
-              label={t.pinSiteMap}
-              onPress={() => closeAnd(() => openPage(records.trench.id, 'attachments'))}
-            />
-          )}
-          <LayerChoice layer={layer} centre={centre} language={language} onChange={choose} />
+        <Sheet title={title} onClose={() => closeAnd()}>
+          {command && <Button {...command} onPress={() => closeAnd(command.onPress)} />}
+          <Choices
+            list
+            label={t.showBeneath}
+            choices={layersAt(centre).map((value) => ({ value, label: t.layer[value] }))}
+            value={layerShown(layer, centre)}
+            onChange={choose}
+          />
+          <Text variant="small" tone="pencil">
+            {layersAt(centre).map(creditOf).join('\n')}
+          </Text>
         </Sheet>
       )}
     </>
