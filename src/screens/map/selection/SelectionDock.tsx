@@ -1,24 +1,11 @@
 import { useIsFocused } from 'expo-router';
-import { useEffectEvent, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
 import { controlTexts } from '@/i18n/texts';
+import { useBackButton } from '@/ui/useBackButton';
 import { useTexts } from '@/ui/useTexts';
 import { Dock } from '../controls/Dock';
 import { AddPointButton, Toolbar } from '../controls/tools';
 import { useEditor } from '../useEditor';
-
-/** While `active`, Android's Back button does this instead of leaving the screen. */
-function useBackButton(active: boolean, onBack: () => void): void {
-  const back = useEffectEvent(onBack);
-  useLayoutEffect(() => {
-    if (!active || Platform.OS !== 'android') return undefined;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      back();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [active]);
-}
 
 interface Props {
   title: string;
