@@ -59,7 +59,6 @@ export async function exportEverything(
     for (const [index, format] of dataFormats.entries()) {
       const part = partOf(progress, 0.5 + index * 0.04, 0.54 + index * 0.04);
       data.push(await exportData(core, handedOver, { format, language }, part));
-      await part(1);
     }
     const made = [{ path: pdf.path, fileName: exportFileName(records.trench, 'pdf') }, ...data].map(
       ({ path, fileName }): ZipInput => ({ name: fileName, size: 0, open: () => files.open(path) }),

@@ -5,7 +5,7 @@ import { toGeoJson } from '@/exchange/geojson';
 import { toKml } from '@/exchange/kml';
 import { toKof } from '@/exchange/kof';
 import type { Language } from '@/i18n/language';
-import { writeFile } from '@/storage/storeFile';
+import { fillFile } from '@/storage/storeFile';
 import type { Progress } from '@/trench/Progress';
 import type { TrenchRecords } from '@/trench/records';
 import type { Core } from './Core';
@@ -30,6 +30,9 @@ const mimeTypes: Record<DataFormat, string> = {
   kof: 'application/octet-stream',
 };
 
+/** Encoding several MB in one step would freeze the screen. */
+const PIECE_CHARS = 1 << 19;
+
 /** Writes the trench's data as one file. It needs no subscription. */
 export async function exportData(
   core: Core,
@@ -46,10 +49,16 @@ export async function exportData(
     dxf: () => toDxf(records, { language, zone }, progress),
     kof: () => toKof(records, { language, zone }, progress),
   }[format]();
-  await progress(1);
-  const bytes = typeof made === 'string' ? new TextEncoder().encode(made) : made;
-  await progress(1);
   const path = `outbox/${core.newId()}.${format}`;
-  await writeFile(core.files, path, bytes);
+  await fillFile(core.files, path, async (sink) => {
+    await progress(1);
+    if (typeof made !== 'string') return sink.write(made);
+    for (let start = 0, end; start < made.length; start = end) {
+      // A piece ends with a line, and so never between two surrogates.
+      end = made.indexOf('\n', start + PIECE_CHARS) + 1 || made.length;
+      await sink.write(new TextEncoder().encode(made.slice(start, end)));
+      await progress(1);
+    }
+  });
   return { path, fileName: exportFileName(records.trench, format), mimeType: mimeTypes[format] };
 }
