@@ -1,5 +1,7 @@
+import fs from 'node:fs';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { isStorageFull } from '@/storage/isStorageFull';
+import { COPY_CHUNK_BYTES } from '@/storage/storeFile';
 import { addPhoto } from '~testing/addPhoto';
 import { everythingIn, exportZip, fileOf, importZip } from '~testing/backups';
 import { putFullTrench } from '~testing/putFullTrench';
@@ -125,6 +127,9 @@ test('an export that finds the storage full at any write says so, and leaves no 
   let failing = 0;
   for (; ; failing++) {
     const core = await fullAtWrite(failing);
+    // Large enough for the archive to take several writes.
+    const { filePath } = before.trenches.find(({ trench }) => trench.id === trenchId).photos[0];
+    fs.truncateSync(`${core.folder}/${filePath}`, 3 * COPY_CHUNK_BYTES);
     const error = await exportZip(core, trenchId).then(() => undefined, Object);
     if (!error) break;
     expect(isStorageFull(error)).toBe(true);

@@ -1,5 +1,6 @@
 import { markLoose } from '@/storage/looseFiles';
 import { copyPath, copySizes } from '@/storage/picture/copyPath';
+import { selectFilePaths } from '@/storage/trenchRows';
 import { filePathsOf } from '@/trench/records';
 import type { Core, LoadedTrench } from './Core';
 
@@ -16,6 +17,15 @@ export function filesHeldBy({ records, undoSteps, redoSteps }: LoadedTrench): Se
       photos !== states[i - 1]?.photos || attachments !== states[i - 1]?.attachments,
   );
   return new Set(distinct.flatMap(filePathsOf));
+}
+
+/** Rows and undo steps are read in one turn, so no deletion or undo can slip between them. */
+export function heldPaths(core: Core): Promise<Set<string>> {
+  return core.database(async (sql) => {
+    const stored = await selectFilePaths(sql);
+    const loaded = [...core.state.getState().trenches.values()];
+    return new Set(stored.concat(...loaded.map((trench) => [...filesHeldBy(trench)])));
+  });
 }
 
 /** Removes the files that nothing can bring back. One that resists goes in the next start's sweep. */

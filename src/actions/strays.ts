@@ -6,7 +6,7 @@ import { putRow } from '@/trench/edits/rows';
 import type { Progress } from '@/trench/Progress';
 import { PDF_TYPE } from './attachments';
 import type { Core } from './Core';
-import { heldPaths } from './heldPaths';
+import { heldPaths } from './releaseFiles';
 import { adoptPhotos } from './photos/capture';
 import { editTrench, requireEntitlement } from './writePath';
 

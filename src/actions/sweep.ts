@@ -1,8 +1,8 @@
 import { selectLoose, unmarkLoose } from '@/storage/looseFiles';
-import { stemOf } from '@/storage/stemOf';
+import { stemOf } from '@/storage/picture/copyPath';
 import type { Core } from './Core';
-import { heldPaths } from './heldPaths';
 import { inboxFilesHeld } from './photos/inbox';
+import { heldPaths } from './releaseFiles';
 
 /**
  * Removes what earlier runs gave up: exports, the files of deleted records, and cached copies. A

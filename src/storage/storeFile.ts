@@ -5,6 +5,8 @@ import type { ByteSink, ByteSource, Files } from './Files';
 
 /** A phone's engine takes some 20 ms to checksum this much. */
 export const CHECKSUM_CHUNK_BYTES = 1 << 18;
+/** Plain copying costs by the chunk, not by the byte. */
+export const COPY_CHUNK_BYTES = 1 << 21;
 
 export function sourceOf(bytes: Uint8Array): ByteSource {
   return {
@@ -51,6 +53,18 @@ export async function readFile(files: Files, path: string): Promise<Uint8Array |
   }
 }
 
+/** That many bytes, or all that the source's size leaves. */
+export async function readChunk(
+  source: ByteSource,
+  offset: number,
+  mostBytes: number,
+): Promise<Uint8Array> {
+  const length = Math.min(mostBytes, source.size - offset);
+  const chunk = await source.read(offset, length);
+  if (chunk.length !== length) throw new Error('The file ended early');
+  return chunk;
+}
+
 /** Reads the source through, and gives its CRC-32 as a ZIP holds it. */
 export async function checksum(
   source: ByteSource,
@@ -58,11 +72,9 @@ export async function checksum(
 ): Promise<number> {
   let crc32 = 0;
   for (let offset = 0; offset < source.size; offset += CHECKSUM_CHUNK_BYTES) {
-    const length = Math.min(CHECKSUM_CHUNK_BYTES, source.size - offset);
-    const chunk = await source.read(offset, length);
-    if (chunk.length !== length) throw new Error('The file ended early');
+    const chunk = await readChunk(source, offset, CHECKSUM_CHUNK_BYTES);
     crc32 = crc32Of(chunk, crc32);
-    await each(chunk, (offset + length) / source.size);
+    await each(chunk, (offset + chunk.length) / source.size);
   }
   return crc32 >>> 0;
 }

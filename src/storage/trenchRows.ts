@@ -27,6 +27,7 @@ export async function selectTrench(
   }
   const trench = parseChecked<Trench>('trenches', found.body, found.checksum);
   const rows = mapTables(() => []);
+  await pause?.();
   const lines = found.rows.split('\n');
   const bytes = new TextEncoder().encode(found.rows);
   let [rowSum, at] = [0, 0];

@@ -1,13 +1,12 @@
 import type { ArchivedFile, FileTable } from '@/exchange/backup/format';
 import type { Backup } from '@/exchange/backup/readBackup';
 import { examineFile, listedFault, unpackFile } from '@/exchange/backup/unpackFile';
-import { stemOf } from '@/storage/stemOf';
+import { stemOf } from '@/storage/picture/copyPath';
 import { storeFile } from '@/storage/storeFile';
 import type { TrenchRecords } from '@/trench/records';
 import type { StoredFile } from '@/trench/schema';
 import type { Core } from '../Core';
-import { heldPaths } from '../heldPaths';
-import { announceFiles } from '../releaseFiles';
+import { announceFiles, heldPaths } from '../releaseFiles';
 import { namedFiles, troublesAmong, type FileTrouble } from './fileTroubles';
 
 /** Lower case only, as some file systems tell no difference. */
@@ -20,6 +19,26 @@ export interface FileImport {
   troubles: FileTrouble[];
   /** Removes all that `store` wrote. What resists goes in the next start's sweep. */
   discard(): Promise<void>;
+}
+
+/** The platform writes and digests one file while the next is unpacked. None runs on after a failure. */
+async function twoAtATime<Item>(
+  items: readonly Item[],
+  work: (item: Item, index: number) => Promise<void>,
+): Promise<void> {
+  let latest: Promise<void> = Promise.resolve();
+  let settled = latest;
+  try {
+    for (const [index, item] of items.entries()) {
+      const earlier = latest;
+      latest = work(item, index);
+      settled = latest.catch(() => undefined);
+      await earlier;
+    }
+    await latest;
+  } finally {
+    await settled;
+  }
 }
 
 /** A file keeps the name it has in the archive if that is plain and nothing here has it. */
@@ -82,9 +101,9 @@ export async function importFiles(
     const paths = named.map(({ table, filePath }) => claim(table, filePath));
     await announceFiles(core, paths);
     const stored = new Map<object, StoredFile>();
-    for (const [index, { table, record }] of named.entries()) {
+    await twoAtATime(named, async ({ table, record }, index) => {
       stored.set(record, { ...record, ...(await storeOne(table, record, paths[index]!)) });
-    }
+    });
     const found = troublesAmong(named, (record) =>
       !entries.has(record.filePath)
         ? 'missing'

@@ -2,7 +2,7 @@ import { say } from '@/i18n/language';
 import { refusal } from '@/i18n/Refusal';
 import { mergeTexts, refusalTexts } from '@/i18n/texts';
 import type { Files } from '@/storage/Files';
-import { fillFile } from '@/storage/storeFile';
+import { COPY_CHUNK_BYTES, fillFile, readChunk } from '@/storage/storeFile';
 import { join } from '@/trench/merge/join';
 import type { Merge } from '@/trench/merge/merge';
 import type { Progress } from '@/trench/Progress';
@@ -15,8 +15,6 @@ import { announceFiles } from '../releaseFiles';
 import { deleteTrench } from '../trenches';
 import { changeTrench, editTrench, requireEntitlement } from '../writePath';
 
-const CHUNK_BYTES = 1 << 21;
-
 /** A missing file stays missing. */
 async function copyFile(files: Files, from: string, to: string): Promise<void> {
   const source = await files.open(from);
@@ -25,8 +23,8 @@ async function copyFile(files: Files, from: string, to: string): Promise<void> {
     files,
     to,
     async (sink) => {
-      for (let at = 0; at < source.size; at += CHUNK_BYTES) {
-        await sink.write(await source.read(at, Math.min(CHUNK_BYTES, source.size - at)));
+      for (let at = 0; at < source.size; at += COPY_CHUNK_BYTES) {
+        await sink.write(await readChunk(source, at, COPY_CHUNK_BYTES));
       }
     },
     // The other trench may be deleted a moment later.

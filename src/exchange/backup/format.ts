@@ -54,14 +54,20 @@ export const arrayNames = Object.keys(lenientSchemas) as ArrayName[];
 
 export type RowSchemas = Record<ArrayName, z.ZodType<{ id: string; trenchId?: string }>>;
 
-export function rowSchemasOf(version: Manifest['formatVersion']): RowSchemas {
+export async function rowSchemasOf(
+  version: Manifest['formatVersion'],
+  pause: () => Promise<void>,
+): Promise<RowSchemas> {
   const older = version === 1 && {
     points: lenientSchemas.points.extend(version1Fields.points),
     areas: lenientSchemas.areas.extend(version1Fields.areas),
   };
-  return mapValues({ ...lenientSchemas, ...older }, (schema) =>
-    z.compile(schema as z.ZodType),
-  ) as unknown as RowSchemas;
+  const compiled: Record<string, z.ZodType> = {};
+  for (const [array, schema] of Object.entries({ ...lenientSchemas, ...older })) {
+    compiled[array] = z.compile(schema as z.ZodType);
+    await pause();
+  }
+  return compiled as RowSchemas;
 }
 
 /** A trench as it is read. Points may lack their names, and files their sizes and checksums. */

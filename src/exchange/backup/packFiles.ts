@@ -10,6 +10,9 @@ export interface PackedFiles {
   damagedFiles: string[];
 }
 
+/** The platform digests the next files while this one is being copied. */
+const DIGESTS_AHEAD = 3;
+
 const digestOf = async (files: Files, record?: StoredFile): Promise<string | undefined> =>
   record?.sha256 && files.sha256(record.filePath).catch(() => undefined);
 
@@ -42,15 +45,14 @@ export function packFiles(
   pause: () => Promise<void>,
 ): PackedFiles {
   const [missingFiles, damagedFiles] = [[] as string[], [] as string[]];
-  /** The platform digests the next file while this one is being copied. */
-  let nextDigest = digestOf(files, records[0]);
+  const digests = records.slice(0, DIGESTS_AHEAD).map((record) => digestOf(files, record));
 
   const inputs = records.map((record, index): ZipInput => ({
     name: record.filePath,
     size: record.sizeBytes,
     async open() {
-      const digest = await nextDigest;
-      nextDigest = digestOf(files, records[index + 1]);
+      digests.push(digestOf(files, records[index + DIGESTS_AHEAD]));
+      const digest = await digests.shift();
       const source = await files.open(record.filePath);
       if (!source) return void missingFiles.push(record.filePath);
       const crc32 = await crc32Now(source, record, digest, pause).catch(async (error: unknown) => {

@@ -80,7 +80,7 @@ export async function readBackup(source: ByteSource, progress: Progress): Promis
   const data = zip.get(folder + DATA_NAME);
   if (!data) throw refusal(importTexts, (t) => t.notBackup(DATA_NAME));
   requireWithin(DATA_NAME, data, limits.dataJsonBytes);
-  const schemas = rowSchemasOf(manifest.formatVersion);
+  const schemas = await rowSchemasOf(manifest.formatVersion, () => progress(0.2));
   const read = await readData(data, schemas, partOf(progress, 0.2, 0.9));
 
   const [trenches, flaws] = [[] as TrenchRecords[], [] as Words[]];

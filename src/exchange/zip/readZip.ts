@@ -1,21 +1,30 @@
-import type { FileEntry } from '@zip.js/zip.js/lib/zip-core-native.js';
+// The one entry of zip.js that needs no WebAssembly.
+import {
+  configure,
+  ERR_UNSAFE_FILENAME,
+  Reader,
+  ZipReader,
+  type FileEntry,
+} from '@zip.js/zip.js/lib/zip-core-native.js';
 import { buf as crc32Of } from 'crc-32';
 import clamp from 'lodash/clamp';
-import { Inflate } from 'pako';
+import {
+  Z_BUF_ERROR,
+  Z_NO_FLUSH,
+  Z_OK,
+  Z_STREAM_END,
+  zlibInflate,
+  zlibInflateInit2,
+  ZStream,
+} from 'pako';
 import { say } from '@/i18n/language';
 import { refusal, Refusal } from '@/i18n/Refusal';
 import { zipTexts } from '@/i18n/texts';
 import type { ByteSource } from '@/storage/Files';
-import { CHECKSUM_CHUNK_BYTES } from '@/storage/storeFile';
+import { CHECKSUM_CHUNK_BYTES, COPY_CHUNK_BYTES } from '@/storage/storeFile';
 import type { Progress } from '@/trench/Progress';
-import {
-  COPY_CHUNK_BYTES,
-  ERR_UNSAFE_FILENAME,
-  readerOf,
-  workInChunksOf,
-  ZipReader,
-} from './zipjs';
 
+/** The chunk is good only until the promise settles. */
 type Each = (chunk: Uint8Array) => Promise<void>;
 
 export interface ZipEntry {
@@ -29,7 +38,10 @@ export interface ZipEntry {
 
 const [STORED, DEFLATE, DEFLATE_64] = [0, 8, 9];
 const LOCAL_HEADER_BYTES = 30;
-const [LEAST_INFLATE_BYTES, MOST_INFLATE_BYTES] = [1 << 10, 1 << 16];
+/** A phone's engine inflates this much in about 10 ms. */
+const INFLATE_BYTES = 1 << 16;
+/** As zlib's window bits: the largest window, and no header. */
+const RAW_DEFLATE = -15;
 /** The list of entries is read whole. This is room for a million. */
 const MOST_DIRECTORY_BYTES = 100_000_000;
 
@@ -47,34 +59,28 @@ export class DamagedEntry extends Refusal {}
 const damaged = (name: string): Refusal =>
   new DamagedEntry(say(zipTexts, (t) => t.damagedEntry(name)));
 
-/** A chunk is inflated in one go and can grow a thousandfold, so denser entries get smaller ones. */
-const inflateBytes = ({ compressedSize, uncompressedSize }: FileEntry): number =>
-  clamp(
-    Math.ceil((MOST_INFLATE_BYTES * compressedSize) / (uncompressedSize || 1)),
-    LEAST_INFLATE_BYTES,
-    MOST_INFLATE_BYTES,
+/** Without a JIT, pako is half as fast again as zip.js. Its zlib calls fill one buffer over and over. */
+function inflating(packed: ChunkReader, entry: FileEntry): ChunkReader {
+  const { filename, compressedSize, uncompressedSize: size } = entry;
+  // An entry that has not shrunk, as the app's own, is only in frames, and inflates as it copies.
+  const stepBytes = Math.min(
+    size + 1,
+    compressedSize > size ? CHECKSUM_CHUNK_BYTES : INFLATE_BYTES,
   );
-
-/** Without a JIT, pako is half as fast again as zip.js. */
-function inflating(
-  packed: ChunkReader,
-  name: string,
-  size: number,
-  stepBytes: number,
-): ChunkReader {
   return async (each) => {
-    const inflated: Uint8Array[] = [];
-    const inflate = new Inflate({ raw: true });
-    inflate.onData = (chunk) => void inflated.push(chunk);
-    let done = 0;
-    await packed(async (chunk) => {
-      if (!inflate.push(chunk)) throw damaged(name);
-      for (const out of inflated.splice(0)) {
-        if ((done += out.length) > size) throw damaged(name);
-        await each(out);
+    const [stream, output] = [new ZStream(), new Uint8Array(stepBytes)];
+    let status = zlibInflateInit2(stream, RAW_DEFLATE);
+    await packed(async (input) => {
+      Object.assign(stream, { input, next_in: 0, avail_in: input.length, avail_out: 0 });
+      while (status !== Z_STREAM_END && stream.avail_out === 0) {
+        Object.assign(stream, { output, next_out: 0, avail_out: stepBytes });
+        status = zlibInflate(stream, Z_NO_FLUSH);
+        const isSound = status === Z_OK || status === Z_STREAM_END || status === Z_BUF_ERROR;
+        if (!isSound || stream.total_out > size) throw damaged(filename);
+        await each(output.subarray(0, stream.next_out));
       }
-    }, stepBytes);
-    if (done < size) throw damaged(name);
+    }, CHECKSUM_CHUNK_BYTES);
+    if (stream.total_out < size) throw damaged(filename);
   };
 }
 
@@ -83,7 +89,11 @@ function inflating64(entry: FileEntry): ChunkReader {
   return async (each) => {
     let ours: unknown;
     const write: Each = (chunk) => each(chunk).catch((error) => Promise.reject((ours = error)));
-    workInChunksOf(inflateBytes(entry));
+    // A chunk is inflated in one go and can grow a thousandfold, so denser entries get smaller ones.
+    const packedBytes = (INFLATE_BYTES * entry.compressedSize) / (entry.uncompressedSize || 1);
+    const chunkSize = clamp(Math.ceil(packedBytes), 1 << 10, INFLATE_BYTES);
+    // zip.js keeps this setting for itself, and reads it as each entry begins.
+    configure({ useWebWorkers: false, chunkSize });
     await entry
       .getData(new WritableStream({ write }))
       .catch(() => Promise.reject(ours ?? damaged(entry.filename)));
@@ -110,11 +120,7 @@ function entryOf(source: ByteSource, entry: FileEntry): ZipEntry {
   const method = entry.compressionMethod;
   const packed = copying(source, filename, offset, method === STORED ? size : entry.compressedSize);
   const chunks =
-    method === STORED
-      ? packed
-      : method === DEFLATE
-        ? inflating(packed, filename, size, inflateBytes(entry))
-        : inflating64(entry);
+    method === STORED ? packed : method === DEFLATE ? inflating(packed, entry) : inflating64(entry);
   return {
     size,
     crc32,
@@ -143,9 +149,10 @@ export async function readZip(
   source: ByteSource,
   progress: Progress,
 ): Promise<Map<string, ZipEntry>> {
-  const reader = readerOf({
-    ...source,
-    read: async (offset, length) => {
+  const reader = Object.assign(new Reader(undefined), {
+    size: source.size,
+    async readUint8Array(offset: number, wanted: number) {
+      const length = Math.max(0, Math.min(wanted, source.size - offset));
       if (length > MOST_DIRECTORY_BYTES) throw refusal(zipTexts, (t) => t.damaged);
       return source.read(offset, length);
     },

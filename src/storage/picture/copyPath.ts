@@ -5,3 +5,8 @@ export type CopySize = (typeof copySizes)[number];
 export function copyPath(filePath: string, size: CopySize): string {
   return filePath.replace(/^.*\/([^.]*).*$/, `cache/$1.${size}.jpg`);
 }
+
+/** "photos/abc.jpg" and its copy "cache/abc.thumbnail.jpg" both give "abc". */
+export function stemOf(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1).split('.')[0]!;
+}
