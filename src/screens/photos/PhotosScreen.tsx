@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
 import Clock from 'lucide-react-native/icons/clock';
@@ -124,12 +125,15 @@ export function PhotosScreen({ records, params }: TrenchScreenProps): ReactEleme
     >
       {/* Not FlashList, which measures its way to the first screenful in six passes. */}
       <FlatList
-        key={columns}
-        data={photos}
-        numColumns={columns}
+        // With `numColumns`, turning the phone would have to mount the list and its header anew.
+        data={chunk(photos, columns)}
         renderItem={({ item }) => (
-          <View style={{ width: `${100 / columns}%` }}>
-            <PhotoTile labelled photo={item} style={styles.tile} />
+          <View style={styles.row}>
+            {item.map((photo) => (
+              <View key={photo.id} style={{ width: `${100 / columns}%` }}>
+                <PhotoTile labelled photo={photo} style={styles.tile} />
+              </View>
+            ))}
           </View>
         )}
         initialNumToRender={Math.ceil((height - AROUND_LIST_DP) / tileDp)}
@@ -146,5 +150,6 @@ export function PhotosScreen({ records, params }: TrenchScreenProps): ReactEleme
 const styles = StyleSheet.create({
   list: { padding: space.m },
   header: { padding: space.xs, maxWidth: size.column },
+  row: { flexDirection: 'row' },
   tile: { margin: space.xs },
 });
