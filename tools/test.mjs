@@ -5,7 +5,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { inProject, root } from './project.mjs';
-import { ensureTestPrograms, findProgram } from './setup.mjs';
+import { ensureTestPrograms } from './setup.mjs';
 
 const isQuick = process.argv.includes('--quick');
 if (!isQuick) ensureTestPrograms();
@@ -16,25 +16,40 @@ const types = ['tsc', '--noEmit', '--incremental', '--tsBuildInfoFile', '.cache/
 
 // Several tests use the tiler, and two must not install it at once.
 const tiler = ['tsx', '--eval', "require('./tools/basemap/gdal').gdal('ogrinfo', ['--version'])"];
-// Both runners would leave one core idle, which is half of a small machine.
-const vitest = ['vitest', 'run', '--maxWorkers=100%'];
-const jest = ['jest', '--maxWorkers=2'];
+const vitest = ['vitest', 'run'];
+const bundleTests = 'tools/phoneBundles.slow.test.ts';
+const halfTheCores = '--maxWorkers=50%';
 
-/** Stages run in turn, and the steps of one stage side by side. */
-const stages = isQuick
-  ? [{ Types: types, 'Quick tests': [...vitest, '--exclude=**/*.slow.test.ts'] }]
+/**
+ * The lanes run side by side, and the steps of one lane in turn. Each worker warms up its own Babel,
+ * so two busy lanes cost less than one lane with twice the workers.
+ */
+const lanes = isQuick
+  ? [
+      { Types: types },
+      { 'Quick tests': [...vitest, '--maxWorkers=100%', '--exclude=**/*.slow.test.ts'] },
+    ]
   : [
-      { Lint: lint, Types: types, 'Unused code': ['knip'], Tiler: tiler },
-      { 'Core, and the phone builds': vitest },
-      { 'Screens on iOS and Android': jest },
-      { 'Browser build': ['node', 'tools/exportWeb.mjs', webFolder] },
-      { 'Screens in Chromium': ['playwright', 'test'] },
+      {
+        Types: types,
+        'Screens on iOS and Android': ['jest', halfTheCores],
+        'Browser build': ['node', 'tools/exportWeb.mjs', webFolder],
+        'Screens in Chromium': ['playwright', 'test'],
+      },
+      {
+        Tiler: tiler,
+        Core: [...vitest, halfTheCores, `--exclude=${bundleTests}`],
+        'Phone bundles': [...vitest, bundleTests],
+        Lint: lint,
+        'Unused code': ['knip'],
+      },
     ];
 
 // Whatever the tests leave in the temporary folder goes when they end. Metro's cache stays.
 const scratch = fs.mkdtempSync(path.join(os.tmpdir(), 'trench-'));
 const env = {
-  CHROMIUM: findProgram('chromium'),
+  // Babel and React make much short-lived garbage.
+  NODE_OPTIONS: '--max-semi-space-size=64',
   ...process.env,
   TMPDIR: scratch,
   EXPO_METRO_CACHE_OUTPUT_DIR: path.join(os.tmpdir(), 'metro-cache'),
@@ -49,9 +64,11 @@ async function runStep([step, [program, ...args]]) {
 }
 
 const results = [];
-for (const stage of stages) {
-  results.push(...(await Promise.all(Object.entries(stage).map(runStep))));
-}
+await Promise.all(
+  lanes.map(async (lane) => {
+    for (const step of Object.entries(lane)) results.push(await runStep(step));
+  }),
+);
 fs.rmSync(scratch, { recursive: true, force: true });
 
 console.log();

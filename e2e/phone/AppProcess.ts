@@ -23,8 +23,10 @@ export class AppProcess {
     };
   }
 
+  /** React unmounts after the kill, and what it starts then is ended at once. */
   onKill(cleanUp: () => void): void {
-    this.cleanUps.push(cleanUp);
+    if (this.alive) this.cleanUps.push(cleanUp);
+    else cleanUp();
   }
 
   follow(event: string, listener: () => void): void {

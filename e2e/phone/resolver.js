@@ -1,5 +1,7 @@
+const memoize = require('lodash/memoize');
+
 /** Metro's conditions. It has no "node", and also takes a package that offers only ES modules. */
-module.exports = (request, options) => {
+function resolve(request, options) {
   const resolveAs = (kind) =>
     options.defaultResolver(request, { ...options, conditions: ['react-native', kind, 'default'] });
   try {
@@ -7,4 +9,10 @@ module.exports = (request, options) => {
   } catch {
     return resolveAs('import');
   }
-};
+}
+
+// Each launch asks again for every module.
+module.exports = memoize(
+  resolve,
+  (request, { basedir, extensions }) => `${request} ${basedir} ${extensions}`,
+);

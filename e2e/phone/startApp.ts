@@ -16,14 +16,24 @@ export interface RunningApp {
   back(): void;
 }
 
-const start = globalThis.setTimeout;
+/** These remember nothing of the app, and are slow to load and to warm up. */
+const stateless = ['react', 'react/jsx-runtime', 'react-reconciler', 'zod'].map(
+  (name) => [name, require(name)] as const,
+);
+
+// The preset's mock of it keeps a record of each call, and React makes millions.
+performance.now = Date.now;
+
+const timers = { setTimeout, setInterval };
 
 function endTimersOnKill(app: AppProcess): void {
-  globalThis.setTimeout = ((...args: Parameters<typeof start>) => {
-    const timer = start(...args).unref();
-    app.onKill(() => clearTimeout(timer));
-    return timer;
-  }) as typeof start;
+  for (const [name, start] of Object.entries(timers)) {
+    globalThis[name] = (...args: Parameters<typeof setTimeout>) => {
+      const timer = start(...args).unref();
+      app.onKill(() => clearTimeout(timer));
+      return timer;
+    };
+  }
 }
 
 /** Expo's, which ignores `cache`. Nothing leaves the test. */
@@ -37,10 +47,11 @@ function cachedFetch({ world }: AppProcess) {
     });
 }
 
-/** Every module is loaded anew, so the app remembers only what it has stored. */
+/** Every other module is loaded anew, so the app remembers only what it has stored. */
 export async function startApp(app: AppProcess, route: string): Promise<RunningApp> {
   await layoutLoaded;
   jest.resetModules();
+  for (const [name, library] of stateless) jest.doMock(name, () => library);
   endTimersOnKill(app);
   installNativeModules(app);
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';

@@ -2,6 +2,7 @@ const path = require('node:path');
 const { pathToFileURL } = require('node:url');
 const babelJest = require('babel-jest');
 const { transformSync } = require('esbuild');
+const memoize = require('lodash/memoize');
 
 const CONTEXT = 'expo-router/build/testing-library/require-context-ponyfill';
 const SOURCE = path.join(__dirname, '../../src');
@@ -25,18 +26,26 @@ const metroSyntax = ({ template: { expression } }) => ({
   },
 });
 
+/** Outside a release, Babel's output differs by platform only where a file names `EXPO_OS`. */
+const compile = memoize(
+  (babel, ...source) => babel.process(...source),
+  (_, code, file, { config }) => [file, code.includes('EXPO_OS') && config.id, code].join(),
+);
+
 /** Babel for the app, React Native and Expo. Plain libraries only need esbuild, which is quicker. */
 exports.createTransformer = (babelOptions) => {
-  const babelFor = (caller) =>
-    babelJest.createTransformer({ ...babelOptions, caller, plugins: [metroSyntax] });
-  // Stand-ins outlast a launch and its copy of React, so only the app is compiled.
-  const forApp = babelFor(babelOptions.caller);
+  const babelFor = (caller, presets) =>
+    babelJest.createTransformer({ ...babelOptions, caller, presets, plugins: [metroSyntax] });
+  // As in the app's bundles, React Compiler runs on it and a module is loaded when first used.
+  const forApp = babelFor(babelOptions.caller, [
+    ['babel-preset-expo', { lazyImports: () => true }],
+  ]);
   const babel = babelFor({ ...babelOptions.caller, supportsReactCompiler: false });
   return {
     process(code, file, options) {
       if (ASSET.test(file)) return { code: `module.exports = '${pathToFileURL(file)}';` };
-      if (file.startsWith(SOURCE)) return forApp.process(code, file, options);
-      if (NEEDS_BABEL.test(file)) return babel.process(code, file, options);
+      if (file.startsWith(SOURCE)) return compile(forApp, code, file, options);
+      if (NEEDS_BABEL.test(file)) return compile(babel, code, file, options);
       if (!ES_MODULE.test(code) && !code.includes('EXPO_OS')) return { code };
       const define = { 'process.env.EXPO_OS': `'${babelOptions.caller.platform}'` };
       const supported = { 'dynamic-import': false };
