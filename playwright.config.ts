@@ -15,7 +15,8 @@ export default defineConfig({
   outputDir: process.env.E2E_OUTPUT,
   reporter: 'list',
   fullyParallel: true,
-  workers: 2,
+  // One more than a small machine has cores, since each often waits.
+  workers: 3,
   // Nothing waits out these limits but a failure. They allow for a loaded machine.
   timeout: 150_000,
   expect: { timeout: 30_000 },
@@ -28,8 +29,8 @@ export default defineConfig({
         // An emulated GPU is the dearest way to paint a page, so only WebGL gets one.
         '--disable-gpu-compositing',
         '--disable-gpu-rasterization',
-        // A page lives for seconds, too short for most optimising to pay.
-        '--js-flags=--liftoff-only --no-maglev',
+        // A page lives too briefly for optimising to pay, and a streamed script is parsed at each launch.
+        '--js-flags=--liftoff-only --no-maglev --no-turbofan --no-script-streaming',
       ],
     },
     actionTimeout: 30_000,
