@@ -1,6 +1,6 @@
 // Builds the browser app for `npm pack` and for an install from a git address.
 import { root, run } from './project.mjs';
-import { ensureNode, ensurePackages } from './setup.mjs';
+import { aside, ensureNode, ensurePackages } from './setup.mjs';
 
 // npm also runs this after each install in a checkout, where nothing is being packed.
 const isPacking = ['pack', 'publish'].includes(process.env.npm_command);
@@ -9,6 +9,5 @@ const isInCheckout = `${process.env.INIT_CWD}/`.startsWith(`${root}/`);
 if (isPacking || !isInCheckout) {
   ensureNode();
   ensurePackages();
-  // The standard output is for what `npm pack` prints.
-  run('node', ['tools/exportWeb.mjs'], { stdio: ['ignore', 2, 2] });
+  run('node', ['tools/exportWeb.mjs'], aside);
 }

@@ -113,7 +113,7 @@ test('every screen of the example opens, and all of it can be handed over', asyn
 test('launch runs no PDF, ZIP or basemap library', async () => {
   await app.seed(seededTrench(1, { trench: { name: 'Storgata 1' } }));
   const loaded = () =>
-    ['pdfkit', '@zip.js', 'pmtiles'].filter((library) =>
+    ['pdfkit', '@zip.js', 'pako', 'pmtiles'].filter((library) =>
       Object.keys(require.cache).some((file) => file.includes(`/node_modules/${library}/`)),
     );
   await driver.launch('/');
@@ -121,5 +121,5 @@ test('launch runs no PDF, ZIP or basemap library', async () => {
   await driver.tap(/^Report/);
   expect(loaded()).toEqual([]);
   await app.report.share('everything');
-  expect(loaded()).toHaveLength(3);
+  expect(loaded()).toEqual(['pdfkit', 'pako', 'pmtiles']);
 });
