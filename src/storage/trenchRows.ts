@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import { ROWS_PER_PAUSE } from '@/trench/Progress';
 import { mapTables, type AnyRow, type Table, type TrenchRecords } from '@/trench/records';
 import type { Trench } from '@/trench/schema';
@@ -12,11 +13,12 @@ export async function selectTrench(
   trenchId: string,
   pause?: () => Promise<void>,
 ): Promise<TrenchRecords | undefined> {
-  // One text crosses from SQLite's thread far faster than a row at a time.
+  // One text crosses from SQLite's thread far faster than a row at a time. Going by `place`
+  // spares SQLite from sorting the bodies.
   const [found] = await sql.all<{ body: string; checksum: number; rowSum: number; rows: string }>(
-    `SELECT body, checksum, rowSum, (SELECT coalesce(group_concat(line, ''), '') FROM (
-        SELECT kind || ' ' || checksum || ' ' || body || char(10) AS line FROM records
-        WHERE trenchId = trenches.id ORDER BY place)) AS rows
+    `SELECT body, checksum, rowSum, (SELECT coalesce(group_concat(line, char(10)), '') FROM (
+        SELECT kind || ' ' || checksum || ' ' || body AS line FROM records
+        WHERE place IN (SELECT place FROM records WHERE trenchId = trenches.id) ORDER BY place)) AS rows
       FROM trenches WHERE id = ?`,
     [trenchId],
   );
@@ -27,24 +29,25 @@ export async function selectTrench(
   }
   const trench = parseChecked<Trench>('trenches', found.body, found.checksum);
   const rows = mapTables(() => []);
-  await pause?.();
-  const lines = found.rows.split('\n');
-  const bytes = new TextEncoder().encode(found.rows);
-  let [rowSum, at] = [0, 0];
-  for (let index = 0; index < lines.length - 1; index++) {
-    if (pause && index % ROWS_PER_PAUSE === 0) await pause();
-    const line = lines[index]!;
-    const space = line.indexOf(' ');
-    const start = line.indexOf('{');
-    const end = bytes.indexOf(LINE_FEED, at);
-    const table = line.slice(0, space) as Table;
-    const checksum = Number(line.slice(space, start));
-    const body = bytes.subarray(at + start, end);
-    const row = parseChecked<AnyRow>(table, line.slice(start), checksum, body);
-    (rows[table] as AnyRow[]).push(row);
-    knownChecksums.set(row, checksum);
-    rowSum += checksum;
-    at = end + 1;
+  let rowSum = 0;
+  for (const lines of chunk(found.rows ? found.rows.split('\n') : [], ROWS_PER_PAUSE)) {
+    await pause?.();
+    // One call for many rows costs far less than one for each.
+    const bytes = new TextEncoder().encode(`${lines.join('\n')}\n`);
+    let at = 0;
+    for (const line of lines) {
+      const space = line.indexOf(' ');
+      const start = line.indexOf('{');
+      const end = bytes.indexOf(LINE_FEED, at);
+      const table = line.slice(0, space) as Table;
+      const checksum = Number(line.slice(space, start));
+      const body = bytes.subarray(at + start, end);
+      const row = parseChecked<AnyRow>(table, line.slice(start), checksum, body);
+      (rows[table] as AnyRow[]).push(row);
+      knownChecksums.set(row, checksum);
+      rowSum += checksum;
+      at = end + 1;
+    }
   }
   if (rowSum !== found.rowSum || trench.id !== trenchId) throw new Damaged('A row is missing');
   return { ...rows, trench };

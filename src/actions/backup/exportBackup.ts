@@ -57,7 +57,7 @@ async function readContents(core: Core, progress: Progress, onlyId?: string): Pr
     name = isOwnWork ? 'Trench Recording' : records.trench.name;
   }
   const all = { files: files.flat(), fingerprints: Object.fromEntries(fingerprints) };
-  return { data: writer.bytes(), name, ...all };
+  return { data: await writer.bytes(() => progress(1)), name, ...all };
 }
 
 /** Writes every trench, or the one named, to a ZIP in the outbox. It needs no subscription. */

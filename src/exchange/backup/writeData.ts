@@ -7,7 +7,7 @@ import { arrayNames } from './format';
 
 export interface DataWriter {
   add(records: TrenchRecords, pause: () => Promise<void>): Promise<void>;
-  bytes(): Uint8Array;
+  bytes(pause: () => Promise<void>): Promise<Uint8Array>;
 }
 
 /** Builds `data.json` a trench at a time, with a record on each line, in the order of recording. */
@@ -30,7 +30,7 @@ export function dataWriter(): DataWriter {
       // The rest is room for the arrays' names.
       if (size > limits.dataJsonBytes - 1000) throw refusal(backupTexts, (t) => t.tooManyRecords);
     },
-    bytes() {
+    async bytes(pause) {
       const all = arrayNames
         .flatMap((array, index) => [
           encoder.encode(`${index === 0 ? '{' : '],'}\n"${array}": [`),
@@ -38,7 +38,12 @@ export function dataWriter(): DataWriter {
         ])
         .concat([encoder.encode(']\n}\n')]);
       const whole = new Uint8Array(all.reduce((sum, { length }) => sum + length, 0));
-      all.reduce((at, piece) => (whole.set(piece, at), at + piece.length), 0);
+      let at = 0;
+      for (const piece of all) {
+        whole.set(piece, at);
+        at += piece.length;
+        await pause();
+      }
       return whole;
     },
   };
