@@ -10,7 +10,7 @@ export function announceFiles(core: Core, paths: readonly string[]): Promise<voi
 }
 
 /** The files that the trench has now, or would have again after an undo or a redo. */
-export function filesHeldBy({ records, undoSteps, redoSteps }: LoadedTrench): Set<string> {
+function filesHeldBy({ records, undoSteps, redoSteps }: LoadedTrench): Set<string> {
   const states = [records, ...[...undoSteps, ...redoSteps].map((step) => step.before)];
   const distinct = states.filter(
     ({ photos, attachments }, i) =>
