@@ -59,7 +59,9 @@ describe.each(
     await action(core);
     after = await afterRestart(core.folder);
     expect(after).not.toEqual(before);
-    expect(stops.length).toBeGreaterThan(3);
+    // An edit with no file of its own is one statement.
+    if (name === 'deleting a point') expect(stops).toHaveLength(1);
+    else expect(stops.length).toBeGreaterThan(3);
   });
 
   test('is all or nothing when the app stops at any write', async () => {

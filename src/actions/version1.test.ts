@@ -68,11 +68,16 @@ test('an upgrade that finds the disk full at any write leaves version 1 as it wa
     const folder = copyOfApp(installed);
     const { sql } = testDevices(folder);
     let count = 0;
-    const run = async (...statement) =>
-      count++ === failing ? Promise.reject(ENOSPC) : sql.run(...statement);
-    await testCore(folder, { sql: { ...sql, run } }).catch((error) => expect(error).toBe(ENOSPC));
+    const [run, exec] = [sql.run, sql.exec].map(
+      (write) =>
+        async (...statement) =>
+          count++ === failing ? Promise.reject(ENOSPC) : write(...statement),
+    );
+    await testCore(folder, { sql: { ...sql, run, exec } }).catch((error) =>
+      expect(error).toBe(ENOSPC),
+    );
     await expectVersion1Trench(await testCore(folder));
-    if (count <= failing) return expect(failing).toBeGreaterThan(2);
+    if (count <= failing) return expect(failing).toBeGreaterThan(5);
   }
 });
 

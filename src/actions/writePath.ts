@@ -2,7 +2,6 @@ import { countryOf } from '@/basemap/countryOf';
 import type { Words } from '@/i18n/language';
 import { refusal } from '@/i18n/Refusal';
 import { refusalTexts } from '@/i18n/texts';
-import { inTransaction } from '@/storage/Database';
 import type { Sql } from '@/storage/Sql';
 import { writeTrench } from '@/storage/writeTrench';
 import { mayRecord } from '@/subscription/entitlement';
@@ -34,7 +33,7 @@ export async function commit(
   before?: LoadedTrench,
 ): Promise<TrenchRecords> {
   requireSound(after.records, before?.records);
-  await inTransaction(sql, () => writeTrench(sql, after.records, before?.records));
+  await writeTrench(sql, after.records, before?.records);
   core.state.setState(({ trenches, revision }) => ({
     trenches: new Map(trenches).set(after.records.trench.id, after),
     revision: revision + 1,

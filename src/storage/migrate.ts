@@ -8,7 +8,7 @@ import { Damaged, parseStored } from './damage';
 import { inTransaction } from './Database';
 import type { Sql } from './Sql';
 import { selectVersion1Bodies, version1Tables } from './version1Rows';
-import { writeTrench } from './writeTrench';
+import { editsView, writeTrench } from './writeTrench';
 
 const VERSION = 2;
 /** A number past this is no later app's, but a changed bit. */
@@ -48,7 +48,8 @@ const schema = `
     key TEXT PRIMARY KEY,
     body TEXT NOT NULL
   ) STRICT, WITHOUT ROWID;
-  PRAGMA user_version = ${VERSION};`;
+  PRAGMA user_version = ${VERSION};
+  ${editsView}`;
 
 async function upgradeVersion1(sql: Sql): Promise<void> {
   const trenches = await sql.all<{ id: string; body: string }>('SELECT id, body FROM trenches', []);
@@ -77,6 +78,6 @@ export async function migrate(sql: Sql): Promise<void> {
   if (version > VERSION) throw refusal(refusalTexts, (t) => t.newerDatabase);
   // FULL: a commit must survive a dead battery, not only a killed app.
   await sql.exec('PRAGMA synchronous = FULL');
-  if (version === VERSION) return;
+  if (version === VERSION) return sql.exec(editsView);
   await inTransaction(sql, () => (version === 1 ? upgradeVersion1(sql) : sql.exec(schema)));
 }

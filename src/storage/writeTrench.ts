@@ -13,8 +13,7 @@ import {
 } from '@/trench/records';
 import { sketchOf } from '@/trench/sketch';
 import { checksumOf, knownChecksums } from './damage';
-import { markLoose, unmarkLoose } from './looseFiles';
-import type { Sql } from './Sql';
+import type { Sql, SqlValue } from './Sql';
 import { foldForSearch } from './trenchList';
 
 function rowChecksum(table: Table, row: AnyRow, body?: string): number {
@@ -45,17 +44,41 @@ const summary = [
   'body',
   'checksum',
 ];
-const upsertSummary = `INSERT INTO trenches (id, ${summary}, rowSum) VALUES (?, ${summary.map(() => '?')}, ?)
-  ON CONFLICT DO UPDATE SET (${summary}) = (${summary.map((column) => `excluded.${column}`)}),
-    rowSum = rowSum + excluded.rowSum, editNo = editNo + 1`;
+const newSummary = summary.map((column) => `NEW.${column}`);
+const lists = ['gone', 'put', 'moved', 'loosened', 'held'];
+const columns = ['id', ...summary, 'rowSumChange', ...lists];
 
-function writeSummary(sql: Sql, records: TrenchRecords, rowSumChange: number): Promise<void> {
+const putRows = (trenchId: string, rows: string): string => `
+  INSERT INTO records SELECT NULL, ${trenchId}, value ->> 0, value ->> 1, value ->> 2, value ->> 3
+    FROM json_each(${rows}) WHERE true
+    ON CONFLICT DO UPDATE SET checksum = excluded.checksum, body = excluded.body`;
+
+/**
+ * Makes an edit one statement: all or nothing by itself, and one trip to SQLite's thread instead of
+ * four or more. The view lasts as long as the connection, and is no part of the stored format.
+ */
+export const editsView = `
+  CREATE TEMP VIEW IF NOT EXISTS edits (${columns}) AS VALUES (${columns.map(() => 'NULL')});
+  CREATE TEMP TRIGGER IF NOT EXISTS applyEdit INSTEAD OF INSERT ON edits BEGIN
+    DELETE FROM records WHERE trenchId = NEW.id
+      AND (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(NEW.gone));
+    ${putRows('NEW.id', 'NEW.put')};
+    REPLACE INTO records SELECT NULL, trenchId, kind, records.id, checksum, body
+      FROM json_each(NEW.moved) CROSS JOIN records
+      ON trenchId = NEW.id AND kind = value ->> 0 AND records.id = value ->> 1 ORDER BY key;
+    INSERT INTO trenches (id, ${summary}, rowSum) VALUES (NEW.id, ${newSummary}, NEW.rowSumChange)
+      ON CONFLICT DO UPDATE SET (${summary}) = (${newSummary}),
+        rowSum = rowSum + NEW.rowSumChange, editNo = editNo + 1;
+    INSERT OR IGNORE INTO looseFiles SELECT value FROM json_each(NEW.loosened);
+    DELETE FROM looseFiles WHERE path IN (SELECT value FROM json_each(NEW.held));
+  END;`;
+
+function summaryOf(records: TrenchRecords): SqlValue[] {
   const { trench } = records;
   const [first] = layoutOf(records).points;
   const body = JSON.stringify(trench);
   const words = [trench.name, trench.address, trench.jobRef, trench.propertyNo, trench.caseNo];
-  return sql.run(upsertSummary, [
-    trench.id,
+  return [
     Date.parse(trench.updatedAt),
     foldForSearch(words.join(' ')),
     records.points.length,
@@ -64,11 +87,13 @@ function writeSummary(sql: Sql, records: TrenchRecords, rowSumChange: number): P
     JSON.stringify(sketchOf(records)),
     body,
     checksumOf('trenches', body),
-    rowSumChange,
-  ]);
+  ];
 }
 
-/** Writes what differs from `before`, and pauses between the slices of a large change. Call it inside a transaction. */
+/**
+ * Writes what differs from `before`, all of it or none. With `pause`, a large change goes in slices,
+ * and the caller must hold a transaction.
+ */
 export async function writeTrench(
   sql: Sql,
   after: TrenchRecords,
@@ -77,45 +102,35 @@ export async function writeTrench(
 ): Promise<void> {
   const trenchId = after.trench.id;
   const changes = tables.map((table) => ({ table, ...difference(before[table], after[table]) }));
-  const gone = changes.flatMap(({ table, goneIds }) => goneIds.map((id) => [table, id]));
-  if (gone.length > 0) {
-    await sql.run(
-      `DELETE FROM records WHERE trenchId = ?
-        AND (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
-      [trenchId, JSON.stringify(gone)],
-    );
-  }
   let rowSumChange = -sumBy(changes, ({ table, old }) =>
     sumBy(old, (row) => rowChecksum(table, row)),
   );
-  const put = changes.flatMap(({ table, put: rows }) => rows.map((row) => ({ table, row })));
-  for (let at = 0; at < put.length; at += ROWS_PER_PAUSE) {
-    await pause?.();
-    const slice = put.slice(at, at + ROWS_PER_PAUSE).map(({ table, row }) => {
-      const body = JSON.stringify(row);
-      return [table, row.id, rowChecksum(table, row, body), body] as const;
-    });
-    rowSumChange += sumBy(slice, (row) => row[2]);
-    await sql.run(
-      `INSERT INTO records SELECT NULL, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3
-        FROM json_each(?) WHERE true
-        ON CONFLICT DO UPDATE SET checksum = excluded.checksum, body = excluded.body`,
-      [trenchId, JSON.stringify(slice)],
-    );
+  function stored({ table, row }: { table: Table; row: AnyRow }): SqlValue[] {
+    const body = JSON.stringify(row);
+    const checksum = rowChecksum(table, row, body);
+    rowSumChange += checksum;
+    return [table, row.id, checksum, body];
   }
-  for (const table of tables) {
-    const ids = idsOutOfPlace(before[table], after[table]);
-    if (ids.length === 0) continue;
-    await sql.run(
-      `REPLACE INTO records SELECT NULL, trenchId, kind, value, checksum, body
-        FROM json_each(?) CROSS JOIN records ON trenchId = ? AND kind = ? AND records.id = value
-        ORDER BY key`,
-      [JSON.stringify(ids), trenchId, table],
-    );
+
+  const waiting = changes.flatMap(({ table, put }) => put.map((row) => ({ table, row })));
+  await pause?.();
+  while (pause && waiting.length > ROWS_PER_PAUSE) {
+    const slice = waiting.splice(0, ROWS_PER_PAUSE).map(stored);
+    await sql.run(putRows('?', '?'), [trenchId, JSON.stringify(slice)]);
+    await pause();
   }
-  await writeSummary(sql, after, rowSumChange);
-  if (after.photos === before.photos && after.attachments === before.attachments) return;
-  const [had, has] = [filePathsOf(before), filePathsOf(after)];
-  await markLoose(sql, notIn(had, has));
-  await unmarkLoose(sql, notIn(has, had));
+
+  const put = waiting.map(stored);
+  const gone = changes.flatMap(({ table, goneIds }) => goneIds.map((id) => [table, id]));
+  const moved = tables.flatMap((table) =>
+    idsOutOfPlace(before[table], after[table]).map((id) => [table, id]),
+  );
+  const keepsFiles = after.photos === before.photos && after.attachments === before.attachments;
+  const [had, has] = keepsFiles ? [[], []] : [filePathsOf(before), filePathsOf(after)];
+  await sql.run(`INSERT INTO edits VALUES (${columns.map(() => '?')})`, [
+    trenchId,
+    ...summaryOf(after),
+    rowSumChange,
+    ...[gone, put, moved, notIn(had, has), notIn(has, had)].map((list) => JSON.stringify(list)),
+  ]);
 }
