@@ -101,7 +101,9 @@ export function findFault(records: TrenchRecords, before: Tables = emptyTables):
       if (field) return { table, id: row.id, field, cause: 'dangling' };
     }
   }
-  const twin = records.points !== before.points && firstRepeated(records.points, (p) => p.name);
+  const newNames = new Set(difference(before.points, records.points).put.map(({ name }) => name));
+  const namesakes = newNames.size ? records.points.filter(({ name }) => newNames.has(name)) : [];
+  const twin = firstRepeated(namesakes, ({ name }) => name);
   if (twin) return { table: 'points', id: twin.id, field: 'name', cause: 'repeated' };
   return lineFault(records);
 }
