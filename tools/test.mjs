@@ -17,7 +17,6 @@ const types = ['tsc', '--noEmit', '--incremental', '--tsBuildInfoFile', '.cache/
 // Several tests use the tiler, and two must not install it at once.
 const tiler = ['tsx', '--eval', "require('./tools/basemap/gdal').gdal('ogrinfo', ['--version'])"];
 const vitest = ['vitest', 'run'];
-const bundleTests = 'tools/phoneBundles.slow.test.ts';
 const halfTheCores = '--maxWorkers=50%';
 
 /**
@@ -27,7 +26,7 @@ const halfTheCores = '--maxWorkers=50%';
 const lanes = isQuick
   ? [
       { Types: types },
-      { 'Quick tests': [...vitest, '--maxWorkers=100%', '--exclude=**/*.slow.test.ts'] },
+      { 'Quick tests': [...vitest, '--maxWorkers=100%', '--project=app', '--project=core'] },
     ]
   : [
       {
@@ -38,8 +37,8 @@ const lanes = isQuick
       },
       {
         Tiler: tiler,
-        Core: [...vitest, halfTheCores, `--exclude=${bundleTests}`],
-        'Phone bundles': [...vitest, bundleTests],
+        Core: [...vitest, halfTheCores, '--project=!bundles'],
+        'Phone bundles': [...vitest, '--project=bundles'],
         Lint: lint,
         'Unused code': ['knip'],
       },
