@@ -2,7 +2,12 @@ import { seededTrench } from '../../testing/seededTrench';
 import { expect, test } from '../chromium/fixtures';
 
 /** Words that each library carries, however it is minified. */
-const signs = { PDF: 'FlateDecode', ZIP: 'central directory', basemap: 'PMTiles' };
+const signs = {
+  PDF: 'FlateDecode',
+  zipping: 'invalid zip data',
+  basemap: 'PMTiles',
+  unzipping: 'central directory',
+};
 
 test('launch loads no PDF, ZIP or basemap code until it is needed', async ({
   app,
@@ -26,5 +31,8 @@ test('launch loads no PDF, ZIP or basemap code until it is needed', async ({
 
   await driver.tap(/^Report/);
   await app.report.share('everything');
+  expect(await loaded()).toEqual(['PDF', 'zipping', 'basemap']);
+
+  await app.seed(seededTrench(2));
   expect(await loaded()).toEqual(Object.keys(signs));
 });
