@@ -40,15 +40,15 @@ function useHeading(hasPosition: boolean): number | undefined {
 export function Pointer({ target }: { target: Position }): ReactElement {
   const t = useTexts(findTexts);
   const language = useLanguage();
-  const gps = useGps();
-  const way = gps.status.kind === 'fix' ? wayTo(target, gps.status.fix) : undefined;
+  const status = useGps();
+  const way = status.kind === 'fix' ? wayTo(target, status.fix) : undefined;
   const headingDeg = useHeading(way !== undefined);
   const hasCompass = headingDeg !== undefined;
   const northDeg = hasCompass ? -headingDeg : 0;
   const bearingDeg = way?.bearingDeg;
 
   const { words, hint } = !way
-    ? gps.status.kind === 'fix'
+    ? status.kind === 'fix'
       ? { words: t.tooPoor, hint: t.tooPoorHint }
       : { words: t.waiting, hint: undefined }
     : bearingDeg === undefined
@@ -62,8 +62,8 @@ export function Pointer({ target }: { target: Position }): ReactElement {
     hasCompass && typeof needle === 'number' && t.onTheClock(sectorOf(needle, 12) || 12);
 
   // With no position to wait for, the notice says all there is, and the sketch gets the room.
-  if (gps.status.kind !== 'fix' && gps.status.kind !== 'searching')
-    return <GpsNotice gps={gps} onlyObstacles />;
+  if (status.kind !== 'fix' && status.kind !== 'searching')
+    return <GpsNotice status={status} onlyObstacles />;
 
   return (
     <Stack>
@@ -72,7 +72,7 @@ export function Pointer({ target }: { target: Position }): ReactElement {
           {way && <Text variant="bigFigure">{distanceText(way.distanceM, language)}</Text>}
           <Text variant="strong">{words}</Text>
         </View>
-        <GpsBadge status={gps.status} />
+        <GpsBadge status={status} />
       </View>
       {way && (
         <View accessible role="img" aria-label={spoken || words} style={styles.dial}>

@@ -13,6 +13,7 @@ import { useTexts } from '@/ui/useTexts';
 import { useWide } from '@/ui/useWide';
 import { GpsBadge } from '../shared/gps/GpsBadge';
 import { GpsNotice } from '../shared/gps/GpsNotice';
+import { useGps } from '../shared/gps/useGps';
 import { goBack, openPage, trenchPath } from '../shared/navigation/routes';
 import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
 import { EntitlementNotice } from '../subscription/EntitlementNotice';
@@ -34,7 +35,7 @@ const LEAST_BUSY_DP = 300;
 const BUSY_SHARE = 0.6;
 const BUSY_SHARE_IN_LARGE_TEXT = 0.75;
 
-const Accuracy = (): ReactElement => <GpsBadge status={useEditor().gps.status} />;
+const Accuracy = (): ReactElement => <GpsBadge status={useGps()} />;
 
 function Layers(): ReactElement {
   const { map, records, hiddenSiteMap, update } = useEditor();
@@ -52,8 +53,9 @@ function Layers(): ReactElement {
 /** The accuracy matters only while GPS is in use, and a small map cannot spare a banner. */
 function GpsTrouble({ hasRoom }: { hasRoom: boolean }): ReactElement | null {
   const editor = useEditor();
+  const status = useGps();
   const matters = editor.entitled && (editor.gpsUsable ? usesGps(editor) : hasRoom);
-  return matters ? <GpsNotice gps={editor.gps} /> : null;
+  return matters ? <GpsNotice status={status} /> : null;
 }
 
 interface SplitProps {

@@ -3,6 +3,7 @@ import { refusal } from '@/i18n/Refusal';
 import { editorTexts } from '@/i18n/texts';
 import type { Placement } from '@/trench/edits/points';
 import type { Position } from '@/trench/schema';
+import { currentFix, useGpsIs } from '../shared/gps/useGps';
 import type { Editor } from './useEditor';
 
 export async function underCrosshair({ map }: Editor): Promise<Position> {
@@ -13,13 +14,14 @@ export async function underCrosshair({ map }: Editor): Promise<Position> {
 /** Where the user is aiming at the moment of the call. It never waits for a position. */
 export async function aim(editor: Editor): Promise<Placement> {
   if (editor.byCrosshair) return { ...(await underCrosshair(editor)), source: 'crosshair' };
-  const fix = editor.gps.currentFix();
+  const fix = currentFix();
   if (!fix) throw refusal(editorTexts, (t) => t.noFix);
   return { ...fix, source: 'gps' };
 }
 
-export function canAim({ entitled, byCrosshair, gps }: Editor): boolean {
-  return entitled && (byCrosshair || gps.status.kind === 'fix');
+export function useCanAim({ entitled, byCrosshair }: Editor): boolean {
+  const hasFix = useGpsIs('fix');
+  return entitled && (byCrosshair || hasFix);
 }
 
 /** Whether the main button adds a point or a corner where the user aims. */

@@ -5,14 +5,12 @@ import type { Slot } from '@/trench/edits/points';
 import type { TrenchRecords } from '@/trench/records';
 import type { Recording } from '../shared/commands/useRecording';
 import type { Undo } from '../shared/commands/useUndo';
-import type { Gps } from '../shared/gps/useGps';
 
 /** What every part of the map editor works with. */
 export interface Editor
   extends Recording, Pick<EditorState, 'places' | 'hiddenSiteMap' | 'lengthsOffered'> {
   records: TrenchRecords;
   map: MapHandle;
-  gps: Gps;
   undo: Undo;
   /** Where the next point goes. */
   slot: Slot;
@@ -44,7 +42,7 @@ export interface TaskProps<Kind extends Task['kind']> {
 
 export const EditorContext = createContext<Editor | undefined>(undefined);
 
-/** It changes with every point and position, so what only lays parts out does without it. */
+/** It changes with every point, so what only lays parts out does without it. */
 export function useEditor(): Editor {
   return use(EditorContext)!;
 }

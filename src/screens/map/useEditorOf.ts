@@ -15,7 +15,7 @@ import { layoutOf } from '@/trench/layout';
 import type { TrenchRecords } from '@/trench/records';
 import { useRecording } from '../shared/commands/useRecording';
 import { useUndo } from '../shared/commands/useUndo';
-import { useGps } from '../shared/gps/useGps';
+import { useGpsIs } from '../shared/gps/useGps';
 import { useCore, usePreference } from '../shared/state/useCore';
 import { withoutVersion1 } from './tape/correction';
 import type { Editor } from './useEditor';
@@ -37,7 +37,6 @@ export function useEditorOf(trench: LoadedTrench, pointId?: string): Editor {
   const trenchId = records.trench.id;
   const core = useCore();
   const map = useMap();
-  const gps = useGps();
   const preference = editorPreference(trenchId);
   const state = usePreference(preference);
   const [insertion, setInsertion] = useState<Insertion>();
@@ -47,7 +46,7 @@ export function useEditorOf(trench: LoadedTrench, pointId?: string): Editor {
   const exists =
     layoutOf(records).pointById.has(wantedId ?? '') ||
     records.areas.some(({ id }) => id === wantedId);
-  const gpsUsable = gps.status.kind === 'fix' || gps.status.kind === 'searching';
+  const gpsUsable = useGpsIs('fix', 'searching');
 
   const select = (id: string | undefined): void => setSelection({ id, linkedId: pointId });
   const update = (changes: Partial<EditorState>): void => updateEditor(core, trenchId, changes);
@@ -70,7 +69,6 @@ export function useEditorOf(trench: LoadedTrench, pointId?: string): Editor {
     ...useRecording(records),
     records,
     map,
-    gps,
     undo: useUndo(trench),
     slot,
     task:

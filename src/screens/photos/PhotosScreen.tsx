@@ -18,7 +18,7 @@ import { Stack } from '@/ui/Stack';
 import { useTextScale } from '@/ui/textScale';
 import { size, space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
-import { currentFix, useGps } from '../shared/gps/useGps';
+import { currentFix, useFix } from '../shared/gps/useGps';
 import { SectionScreen } from '../shared/navigation/SectionScreen';
 import type { TrenchScreenProps } from '../shared/navigation/trenchRoute';
 import { useCore, useEntitled, usePreference } from '../shared/state/useCore';
@@ -39,8 +39,7 @@ function NextPhotoPoint(props: {
   chosenId: string | undefined;
   onChange(pointId: string): void;
 }): ReactElement {
-  const { status } = useGps();
-  const here = status.kind === 'fix' ? status.fix : undefined;
+  const here = useFix();
   return (
     <PhotoPointPicker
       label={useTexts(photoTexts).nextGoesTo}

@@ -18,7 +18,7 @@ import { useLanguage } from '@/ui/useTexts';
 import { askIfFar } from '../placing/askIfFar';
 import { useAction } from '../shared/commands/useAction';
 import { GpsBadge } from '../shared/gps/GpsBadge';
-import { useGps } from '../shared/gps/useGps';
+import { currentFix, useFix, useGps } from '../shared/gps/useGps';
 import { openPage } from '../shared/navigation/routes';
 import { useCore } from '../shared/state/useCore';
 import { HeldPhotoSheet } from './HeldPhotoSheet';
@@ -60,10 +60,10 @@ export function WhichPointSheet({ records, photos }: Props): ReactElement {
   const t = photoTexts[language];
   const { run } = useAction();
   const announce = useAnnounce();
-  const { status, currentFix } = useGps();
+  const status = useGps();
   const [chosen, setChosen] = useState<PointIds>({});
   const { points, trench } = records;
-  const here = status.kind === 'fix' ? status.fix : undefined;
+  const here = useFix();
   const likeliest = here ? nearest(points, here)?.item : points.at(-1);
   // Several are listed from the start of the line, unless the phone is at a point.
   const isSeveral = photos.length > 1;

@@ -68,7 +68,7 @@ function NoTrenches(): ReactElement {
 
 /** Reports the first position it gets. A list that followed every step would shift under the thumb. */
 function NearestFirst({ onFound }: { onFound(position: Position): void }): ReactElement {
-  const { status } = useGps();
+  const status = useGps();
   useEffect(() => {
     if (status.kind === 'fix') onFound(status.fix);
   }, [status, onFound]);

@@ -25,7 +25,7 @@ import { usePictureSize } from '../../photos/useStoredPicture';
 import { useRecording } from '../../shared/commands/useRecording';
 import { draftOf, useDraftForm } from '../../shared/forms/useDraftForm';
 import { useSubject } from '../../shared/forms/useSubject';
-import { useGps } from '../../shared/gps/useGps';
+import { useFix } from '../../shared/gps/useGps';
 import { RecordGone } from '../../shared/navigation/Gone';
 import { goBack, trenchPath } from '../../shared/navigation/routes';
 import type { TrenchScreenProps } from '../../shared/navigation/trenchRoute';
@@ -49,7 +49,7 @@ function PinForm(props: { records: TrenchRecords; attachment: Attachment }): Rea
   const language = useLanguage();
   const [t, controls] = [attachmentTexts[language], controlTexts[language]];
   const { entitled, record } = useRecording(records);
-  const { status } = useGps();
+  const phone = useFix();
   const size = usePictureSize(filePath);
   const form = useDraftForm({
     ...draftOf(records.trench, t.pinning(title), 'pin', { record: id }),
@@ -136,7 +136,7 @@ function PinForm(props: { records: TrenchRecords; attachment: Attachment }): Rea
 
   const onMap = {
     including: pins.map((pin) => pinPosition(records, pin)),
-    phone: status.kind === 'fix' ? status.fix : undefined,
+    phone,
     map,
   };
   if (choosing) {

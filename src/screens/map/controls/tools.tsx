@@ -20,7 +20,7 @@ import { space } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
 import { usePhotoCapture } from '../../photos/usePhotoCapture';
 import { openPage } from '../../shared/navigation/routes';
-import { aim, canAim } from '../aim';
+import { aim, useCanAim } from '../aim';
 import { blankTape } from '../tape/readTape';
 import { TapeMenu } from '../tape/TapeMenu';
 import { useAddPoint } from '../useAddPoint';
@@ -139,6 +139,7 @@ export function AddPointButton(): ReactElement {
   const editor = useEditor();
   const t = useTexts(editorTexts);
   const addPoint = useAddPoint();
+  const canAim = useCanAim(editor);
 
   async function add(): Promise<void> {
     const point = await addPoint(() => aim(editor), { repeatable: true });
@@ -153,7 +154,7 @@ export function AddPointButton(): ReactElement {
       kind="main"
       icon={editor.byCrosshair ? Crosshair : MapPinPlus}
       label={editor.byCrosshair ? t.addAtCrosshair : t.addHere}
-      disabled={!canAim(editor)}
+      disabled={!canAim}
       onPress={add}
     />
   );

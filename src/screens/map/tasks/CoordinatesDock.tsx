@@ -12,6 +12,7 @@ import { Notice } from '@/ui/Notice';
 import { TextField } from '@/ui/TextField';
 import { useLanguage } from '@/ui/useTexts';
 import { describeIssue, typedNumber } from '../../shared/forms/typed';
+import { useFix } from '../../shared/gps/useGps';
 import { useAddPoint } from '../useAddPoint';
 import { useEditor, type TaskProps } from '../useEditor';
 import { bringIntoView } from '../view/bringIntoView';
@@ -33,8 +34,8 @@ export function CoordinatesDock({ task }: TaskProps<'coordinates'>): ReactElemen
   const addPoint = useAddPoint();
   const [tried, setTried] = useState(false);
 
-  const { status } = editor.gps;
-  const near = positionsOf(editor.records)[0] ?? (status.kind === 'fix' ? status.fix : undefined);
+  const fix = useFix();
+  const near = positionsOf(editor.records)[0] ?? fix;
 
   function understand({ text, zone }: Typed): Understood {
     const typed = readTyped(text, near);

@@ -23,7 +23,7 @@ import { askIfFar } from '../../placing/askIfFar';
 import { useAttempt } from '../../shared/commands/useAction';
 import { describeIssue, typedText } from '../../shared/forms/typed';
 import { useCore } from '../../shared/state/useCore';
-import { aim, canAim } from '../aim';
+import { aim, useCanAim } from '../aim';
 import { CrosshairTool, ToolRow } from '../controls/tools';
 import { useEditor, type Editor, type TaskProps } from '../useEditor';
 import { bringIntoView } from '../view/bringIntoView';
@@ -92,6 +92,7 @@ export function DrawDock({ task }: TaskProps<'area'>): ReactElement {
   const language = useLanguage();
   const t = editorTexts[language];
   const { areaKind } = terms[language];
+  const canAim = useCanAim(editor);
   const [naming, setNaming] = useState(false);
 
   function drawAs(next: TaskOf<'area'>['areaKind'], label?: string): void {
@@ -109,7 +110,7 @@ export function DrawDock({ task }: TaskProps<'area'>): ReactElement {
   const main = {
     icon: Plus,
     label: editor.byCrosshair ? t.cornerAtCrosshair : t.cornerHere,
-    disabled: !canAim(editor),
+    disabled: !canAim,
     onPress: () => attempt(addAimed),
   };
   const choice = { grow: true, kind: 'choice', layout: 'stacked' } as const;

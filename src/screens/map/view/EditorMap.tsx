@@ -12,6 +12,7 @@ import { Text } from '@/ui/Text';
 import { colour, size, space } from '@/ui/tokens';
 import { useLanguage } from '@/ui/useTexts';
 import { useUnderlay } from '../../photos/useStoredPicture';
+import { useFix, useGpsIs } from '../../shared/gps/useGps';
 import { usePreference } from '../../shared/state/useCore';
 import { usesCrosshair, usesGps } from '../aim';
 import { editorShapes } from '../content/editorShapes';
@@ -50,11 +51,13 @@ function scaleShowing(
 /** The map with the trench on it. Only the zoom buttons and a hint lie over it. */
 export function EditorMap(): ReactElement {
   const editor = useEditor();
-  const { map, records, slot, task, selectedId, entitled, places, gps, hiddenSiteMap } = editor;
+  const { map, records, slot, task, selectedId, entitled, places, hiddenSiteMap } = editor;
   const language = useLanguage();
   const t = editorTexts[language];
   const { width = 0, height = 0 } = useStore(map.viewport, (viewport) => viewport.size) ?? {};
   const { start, camera, guess } = useMapCamera(editor);
+  const phone = useFix();
+  const isSearching = useGpsIs('searching');
   const crosshair = usesCrosshair(editor);
   const centre = task?.kind === 'house' || task?.kind === 'figure' ? camera?.centre : undefined;
   const situation = { records, slot, task, selectedId, entitled, places, centre, language };
@@ -92,7 +95,7 @@ export function EditorMap(): ReactElement {
         [guess.trenchName && t.lastSeen(guess.trenchName), t.mapIsAt(positionText(camera.centre))],
         ' ',
       )) ||
-    (entitled && !selectedId && usesGps(editor) && gps.status.kind === 'searching' && t.waiting);
+    (entitled && !selectedId && usesGps(editor) && isSearching && t.waiting);
   const buttons = buttonsThatFit(height);
   return (
     <View style={styles.map}>
@@ -103,7 +106,7 @@ export function EditorMap(): ReactElement {
         start={start}
         layer={usePreference(layerPreference)}
         language={language}
-        phone={gps.status.kind === 'fix' ? gps.status.fix : undefined}
+        phone={phone}
         underlay={hidesSiteMap ? undefined : siteMap}
         insetsDp={{ right: size.touch, bottom: SCALE_BAR_DP }}
         crosshair={crosshair}

@@ -12,6 +12,7 @@ import { positionsOf } from '@/trench/layout';
 import { Button } from '@/ui/Button';
 import { colour, size } from '@/ui/tokens';
 import { useTexts } from '@/ui/useTexts';
+import { useFix } from '../../shared/gps/useGps';
 import { useEditor } from '../useEditor';
 import { isFarOut } from './bringIntoView';
 
@@ -32,9 +33,9 @@ function ZoomButton({ steps }: { steps: 1 | -1 }): ReactElement {
 
 /** Goes to the phone, and from there to the whole trench. */
 function ShowButton({ camera }: { camera: MapCamera }): ReactElement {
-  const { map, gps, records } = useEditor();
+  const { map, records } = useEditor();
   const t = useTexts(editorTexts);
-  const fix = gps.status.kind === 'fix' ? gps.status.fix : undefined;
+  const fix = useFix();
   const empty = records.points.length + records.areas.length === 0;
   const isAway = !!fix && distanceM(fix, camera.centre) / camera.metresPerDp > size.touch / 2;
   const toPhone = isAway || (!!fix && empty);

@@ -5,10 +5,10 @@ import { openingView } from './openingView';
 const { records } = seededTrench(1, { points: 3 });
 const empty = seededTrench(1, { points: 0, bare: true }).records;
 const lastView = { centre: { lat: 63.4, lon: 10.4 }, metresPerDp: 0.5 };
-const editor = (state, fix) => ({ records, gps: { currentFix: () => fix }, ...state });
+const editor = (state) => ({ records, ...state });
 
 it('opens on the trench, also when the phone is somewhere else', () => {
-  expect(openingView(editor({}, berlin), lastView)).toEqual({
+  expect(openingView(editor({}), lastView, berlin)).toEqual({
     start: records.points,
     awaitsPosition: false,
   });
@@ -20,7 +20,7 @@ it('opens on the point that a link names', () => {
 });
 
 it('opens an empty trench at the phone, else the last view, else Norway', () => {
-  expect(openingView(editor({ records: empty }, berlin), lastView).start.centre).toBe(berlin);
+  expect(openingView(editor({ records: empty }), lastView, berlin).start.centre).toBe(berlin);
   expect(openingView(editor({ records: empty }), lastView)).toEqual({
     start: lastView,
     awaitsPosition: true,
@@ -30,7 +30,7 @@ it('opens an empty trench at the phone, else the last view, else Norway', () => 
 
 it('goes on with a move at its own point, whatever site the map showed last', () => {
   const task = { kind: 'move', anchor: { pointId: records.points[0].id } };
-  expect(openingView(editor({ task }, berlin), lastView).start.centre).toBe(records.points[0]);
+  expect(openingView(editor({ task }), lastView, berlin).start.centre).toBe(records.points[0]);
 });
 
 it('puts a half-drawn house back where it was aimed, but not at another site', () => {

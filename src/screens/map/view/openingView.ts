@@ -30,14 +30,17 @@ export interface OpeningView {
 const at = (centre: Position): MapCamera => ({ centre, metresPerDp: WORKING_METRES_PER_DP });
 
 /** What is being moved or asked for, else the trench, the phone's position, the last view or Norway. */
-export function openingView(editor: Editor, lastView: LastView | undefined): OpeningView {
+export function openingView(
+  editor: Editor,
+  lastView: LastView | undefined,
+  fix?: Position,
+): OpeningView {
   const { records, task, selectedId = '' } = editor;
   const subject =
     task && 'anchor' in task
       ? anchorPosition(records, task.anchor)
       : layoutOf(records).pointById.get(selectedId);
   const positions = positionsOf(records).concat(task?.kind === 'area' ? task.corners : []);
-  const fix = editor.gps.currentFix();
   // A house goes on where it was aimed, unless the map has been to another site since.
   const start =
     (task?.kind === 'house' && lastView?.trench?.id === records.trench.id && lastView) ||

@@ -5,6 +5,7 @@ import { readPreference, savePreference } from '@/actions/preferences';
 import { WORKING_METRES_PER_DP } from '@/map/camera';
 import type { MapCamera, MapViewProps } from '@/map/MapViewProps';
 import { distanceM } from '@/trench/geometry';
+import { currentFix, useFix } from '../../shared/gps/useGps';
 import { useCore } from '../../shared/state/useCore';
 import type { Editor } from '../useEditor';
 import { isFarOut } from './bringIntoView';
@@ -22,11 +23,11 @@ interface FollowedCamera extends Pick<MapViewProps, 'start'> {
 
 /** Opens the map in the right place, follows it, and remembers where it was left. */
 export function useMapCamera(editor: Editor): FollowedCamera {
-  const { map, gps, records, task } = editor;
+  const { map, records, task } = editor;
   const { id, name } = records.trench;
   const core = useCore();
   const [lastView] = useState(() => readPreference(core, lastViewPreference));
-  const [opening] = useState(() => openingView(editor, lastView));
+  const [opening] = useState(() => openingView(editor, lastView, currentFix()));
   const camera = useStore(map.viewport, (viewport) => viewport.size && viewport.camera);
   const untouched = useRef<MapCamera | 'left'>(undefined);
 
@@ -40,7 +41,7 @@ export function useMapCamera(editor: Editor): FollowedCamera {
   useEffect(() => () => void remember.flush(), [remember]);
 
   // An empty trench goes to the first position that comes, unless the user has moved the map.
-  const fix = gps.status.kind === 'fix' ? gps.status.fix : undefined;
+  const fix = useFix();
   useEffect(() => {
     if (!opening.awaitsPosition || !camera || untouched.current === 'left') return;
     untouched.current = untouched.current ?? camera;

@@ -1,20 +1,20 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement } from 'react';
+import type { GpsStatus } from '@/device/location/gpsStatus';
 import { positions } from '@/device/location/positions';
 import { formatAccuracy } from '@/i18n/formatAccuracy';
 import { gpsTexts } from '@/i18n/texts';
 import { Notice } from '@/ui/Notice';
 import { useLanguage, useTexts } from '@/ui/useTexts';
-import type { Gps } from './useGps';
 
 interface Props {
-  gps: Pick<Gps, 'status'>;
+  status: GpsStatus;
   /** Where no point is placed, the crosshair is no help. */
   onlyObstacles?: boolean;
 }
 
 /** Says why the phone's position cannot be had, or is weak. Otherwise nothing. */
-export function GpsNotice({ gps: { status }, onlyObstacles }: Props): ReactElement | null {
+export function GpsNotice({ status, onlyObstacles }: Props): ReactElement | null {
   const t = useTexts(gpsTexts);
   const language = useLanguage();
   const withAdvice = (text: string): string => (onlyObstacles ? text : `${text} ${t.useCrosshair}`);
