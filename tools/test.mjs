@@ -31,13 +31,13 @@ const lanes = isQuick
   : [
       {
         Types: types,
-        'Screens on iOS and Android': ['jest', halfTheCores],
+        Tiler: tiler,
         'Browser build': ['node', 'tools/exportWeb.mjs', webFolder],
         'Screens in Chromium': ['playwright', 'test'],
+        Core: [...vitest, halfTheCores, '--project=!bundles'],
       },
       {
-        Tiler: tiler,
-        Core: [...vitest, halfTheCores, '--project=!bundles'],
+        'Screens on iOS and Android': ['jest', halfTheCores],
         'Phone bundles': [...vitest, '--project=bundles'],
         Lint: lint,
         'Unused code': ['knip'],
