@@ -27,7 +27,7 @@ export const smallWays = {
 };
 
 /** An invented quayside, as OpenStreetMap XML. */
-export function smallExtract(ways = Object.values(smallWays)) {
+export function smallExtract(ways = Object.values(smallWays), westM = -300) {
   const spots = [...new Set(ways.flatMap(({ path }) => path.map(String)))];
   const nodes = spots.map((spot, index) => {
     const { lat, lon } = nearQuay(...spot.split(',').map(Number));
@@ -38,7 +38,7 @@ export function smallExtract(ways = Object.values(smallWays)) {
     const pairs = Object.entries(tags).map(([key, value]) => `<tag k="${key}" v="${value}"/>`);
     return `<way id="${index + 1}">${refs.join('')}${pairs.join('')}</way>`;
   });
-  const [low, high] = [nearQuay(-300, -300), nearQuay(300, 300)];
+  const [low, high] = [nearQuay(westM, -300), nearQuay(300, 300)];
   const bounds = `<bounds minlat="${low.lat}" minlon="${low.lon}" maxlat="${high.lat}" maxlon="${high.lon}"/>`;
   return [
     '<?xml version="1.0"?>',

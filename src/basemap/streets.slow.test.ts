@@ -99,6 +99,23 @@ describe('a small extract, fetched from a URL', () => {
   });
 });
 
+test(
+  'fills the open sea within the extract, but not the islands before it',
+  async () => {
+    const [extract, streets] = [path.join(folder, 'seaward.osm'), path.join(folder, 'seaward.db')];
+    fs.writeFileSync(extract, smallExtract(undefined, -36_000));
+    await buildStreets(extract, streets);
+    async function isSea(eastM) {
+      const spot = nearQuay(eastM, 100);
+      const map = await readStreets(nodeAssets({ streets }), boxAround(spot, 50), noProgress);
+      return !!map && fills(map.areas.water, spot);
+    }
+    const [sotra, northSea, beyond] = [-16_500, -34_000, -38_000];
+    expect(await Promise.all([sotra, northSea, beyond].map(isSea))).toEqual([false, true, false]);
+  },
+  BUILD_MS,
+);
+
 const opera = path.resolve('../shared/files/norway/opera.osm.pbf');
 
 describe.skipIf(!fs.existsSync(opera))('beside the Oslo Opera', () => {

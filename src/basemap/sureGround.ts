@@ -34,18 +34,28 @@ function isWithin(polygons: Polygon[], { lat, lon }: Position): boolean {
   });
 }
 
+/** What all of a box in Norway is, by the overview level. Nothing near a shore. */
+export async function landOrWater(
+  files: BasemapFiles,
+  bounds: Bounds,
+  progress: Progress,
+): Promise<'land' | 'water' | undefined> {
+  const centre = centreOf(bounds);
+  if (!countryOf(centre)) return undefined;
+  const near = await readOverview(files, grown(bounds, COAST_MARGIN_M), progress);
+  if (near.lines.shore.length > 0) return undefined;
+  return isWithin(near.areas.water, centre) ? 'water' : 'land';
+}
+
 /** The ground that the whole box lies well inside, by the overview level. Nothing near water. */
 export async function sureGround(
   files: BasemapFiles,
   bounds: Bounds,
   progress: Progress,
 ): Promise<'land' | 'builtUp' | undefined> {
-  const centre = centreOf(bounds);
-  const diagonalM = 2 * distanceM(centre, { lat: bounds.south, lon: bounds.west });
-  if (diagonalM > WIDEST_M || !countryOf(centre)) return undefined;
-  const near = await readOverview(files, grown(bounds, COAST_MARGIN_M), progress);
-  // With no shore in the box, it is all land or all water.
-  if (near.lines.shore.length > 0 || isWithin(near.areas.water, centre)) return undefined;
+  const diagonalM = 2 * distanceM(centreOf(bounds), { lat: bounds.south, lon: bounds.west });
+  if (diagonalM > WIDEST_M) return undefined;
+  if ((await landOrWater(files, bounds, progress)) !== 'land') return undefined;
 
   const wide = grown(bounds, TOWN_MARGIN_M);
   const { builtUp } = (await readOverview(files, grown(wide, 1), progress)).areas;

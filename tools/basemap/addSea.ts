@@ -1,11 +1,16 @@
-import { addLayer, gdal } from './gdal';
+import fs from 'node:fs';
+import range from 'lodash/range';
+import { landOrWater } from '@/basemap/sureGround';
+import { addLayer, gdal, inProject } from './gdal';
 
 export type Box = [west: number, south: number, east: number, north: number];
 
 /** In degrees: about 5 km. */
 const CELL = { lon: 0.1, lat: 0.05 };
-/** A cell looks this share of its size beyond itself, so the sea is filled 1 km out or more. */
+/** A cell looks for coast this share of its size beyond itself. */
 const LOOK = 0.25;
+/** Its sea reaches this share beyond it, so that no hairline shows between two. */
+const OVERLAP = 0.001;
 
 const cellBox = (grow: number): string =>
   `BuildMbr((x - ${grow}) * ${CELL.lon}, (y - ${grow}) * ${CELL.lat},
@@ -50,10 +55,9 @@ const probes = `
                      ST_X(ST_PointN(geom, 2)) AS lon2, ST_Y(ST_PointN(geom, 2)) AS lat2 FROM pieces),
        (SELECT 1 AS side UNION SELECT -1)`;
 
-/** Cut to a little more than the cell, so that no hairline shows between two. */
 const sea = `
   SELECT * FROM (
-    SELECT CollectionExtract(ST_Intersection(geom, ${cellBox(0.001)}), 3) AS geom FROM faces
+    SELECT CollectionExtract(ST_Intersection(geom, ${cellBox(OVERLAP)}), 3) AS geom FROM faces
     WHERE 1 = (SELECT MIN(side) FROM probes
                WHERE probes.x = faces.x AND probes.y = faces.y AND ST_Contains(faces.geom, probes.geom))
   ) WHERE geom IS NOT NULL`;
@@ -69,4 +73,27 @@ export function addSea(layers: string, extent: Box, scratch: string): void {
   addLayer(scratch, 'probes', scratch, probes);
   gdal('ogrinfo', [scratch, '-sql', 'CREATE INDEX probes_by_cell ON probes (x, y)']);
   addLayer(layers, 'sea', scratch, sea);
+}
+
+const cellsBetween = (from: number, to: number, size: number): number[] =>
+  range(Math.floor(from / size), Math.ceil(to / size));
+
+/** Fills the cells in which `addSea` found no coast, and that the overview has well out at sea. */
+export async function addOpenSea(layers: string, extent: Box, scratch: string): Promise<void> {
+  const overview = fs.readFileSync(inProject('assets/basemap/overview.db'));
+  const read = async (at: number, length: number) => overview.subarray(at, at + length);
+  const files = { open: async () => ({ size: overview.length, read }) };
+  const cells: number[][] = [];
+  for (const y of cellsBetween(extent[1], extent[3], CELL.lat)) {
+    for (const x of cellsBetween(extent[0], extent[2], CELL.lon)) {
+      const [west, south] = [x * CELL.lon, y * CELL.lat];
+      const cell = { west, south, east: west + CELL.lon, north: south + CELL.lat };
+      if ((await landOrWater(files, cell, async () => {})) === 'water') cells.push([x, y]);
+    }
+  }
+  const openSea = `
+    SELECT ST_Intersection(${cellBox(OVERLAP)}, BuildMbr(${extent.join(', ')}, 4326)) AS geom FROM (
+      SELECT value ->> 0 AS x, value ->> 1 AS y FROM json_each('${JSON.stringify(cells)}')
+      EXCEPT SELECT x, y FROM pieces)`;
+  addLayer(layers, 'sea', scratch, openSea);
 }

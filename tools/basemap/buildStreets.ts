@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
-import { addSea, type Box } from './addSea';
+import { addOpenSea, addSea, type Box } from './addSea';
 import { addLayer, gdal, inProject, inScratchFolder, intoDatabase, writeTiles } from './gdal';
 import { streetLayers, wanted } from './streetLayers';
 
@@ -23,10 +23,10 @@ async function download(url: string, target: string): Promise<string> {
 }
 
 /** The box that the extract says it covers. */
-function extentOf(extract: string, source: string): Box {
+function extentOf(extract: string, source: string): Box | undefined {
   const args = ['-json', '-so', '-nocount', '-if', 'OSM', extract, 'lines'];
   try {
-    return JSON.parse(gdal('ogrinfo', args)).layers[0].geometryFields[0].extent ?? WHOLE_WORLD;
+    return JSON.parse(gdal('ogrinfo', args)).layers[0].geometryFields[0].extent;
   } catch (error) {
     if (!/unable to open/i.test(String(error))) throw error;
     throw new Error(`${source} is not an OpenStreetMap extract (.osm.pbf or .osm)`);
@@ -57,7 +57,8 @@ export function buildStreets(source: string, target: string): Promise<void> {
       addLayer(at('layers.sqlite'), layer, at('osm.sqlite'), query);
     }
     console.log('Filling the sea');
-    addSea(at('layers.sqlite'), extent, at('sea.sqlite'));
+    addSea(at('layers.sqlite'), extent ?? WHOLE_WORLD, at('sea.sqlite'));
+    if (extent) await addOpenSea(at('layers.sqlite'), extent, at('sea.sqlite'));
     console.log('Cutting tiles');
     writeTiles(at('layers.sqlite'), ZOOM, target);
   });

@@ -45,13 +45,13 @@ export function intoDatabase(target: string): string[] {
 /** Adds the rows of a query on `source` as a layer of the database `target`. */
 export function addLayer(target: string, layer: string, source: string, sql: string): void {
   const naming = ['-nln', layer, '-nlt', 'GEOMETRY'];
-  // GDAL expects rows only from a statement that begins with SELECT.
-  const select = `SELECT * FROM (${sql})`;
+  // GDAL expects rows only from a statement that begins with SELECT. It may outgrow a command line.
+  fs.writeFileSync(`${target}.sql`, `SELECT * FROM (${sql})`);
   const query = [
     '-dialect',
     'SQLite',
     '-sql',
-    select,
+    `@${target}.sql`,
     '-explodecollections',
     '-a_srs',
     'EPSG:4326',
