@@ -130,9 +130,9 @@ test('an import that fills the storage, or is killed, changes nothing', async ({
   const atCommit = page.waitForEvent('console', (message) => message.text() === 'commit');
   await page.evaluate(() => {
     const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message) {
+    Worker.prototype.postMessage = function (message, ...rest) {
       if (message.data?.source === 'COMMIT') console.log('commit');
-      else postMessage.call(this, message);
+      else postMessage.call(this, message, ...rest);
     };
   });
   await driver.tap('Import');
