@@ -19,29 +19,27 @@ const tiler = ['tsx', '--eval', "require('./tools/basemap/gdal').gdal('ogrinfo',
 const vitest = ['vitest', 'run'];
 const halfTheCores = '--maxWorkers=50%';
 
-/**
- * The lanes run side by side, and the steps of one lane in turn. Each worker warms up its own Babel,
- * so two busy lanes cost less than one lane with twice the workers.
- */
-const lanes = isQuick
+/** Each worker warms up its own Babel, so two busy lanes cost less than one with twice the workers. */
+const LANES = 2;
+
+/** A free lane takes the next of these, and runs its steps in turn. The longest come first. */
+const batches = isQuick
   ? [
       { Types: types },
       { 'Quick tests': [...vitest, '--maxWorkers=100%', '--project=app', '--project=core'] },
     ]
   : [
       {
-        Types: types,
         Tiler: tiler,
         'Browser build': ['node', 'tools/exportWeb.mjs', webFolder],
         'Screens in Chromium': ['playwright', 'test'],
-        Core: [...vitest, halfTheCores, '--project=!bundles'],
       },
-      {
-        'Screens on iOS and Android': ['jest', halfTheCores],
-        'Phone bundles': [...vitest, '--project=bundles'],
-        Lint: lint,
-        'Unused code': ['knip'],
-      },
+      { 'Screens on iOS and Android': ['jest', halfTheCores] },
+      { Core: [...vitest, halfTheCores, '--project=!bundles'] },
+      { 'Phone bundles': [...vitest, '--project=bundles'] },
+      { Lint: lint },
+      { Types: types },
+      { 'Unused code': ['knip'] },
     ];
 
 // Whatever the tests leave in the temporary folder goes when they end. Metro's cache stays.
@@ -63,11 +61,12 @@ async function runStep([step, [program, ...args]]) {
 }
 
 const results = [];
-await Promise.all(
-  lanes.map(async (lane) => {
-    for (const step of Object.entries(lane)) results.push(await runStep(step));
-  }),
-);
+async function runLane() {
+  while (batches.length > 0) {
+    for (const step of Object.entries(batches.shift())) results.push(await runStep(step));
+  }
+}
+await Promise.all(Array.from({ length: LANES }, runLane));
 fs.rmSync(scratch, { recursive: true, force: true });
 
 console.log();
