@@ -10,7 +10,7 @@ export class Cancelled extends Error {}
 export const ROWS_PER_PAUSE = 500;
 
 /** How long a job may go on before the screen gets to draw. */
-const SLICE_MS = 40;
+export const SLICE_MS = 40;
 
 /** The progress that screens give a job: it waits for `draw` once a slice has passed. */
 export function inSlices(draw: Progress, isCancelled: () => boolean): Progress {
