@@ -89,7 +89,7 @@ test('Cancel keeps no attachment, and a site map is pinned to a point and a spot
   await driver.tap('Choose point or corner');
   await driver.tap('P1');
   await driver.sees('Place 2 on the picture');
-  await page.reload();
+  await driver.launch(page.url());
   await tapPicture(0.6, 0.25);
   await driver.dragMap([40, 0]);
   await driver.tap('Use the crosshair');
